@@ -10,7 +10,9 @@ const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx']
 const LAYERS = [
   ['app'],
   ['src/features'],
-  ['src/components', 'src/theme'],
+  ['src/components/common'],
+  ['src/remote'],
+  ['src/components/ui', 'src/components/artwork', 'src/theme'],
   ['src/stores'],
   ['src/api', 'src/services'],
   ['src/playback', 'src/lib'],
