@@ -1,0 +1,19 @@
+/** What a person can ask for, on a Remote or on the Hub. */
+export type PlaybackCommand =
+  | { type: 'play'; soundId?: string | null }
+  | { type: 'pause' }
+  | { type: 'resume' }
+  | { type: 'stop' }
+  | { type: 'next' }
+  | { type: 'addTime'; minutes: number }
+  | { type: 'setVolume'; volume: number }
+  | { type: 'setTimer'; timerMin?: number | null; allNight?: boolean }
+
+/** What the Hub observes. */
+export type PlaybackEvent =
+  | { type: 'tick' }
+  | { type: 'setFade'; fadeSec: number }
+  | { type: 'setInterrupted'; isInterrupted: boolean }
+  | { type: 'soundFailed' }
+
+export type PlaybackAction = PlaybackCommand | PlaybackEvent

@@ -1,0 +1,58 @@
+export type PlaybackStatus = 'idle' | 'playing' | 'fading' | 'paused'
+
+/** Where a person acted. */
+export type ActionOrigin = 'remote' | 'hub'
+
+/** Times are epoch milliseconds on the Hub's wall clock. */
+export interface PlaybackState {
+  revision: number
+  status: PlaybackStatus
+  soundId: string
+  volume: number
+  /** The chosen timer. Null when `allNight` is chosen. */
+  timerMin: number | null
+  allNight: boolean
+  /** Set while a timer runs. */
+  endsAt: number | null
+  /** Set while a timer is paused. */
+  remainingMs: number | null
+  /** The full length of the running or paused timer, added time included. */
+  durationMs: number | null
+  fadeSec: number
+  pausedBy: ActionOrigin | null
+  /** True while the sound should be audible but the system withholds the audio. */
+  isInterrupted: boolean
+  updatedAt: number
+}
+
+export interface PlaybackLimits {
+  maxTimerMin: number
+  isAllNightAllowed: boolean
+}
+
+export const DEFAULT_SOUND_ID = 'white-noise'
+export const DEFAULT_TIMER_MIN = 30
+export const DEFAULT_FADE_SEC = 60
+
+export const FREE_LIMITS: PlaybackLimits = { maxTimerMin: 30, isAllNightAllowed: false }
+
+export const INITIAL_PLAYBACK: PlaybackState = {
+  revision: 0,
+  status: 'idle',
+  soundId: DEFAULT_SOUND_ID,
+  volume: 0.5,
+  timerMin: DEFAULT_TIMER_MIN,
+  allNight: false,
+  endsAt: null,
+  remainingMs: null,
+  durationMs: null,
+  fadeSec: DEFAULT_FADE_SEC,
+  pausedBy: null,
+  isInterrupted: false,
+  updatedAt: 0,
+}
+
+/** True when the sound should be audible. */
+export function isPlaybackActive({ status }: Pick<PlaybackState, 'status'>): boolean {
+  return status === 'playing' || status === 'fading'
+}

@@ -1,0 +1,52 @@
+import { createStore, type StoreApi } from 'zustand'
+
+import type { HubConfig, PairRequest } from '@/api/generated/types.gen'
+import { INITIAL_PLAYBACK, isPlaybackActive, type PlaybackState } from '@/playback/playback-state'
+import type { AudioOutput } from '@/services/audio-session'
+import type { BatteryStatus } from '@/services/battery'
+
+/** `revoked` is final: the server no longer accepts this Hub's token. */
+export type HubConnectionStatus = 'offline' | 'online' | 'revoked'
+
+export interface HubDeviceStatus extends BatteryStatus {
+  output: AudioOutput
+  isMuted: boolean
+}
+
+export interface HubState {
+  /** False until the stored state has been read. */
+  isRestored: boolean
+  /** The last configuration from the server, kept for offline use. Null while unpaired. */
+  config: HubConfig | null
+  /** True from an unpairing on the Hub until the server has recorded it. */
+  isUnpairPending: boolean
+  playback: PlaybackState
+  connection: HubConnectionStatus
+  device: HubDeviceStatus
+  /** A claim from another network that awaits a confirming tap. */
+  pairingRequest: PairRequest | null
+}
+
+export type HubStore = StoreApi<HubState>
+
+export function createHubStore(): HubStore {
+  return createStore<HubState>(() => ({
+    isRestored: false,
+    config: null,
+    isUnpairPending: false,
+    playback: INITIAL_PLAYBACK,
+    connection: 'offline',
+    device: { batteryPct: null, charging: true, output: 'speaker', isMuted: false },
+    pairingRequest: null,
+  }))
+}
+
+/** Unpairing does not stop a sound, so its controls stay on screen until it ends. */
+export function selectHubScreen({ config, playback }: HubState): 'playing' | 'pairing' {
+  return config !== null || isPlaybackActive(playback) ? 'playing' : 'pairing'
+}
+
+/** A pairing code is live only while its Hub is connected and unpaired on the server. */
+export function selectCanPair({ config, connection, isUnpairPending }: HubState): boolean {
+  return config === null && connection === 'online' && !isUnpairPending
+}
