@@ -1,0 +1,16 @@
+import type { Services } from '@/services/services'
+
+import { createTabStorage } from './stand-ins/tab-storage'
+
+export function createPreviewServices(): Services {
+  return {
+    // End-to-end tests set the key to point one exported preview at their own server.
+    apiUrl:
+      localStorage.getItem('tiptoe.apiUrl') ??
+      process.env.EXPO_PUBLIC_API_URL ??
+      'http://localhost:8000',
+    deviceKind: 'phone',
+    storage: createTabStorage('storage'),
+    secureStorage: createTabStorage('secureStorage'),
+  }
+}

@@ -1,0 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { DeviceType, deviceType } from 'expo-device'
+
+import type { Services } from '../services'
+import { secureStorage } from './secure-storage'
+
+export function createNativeServices(): Services {
+  return {
+    apiUrl: process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:8000',
+    deviceKind: deviceType === DeviceType.TABLET ? 'tablet' : 'phone',
+    storage: AsyncStorage,
+    secureStorage,
+  }
+}

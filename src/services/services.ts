@@ -1,0 +1,13 @@
+import type { KeyValueStorage } from './key-value-storage'
+
+export type DeviceKind = 'phone' | 'tablet'
+
+/** Everything the app needs from the device. An entry point hands in the implementations. */
+export type Services = {
+  /** Base URL of the server, for HTTP and Socket.IO. */
+  apiUrl: string
+  deviceKind: DeviceKind
+  storage: KeyValueStorage
+  /** The keychain. Readable while the phone is locked, once it has been unlocked after boot. */
+  secureStorage: KeyValueStorage
+}
