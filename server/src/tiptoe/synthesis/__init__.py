@@ -1,0 +1,1 @@
+"""Audio synthesis and measurement, independent of the web application."""
