@@ -1,0 +1,123 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated, Literal, Self
+from uuid import UUID
+
+from pydantic import AwareDatetime, Field, model_validator
+from typing_extensions import TypeAliasType
+
+from tiptoe.core.errors import ErrorCode
+from tiptoe.core.schemas import Schema
+from tiptoe.modules.playback.schemas import PlaybackState, SoundId, TimerMin, Volume
+
+
+class PlayAction(Schema):
+    type: Literal["play"]
+    sound_id: SoundId | None = None
+
+
+class PauseAction(Schema):
+    type: Literal["pause"]
+
+
+class ResumeAction(Schema):
+    type: Literal["resume"]
+
+
+class StopAction(Schema):
+    type: Literal["stop"]
+
+
+class NextAction(Schema):
+    type: Literal["next"]
+
+
+class AddTimeAction(Schema):
+    type: Literal["addTime"]
+    minutes: int = Field(ge=5, le=120)
+
+
+class SetVolumeAction(Schema):
+    type: Literal["setVolume"]
+    volume: Volume
+
+
+class SetTimerAction(Schema):
+    type: Literal["setTimer"]
+    timer_min: TimerMin | None
+    all_night: bool
+
+    @model_validator(mode="after")
+    def validate_mode(self) -> Self:
+        if self.all_night != (self.timer_min is None):
+            raise ValueError("timerMin must be null exactly when allNight is true")
+        return self
+
+
+CommandAction = TypeAliasType(
+    "CommandAction",
+    Annotated[
+        PlayAction
+        | PauseAction
+        | ResumeAction
+        | StopAction
+        | NextAction
+        | AddTimeAction
+        | SetVolumeAction
+        | SetTimerAction,
+        Field(discriminator="type"),
+    ],
+)
+
+
+class CommandStatus(StrEnum):
+    SENT = "sent"
+    ACKED = "acked"
+    FAILED = "failed"
+
+
+class CommandRequest(Schema):
+    id: UUID = Field(description="Chosen by the client. A retry repeats it and is applied once.")
+    action: CommandAction
+    deadline: AwareDatetime | None = Field(
+        default=None, description="Server time after which the command must not take effect."
+    )
+
+
+class CommandResult(Schema):
+    playback: PlaybackState
+    server_time: datetime
+
+
+class CommandEvent(Schema):
+    """`command`, server to Hub. The ack is a `CommandSuccess` or a `CommandRefusal`."""
+
+    id: UUID
+    deadline: datetime
+    action: CommandAction
+
+
+class CommandSuccess(Schema):
+    playback: PlaybackState
+
+
+class CommandRefusal(Schema):
+    error_code: Literal[
+        ErrorCode.COMMAND_EXPIRED,
+        ErrorCode.HUB_NOT_PAIRED,
+        ErrorCode.NOTHING_PLAYING,
+        ErrorCode.ADD_TIME_IN_ALL_NIGHT,
+        ErrorCode.TIMER_LIMIT_REACHED,
+        ErrorCode.TIMER_LOCKED,
+        ErrorCode.SOUND_NOT_FOUND,
+        ErrorCode.PLAYBACK_FAILED,
+    ]
+
+
+class CommandAckEvent(Schema):
+    """`command:ack`, server to Remote: the outcome of any member's command."""
+
+    nursery_id: UUID
+    command_id: UUID
+    status: CommandStatus
+    error_code: ErrorCode | None

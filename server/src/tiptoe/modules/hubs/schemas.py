@@ -1,0 +1,56 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from tiptoe.core.schemas import Schema
+from tiptoe.modules.entitlements.schemas import PlanLimits
+
+
+class HubPlatform(StrEnum):
+    PHONE = "phone"
+    TABLET = "tablet"
+
+
+class AudioOutput(StrEnum):
+    SPEAKER = "speaker"
+    BLUETOOTH = "bluetooth"
+    STREAMING = "streaming"
+
+
+class HubHeartbeat(Schema):
+    """`hub:status`, Hub to server: on connect, every 10 s and on every change."""
+
+    battery_pct: Annotated[int, Field(ge=0, le=100)] | None
+    charging: bool
+    output: AudioOutput
+    is_muted: bool
+
+
+class HubStatus(HubHeartbeat):
+    hub_id: UUID
+    online: bool
+    last_seen_at: datetime | None
+    platform: HubPlatform
+
+
+class HubStatusEvent(Schema):
+    """`hub:status`, server to Remote, per heartbeat. `hub` is null when none is paired."""
+
+    nursery_id: UUID
+    hub: HubStatus | None
+
+
+class HubNursery(Schema):
+    id: UUID
+    name: str
+
+
+class HubConfig(Schema):
+    """`hub:config`, server to Hub: on connect and on every change."""
+
+    nursery: HubNursery | None
+    limits: PlanLimits
+    fade_sec: int

@@ -1,0 +1,44 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from tiptoe.core.schemas import Schema
+from tiptoe.core.text import Name
+from tiptoe.modules.entitlements.schemas import PlanLimits
+from tiptoe.modules.hubs.schemas import HubStatus
+from tiptoe.modules.playback.schemas import FadeSec, PlaybackState
+
+
+class Role(StrEnum):
+    OWNER = "owner"
+    CAREGIVER = "caregiver"
+
+
+class NurseryDetails(Schema):
+    """A Nursery as one member sees it. `limits` follow the owner's Entitlement."""
+
+    id: UUID
+    name: str
+    role: Role
+    fade_sec: int
+    has_hub: bool
+    limits: PlanLimits
+
+
+class NurseryUpdate(Schema):
+    """Omitted and null fields keep their value. Only the owner may change `name`."""
+
+    name: Name | None = None
+    fade_sec: FadeSec | None = None
+
+
+class NurseryState(Schema):
+    hub: HubStatus | None
+    playback: PlaybackState | None
+    server_time: datetime
+
+
+class NurseryChangedEvent(Schema):
+    """`nursery:changed`, server to Remote: the result of `list_nurseries` is out of date."""
+
+    nursery_id: UUID

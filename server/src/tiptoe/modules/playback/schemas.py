@@ -1,0 +1,60 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AwareDatetime, Field
+
+from tiptoe.core.schemas import Schema
+
+DEFAULT_FADE_SEC = 60
+MAX_TIMER_MIN = 180
+_MAX_SAFE_INTEGER = 2**53 - 1
+
+SoundId = Annotated[str, Field(min_length=1, max_length=200, pattern=r"^[\w.:/-]+$")]
+Volume = Annotated[float, Field(ge=0, le=1)]
+FadeSec = Annotated[int, Field(ge=10, le=300)]
+TimerMin = Annotated[int, Field(ge=1, le=MAX_TIMER_MIN)]
+Milliseconds = Annotated[float, Field(ge=0)]
+
+
+class PlaybackStatus(StrEnum):
+    IDLE = "idle"
+    PLAYING = "playing"
+    FADING = "fading"
+    PAUSED = "paused"
+
+
+class PausedBy(StrEnum):
+    REMOTE = "remote"
+    HUB = "hub"
+
+
+class PlaybackState(Schema):
+    """The state that a Hub reports, also as its `playback:state` event. Times are server time."""
+
+    revision: int = Field(
+        ge=0,
+        le=_MAX_SAFE_INTEGER,
+        description="Orders states. The server renumbers it, so for a Nursery it never decreases.",
+    )
+    status: PlaybackStatus
+    sound_id: SoundId
+    volume: Volume
+    timer_min: TimerMin | None
+    all_night: bool
+    ends_at: AwareDatetime | None
+    remaining_ms: Milliseconds | None
+    duration_ms: Milliseconds | None
+    fade_sec: FadeSec
+    paused_by: PausedBy | None
+    is_interrupted: bool
+    updated_at: AwareDatetime
+
+
+class PlaybackStateEvent(Schema):
+    """`playback:state`, server to Remote. `playback` is null until a paired Hub has reported."""
+
+    nursery_id: UUID
+    playback: PlaybackState | None
+    server_time: datetime
