@@ -1,0 +1,56 @@
+import type { LucideIcon } from 'lucide-react-native'
+import { StyleSheet, View } from 'react-native'
+
+import { spacing } from '@/theme/tokens'
+
+import { Button } from './button'
+import { useCardStyle } from './card'
+import { type Tone, useToneColor } from './pill'
+import { Text } from './text'
+import { useAnnouncement } from './use-announcement'
+
+type BannerProps = {
+  title: string
+  message?: string
+  icon: LucideIcon
+  tone?: Tone
+  action?: { label: string; onPress: () => void; isPending?: boolean; isDisabled?: boolean }
+}
+
+export function Banner({ title, message, icon: Icon, tone = 'neutral', action }: BannerProps) {
+  const iconColor = useToneColor(tone)
+  useAnnouncement(title)
+
+  return (
+    <View role="status" style={[useCardStyle(), styles.banner]}>
+      <View style={styles.content}>
+        <Icon color={iconColor} size={20} />
+        <View style={styles.text}>
+          <Text variant="label">{title}</Text>
+          {message ? <Text variant="secondary">{message}</Text> : null}
+        </View>
+      </View>
+      {action && <Button {...action} isCompact />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    padding: 7,
+  },
+  content: {
+    alignItems: 'center',
+    flexBasis: 160,
+    flexDirection: 'row',
+    flexGrow: 1,
+    gap: 10,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 6,
+  },
+  text: { flex: 1, gap: 2 },
+})
