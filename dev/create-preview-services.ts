@@ -1,5 +1,9 @@
+import { createSoundPlayer } from '@/services/native/sound-player'
 import type { Services } from '@/services/services'
 
+import { createPreviewAudioSession } from './stand-ins/audio-session'
+import { previewBattery } from './stand-ins/battery'
+import { PreviewOutputPicker } from './stand-ins/PreviewOutputPicker'
 import { createTabStorage } from './stand-ins/tab-storage'
 
 export function createPreviewServices(): Services {
@@ -12,5 +16,10 @@ export function createPreviewServices(): Services {
     deviceKind: 'phone',
     storage: createTabStorage('storage'),
     secureStorage: createTabStorage('secureStorage'),
+    // expo-audio also runs in a browser, so the preview uses the phone's player.
+    createSoundPlayer,
+    audioSession: createPreviewAudioSession(),
+    OutputPicker: PreviewOutputPicker,
+    battery: previewBattery,
   }
 }

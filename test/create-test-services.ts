@@ -1,5 +1,6 @@
 import type { Services } from '@/services/services'
 
+import { FakeOutputPicker } from './fakes/FakeOutputPicker'
 import { createMemoryStorage } from './fakes/memory-storage'
 
 export function createTestServices(overrides: Partial<Services> = {}): Services {
@@ -8,6 +9,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     deviceKind: 'phone',
     storage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
+    OutputPicker: FakeOutputPicker,
     ...overrides,
   }
 }

@@ -1,4 +1,8 @@
+import type { AudioSession } from './audio-session'
+import type { Battery } from './battery'
 import type { KeyValueStorage } from './key-value-storage'
+import type { OutputPicker } from './output-picker'
+import type { CreateSoundPlayer } from './sound-player'
 
 export type DeviceKind = 'phone' | 'tablet'
 
@@ -10,4 +14,8 @@ export type Services = {
   storage: KeyValueStorage
   /** The keychain. Readable while the phone is locked, once it has been unlocked after boot. */
   secureStorage: KeyValueStorage
+  createSoundPlayer: CreateSoundPlayer
+  audioSession: AudioSession
+  OutputPicker: OutputPicker
+  battery: Battery
 }

@@ -1,0 +1,27 @@
+import type { AudioSessionEvent } from '@/services/audio-session'
+import type { BatteryStatus } from '@/services/battery'
+
+/**
+ * What a test or the browser console can simulate, for example:
+ * `dispatchEvent(new CustomEvent('tiptoe:audio', { detail: { type: 'interruptionBegan' } }))`
+ */
+type DeviceEvents = {
+  'tiptoe:audio': AudioSessionEvent
+  'tiptoe:battery': BatteryStatus
+}
+
+export function dispatchDeviceEvent<Name extends keyof DeviceEvents>(
+  name: Name,
+  detail: DeviceEvents[Name],
+): void {
+  window.dispatchEvent(new CustomEvent(name, { detail }))
+}
+
+export function subscribeToDeviceEvent<Name extends keyof DeviceEvents>(
+  name: Name,
+  listener: (detail: DeviceEvents[Name]) => void,
+): () => void {
+  const handleEvent = (event: Event) => listener((event as CustomEvent).detail)
+  window.addEventListener(name, handleEvent)
+  return () => window.removeEventListener(name, handleEvent)
+}

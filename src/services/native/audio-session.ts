@@ -1,0 +1,100 @@
+import { captureException } from '@sentry/react-native'
+import { setAudioModeAsync } from 'expo-audio'
+import { Platform } from 'react-native'
+import { AudioManager, PlaybackNotificationManager } from 'react-native-audio-api'
+
+import { audioRouteModule } from '../../../modules/audio-route'
+import type { AudioSession, AudioSessionEvent } from '../audio-session'
+import { updateLockScreen } from './lock-screen'
+
+/** The only code that configures the iOS audio session or requests Android's audio focus. */
+export function createAudioSession(): AudioSession {
+  const listeners = new Set<(event: AudioSessionEvent) => void>()
+  let stopObserving: (() => void) | undefined
+  let isConfigured = false
+  let isLockScreenShown = false
+
+  function emit(event: AudioSessionEvent): void {
+    listeners.forEach((listener) => listener(event))
+  }
+
+  // iOS keeps sending a speaker's button presses after the lock-screen controls are removed.
+  function emitButtonPress(type: 'playRequested' | 'pauseRequested'): void {
+    if (isLockScreenShown) emit({ type })
+  }
+
+  function reportRoute(): void {
+    audioRouteModule.getRoute().then(({ output, systemVolume }) => {
+      emit({ type: 'outputChanged', output })
+      emit({ type: 'systemVolumeChanged', systemVolume })
+    }, captureException)
+  }
+
+  function startObserving(): () => void {
+    const subscriptions = [
+      audioRouteModule.addListener('onRouteChange', reportRoute),
+      AudioManager.addSystemEventListener('interruption', ({ type }) =>
+        emit({ type: type === 'began' ? 'interruptionBegan' : 'interruptionEnded' }),
+      ),
+      AudioManager.addSystemEventListener('volumeChange', ({ value }) =>
+        emit({ type: 'systemVolumeChanged', systemVolume: value }),
+      ),
+      PlaybackNotificationManager.addEventListener('playbackNotificationPlay', () =>
+        emitButtonPress('playRequested'),
+      ),
+      PlaybackNotificationManager.addEventListener('playbackNotificationPause', () =>
+        emitButtonPress('pauseRequested'),
+      ),
+    ]
+    AudioManager.observeVolumeChanges(true)
+
+    return () => {
+      subscriptions.forEach((subscription) => subscription.remove())
+      AudioManager.observeVolumeChanges(false)
+      AudioManager.observeAudioInterruptions(false)
+    }
+  }
+
+  async function configure(): Promise<void> {
+    // `mixWithOthers` stops expo-audio from requesting Android's audio focus, which it would take
+    // from react-native-audio-api. The iOS category that this sets is replaced on activation.
+    await setAudioModeAsync({
+      playsInSilentMode: true,
+      shouldPlayInBackground: true,
+      interruptionMode: 'mixWithOthers',
+    })
+    AudioManager.setAudioSessionOptions({ iosCategory: 'playback', iosMode: 'default' })
+    isConfigured = true
+  }
+
+  return {
+    async activate() {
+      if (!isConfigured) await configure()
+      // react-native-audio-api does not report a refused focus request on Android.
+      if (Platform.OS === 'android' && (await audioRouteModule.isCallOrAlarmActive())) {
+        throw new Error('Cannot request the audio focus while a call or an alarm is active.')
+      }
+      await AudioManager.setAudioSessionActivity(true)
+      // On Android this call is the focus request.
+      AudioManager.observeAudioInterruptions(true)
+      // iOS does not update the route or the volume of an inactive session.
+      reportRoute()
+    },
+    setNowPlaying(nowPlaying) {
+      isLockScreenShown = nowPlaying !== null
+      updateLockScreen(nowPlaying).catch(captureException)
+    },
+    subscribe(listener) {
+      listeners.add(listener)
+      stopObserving ??= startObserving()
+      reportRoute()
+
+      return () => {
+        listeners.delete(listener)
+        if (listeners.size > 0) return
+        stopObserving?.()
+        stopObserving = undefined
+      }
+    },
+  }
+}
