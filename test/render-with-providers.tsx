@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 
 import type { Services } from '@/services/services'
 import { ServicesContext } from '@/services/services-context'
+import { connectHttpClient } from '@/stores/restore-app-state'
 
 import { createTestServices } from './create-test-services'
 
@@ -13,6 +14,7 @@ export async function renderWithProviders(
   overrides: Partial<Services> = {},
 ) {
   const services = createTestServices(overrides)
+  connectHttpClient(services.apiUrl)
   const queryClient = new QueryClient({
     // A finite gcTime leaves a timer running after the test.
     defaultOptions: {

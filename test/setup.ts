@@ -1,5 +1,6 @@
 import { setUpTests } from 'react-native-reanimated'
 
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'))
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 )

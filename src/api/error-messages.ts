@@ -1,0 +1,62 @@
+import { ApiError } from './api-error'
+import type { ErrorCode } from './generated/types.gen'
+
+const UNEXPECTED_MESSAGE = 'Something went wrong. Try again.'
+const HUB_UNREACHABLE_MESSAGE = "Couldn't reach the Hub"
+const UPDATE_MESSAGE = "That didn't work. Update Tiptoe and try again."
+
+export const ERROR_MESSAGES: Record<ErrorCode, string> = {
+  invalidRequest: 'Check what you entered and try again.',
+  unauthenticated: "You've been signed out. Sign in again.",
+  forbidden: "You don't have access to that.",
+  notFound: "That's no longer available.",
+  methodNotAllowed: UPDATE_MESSAGE,
+  payloadTooLarge: "That's too large to send.",
+  rateLimited: 'Too many tries. Wait a little and try again.',
+  internalError: UNEXPECTED_MESSAGE,
+  serviceUnavailable: 'Tiptoe is busy right now. Try again in a moment.',
+
+  emailCodeInvalid: "That code isn't right. Check the latest email and try again.",
+  emailCodeExpired: 'That code has expired. Send a new one.',
+  emailCodeAttemptsExceeded: 'Too many wrong tries. Send a new code.',
+  emailDeliveryFailed: "We couldn't send the email. Check the address and try again.",
+
+  nurseryNotFound: 'This Nursery is no longer available.',
+  ownerRequired: "Only the Nursery's owner can do that.",
+  nurseryLimitReached: 'Your plan has no room for another Nursery.',
+  nurseryHasHub: 'This Nursery already has a Hub. Unpair that one first.',
+
+  pairingCodeInvalid: "That code isn't right. Check the code on the Hub and keep its screen open.",
+  pairingCodeExpired: 'That code has expired. Enter the new one on the Hub.',
+  pairingCodeTaken: "Couldn't get a code. Try again.",
+  pairingClaimPending: 'The Hub is showing a request already. Answer it there, then try again.',
+  pairingClaimClosed: 'That request has ended. Enter the code on your phone again.',
+  hubAlreadyPaired: 'This Hub is already paired.',
+  hubNotPaired: 'This Nursery has no Hub. Pair one first.',
+
+  hubUnreachable: HUB_UNREACHABLE_MESSAGE,
+  commandExpired: HUB_UNREACHABLE_MESSAGE,
+  commandIdConflict: UNEXPECTED_MESSAGE,
+  timerLocked: 'Longer timers come with paid access.',
+  nothingPlaying: 'Nothing is playing. Tap Play to start.',
+  addTimeInAllNight: 'All Night plays until you stop it.',
+  timerLimitReached: 'The timer is already at its longest.',
+  soundNotFound: "That sound isn't available. Choose another.",
+  playbackFailed: "The Hub couldn't play that sound. Try another.",
+}
+
+/** The text that users see for a failed request. */
+export function getErrorMessage(error: unknown): string {
+  if (!(error instanceof ApiError)) return UNEXPECTED_MESSAGE
+  if (error.kind === 'timeout')
+    return 'This is taking too long. Check your connection and try again.'
+  if (error.code === null) return "Couldn't connect. Check your connection and try again."
+
+  const { retryAfterSec } = error.details
+  if (error.code === 'rateLimited' && typeof retryAfterSec === 'number') {
+    const minutes = Math.ceil(retryAfterSec / 60)
+    return `Too many tries. Try again in ${minutes > 1 ? `${minutes} minutes` : 'a minute'}.`
+  }
+  // A newer server can send a code that this build does not know.
+  return ERROR_MESSAGES[error.code] ?? UNEXPECTED_MESSAGE
+}

@@ -1,0 +1,149 @@
+import { AppState } from 'react-native'
+import { io, type Socket } from 'socket.io-client'
+
+import { isErrorResponse } from './api-error'
+import type { ClockSyncReply, SocketAuth } from './generated/types.gen'
+import { createServerClock, type ServerClock } from './server-clock'
+
+const RECONNECT_DELAY_MS = 1000
+const MAX_RECONNECT_DELAY_MS = 5000
+const RESPONSE_TIMEOUT_MS = 8000
+const CLOCK_CHECK_INTERVAL_MS = 1000
+
+type EventMap = Record<string, (...args: never[]) => void>
+
+type SocketOptions = {
+  apiUrl: string
+  token: string
+  /** The server no longer accepts `token`. The connection is closed for good by then. */
+  onSessionRefused: () => void
+  /** The device's wall clock, in epoch milliseconds. */
+  now?: () => number
+  reconnectDelayMs?: number
+  responseTimeoutMs?: number
+}
+
+export type SocketConnection<ServerEvents extends EventMap, ClientEvents extends EventMap> = {
+  /** For adding listeners. Send through `emitIfConnected`. */
+  socket: Socket<ServerEvents, ClientEvents>
+  clock: ServerClock
+  /** Resolves once `clock` has been measured if it was stale, or the attempt has failed. */
+  refreshClock: () => Promise<void>
+  /** Drops the event while disconnected. Nothing is sent later. */
+  emitIfConnected: <Name extends keyof ClientEvents & string>(
+    name: Name,
+    ...args: Parameters<ClientEvents[Name]>
+  ) => void
+  close: () => void
+}
+
+/** Opens a connection that comes back after anything but `close` or a refused session. */
+export function openSocket<ServerEvents extends EventMap, ClientEvents extends EventMap>({
+  apiUrl,
+  token,
+  onSessionRefused,
+  now,
+  reconnectDelayMs = RECONNECT_DELAY_MS,
+  responseTimeoutMs = RESPONSE_TIMEOUT_MS,
+}: SocketOptions): SocketConnection<ServerEvents, ClientEvents> {
+  const socket = io(apiUrl, {
+    auth: { token } satisfies SocketAuth,
+    transports: ['websocket'],
+    forceNew: true,
+    timeout: responseTimeoutMs,
+    reconnectionDelay: reconnectDelayMs,
+    reconnectionDelayMax: MAX_RECONNECT_DELAY_MS,
+  })
+  const clock = createServerClock(now)
+  let pendingMeasurement: Promise<void> | null = null
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined
+  let rejectionCount = 0
+
+  function reconnect() {
+    clearTimeout(reconnectTimer)
+    socket.disconnect().connect()
+  }
+
+  function scheduleReconnect(delayMs: number) {
+    clearTimeout(reconnectTimer)
+    reconnectTimer = setTimeout(reconnect, delayMs)
+  }
+
+  // Socket.IO reconnects after a transport failure, but not after the server turned it away.
+  function handleRejection() {
+    const delayMs = Math.min(reconnectDelayMs * 2 ** rejectionCount++, MAX_RECONNECT_DELAY_MS)
+    scheduleReconnect(delayMs * (0.5 + Math.random()))
+  }
+
+  async function fetchServerTime() {
+    const reply: ClockSyncReply = await socket.timeout(responseTimeoutMs).emitWithAck('clock:sync')
+    return reply.serverTime
+  }
+
+  function measureClock() {
+    pendingMeasurement ??= clock
+      .measure(fetchServerTime)
+      .catch(() => {
+        // No reply on an open connection: it is dead, and pings would take longer to tell.
+        if (socket.connected) reconnect()
+      })
+      .finally(() => {
+        pendingMeasurement = null
+      })
+    return pendingMeasurement
+  }
+
+  async function refreshClock() {
+    if (socket.connected && clock.isStale()) await measureClock()
+  }
+
+  socket.io.on('open', () => {
+    // Socket.IO also buffers what is emitted after a missed ping, while `connected` is still true.
+    socket.sendBuffer = []
+    // It has no timeout of its own for a handshake that the server never answers.
+    scheduleReconnect(responseTimeoutMs)
+  })
+  // Pings arrive even while Android holds back the timers of an app in the background.
+  socket.io.on('ping', refreshClock)
+
+  socket.on('connect', () => {
+    clearTimeout(reconnectTimer)
+    rejectionCount = 0
+    void measureClock()
+  })
+  socket.on('disconnect', (reason) => {
+    if (reason === 'io server disconnect') handleRejection()
+  })
+  socket.on('connect_error', ({ data }: Error & { data?: unknown }) => {
+    if (isErrorResponse(data) && data.code === 'unauthenticated') {
+      close()
+      onSessionRefused()
+    } else if (!socket.active) {
+      handleRejection()
+    }
+  })
+
+  const clockTimer = setInterval(refreshClock, CLOCK_CHECK_INTERVAL_MS)
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (state !== 'active') return
+    if (socket.connected) void measureClock()
+    else reconnect()
+  })
+
+  function close() {
+    clearTimeout(reconnectTimer)
+    clearInterval(clockTimer)
+    appStateSubscription.remove()
+    socket.disconnect()
+  }
+
+  return {
+    socket: socket as Socket<ServerEvents, ClientEvents>,
+    clock,
+    refreshClock,
+    emitIfConnected(name, ...args) {
+      if (socket.connected) socket.emit<string>(name, ...args)
+    },
+    close,
+  }
+}

@@ -1,0 +1,59 @@
+import type { QueryClient } from '@tanstack/react-query'
+
+import { client } from '@/api/generated/client.gen'
+import { configureHttpClient } from '@/api/http-client'
+import { persistQueryCache } from '@/api/query-client'
+import type { Services } from '@/services/services'
+
+import { clearSession, type Session, useSessionStore } from './session-store'
+import { useSettingsStore } from './settings-store'
+import { restoreStore } from './store-persistence'
+
+/** Points the generated client at the server, with the token of whichever session is current. */
+export function connectHttpClient(apiUrl: string): void {
+  configureHttpClient(client, {
+    apiUrl,
+    getToken: () => useSessionStore.getState().session?.token,
+    onSessionRefused() {
+      // The Hub runtime ends a refused Hub session itself, once no sound is playing.
+      if (useSessionStore.getState().session?.kind === 'user') clearSession()
+    },
+  })
+}
+
+/**
+ * Restores the session, the settings and the last fetched lists, with no network. Resolves to a
+ * function that stops storing the lists.
+ */
+export async function restoreAppState(
+  { apiUrl, secureStorage, storage }: Services,
+  queryClient: QueryClient,
+): Promise<() => void> {
+  connectHttpClient(apiUrl)
+  await Promise.all([
+    restoreStore(useSessionStore, secureStorage),
+    restoreStore(useSettingsStore, storage),
+  ])
+
+  const ownerId = getOwnerId(useSessionStore.getState().session)
+  let persistence = persistQueryCache(queryClient, storage, ownerId)
+  await persistence.restored
+
+  const unsubscribe = useSessionStore.subscribe(({ session }, previous) => {
+    if (getOwnerId(session) === getOwnerId(previous.session)) return
+    // Cleared while still subscribed, so that the empty cache overwrites the stored one.
+    queryClient.clear()
+    persistence.stop()
+    persistence = persistQueryCache(queryClient, storage, getOwnerId(session))
+  })
+
+  return () => {
+    unsubscribe()
+    persistence.stop()
+  }
+}
+
+function getOwnerId(session: Session | null): string | null {
+  if (!session) return null
+  return session.kind === 'user' ? session.user.id : session.hubId
+}
