@@ -3,7 +3,10 @@ import type { Services } from '@/services/services'
 
 import { createPreviewAudioSession } from './stand-ins/audio-session'
 import { previewBattery } from './stand-ins/battery'
+import { dialogs } from './stand-ins/dialogs'
 import { PreviewOutputPicker } from './stand-ins/PreviewOutputPicker'
+import { SheetPresenter } from './stand-ins/sheet-presenter'
+import { TabNavigator } from './stand-ins/tab-navigator'
 import { createTabStorage } from './stand-ins/tab-storage'
 
 export function createPreviewServices(): Services {
@@ -14,6 +17,9 @@ export function createPreviewServices(): Services {
       process.env.EXPO_PUBLIC_API_URL ??
       'http://localhost:8000',
     deviceKind: 'phone',
+    dialogs,
+    SheetPresenter,
+    TabNavigator,
     storage: createTabStorage('storage'),
     secureStorage: createTabStorage('secureStorage'),
     // expo-audio also runs in a browser, so the preview uses the phone's player.

@@ -1,12 +1,18 @@
 import type { Services } from '@/services/services'
 
+import { SheetPresenter } from '../dev/stand-ins/sheet-presenter'
+import { createFakeDialogs } from './fakes/dialogs'
 import { FakeOutputPicker } from './fakes/FakeOutputPicker'
 import { createMemoryStorage } from './fakes/memory-storage'
+import { FakeTabNavigator } from './fakes/tab-navigator'
 
 export function createTestServices(overrides: Partial<Services> = {}): Services {
   return {
     apiUrl: 'http://api.test',
     deviceKind: 'phone',
+    dialogs: createFakeDialogs(),
+    SheetPresenter,
+    TabNavigator: FakeTabNavigator,
     storage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
     OutputPicker: FakeOutputPicker,

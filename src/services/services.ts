@@ -1,8 +1,13 @@
+import type { ComponentType } from 'react'
+
 import type { AudioSession } from './audio-session'
 import type { Battery } from './battery'
+import type { Dialogs } from './dialogs'
 import type { KeyValueStorage } from './key-value-storage'
 import type { OutputPicker } from './output-picker'
+import type { SheetPresenterProps } from './sheet-presenter'
 import type { CreateSoundPlayer } from './sound-player'
+import type { TabNavigatorProps } from './tab-navigator'
 
 export type DeviceKind = 'phone' | 'tablet'
 
@@ -11,6 +16,9 @@ export type Services = {
   /** Base URL of the server, for HTTP and Socket.IO. */
   apiUrl: string
   deviceKind: DeviceKind
+  dialogs: Dialogs
+  SheetPresenter: ComponentType<SheetPresenterProps>
+  TabNavigator: ComponentType<TabNavigatorProps>
   storage: KeyValueStorage
   /** The keychain. Readable while the phone is locked, once it has been unlocked after boot. */
   secureStorage: KeyValueStorage

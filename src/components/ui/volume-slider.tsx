@@ -86,7 +86,8 @@ export function VolumeSlider({
     <GestureDetector gesture={panGesture}>
       <View
         accessible
-        role="slider"
+        // `role="slider"` does not set the adjustable trait on iOS.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-busy={isPending}
         aria-disabled={isDisabled}
