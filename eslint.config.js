@@ -13,6 +13,7 @@ const LAYERS = [
   ['src/components/common'],
   ['src/remote'],
   ['src/components/ui', 'src/components/artwork', 'src/theme'],
+  ['src/hub'],
   ['src/stores'],
   ['src/api', 'src/services'],
   ['src/playback', 'src/lib'],

@@ -1,9 +1,12 @@
 import type { Services } from '@/services/services'
 
 import { SheetPresenter } from '../dev/stand-ins/sheet-presenter'
+import { createFakeAudioSession } from './fakes/audio-session'
+import { createFakeBattery } from './fakes/battery'
 import { createFakeDialogs } from './fakes/dialogs'
 import { FakeOutputPicker } from './fakes/FakeOutputPicker'
 import { createMemoryStorage } from './fakes/memory-storage'
+import { createFakeSoundPlayers } from './fakes/sound-players'
 import { FakeTabNavigator } from './fakes/tab-navigator'
 
 export function createTestServices(overrides: Partial<Services> = {}): Services {
@@ -16,6 +19,9 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     storage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
     OutputPicker: FakeOutputPicker,
+    createSoundPlayer: createFakeSoundPlayers().createSoundPlayer,
+    audioSession: createFakeAudioSession(),
+    battery: createFakeBattery(),
     ...overrides,
   }
 }

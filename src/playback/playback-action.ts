@@ -1,3 +1,5 @@
+import type { ActionOrigin, PlaybackLimits } from './playback-state'
+
 /** What a person can ask for, on a Remote or on the Hub. */
 export type PlaybackCommand =
   | { type: 'play'; soundId?: string | null }
@@ -7,13 +9,19 @@ export type PlaybackCommand =
   | { type: 'next' }
   | { type: 'addTime'; minutes: number }
   | { type: 'setVolume'; volume: number }
-  | { type: 'setTimer'; timerMin?: number | null; allNight?: boolean }
+  | { type: 'setTimer'; timerMin: number | null; allNight: boolean }
 
 /** What the Hub observes. */
-export type PlaybackEvent =
-  | { type: 'tick' }
-  | { type: 'setFade'; fadeSec: number }
-  | { type: 'setInterrupted'; isInterrupted: boolean }
-  | { type: 'soundFailed' }
+type PlaybackEvent =
+  { type: 'tick' } | { type: 'setInterrupted'; isInterrupted: boolean } | { type: 'soundFailed' }
 
 export type PlaybackAction = PlaybackCommand | PlaybackEvent
+
+export interface PlaybackContext {
+  nowMs: number
+  origin: ActionOrigin
+  limits: PlaybackLimits
+  /** The configured fade length. */
+  fadeSec: number
+  getNextSoundId(soundId: string): string
+}

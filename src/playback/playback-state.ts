@@ -1,3 +1,5 @@
+import { DEFAULT_SOUND_ID } from '@/lib/bundled-sounds'
+
 export type PlaybackStatus = 'idle' | 'playing' | 'fading' | 'paused'
 
 /** Where a person acted. */
@@ -30,8 +32,7 @@ export interface PlaybackLimits {
   isAllNightAllowed: boolean
 }
 
-export const DEFAULT_SOUND_ID = 'white-noise'
-export const DEFAULT_TIMER_MIN = 30
+const DEFAULT_TIMER_MIN = 30
 export const DEFAULT_FADE_SEC = 60
 
 export const FREE_LIMITS: PlaybackLimits = { maxTimerMin: 30, isAllNightAllowed: false }

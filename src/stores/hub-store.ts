@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand'
 
-import type { HubConfig, PairRequest } from '@/api/generated/types.gen'
+import type { HubConfig, PairRequestEvent } from '@/api/generated/types.gen'
 import { INITIAL_PLAYBACK, isPlaybackActive, type PlaybackState } from '@/playback/playback-state'
 import type { AudioOutput } from '@/services/audio-session'
 import type { BatteryStatus } from '@/services/battery'
@@ -24,7 +24,7 @@ export interface HubState {
   connection: HubConnectionStatus
   device: HubDeviceStatus
   /** A claim from another network that awaits a confirming tap. */
-  pairingRequest: PairRequest | null
+  pairingRequest: PairRequestEvent | null
 }
 
 export type HubStore = StoreApi<HubState>

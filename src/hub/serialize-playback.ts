@@ -1,0 +1,12 @@
+import type { PlaybackState as WirePlaybackState } from '@/api/generated/types.gen'
+import type { PlaybackState } from '@/playback/playback-state'
+
+/** Converts the Hub's times to server time. `serverOffsetMs` is server time minus Hub time. */
+export function serializePlayback(state: PlaybackState, serverOffsetMs: number): WirePlaybackState {
+  const formatServerTime = (timeMs: number) => new Date(timeMs + serverOffsetMs).toISOString()
+  return {
+    ...state,
+    endsAt: state.endsAt === null ? null : formatServerTime(state.endsAt),
+    updatedAt: formatServerTime(state.updatedAt),
+  }
+}

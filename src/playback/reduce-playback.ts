@@ -1,0 +1,104 @@
+import { shallow } from 'zustand/vanilla/shallow'
+
+import { DEFAULT_SOUND_ID } from '@/lib/bundled-sounds'
+import { clamp } from '@/lib/clamp'
+
+import { getCommandRefusal } from './get-command-refusal'
+import { getRemainingMs } from './get-remaining-ms'
+import type { PlaybackAction, PlaybackContext } from './playback-action'
+import { isPlaybackActive, type PlaybackState } from './playback-state'
+import {
+  adoptFade,
+  advanceTimer,
+  applyLimits,
+  getAddableMs,
+  restartTimer,
+  setRemainingMs,
+  stopPlayback,
+} from './sleep-timer'
+
+/** Returns `state` itself when nothing changes, and otherwise a state with the next revision. */
+export function reducePlayback(
+  state: PlaybackState,
+  action: PlaybackAction,
+  context: PlaybackContext,
+): PlaybackState {
+  const current = applyContext(state, context)
+  const isRefused = getCommandRefusal(current, action, context) !== null
+  const next = isRefused ? current : applyContext(applyAction(current, action, context), context)
+  if (shallow(state, next)) return state
+  return { ...next, revision: state.revision + 1, updatedAt: context.nowMs }
+}
+
+function applyContext(state: PlaybackState, context: PlaybackContext): PlaybackState {
+  const { nowMs, fadeSec, limits } = context
+  const advanced = advanceTimer(state, nowMs)
+  return applyLimits(advanceTimer(adoptFade(advanced, fadeSec, nowMs), nowMs), limits)
+}
+
+function applyAction(
+  state: PlaybackState,
+  action: PlaybackAction,
+  context: PlaybackContext,
+): PlaybackState {
+  switch (action.type) {
+    case 'play':
+      return startPlayback({ ...state, soundId: action.soundId ?? state.soundId }, context)
+    case 'resume':
+      return startPlayback(state, context)
+    case 'pause':
+      return pausePlayback(state, context)
+    case 'stop':
+      return stopPlayback(state)
+    case 'next':
+      return { ...state, soundId: context.getNextSoundId(state.soundId) }
+    case 'addTime':
+      return addTime(state, action.minutes, context)
+    case 'setVolume':
+      return { ...state, volume: clamp(action.volume, 0, 1) }
+    case 'setTimer':
+      return setTimer(state, action.timerMin, context)
+    case 'setInterrupted':
+      return { ...state, isInterrupted: action.isInterrupted && isPlaybackActive(state) }
+    case 'soundFailed':
+      return { ...state, soundId: DEFAULT_SOUND_ID }
+    case 'tick':
+      return state
+  }
+}
+
+/** Starts the chosen timer from idle, continues a paused one and leaves a running one alone. */
+function startPlayback(state: PlaybackState, { nowMs }: PlaybackContext): PlaybackState {
+  if (isPlaybackActive(state)) return state
+  const playing: PlaybackState = { ...state, status: 'playing', pausedBy: null }
+  if (state.status === 'idle') return restartTimer(playing, nowMs)
+  return setRemainingMs(playing, state.remainingMs, nowMs)
+}
+
+function pausePlayback(state: PlaybackState, { nowMs, origin }: PlaybackContext): PlaybackState {
+  if (!isPlaybackActive(state)) return state
+  const paused: PlaybackState = {
+    ...state,
+    status: 'paused',
+    pausedBy: origin,
+    isInterrupted: false,
+  }
+  return setRemainingMs(paused, getRemainingMs(state, nowMs), nowMs)
+}
+
+function addTime(state: PlaybackState, minutes: number, context: PlaybackContext): PlaybackState {
+  const remainingMs = getRemainingMs(state, context.nowMs)
+  if (remainingMs === null || state.durationMs === null) return state
+  const addedMs = getAddableMs(remainingMs, minutes, context.limits)
+  const extended = { ...state, durationMs: state.durationMs + addedMs }
+  return setRemainingMs(extended, remainingMs + addedMs, context.nowMs)
+}
+
+function setTimer(
+  state: PlaybackState,
+  timerMin: number | null,
+  { nowMs }: PlaybackContext,
+): PlaybackState {
+  const chosen = { ...state, timerMin, allNight: timerMin === null }
+  return state.status === 'idle' ? chosen : restartTimer(chosen, nowMs)
+}
