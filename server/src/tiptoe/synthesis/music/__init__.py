@@ -1,0 +1,1 @@
+"""Lullabies: notation, arrangement, instruments and the composer."""
