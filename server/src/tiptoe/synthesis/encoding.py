@@ -44,8 +44,8 @@ def encode_m4a(samples: Samples) -> bytes:
     buffer = io.BytesIO()
     with av.open(buffer, "w", format="ipod", options={"fflags": "+bitexact"}) as container:
         stream = container.add_stream("aac", rate=SAMPLE_RATE, layout="mono")
-        stream.bit_rate = _AAC_BIT_RATE
-        stream.options = {"aac_coder": "fast"}
+        stream.cctx.bit_rate = _AAC_BIT_RATE
+        stream.cctx.options = {"aac_coder": "fast"}
         planes = np.ascontiguousarray(samples[np.newaxis], dtype=np.float32)
         frame = av.AudioFrame.from_ndarray(planes, format="fltp", layout="mono")
         frame.sample_rate = SAMPLE_RATE

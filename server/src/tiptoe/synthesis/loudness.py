@@ -103,13 +103,14 @@ def measure_true_peak(samples: Samples) -> float:
         chunk = padded[start : start + _PEAK_CHUNK_SIZE + 2 * _PEAK_CHUNK_MARGIN]
         oversampled = signal.resample_poly(chunk, _OVERSAMPLING_FACTOR, 1)
         peaks.append(np.abs(oversampled[margin:-margin]).max())
-    return float(convert_power_to_db(np.max(peaks) ** 2))
+    return float(convert_power_to_db(np.array(peaks) ** 2).max())
 
 
 def measure_phone_speaker_loss(samples: Samples) -> float:
     """Return the power lost in dB through a 4th-order 500 Hz high-pass."""
     filtered = signal.sosfilt(_PHONE_SPEAKER, samples)
-    return float(convert_power_to_db(np.var(samples)) - convert_power_to_db(np.var(filtered)))
+    input_db, output_db = convert_power_to_db(np.array([np.var(samples), np.var(filtered)]))
+    return float(input_db - output_db)
 
 
 def measure_loudness(samples: Samples) -> Loudness:

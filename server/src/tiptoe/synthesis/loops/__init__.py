@@ -1,0 +1,1 @@
+"""Seamless loops. Each render function takes a random generator and returns unlevelled audio."""
