@@ -1,0 +1,9 @@
+import { HubPlayerContainer } from '@/features/hub-player/HubPlayerContainer'
+import { HubPairingContainer } from '@/features/pairing/HubPairingContainer'
+import { useHubState } from '@/hub/hub-runtime-context'
+import { selectHubScreen } from '@/stores/hub-store'
+
+export default function HubRoute() {
+  const screen = useHubState(selectHubScreen)
+  return screen === 'playing' ? <HubPlayerContainer /> : <HubPairingContainer />
+}

@@ -1,0 +1,48 @@
+import Hourglass from 'lucide-react-native/icons/hourglass'
+import Plug from 'lucide-react-native/icons/plug'
+import VolumeX from 'lucide-react-native/icons/volume-x'
+import { StyleSheet, View } from 'react-native'
+
+import { Text } from '@/components/ui/text'
+import type { HubDeviceStatus } from '@/stores/hub-store'
+import { radius, sizes, spacing } from '@/theme/tokens'
+import { useTheme } from '@/theme/use-theme'
+
+type HubNoticesProps = { device: HubDeviceStatus; isInterrupted: boolean }
+
+export function HubNotices({ device, isInterrupted }: HubNoticesProps) {
+  const { colors } = useTheme()
+  const notices = [
+    { isShown: isInterrupted, Icon: Hourglass, text: 'The sound will resume by itself' },
+    { isShown: device.isMuted, Icon: VolumeX, text: 'Muted. Press the volume-up button' },
+    { isShown: !device.charging, Icon: Plug, text: 'Keep open & plugged in' },
+  ].filter((notice) => notice.isShown)
+
+  return (
+    <View role="status" aria-live="polite" style={styles.notices}>
+      {notices.map(({ Icon, text }) => (
+        <View key={text} style={[styles.notice, { backgroundColor: colors.fill }]}>
+          <Icon color={colors.text} size={18} />
+          <Text variant="label" style={styles.text}>
+            {text}
+          </Text>
+        </View>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  notices: { gap: spacing.sm, minHeight: sizes.target },
+  notice: {
+    alignItems: 'center',
+    borderRadius: radius.button,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    justifyContent: 'center',
+    minHeight: sizes.target,
+    paddingHorizontal: spacing.row,
+    paddingVertical: spacing.sm,
+  },
+  text: { flexShrink: 1 },
+})

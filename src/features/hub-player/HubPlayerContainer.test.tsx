@@ -1,0 +1,217 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { Profiler } from 'react'
+import { BackHandler, Platform } from 'react-native'
+import {
+  createGestureController,
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils'
+
+import { HubRuntimeContext } from '@/hub/hub-runtime-context'
+import { INITIAL_PLAYBACK } from '@/playback/playback-state'
+import { createHubStore, type HubState } from '@/stores/hub-store'
+
+import { renderWithProviders } from '../../../test/render-with-providers'
+import { HubPlayerContainer } from './HubPlayerContainer'
+
+const UNPAIR_BUTTON = ['button', { name: 'Unpair' }] as const
+
+async function renderHubPlayer(state: Partial<HubState> = {}) {
+  const store = createHubStore()
+  store.setState({
+    config: { nursery: { id: 'nursery-1', name: 'Nursery A' } } as HubState['config'],
+    connection: 'offline',
+    playback: {
+      ...INITIAL_PLAYBACK,
+      status: 'playing',
+      endsAt: Date.now() + 600_000,
+      durationMs: 1_800_000,
+    },
+    ...state,
+  })
+  const runtime = { store, dispatch: jest.fn(), unpair: jest.fn() }
+  const onRender = jest.fn()
+  await renderWithProviders(
+    <HubRuntimeContext value={runtime as never}>
+      <Profiler id="hub-player" onRender={onRender}>
+        <HubPlayerContainer />
+      </Profiler>
+    </HubRuntimeContext>,
+  )
+  return { runtime, onRender }
+}
+
+async function advanceSeconds(secondCount: number) {
+  for (let index = 0; index < secondCount * 4; index += 1) {
+    await act(() => jest.advanceTimersByTime(250))
+  }
+}
+
+function touchScreen() {
+  return act(() => {
+    const gesture = createGestureController('hub-long-press')
+    gesture.begin()
+    gesture.fail()
+  })
+}
+
+function holdScreen() {
+  return act(() => fireGestureHandler(getByGestureTestId('hub-long-press')))
+}
+
+beforeEach(() => jest.useFakeTimers())
+afterEach(() => jest.restoreAllMocks())
+
+describe('playback', () => {
+  it('counts down', async () => {
+    await renderHubPlayer()
+
+    await advanceSeconds(3)
+
+    expect(screen.getByText('9:57')).toBeOnTheScreen()
+  })
+
+  it('renders once a second', async () => {
+    const { onRender } = await renderHubPlayer()
+    await advanceSeconds(1)
+    onRender.mockClear()
+
+    await advanceSeconds(10)
+
+    expect(onRender).toHaveBeenCalledTimes(10)
+  })
+
+  it.each([
+    ['idle', 'Play', 'play'],
+    ['playing', 'Pause', 'pause'],
+    ['fading', 'Pause', 'pause'],
+    ['paused', 'Resume', 'resume'],
+  ] as const)('while %s and offline, %s sends %s', async (status, name, type) => {
+    const { runtime } = await renderHubPlayer({ playback: { ...INITIAL_PLAYBACK, status } })
+
+    await fireEvent.press(screen.getByRole('button', { name }))
+
+    expect(runtime.dispatch).toHaveBeenCalledWith({ type })
+  })
+})
+
+describe('volume and output', () => {
+  it('appear on a touch', async () => {
+    await renderHubPlayer()
+
+    await touchScreen()
+
+    expect(screen.getByLabelText('Volume')).toBeOnTheScreen()
+    expect(screen.getByRole('button', { name: 'Change output, now Speaker' })).toBeEnabled()
+  })
+
+  it('disappear when untouched', async () => {
+    await renderHubPlayer()
+    await touchScreen()
+
+    await advanceSeconds(8)
+
+    expect(screen.queryByLabelText('Volume')).toBeNull()
+    expect(screen.queryByRole('button', { name: /Change output/ })).toBeNull()
+  })
+
+  it('stay while the screen is being touched', async () => {
+    await renderHubPlayer()
+    await touchScreen()
+    await advanceSeconds(6)
+
+    await touchScreen()
+    await advanceSeconds(6)
+
+    expect(screen.getByLabelText('Volume')).toBeOnTheScreen()
+  })
+
+  it('send a volume change to the runtime', async () => {
+    const { runtime } = await renderHubPlayer()
+    await touchScreen()
+
+    await fireEvent(screen.getByLabelText('Volume'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'decrement' },
+    })
+
+    expect(runtime.dispatch).toHaveBeenCalledWith({ type: 'setVolume', volume: 0.45 })
+  })
+})
+
+describe('unpairing', () => {
+  it('needs a press of 3 seconds', async () => {
+    await renderHubPlayer()
+
+    expect(getByGestureTestId('hub-long-press').config).toMatchObject({ minDurationMs: 3_000 })
+  })
+
+  it('only asks when the screen is held', async () => {
+    const { runtime } = await renderHubPlayer()
+
+    await holdScreen()
+
+    expect(screen.getByRole(...UNPAIR_BUTTON)).toBeOnTheScreen()
+    expect(runtime.unpair).not.toHaveBeenCalled()
+  })
+
+  it('closes the confirmation by itself, even while a toddler keeps touching', async () => {
+    const { runtime } = await renderHubPlayer()
+    await holdScreen()
+
+    await advanceSeconds(4)
+    await touchScreen()
+    await advanceSeconds(2)
+
+    expect(screen.queryByRole(...UNPAIR_BUTTON)).toBeNull()
+    expect(runtime.unpair).not.toHaveBeenCalled()
+  })
+
+  it('unpairs when confirmed', async () => {
+    const { runtime } = await renderHubPlayer()
+    await holdScreen()
+
+    await fireEvent.press(screen.getByRole(...UNPAIR_BUTTON))
+
+    expect(runtime.unpair).toHaveBeenCalledTimes(1)
+  })
+
+  it('is offered as an accessibility action', async () => {
+    await renderHubPlayer()
+
+    await fireEvent(
+      screen.getByText('Hold for 3 seconds to unpair').parent!,
+      'accessibilityAction',
+      {
+        nativeEvent: { actionName: 'unpair' },
+      },
+    )
+
+    expect(screen.getByRole(...UNPAIR_BUTTON)).toBeOnTheScreen()
+  })
+
+  it('is not offered on a Hub that is already unpaired', async () => {
+    await renderHubPlayer({ config: null })
+
+    await holdScreen()
+
+    expect(screen.queryByRole(...UNPAIR_BUTTON)).toBeNull()
+  })
+})
+
+it('asks to be plugged in while on battery', async () => {
+  await renderHubPlayer({
+    device: { batteryPct: 64, charging: false, output: 'speaker', isMuted: false },
+  })
+
+  expect(screen.getByText('Keep open & plugged in')).toBeOnTheScreen()
+})
+
+it('consumes the Android back button', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android')
+  const addListener = jest.spyOn(BackHandler, 'addEventListener')
+  await renderHubPlayer()
+
+  const isConsumed = addListener.mock.lastCall?.[1]({} as never)
+
+  expect(isConsumed).toBe(true)
+})

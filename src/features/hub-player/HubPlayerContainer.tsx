@@ -1,0 +1,59 @@
+import { useKeepAwake } from 'expo-keep-awake'
+import { StatusBar } from 'expo-status-bar'
+import { useEffect } from 'react'
+import { BackHandler, Platform } from 'react-native'
+
+import { useHubRuntime, useHubState } from '@/hub/hub-runtime-context'
+import { useNow } from '@/lib/use-now'
+import { useServices } from '@/services/services-context'
+
+import { HubPlayerView } from './HubPlayerView'
+import { useScreenMode } from './use-screen-mode'
+
+function useBlockedBackButton(): void {
+  useEffect(() => {
+    if (Platform.OS !== 'android') return
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true)
+    return () => subscription.remove()
+  }, [])
+}
+
+export function HubPlayerContainer() {
+  const { OutputPicker } = useServices()
+  const runtime = useHubRuntime()
+  const playback = useHubState((state) => state.playback)
+  const nurseryName = useHubState((state) => state.config?.nursery?.name ?? null)
+  const connection = useHubState((state) => state.connection)
+  const device = useHubState((state) => state.device)
+  const nowMs = useNow()
+  const { mode, showControls, showUnpair, hideUnpair } = useScreenMode()
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
+  useBlockedBackButton()
+
+  return (
+    <>
+      <StatusBar hidden />
+      <HubPlayerView
+        playback={playback}
+        nowMs={nowMs}
+        nurseryName={nurseryName}
+        connection={connection}
+        device={device}
+        mode={mode}
+        OutputPicker={OutputPicker}
+        onTransport={(type) => runtime.dispatch({ type })}
+        onVolumeChange={(volume) => {
+          showControls()
+          runtime.dispatch({ type: 'setVolume', volume })
+        }}
+        onTouch={showControls}
+        onUnpairRequest={showUnpair}
+        onUnpairCancel={hideUnpair}
+        onUnpair={() => {
+          hideUnpair()
+          runtime.unpair()
+        }}
+      />
+    </>
+  )
+}
