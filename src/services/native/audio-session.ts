@@ -3,7 +3,7 @@ import { setAudioModeAsync } from 'expo-audio'
 import { Platform } from 'react-native'
 import { AudioManager, PlaybackNotificationManager } from 'react-native-audio-api'
 
-import { audioRouteModule } from '../../../modules/audio-route'
+import { type AudioRoute, audioRouteModule } from '../../../modules/audio-route'
 import type { AudioSession, AudioSessionEvent } from '../audio-session'
 import { updateLockScreen } from './lock-screen'
 
@@ -23,10 +23,14 @@ export function createAudioSession(): AudioSession {
     if (isLockScreenShown) emit({ type })
   }
 
+  function emitSystemVolume({ systemVolume }: AudioRoute): void {
+    emit({ type: 'systemVolumeChanged', systemVolume })
+  }
+
   function reportRoute(): void {
-    audioRouteModule.getRoute().then(({ output, systemVolume }) => {
-      emit({ type: 'outputChanged', output })
-      emit({ type: 'systemVolumeChanged', systemVolume })
+    audioRouteModule.getRoute().then((route) => {
+      emit({ type: 'outputChanged', output: route.output })
+      emitSystemVolume(route)
     }, captureException)
   }
 
@@ -77,8 +81,9 @@ export function createAudioSession(): AudioSession {
       await AudioManager.setAudioSessionActivity(true)
       // On Android this call is the focus request.
       AudioManager.observeAudioInterruptions(true)
-      // iOS does not update the route or the volume of an inactive session.
-      reportRoute()
+      // iOS does not update the volume of an inactive session. The output is not reported here,
+      // because a listener may answer `outputChanged` by activating again.
+      audioRouteModule.getRoute().then(emitSystemVolume, captureException)
     },
     setNowPlaying(nowPlaying) {
       isLockScreenShown = nowPlaying !== null
