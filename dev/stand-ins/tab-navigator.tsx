@@ -9,11 +9,14 @@ export function TabNavigator({ tabs }: TabNavigatorProps) {
     <Tabs
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <TabSafeArea>{children}</TabSafeArea>}
-      tabBar={({ state, navigation }) => (
+      tabBar={({ state, navigateToTab }) => (
         <TabBar
           tabs={tabs}
           selectedName={state.routes[state.index]?.name}
-          onSelect={(name) => navigation.navigate(name)}
+          onSelect={(name) => {
+            const route = state.routes.find((candidate) => candidate.name === name)
+            if (route) navigateToTab(route.key)
+          }}
         />
       )}
     >
