@@ -27,5 +27,9 @@ export function createPreviewServices(): Services {
     audioSession: createPreviewAudioSession(),
     OutputPicker: PreviewOutputPicker,
     battery: previewBattery,
+    reportError: console.error,
+    setNativeColorScheme(scheme) {
+      document.documentElement.style.colorScheme = scheme === 'system' ? 'light dark' : scheme
+    },
   }
 }

@@ -22,6 +22,8 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     createSoundPlayer: createFakeSoundPlayers().createSoundPlayer,
     audioSession: createFakeAudioSession(),
     battery: createFakeBattery(),
+    reportError: jest.fn(),
+    setNativeColorScheme: jest.fn(),
     ...overrides,
   }
 }

@@ -26,4 +26,8 @@ export type Services = {
   audioSession: AudioSession
   OutputPicker: OutputPicker
   battery: Battery
+  /** Sends a caught error to crash reporting. */
+  reportError: (error: unknown) => void
+  /** Sets the colours of what the system draws: alerts, sheets, the tab bar. */
+  setNativeColorScheme: (scheme: 'dark' | 'light' | 'system') => void
 }

@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { DeviceType, deviceType } from 'expo-device'
+import { Appearance } from 'react-native'
 
 import type { Services } from '../services'
 import { createAudioSession } from './audio-session'
 import { battery } from './battery'
+import { startCrashReporter } from './crash-reporter'
 import { dialogs } from './dialogs'
 import { secureStorage } from './secure-storage'
 import { SheetPresenter } from './sheet-presenter'
@@ -13,6 +15,8 @@ import { TabNavigator } from './tab-navigator'
 
 export function createNativeServices(): Services {
   return {
+    // First, so that a failure in any other service is reported.
+    reportError: startCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
     apiUrl: process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:8000',
     deviceKind: deviceType === DeviceType.TABLET ? 'tablet' : 'phone',
     dialogs,
@@ -24,5 +28,7 @@ export function createNativeServices(): Services {
     audioSession: createAudioSession(),
     OutputPicker: SystemOutputPicker,
     battery,
+    setNativeColorScheme: (scheme) =>
+      Appearance.setColorScheme(scheme === 'system' ? 'auto' : scheme),
   }
 }
