@@ -1,13 +1,7 @@
 import { EventEmitter, once } from 'node:events'
 
-import type {
-  CommandEvent,
-  CommandRefusal,
-  CommandRequest,
-  CommandSuccess,
-} from '@/api/generated/types.gen'
-
-export type CommandAnswer = CommandSuccess | CommandRefusal
+import type { CommandEvent, CommandRequest } from '@/api/generated/types.gen'
+import type { CommandAnswer } from '@/hub/hub-socket'
 
 /**
  * `ack` delivers at once, `delay` holds commands until the mode is set to `ack`, `drop` never

@@ -15,9 +15,10 @@ import type {
   NurseryDetails,
   PlaybackState,
 } from '@/api/generated/types.gen'
+import type { CommandAnswer } from '@/hub/hub-socket'
 import { DEFAULT_FADE_SEC, FREE_LIMITS } from '@/playback/playback-state'
 
-import { type CommandAnswer, type CommandMode, createCommandRelay } from './command-relay'
+import { type CommandMode, createCommandRelay } from './command-relay'
 import { createErrorBody, createRequestListener, type RouteResponse } from './http-routes'
 import { createVirtualHub } from './virtual-hub'
 

@@ -4,13 +4,12 @@ import type {
   HubConfig,
   PlaybackState as WirePlaybackState,
 } from '@/api/generated/types.gen'
+import type { CommandAnswer } from '@/hub/hub-socket'
 import { serializePlayback } from '@/hub/serialize-playback'
 import { bundledSoundLibrary } from '@/hub/sound-library'
 import { getCommandRefusal } from '@/playback/get-command-refusal'
 import { type ActionOrigin, INITIAL_PLAYBACK } from '@/playback/playback-state'
 import { reducePlayback } from '@/playback/reduce-playback'
-
-import type { CommandAnswer } from './command-relay'
 
 export interface VirtualHub {
   getPlayback(): WirePlaybackState

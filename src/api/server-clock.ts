@@ -9,13 +9,21 @@ export type ServerClock = {
   getOffsetMs: () => number
   /** The estimated server time in epoch milliseconds. */
   getServerNow: () => number
+  /** How far `getServerNow` can be off: half the round trip of the last measurement. */
+  getMaxErrorMs: () => number
   /** True before the first measurement, after the device's clock jumped, and when it is old. */
   isStale: () => boolean
   /** Takes a new sample. `fetchServerTime` resolves to an ISO 8601 time. */
   measure: (fetchServerTime: () => Promise<string>) => Promise<void>
 }
 
-type Sample = { offsetMs: number; wallTimeMs: number; monotonicTimeMs: number; maxAgeMs: number }
+type Sample = {
+  offsetMs: number
+  wallTimeMs: number
+  monotonicTimeMs: number
+  maxAgeMs: number
+  maxErrorMs: number
+}
 
 export function createServerClock(
   now: () => number = () => Date.now(),
@@ -28,6 +36,7 @@ export function createServerClock(
   return {
     getOffsetMs,
     getServerNow: () => now() + getOffsetMs(),
+    getMaxErrorMs: () => sample?.maxErrorMs ?? Infinity,
 
     isStale() {
       if (!sample) return true
@@ -46,6 +55,7 @@ export function createServerClock(
         offsetMs: Math.round(serverTimeMs + roundTripMs / 2 - wallTimeMs),
         wallTimeMs,
         monotonicTimeMs,
+        maxErrorMs: roundTripMs / 2,
         maxAgeMs: roundTripMs > SLOW_ROUND_TRIP_MS ? MAX_SLOW_SAMPLE_AGE_MS : MAX_SAMPLE_AGE_MS,
       }
     },

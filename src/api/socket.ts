@@ -19,6 +19,7 @@ type SocketOptions = {
   onSessionRefused: () => void
   /** The device's wall clock, in epoch milliseconds. */
   now?: () => number
+  monotonicNow?: () => number
   reconnectDelayMs?: number
   responseTimeoutMs?: number
 }
@@ -43,6 +44,7 @@ export function openSocket<ServerEvents extends EventMap, ClientEvents extends E
   token,
   onSessionRefused,
   now,
+  monotonicNow,
   reconnectDelayMs = RECONNECT_DELAY_MS,
   responseTimeoutMs = RESPONSE_TIMEOUT_MS,
 }: SocketOptions): SocketConnection<ServerEvents, ClientEvents> {
@@ -54,7 +56,7 @@ export function openSocket<ServerEvents extends EventMap, ClientEvents extends E
     reconnectionDelay: reconnectDelayMs,
     reconnectionDelayMax: MAX_RECONNECT_DELAY_MS,
   })
-  const clock = createServerClock(now)
+  const clock = createServerClock(now, monotonicNow)
   let pendingMeasurement: Promise<void> | null = null
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined
   let rejectionCount = 0

@@ -1,21 +1,24 @@
 import { createStore, type StoreApi } from 'zustand'
 
-import type { HubConfig, PairRequestEvent } from '@/api/generated/types.gen'
+import type { CommandRefusal, HubConfig, PairRequestEvent } from '@/api/generated/types.gen'
 import { INITIAL_PLAYBACK, isPlaybackActive, type PlaybackState } from '@/playback/playback-state'
 import type { AudioOutput } from '@/services/audio-session'
 import type { BatteryStatus } from '@/services/battery'
 
 /** `revoked` is final: the server no longer accepts this Hub's token. */
-export type HubConnectionStatus = 'offline' | 'online' | 'revoked'
+type HubConnectionStatus = 'offline' | 'online' | 'revoked'
 
 export interface HubDeviceStatus extends BatteryStatus {
   output: AudioOutput
   isMuted: boolean
 }
 
+export interface CommandOutcome {
+  id: string
+  errorCode: CommandRefusal['errorCode'] | null
+}
+
 export interface HubState {
-  /** False until the stored state has been read. */
-  isRestored: boolean
   /** The last configuration from the server, kept for offline use. Null while unpaired. */
   config: HubConfig | null
   /** True from an unpairing on the Hub until the server has recorded it. */
@@ -25,19 +28,22 @@ export interface HubState {
   device: HubDeviceStatus
   /** A claim from another network that awaits a confirming tap. */
   pairingRequest: PairRequestEvent | null
+  /** The most recent commands from the server, kept so that a retry is not applied again. */
+  commandOutcomes: CommandOutcome[]
 }
 
 export type HubStore = StoreApi<HubState>
 
-export function createHubStore(): HubStore {
+export function createHubStore(initialState: Partial<HubState> = {}): HubStore {
   return createStore<HubState>(() => ({
-    isRestored: false,
     config: null,
     isUnpairPending: false,
     playback: INITIAL_PLAYBACK,
     connection: 'offline',
     device: { batteryPct: null, charging: true, output: 'speaker', isMuted: false },
     pairingRequest: null,
+    commandOutcomes: [],
+    ...initialState,
   }))
 }
 

@@ -1,6 +1,8 @@
 import type { Battery, BatteryStatus } from '@/services/battery'
 
 export interface FakeBattery extends Battery {
+  /** What a new subscriber reads. Assigning it notifies nobody. */
+  status: BatteryStatus
   emit(status: BatteryStatus): void
 }
 
@@ -8,12 +10,17 @@ export function createFakeBattery(
   initialStatus: BatteryStatus = { batteryPct: 80, charging: true },
 ): FakeBattery {
   const listeners = new Set<(status: BatteryStatus) => void>()
-  return {
+  const battery: FakeBattery = {
+    status: initialStatus,
     subscribe(listener) {
       listeners.add(listener)
-      listener(initialStatus)
+      listener(battery.status)
       return () => listeners.delete(listener)
     },
-    emit: (status) => listeners.forEach((listener) => listener(status)),
+    emit(status) {
+      battery.status = status
+      listeners.forEach((listener) => listener(status))
+    },
   }
+  return battery
 }

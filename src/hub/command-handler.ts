@@ -1,0 +1,67 @@
+import type { CommandAction, CommandEvent } from '@/api/generated/types.gen'
+import type { CommandOutcome, HubStore } from '@/stores/hub-store'
+
+import type { CommandAnswer, HubSocket } from './hub-socket'
+import type { PlaybackEngine } from './playback-engine'
+import { serializePlayback } from './serialize-playback'
+import type { SoundLibrary } from './sound-library'
+
+const MAX_OUTCOME_COUNT = 50
+
+interface CommandHandlerOptions {
+  store: HubStore
+  engine: PlaybackEngine
+  hubSocket: HubSocket
+  soundLibrary: SoundLibrary
+}
+
+/**
+ * Applies a command at most once, and never after its deadline. A repeated id gets the first
+ * outcome; a success carries the current state, so that an old one cannot replace a newer one.
+ */
+export function createCommandHandler({
+  store,
+  engine,
+  hubSocket,
+  soundLibrary,
+}: CommandHandlerOptions): (command: CommandEvent) => Promise<CommandAnswer> {
+  function applyAction(action: CommandAction): CommandOutcome['errorCode'] {
+    if (action.type === 'play' && action.soundId && !soundLibrary.findSource(action.soundId)) {
+      return 'soundNotFound'
+    }
+    return engine.dispatch(action, 'remote')
+  }
+
+  function applyOnce({ id, action }: CommandEvent, timeLeftMs: number) {
+    const { commandOutcomes, config } = store.getState()
+    if (config === null) return 'hubNotPaired'
+    const firstOutcome = commandOutcomes.find((outcome) => outcome.id === id)
+    if (firstOutcome) return firstOutcome.errorCode
+    if (timeLeftMs <= 0) return 'commandExpired'
+
+    const errorCode = applyAction(action)
+    store.setState({
+      commandOutcomes: [...commandOutcomes, { id, errorCode }].slice(-MAX_OUTCOME_COUNT),
+    })
+    return errorCode
+  }
+
+  function getTimeLeftMs(deadline: string) {
+    const serverClock = hubSocket.clock
+    // Without a valid offset, nothing shows that the deadline is still ahead.
+    if (serverClock.isStale()) return 0
+    return Date.parse(deadline) - serverClock.getServerNow() - serverClock.getMaxErrorMs()
+  }
+
+  return async function handleCommand(command) {
+    await hubSocket.refreshClock()
+    const timeLeftMs = getTimeLeftMs(command.deadline)
+    const errorCode = applyOnce(command, timeLeftMs)
+    if (errorCode) return { errorCode }
+
+    // A player that has not started by the deadline is reported as interrupted, not as a failure:
+    // the Hub keeps trying, and a command that failed must not take effect later.
+    await engine.waitUntilSettled(Math.max(0, timeLeftMs))
+    return { playback: serializePlayback(store.getState().playback, hubSocket.clock.getOffsetMs()) }
+  }
+}

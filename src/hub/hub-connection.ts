@@ -1,0 +1,101 @@
+import { getErrorCode } from '@/api/api-error'
+import type { HubConfig } from '@/api/generated/types.gen'
+import type { HubStore } from '@/stores/hub-store'
+
+import { createCommandHandler } from './command-handler'
+import type { HubDependencies } from './hub-dependencies'
+import type { HubSocket } from './hub-socket'
+import type { PlaybackEngine } from './playback-engine'
+import { createPlaybackReporter } from './playback-reporter'
+
+/** The Hub's side of the server protocol. Playback never waits for it. */
+export interface HubConnection {
+  hubSocket: HubSocket
+  /** Sends the device status, and repeats whatever the server may have missed. */
+  sendHeartbeat(): void
+  unpair(): void
+  dispose(): void
+}
+
+export function openHubConnection(
+  store: HubStore,
+  engine: PlaybackEngine,
+  { openHubSocket, requestUnpair, soundLibrary, reportError }: HubDependencies,
+): HubConnection {
+  const hubSocket = openHubSocket(handleRevocation)
+  const { socket } = hubSocket
+  const handleCommand = createCommandHandler({ store, engine, hubSocket, soundLibrary })
+  const reporter = createPlaybackReporter(store, engine, hubSocket)
+
+  function handleRevocation() {
+    store.setState({ connection: 'revoked', config: null, isUnpairPending: false })
+  }
+
+  function sendDeviceStatus() {
+    hubSocket.emitIfConnected('hub:status', store.getState().device)
+  }
+
+  function sendSnapshot() {
+    sendDeviceStatus()
+    void reporter.reportSnapshot()
+  }
+
+  /** A failed request is repeated with the next heartbeat. */
+  async function completeUnpairing() {
+    if (!store.getState().isUnpairPending || !socket.connected) return
+    try {
+      await requestUnpair()
+    } catch (error) {
+      if (getErrorCode(error) !== 'hubNotPaired') return
+    }
+    store.setState({ isUnpairPending: false })
+  }
+
+  function handleConfig(config: HubConfig) {
+    if (config.nursery === null) return store.setState({ config: null, isUnpairPending: false })
+    const previous = store.getState()
+    if (previous.isUnpairPending) return
+    store.setState({ config, pairingRequest: null })
+    if (config.nursery.id !== previous.config?.nursery?.id) sendSnapshot()
+  }
+
+  socket.on('connect', () => {
+    store.setState({ connection: 'online' })
+    sendSnapshot()
+    void completeUnpairing()
+  })
+  socket.on('disconnect', () => store.setState({ connection: 'offline' }))
+  socket.on('hub:config', handleConfig)
+  socket.on('pair:request', (pairingRequest) => store.setState({ pairingRequest }))
+  socket.on('command', (command, acknowledge) => {
+    const answerCommand = async () => {
+      const answer = await handleCommand(command)
+      acknowledge(answer)
+      return answer
+    }
+    reporter.trackCommand(answerCommand).catch(reportError)
+  })
+
+  const unsubscribe = store.subscribe((state, previous) => {
+    if (state.device !== previous.device) sendDeviceStatus()
+    if (state.playback !== previous.playback) void reporter.reportChange()
+  })
+
+  return {
+    hubSocket,
+    sendHeartbeat() {
+      sendDeviceStatus()
+      void reporter.reportUnconfirmed()
+      void completeUnpairing()
+    },
+    unpair() {
+      if (store.getState().config === null) return
+      store.setState({ config: null, isUnpairPending: true })
+      void completeUnpairing()
+    },
+    dispose() {
+      unsubscribe()
+      hubSocket.close()
+    },
+  }
+}
