@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
+from itertools import pairwise
 from typing import Literal, TypeAlias
 
 from tiptoe.synthesis.music.instruments import Instrument
@@ -113,15 +114,21 @@ def _create_accompaniment(
         for offset, voices in _FIGURES[figure, tune.beats_per_bar].items()
     }
     change_beats = [chord.start_beat for chord in tune.chords]
-    voices_by_beat |= dict.fromkeys(change_beats, (_BASS_VOICE,))
+    for start_beat, next_beat in pairwise([*change_beats, tune.beat_count]):
+        # A chord of one beat has no time for a figure, so its tones sound with the bass.
+        is_brief = next_beat - start_beat <= 1
+        voices_by_beat[start_beat] = (_BASS_VOICE, 2, 3) if is_brief else (_BASS_VOICE,)
     for beat, voices in sorted(voices_by_beat.items()):
         voicing = _voice_chord(tune.get_chord(beat), melody_pitch)
         end_beat = next((change for change in change_beats if change > beat), tune.beat_count)
         if _BASS_VOICE in voices:
             yield "bass", Note(beat, end_beat - beat, voicing[_BASS_VOICE])
-            continue
         melody_note = tune.find_note(beat)
-        pitches = {_choose_chord_tone(voicing[1 : voice + 1], melody_note) for voice in voices}
+        pitches = {
+            _choose_chord_tone(voicing[1 : voice + 1], melody_note)
+            for voice in voices
+            if voice != _BASS_VOICE
+        }
         for pitch in sorted(pitch for pitch in pitches if pitch is not None):
             yield "accompaniment", Note(beat, end_beat - beat, pitch)
 
