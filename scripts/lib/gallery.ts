@@ -1,0 +1,106 @@
+import { writeFile } from 'node:fs/promises'
+import path from 'node:path'
+
+import type { Browser, Page } from '@playwright/test'
+import { build, type Plugin } from 'esbuild'
+
+import type { GalleryScheme } from '../../dev/gallery/gallery-api'
+import { ROOT_DIRECTORY } from './paths'
+
+export const DEVICES = {
+  '320': { width: 320, height: 568, insets: { top: 20, bottom: 0, left: 0, right: 0 } },
+  '390': { width: 390, height: 844, insets: { top: 54, bottom: 34, left: 0, right: 0 } },
+  tablet: { width: 820, height: 1180, insets: { top: 24, bottom: 20, left: 0, right: 0 } },
+  landscape: { width: 844, height: 390, insets: { top: 0, bottom: 21, left: 54, right: 54 } },
+}
+
+export type Device = (typeof DEVICES)[keyof typeof DEVICES]
+
+const PAGE_HTML = `<!doctype html>
+<html lang="en"><meta charset="utf-8"><title>Tiptoe gallery</title>
+<style>html, body, main { display: flex; flex: 1; height: 100%; margin: 0; min-width: 0; overflow: hidden }</style>
+<body><script src="/gallery.js"></script></body></html>`
+
+/** What Metro would provide. The gallery has no routes or sounds for `require.context` to list. */
+const GLOBALS_SOURCE = `var process = { env: { EXPO_OS: 'web' } };
+var createEmptyContext = () => ({ keys: () => [] });`
+
+/** These files of Expo's import names that exist only as types, which esbuild rejects. */
+const skipTypeDeclarations: Plugin = {
+  name: 'skip-type-declarations',
+  setup: ({ onLoad }) => onLoad({ filter: /ts-declarations/ }, () => ({ contents: '' })),
+}
+
+/** Returns `<directory>.<name>` for `<directory>/<name>.fixtures.tsx`: the start of its fixture ids. */
+export function getModuleName(fixtureFile: string): string {
+  return `${path.basename(path.dirname(fixtureFile))}.${path.basename(fixtureFile).split('.')[0]}`
+}
+
+/** Bundles only `fixtureFiles`. esbuild does this in about a second, and Metro cannot take a subset. */
+export async function buildGallery(fixtureFiles: string[], outputDirectory: string): Promise<void> {
+  const modules = fixtureFiles.map(
+    (file) => `${JSON.stringify(getModuleName(file))}: require(${JSON.stringify(file)})`,
+  )
+  await build({
+    stdin: {
+      contents: `require('./dev/gallery/mount-gallery').mountGallery({ ${modules.join(', ')} })`,
+      resolveDir: ROOT_DIRECTORY,
+    },
+    outfile: path.join(outputDirectory, 'gallery.js'),
+    bundle: true,
+    jsx: 'automatic',
+    logLevel: 'error',
+    plugins: [skipTypeDeclarations],
+    publicPath: '/',
+    // The web settings of Expo's Metro configuration.
+    alias: {
+      'react-native': 'react-native-web',
+      '@react-native/assets-registry/registry': 'react-native-web/dist/modules/AssetRegistry',
+      'node:async_hooks': 'data:text/javascript,export class AsyncLocalStorage {}',
+    },
+    resolveExtensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.js', '.json'],
+    loader: { '.js': 'jsx', '.ttf': 'file', '.png': 'file', '.wav': 'empty', '.m4a': 'empty' },
+    define: {
+      __DEV__: 'false',
+      global: 'globalThis',
+      'process.env.NODE_ENV': '"production"',
+      'require.context': 'createEmptyContext',
+    },
+    banner: { js: GLOBALS_SOURCE },
+  })
+  await writeFile(path.join(outputDirectory, 'index.html'), PAGE_HTML)
+}
+
+export async function openGallery(
+  browser: Browser,
+  url: string,
+  deviceScaleFactor = 1,
+): Promise<Page> {
+  const context = await browser.newContext({ deviceScaleFactor, reducedMotion: 'reduce' })
+  const page = await context.newPage()
+  page.on('pageerror', (error) => {
+    console.error(error.stack)
+    process.exitCode = 1
+  })
+  await page.goto(url)
+  return page
+}
+
+export async function showFixture(
+  page: Page,
+  id: string,
+  scheme: GalleryScheme,
+  device: Device,
+): Promise<void> {
+  await page.setViewportSize({ width: device.width, height: device.height })
+  await page.evaluate((options) => window.gallery.showFixture(options), {
+    id,
+    scheme,
+    insets: device.insets,
+  })
+  await page.getByTestId('fixture').waitFor({ state: 'attached', timeout: 10_000 })
+  // Views that measure themselves settle in the frames after their first layout.
+  await page.evaluate(
+    'document.fonts.ready.then(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))))',
+  )
+}
