@@ -1,0 +1,17 @@
+import { formatTimeLeft } from '@/lib/format-time'
+
+import type { NurseryStatus } from './nursery-status'
+
+/** A few words for a card or the mini player, such as "24 min left" or "Paused on Hub". */
+export function describePlayback(status: NurseryStatus): string {
+  const { reachability, playback, isPlaying, remainingMs } = status
+  if (reachability === 'unpaired') return 'No Hub paired'
+  if (reachability === 'connecting') return 'Connecting…'
+  if (reachability !== 'online') return isPlaying ? 'May still be playing' : 'Status unknown'
+  if (playback?.status === 'paused') return playback.pausedBy === 'hub' ? 'Paused on Hub' : 'Paused'
+  if (!isPlaying) return 'Ready'
+  if (playback?.isInterrupted) return 'Interrupted'
+  if (status.hub?.isMuted) return 'Hub is muted'
+  if (playback?.status === 'fading') return 'Fading out'
+  return remainingMs === null ? 'All Night' : formatTimeLeft(remainingMs)
+}

@@ -1,0 +1,75 @@
+import { createServerClock } from '@/api/server-clock'
+import { markConnected, resetLiveNurseries } from '@/stores/live-nursery-store'
+import { connectHttpClient } from '@/stores/restore-app-state'
+
+import { stubApi, waitUntilAborted } from '../../test/stub-api'
+import { SAMPLE_PLAYBACK } from './nursery-status.samples'
+import { postCommand } from './post-command'
+
+const ROUTE = 'POST /nurseries/a/commands'
+
+const createSuccess = () => Response.json({ playback: SAMPLE_PLAYBACK })
+
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] })
+  connectHttpClient('http://api.test')
+  resetLiveNurseries()
+})
+
+afterEach(() => {
+  jest.useRealTimers()
+  jest.restoreAllMocks()
+})
+
+it('fails a stalled request after 4.5 s', async () => {
+  stubApi({ [ROUTE]: waitUntilAborted })
+  const onFailure = jest.fn()
+
+  postCommand('a', { type: 'pause' }).catch(onFailure)
+  await jest.advanceTimersByTimeAsync(4499)
+  expect(onFailure).not.toHaveBeenCalled()
+  await jest.advanceTimersByTimeAsync(1)
+
+  expect(onFailure).toHaveBeenCalledWith(expect.objectContaining({ kind: 'timeout' }))
+})
+
+it('retries a stalled request once, with the same id', async () => {
+  const handler = jest.fn(waitUntilAborted)
+  handler.mockImplementationOnce(waitUntilAborted).mockResolvedValueOnce(createSuccess())
+  const requests = stubApi({ [ROUTE]: handler })
+
+  const result = postCommand('a', { type: 'next' })
+  await jest.advanceTimersByTimeAsync(2000)
+
+  expect(await result).toEqual({ playback: SAMPLE_PLAYBACK })
+  expect(requests[0]?.body).toMatchObject({ id: expect.any(String) })
+  expect(requests).toEqual([requests[0], requests[0]])
+})
+
+it('takes the first response when every round trip lasts 3 s', async () => {
+  stubApi({ [ROUTE]: () => new Promise((resolve) => setTimeout(resolve, 3000, createSuccess())) })
+
+  const result = postCommand('a', { type: 'next' })
+  await jest.advanceTimersByTimeAsync(3000)
+
+  expect(await result).toEqual({ playback: SAMPLE_PLAYBACK })
+})
+
+it('sends a deadline in server time that falls before its own timeout', async () => {
+  const clock = createServerClock()
+  await clock.measure(async () => '2020-05-01T20:00:00Z')
+  markConnected(clock)
+  const requests = stubApi({ [ROUTE]: createSuccess })
+
+  await postCommand('a', { type: 'pause' })
+
+  expect(requests[0]?.body).toMatchObject({ deadline: '2020-05-01T20:00:04.000Z' })
+})
+
+it('sends no deadline before the offset from server time is known', async () => {
+  const requests = stubApi({ [ROUTE]: createSuccess })
+
+  await postCommand('a', { type: 'pause' })
+
+  expect(requests[0]?.body).toMatchObject({ deadline: null })
+})

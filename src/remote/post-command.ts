@@ -1,0 +1,56 @@
+import { randomUUID } from 'expo-crypto'
+
+import { ApiError } from '@/api/api-error'
+import { sendCommand as requestCommand } from '@/api/generated/sdk.gen'
+import type { CommandAction, CommandResult } from '@/api/generated/types.gen'
+import { useLiveNurseryStore } from '@/stores/live-nursery-store'
+
+/** Both attempts together, so that a failure is on screen within 5 s. */
+const COMMAND_TIMEOUT_MS = 4500
+/** Earlier than the timeout, so that the Hub never applies a command shown as failed. */
+const HUB_DEADLINE_MS = 4000
+const RETRY_DELAY_MS = 2000
+
+export function isRefusal(error: unknown): boolean {
+  return error instanceof ApiError && error.kind === 'refusal'
+}
+
+/** Settles with the first attempt's result, or with null when it fails or is slow to answer. */
+function waitForFirstAttempt(attempt: Promise<CommandResult>): Promise<CommandResult | null> {
+  return new Promise((resolve, reject) => {
+    const retryTimer = setTimeout(() => resolve(null), RETRY_DELAY_MS)
+    attempt
+      .then(resolve, (error: unknown) => (isRefusal(error) ? reject(error) : resolve(null)))
+      .finally(() => clearTimeout(retryTimer))
+  })
+}
+
+/** Posts `action` and retries once with the same command id, which the server applies once. */
+export async function postCommand(
+  nurseryId: string,
+  action: CommandAction,
+): Promise<CommandResult> {
+  const { clock } = useLiveNurseryStore.getState()
+  const deadline = clock && new Date(clock.getServerNow() + HUB_DEADLINE_MS).toISOString()
+  const body = { id: randomUUID(), action, deadline }
+  const controller = new AbortController()
+  const timeout = setTimeout(() => controller.abort(), COMMAND_TIMEOUT_MS)
+
+  async function postAttempt(): Promise<CommandResult> {
+    const { signal } = controller
+    const { data } = await requestCommand({ path: { nurseryId }, body, signal, throwOnError: true })
+    return data
+  }
+
+  try {
+    const firstAttempt = postAttempt()
+    const result = await waitForFirstAttempt(firstAttempt)
+    if (result) return result
+    // The first attempt stays open: on a slow network it is still the one that answers sooner.
+    const retry = postAttempt()
+    return await Promise.any([firstAttempt, retry]).catch(() => retry)
+  } finally {
+    clearTimeout(timeout)
+    controller.abort()
+  }
+}

@@ -1,0 +1,26 @@
+import { useQueryClient } from '@tanstack/react-query'
+import { useEffect } from 'react'
+
+import { listNurseriesQueryKey } from '@/api/generated/@tanstack/react-query.gen'
+import { useServices } from '@/services/services-context'
+import { clearSession, useSessionStore } from '@/stores/session-store'
+
+import { openRemoteConnection } from './open-remote-connection'
+
+/** Keeps the signed-in user's socket open while the calling layout is mounted. */
+export function useRemoteConnection(): void {
+  const { apiUrl } = useServices()
+  const queryClient = useQueryClient()
+  const token = useSessionStore(({ session }) => (session?.kind === 'user' ? session.token : null))
+
+  useEffect(() => {
+    if (!token) return
+    return openRemoteConnection({
+      apiUrl,
+      token,
+      onSessionRefused: clearSession,
+      onNurseriesChanged: () =>
+        void queryClient.invalidateQueries({ queryKey: listNurseriesQueryKey() }),
+    })
+  }, [apiUrl, queryClient, token])
+}
