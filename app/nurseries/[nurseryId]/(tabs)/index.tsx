@@ -1,0 +1,5 @@
+import { PlayerContainer } from '@/features/remote-control/PlayerContainer'
+
+export default function PlayerRoute() {
+  return <PlayerContainer />
+}

@@ -1,0 +1,5 @@
+import { MoreContainer } from '@/features/settings/MoreContainer'
+
+export default function MoreRoute() {
+  return <MoreContainer />
+}

@@ -1,0 +1,5 @@
+import { SoundsContainer } from '@/features/sounds/SoundsContainer'
+
+export default function SoundsRoute() {
+  return <SoundsContainer />
+}

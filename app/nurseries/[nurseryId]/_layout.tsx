@@ -1,0 +1,21 @@
+import { Stack, useLocalSearchParams } from 'expo-router'
+
+import { NurseryProvider } from '@/features/nurseries/NurseryProvider'
+import { getStackOptions } from '@/theme/stack-options'
+import { useTheme } from '@/theme/use-theme'
+
+export const unstable_settings = { anchor: '(tabs)' }
+
+export default function NurseryLayout() {
+  const { nurseryId } = useLocalSearchParams<{ nurseryId: string }>()
+  const theme = useTheme()
+
+  return (
+    <NurseryProvider nurseryId={nurseryId}>
+      <Stack screenOptions={getStackOptions(theme)}>
+        <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Nursery' }} />
+        <Stack.Screen name="settings" options={{ title: 'Settings' }} />
+      </Stack>
+    </NurseryProvider>
+  )
+}

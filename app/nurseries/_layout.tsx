@@ -1,0 +1,13 @@
+import { Stack } from 'expo-router'
+
+import { useRemoteConnection } from '@/remote/use-remote-connection'
+import { getStackOptions } from '@/theme/stack-options'
+import { useTheme } from '@/theme/use-theme'
+
+/** A link into a Nursery gets the list beneath it, for Back. */
+export const unstable_settings = { anchor: 'index' }
+
+export default function NurseriesLayout() {
+  useRemoteConnection()
+  return <Stack screenOptions={{ ...getStackOptions(useTheme()), headerShown: false }} />
+}

@@ -1,0 +1,5 @@
+import { NurseryListContainer } from '@/features/nurseries/NurseryListContainer'
+
+export default function NurseryListRoute() {
+  return <NurseryListContainer />
+}

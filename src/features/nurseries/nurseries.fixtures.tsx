@@ -1,0 +1,70 @@
+import type { NurseryDetails } from '@/api/generated/types.gen'
+import { defineFixtures, noop } from '@/lib/fixtures'
+import type { NurseryStatus } from '@/remote/nursery-status'
+import {
+  LONGEST_NURSERY_NAME,
+  SAMPLE_NURSERY,
+  SAMPLE_PAID_NURSERY,
+  SAMPLE_STATUSES,
+} from '@/remote/nursery-status.samples'
+
+import { NurseryCard } from './NurseryCard'
+import { NurseryListView, type NurseryListViewProps } from './NurseryListView'
+import { NurseryUnavailableView } from './NurseryUnavailableView'
+
+const ERROR_MESSAGE = "Couldn't connect. Check your connection and try again."
+
+function createListProps(
+  statusByName: Record<string, NurseryStatus>,
+  baseNursery: NurseryDetails = SAMPLE_PAID_NURSERY,
+): NurseryListViewProps {
+  return {
+    nurseries: Object.keys(statusByName).map((name) => ({ ...baseNursery, id: name, name })),
+    errorMessage: null,
+    isRetrying: false,
+    renderCard: (nursery) => (
+      <NurseryCard
+        key={nursery.id}
+        nursery={nursery}
+        status={statusByName[nursery.name] ?? SAMPLE_STATUSES.connecting}
+        pendingActions={[]}
+        onCommand={noop}
+        onOpen={noop}
+        onPairHub={noop}
+      />
+    ),
+    onRetry: noop,
+    onAdd: noop,
+    onLockedAdd: noop,
+  }
+}
+
+const { playing, lowBattery, hubOffline, phoneOffline, unpaired, pausedOnHub, muted, longestText } =
+  SAMPLE_STATUSES
+const empty = createListProps({})
+
+export const nurseryList = defineFixtures(NurseryListView, {
+  loading: { ...empty, nurseries: undefined },
+  error: { ...empty, nurseries: undefined, errorMessage: ERROR_MESSAGE },
+  empty,
+  twoNurseries: createListProps({ 'Mila’s room': playing, 'Theo’s room': lowBattery }),
+  locked: createListProps({ 'Mila’s room': pausedOnHub }, SAMPLE_NURSERY),
+  hubProblems: createListProps({ 'Mila’s room': hubOffline, 'Theo’s room': unpaired }),
+  phoneOffline: createListProps({ 'Mila’s room': phoneOffline }),
+  full: createListProps({
+    Attic: muted,
+    Den: playing,
+    Loft: playing,
+    Mila: playing,
+    Theo: playing,
+  }),
+  longestText: createListProps({ [LONGEST_NURSERY_NAME]: longestText }),
+})
+
+const notFound = { isLoading: false, errorMessage: null, onRetry: noop, onBack: noop }
+
+export const nurseryUnavailable = defineFixtures(NurseryUnavailableView, {
+  loading: { ...notFound, isLoading: true },
+  error: { ...notFound, errorMessage: ERROR_MESSAGE },
+  notFound,
+})

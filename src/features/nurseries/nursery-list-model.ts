@@ -1,0 +1,29 @@
+import type { NurseryDetails } from '@/api/generated/types.gen'
+import { describePlayback } from '@/remote/describe-playback'
+import type { NurseryStatus } from '@/remote/nursery-status'
+import { getSoundTitle } from '@/remote/sound-title'
+
+export const MAX_NURSERY_COUNT = 5
+
+/** `locked`: paid access would allow another Nursery. `full`: no plan would. */
+export type AddAvailability = 'available' | 'locked' | 'full'
+
+/** Only owned Nurseries count, and their limits are those of the user's own plan. */
+export function getAddAvailability(nurseries: NurseryDetails[]): AddAvailability {
+  const owned = nurseries.filter(({ role }) => role === 'owner')
+  if (owned.length >= MAX_NURSERY_COUNT) return 'full'
+  const planLimit = Math.max(1, ...owned.map(({ limits }) => limits.maxNurseryCount))
+  return owned.length < planLimit ? 'available' : 'locked'
+}
+
+/** The Nursery whose Player opens at launch, if there is only one to choose from. */
+export function findLaunchNursery(nurseries: NurseryDetails[]): NurseryDetails | undefined {
+  return nurseries.length === 1 ? nurseries.find(({ hasHub }) => hasHub) : undefined
+}
+
+/** "Ocean waves · 24 min left". The sound is named only while the Hub confirms it. */
+export function getCardSummary(status: NurseryStatus): string {
+  const summary = describePlayback(status)
+  if (status.reachability !== 'online') return summary
+  return `${getSoundTitle(status.soundId)} · ${summary}`
+}

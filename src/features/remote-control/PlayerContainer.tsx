@@ -1,0 +1,57 @@
+import { router } from 'expo-router'
+import { useState } from 'react'
+
+import { useNursery } from '@/remote/nursery-context'
+import { showPlanLimit } from '@/remote/plan-limit'
+import { sendAddTime } from '@/remote/send-add-time'
+import { sendVolume } from '@/remote/send-volume'
+import { useNurseryControl } from '@/remote/use-nursery-control'
+import { useSettingsStore } from '@/stores/settings-store'
+
+import { hasStarted } from './player-model'
+import { PlayerView } from './PlayerView'
+import { getTimerOptions, type TimerOption } from './timer-model'
+import { TimerSheet } from './TimerSheet'
+
+export function PlayerContainer() {
+  const nursery = useNursery()
+  const control = useNurseryControl(nursery)
+  const addStepMin = useSettingsStore((state) => state.addStepMin)
+  const [isTimerOpen, setIsTimerOpen] = useState(false)
+
+  function selectTimer({ timerMin, isLocked }: TimerOption) {
+    const allNight = timerMin === null
+    setIsTimerOpen(false)
+    if (isLocked) showPlanLimit(allNight ? 'allNight' : 'longTimer', nursery.role)
+    else control.onCommand({ type: 'setTimer', timerMin, allNight })
+  }
+
+  function stopSound() {
+    setIsTimerOpen(false)
+    control.onCommand({ type: 'stop' })
+  }
+
+  return (
+    <>
+      <PlayerView
+        {...control}
+        nursery={nursery}
+        addStepMin={addStepMin}
+        onAddTime={() => void sendAddTime(nursery, addStepMin)}
+        onVolumeChange={(volume) => void sendVolume(nursery.id, volume)}
+        onOpenTimer={() => setIsTimerOpen(true)}
+        onPairHub={() => router.push({ pathname: '/add-hub', params: { nurseryId: nursery.id } })}
+        onBack={() => router.dismissTo('/nurseries')}
+      />
+      <TimerSheet
+        isOpen={isTimerOpen}
+        options={getTimerOptions(control.status.playback, nursery.limits)}
+        fadeSec={nursery.fadeSec}
+        canStop={hasStarted(control.status)}
+        onSelect={selectTimer}
+        onStop={stopSound}
+        onClose={() => setIsTimerOpen(false)}
+      />
+    </>
+  )
+}

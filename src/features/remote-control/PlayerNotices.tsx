@@ -1,0 +1,32 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause'
+import CloudOff from 'lucide-react-native/icons/cloud-off'
+import PhoneCall from 'lucide-react-native/icons/phone-call'
+import VolumeX from 'lucide-react-native/icons/volume-x'
+import WifiOff from 'lucide-react-native/icons/wifi-off'
+
+import { Banner } from '@/components/ui/banner'
+
+import type { PlayerNotice } from './player-model'
+
+const APPEARANCES = {
+  phoneOffline: { icon: CloudOff, tone: 'warning' },
+  hubOffline: { icon: WifiOff, tone: 'danger' },
+  pausedOnHub: { icon: CirclePause, tone: 'warning' },
+  interrupted: { icon: PhoneCall, tone: 'warning' },
+  muted: { icon: VolumeX, tone: 'warning' },
+} as const
+
+type PlayerNoticesProps = { notices: PlayerNotice[]; isResuming: boolean; onResume: () => void }
+
+export function PlayerNotices({ notices, isResuming, onResume }: PlayerNoticesProps) {
+  const resumeAction = { label: 'Resume', isPending: isResuming, onPress: onResume }
+  return notices.map(({ kind, title, message }) => (
+    <Banner
+      key={kind}
+      {...APPEARANCES[kind]}
+      title={title}
+      message={message}
+      action={kind === 'pausedOnHub' ? resumeAction : undefined}
+    />
+  ))
+}

@@ -1,0 +1,148 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import type { NurseryDetails } from '@/api/generated/types.gen'
+import { SoundArtwork } from '@/components/artwork/sound-artwork'
+import { NurseryHeader } from '@/components/common/nursery-header'
+import { getStatusPills, StatusPills } from '@/components/common/status-pills'
+import { useStatusColor } from '@/components/common/use-status-color'
+import { ProgressBar } from '@/components/ui/progress-bar'
+import { Screen } from '@/components/ui/screen'
+import { EmptyState } from '@/components/ui/states'
+import { Text } from '@/components/ui/text'
+import { VolumeSlider } from '@/components/ui/volume-slider'
+import { isConfirmedPlaying } from '@/remote/nursery-status'
+import type { NurseryControl } from '@/remote/use-nursery-control'
+import { getSoundTitle } from '@/remote/sound-title'
+import { radius, spacing } from '@/theme/tokens'
+
+import {
+  getPlayerNotices,
+  getPlayerSubtitle,
+  getTimeLeftText,
+  getTimerProgress,
+  isActionPending,
+} from './player-model'
+import { PlayerNotices } from './PlayerNotices'
+import { TimerChip } from './TimerChip'
+import { TransportControls } from './TransportControls'
+
+/** Below this window height, a notice takes the artwork's space so that the controls stay put. */
+const COMPACT_HEIGHT = 700
+
+export type PlayerViewProps = NurseryControl & {
+  nursery: NurseryDetails
+  addStepMin: number
+  onAddTime: () => void
+  onVolumeChange: (volume: number) => void
+  onOpenTimer: () => void
+  onPairHub: () => void
+  onBack: () => void
+}
+
+export function PlayerView(props: PlayerViewProps) {
+  const { nursery, status, pendingActions, onCommand, onVolumeChange } = props
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT
+  const color = useStatusColor(status)
+  const notices = getPlayerNotices(status)
+
+  if (status.reachability === 'unpaired') return <UnpairedPlayer {...props} />
+  return (
+    <Screen contentStyle={isCompact ? styles.compactContent : styles.content}>
+      <View style={styles.header}>
+        <NurseryHeader name={nursery.name} onBack={props.onBack} />
+        <StatusPills pills={getStatusPills(status, { hasOutput: true })} style={styles.pills} />
+      </View>
+      <PlayerNotices
+        notices={notices}
+        isResuming={isActionPending(pendingActions, 'resume')}
+        onResume={() => onCommand({ type: 'resume' })}
+      />
+      {isCompact && notices.length > 0 ? (
+        <View style={styles.fill} />
+      ) : (
+        <SoundArtwork
+          soundId={status.soundId}
+          isAnimated={isConfirmedPlaying(status)}
+          isDimmed={status.reachability !== 'online'}
+          style={styles.artwork}
+        />
+      )}
+      <View style={!isCompact && styles.details}>
+        <View style={styles.row}>
+          <View style={styles.fill}>
+            <Text variant="heading" numberOfLines={2}>
+              {status.playback ? getSoundTitle(status.soundId) : 'Sleep sound'}
+            </Text>
+            <Text variant="secondary">{getPlayerSubtitle(status)}</Text>
+          </View>
+          <TimerChip
+            playback={status.playback}
+            isPending={isActionPending(pendingActions, 'setTimer')}
+            onPress={props.onOpenTimer}
+          />
+        </View>
+        <View style={styles.row}>
+          <Text
+            variant="time"
+            color={status.reachability === 'online' ? 'text' : 'secondaryText'}
+            testID="time-left"
+          >
+            {getTimeLeftText(status)}
+          </Text>
+          <ProgressBar
+            label="Time left"
+            value={getTimerProgress(status)}
+            color={color}
+            style={styles.fill}
+          />
+        </View>
+      </View>
+      <TransportControls
+        status={status}
+        pendingActions={pendingActions}
+        addStepMin={props.addStepMin}
+        onCommand={onCommand}
+        onAddTime={props.onAddTime}
+      />
+      <VolumeSlider
+        value={status.playback?.volume ?? 0}
+        color={color}
+        isDisabled={!status.playback}
+        isPending={isActionPending(pendingActions, 'setVolume')}
+        onDrag={onVolumeChange}
+        onChange={onVolumeChange}
+      />
+    </Screen>
+  )
+}
+
+function UnpairedPlayer({ nursery, onBack, onPairHub }: PlayerViewProps) {
+  const isOwner = nursery.role === 'owner'
+  return (
+    <Screen contentStyle={styles.content}>
+      <NurseryHeader name={nursery.name} onBack={onBack} />
+      <EmptyState
+        illustration={<SoundArtwork soundId="night-rain" style={styles.illustration} />}
+        title="No Hub in this Nursery"
+        message={
+          isOwner
+            ? 'Open Tiptoe on a spare phone or tablet and choose Use as Hub.'
+            : 'Ask the Nursery’s owner to pair one.'
+        }
+        action={isOwner ? { label: 'Pair a Hub', onPress: onPairHub } : undefined}
+      />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.row, paddingTop: spacing.xs },
+  compactContent: { gap: spacing.sm, paddingTop: 0 },
+  header: { gap: spacing.xs },
+  pills: { justifyContent: 'center' },
+  artwork: { borderRadius: radius.artwork, flex: 1, minHeight: 64 },
+  illustration: { borderRadius: radius.full, height: 132, width: 132 },
+  details: { gap: spacing.sm, paddingTop: spacing.xs },
+  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.row },
+  fill: { flex: 1 },
+})

@@ -1,0 +1,64 @@
+import { defineFixtures, noop } from '@/lib/fixtures'
+import {
+  LONGEST_NURSERY_NAME,
+  SAMPLE_NURSERY,
+  SAMPLE_PAID_NURSERY,
+  SAMPLE_PLAYBACK,
+  SAMPLE_STATUSES,
+} from '@/remote/nursery-status.samples'
+
+import { PlayerView, type PlayerViewProps } from './PlayerView'
+import { getTimerOptions } from './timer-model'
+import { TimerSheet } from './TimerSheet'
+
+const playing: PlayerViewProps = {
+  nursery: SAMPLE_NURSERY,
+  status: SAMPLE_STATUSES.playing,
+  pendingActions: [],
+  addStepMin: 15,
+  onCommand: noop,
+  onAddTime: noop,
+  onVolumeChange: noop,
+  onOpenTimer: noop,
+  onPairHub: noop,
+  onBack: noop,
+}
+
+export const player = defineFixtures(
+  PlayerView,
+  {
+    ...Object.fromEntries(
+      Object.entries(SAMPLE_STATUSES).map(([name, status]) => [name, { ...playing, status }]),
+    ),
+    pending: { ...playing, pendingActions: [{ type: 'pause' }, { type: 'addTime', minutes: 15 }] },
+    unpairedCaregiver: {
+      ...playing,
+      nursery: { ...SAMPLE_NURSERY, role: 'caregiver' },
+      status: SAMPLE_STATUSES.unpaired,
+    },
+    longestText: {
+      ...playing,
+      nursery: { ...SAMPLE_PAID_NURSERY, name: LONGEST_NURSERY_NAME },
+      status: SAMPLE_STATUSES.longestText,
+      addStepMin: 120,
+    },
+  },
+  { tab: 'Player' },
+)
+
+const sheet = { isOpen: true, onSelect: noop, onStop: noop, onClose: noop }
+
+export const timerSheet = defineFixtures(TimerSheet, {
+  locked: {
+    ...sheet,
+    options: getTimerOptions(SAMPLE_PLAYBACK, SAMPLE_NURSERY.limits),
+    fadeSec: 60,
+    canStop: false,
+  },
+  paidAndPlaying: {
+    ...sheet,
+    options: getTimerOptions(SAMPLE_PLAYBACK, SAMPLE_PAID_NURSERY.limits),
+    fadeSec: 90,
+    canStop: true,
+  },
+})

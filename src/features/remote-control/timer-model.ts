@@ -1,0 +1,30 @@
+import type { PlanLimits, PlaybackState } from '@/api/generated/types.gen'
+import { formatSeconds } from '@/lib/format-time'
+import { isTimerAllowed } from '@/playback/sleep-timer'
+
+/** Null is All Night. */
+const TIMER_PRESETS_MIN = [30, 60, 90, 120, 180, null]
+
+export interface TimerOption {
+  timerMin: number | null
+  label: string
+  isSelected: boolean
+  isLocked: boolean
+}
+
+export function formatTimerLabel(timerMin: number | null): string {
+  return timerMin === null ? 'All Night' : `${timerMin} min`
+}
+
+export function getTimerOptions(playback: PlaybackState | null, limits: PlanLimits): TimerOption[] {
+  return TIMER_PRESETS_MIN.map((timerMin) => ({
+    timerMin,
+    label: formatTimerLabel(timerMin),
+    isSelected: playback?.timerMin === timerMin,
+    isLocked: !isTimerAllowed({ timerMin }, limits),
+  }))
+}
+
+export function describeFade(fadeSec: number): string {
+  return `The sound fades out over the last ${fadeSec === 60 ? 'minute' : formatSeconds(fadeSec)}.`
+}

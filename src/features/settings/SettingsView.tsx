@@ -1,0 +1,103 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import type { ComponentProps, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Banner } from '@/components/ui/banner'
+import { ListSection } from '@/components/ui/list-section'
+import { Screen } from '@/components/ui/screen'
+import { Spinner } from '@/components/ui/spinner'
+import { Stepper } from '@/components/ui/stepper'
+import { Text } from '@/components/ui/text'
+import { formatSeconds } from '@/lib/format-time'
+import { MAX_ADD_STEP_MIN, MIN_ADD_STEP_MIN } from '@/stores/settings-store'
+import { spacing } from '@/theme/tokens'
+
+const FADE_RANGE_SEC = { minimum: 10, maximum: 300, step: 10 }
+const ADD_STEP_RANGE_MIN = { minimum: MIN_ADD_STEP_MIN, maximum: MAX_ADD_STEP_MIN, step: 5 }
+
+export type SettingsViewProps = {
+  nurseryName: string
+  addStepMin: number
+  fadeSec: number
+  isSavingFade: boolean
+  fadeErrorMessage: string | null
+  onAddStepChange: (minutes: number) => void
+  onFadeChange: (seconds: number) => void
+  onRetryFade: () => void
+  /** Sections that other features contribute. */
+  children?: ReactNode
+}
+
+export function SettingsView(props: SettingsViewProps) {
+  return (
+    <Screen hasHeader contentStyle={styles.content}>
+      <ListSection
+        title="On this phone"
+        footer="How much time one tap on the Player adds to the sleep timer."
+      >
+        <StepperRow
+          {...ADD_STEP_RANGE_MIN}
+          label="Add-time step"
+          value={props.addStepMin}
+          formatValue={(minutes) => `${minutes} min`}
+          onChange={props.onAddStepChange}
+        />
+      </ListSection>
+      <ListSection
+        title={props.nurseryName}
+        footer="How long the sound takes to fade to silence. It applies to everyone in this Nursery."
+      >
+        <StepperRow
+          {...FADE_RANGE_SEC}
+          label="Fade length"
+          value={props.fadeSec}
+          formatValue={formatSeconds}
+          isSaving={props.isSavingFade}
+          onChange={props.onFadeChange}
+        />
+      </ListSection>
+      {props.fadeErrorMessage !== null && (
+        <Banner
+          title="Couldn’t save the fade length"
+          message={props.fadeErrorMessage}
+          icon={CircleAlert}
+          tone="danger"
+          action={{ label: 'Try again', onPress: props.onRetryFade }}
+        />
+      )}
+      {props.children}
+    </Screen>
+  )
+}
+
+type StepperRowProps = ComponentProps<typeof Stepper> & { isSaving?: boolean }
+
+function StepperRow({ isSaving = false, ...stepperProps }: StepperRowProps) {
+  return (
+    <View aria-busy={isSaving} style={styles.row}>
+      <View style={styles.title}>
+        <Text style={styles.titleText}>{stepperProps.label}</Text>
+        {isSaving && <Spinner />}
+      </View>
+      <View style={styles.stepper}>
+        <Stepper {...stepperProps} />
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.row,
+  },
+  title: { alignItems: 'center', flexBasis: 110, flexDirection: 'row', flexGrow: 1, gap: 6 },
+  titleText: { flexShrink: 1 },
+  // Wide enough for the longest value, so that the buttons stay under the thumb as it changes.
+  stepper: { flexGrow: 1, minWidth: 176 },
+})
