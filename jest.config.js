@@ -15,5 +15,6 @@ module.exports = {
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map(
     (pattern) => `${pattern}(?!.*\\.mjs$)`,
   ),
+  clearMocks: true,
   testTimeout: 30_000,
 }

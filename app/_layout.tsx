@@ -1,5 +1,45 @@
 import { Stack } from 'expo-router'
 
+import { useAppArea } from '@/features/app-shell/app-area'
+import { AppProviders } from '@/features/app-shell/AppProviders'
+import { getStackOptions } from '@/theme/stack-options'
+import { useTheme } from '@/theme/use-theme'
+
+export { CrashContainer as ErrorBoundary } from '@/features/app-shell/CrashContainer'
+
+const WITHOUT_HEADER = { headerShown: false } as const
+const FIRST_SCREEN = { headerShown: false, animation: 'fade' } as const
+
 export default function RootLayout() {
-  return <Stack />
+  return (
+    <AppProviders>
+      <RootStack />
+    </AppProviders>
+  )
+}
+
+function RootStack() {
+  const area = useAppArea()
+
+  return (
+    <Stack screenOptions={getStackOptions(useTheme())}>
+      <Stack.Screen name="index" options={FIRST_SCREEN} />
+      <Stack.Protected guard={area === 'signIn'}>
+        <Stack.Screen name="welcome" options={FIRST_SCREEN} />
+        <Stack.Screen name="sign-in/email" options={{ title: 'Sign in' }} />
+        <Stack.Screen name="sign-in/code" options={{ title: 'Sign in' }} />
+      </Stack.Protected>
+      <Stack.Protected guard={area === 'roleChoice'}>
+        <Stack.Screen name="role" options={FIRST_SCREEN} />
+      </Stack.Protected>
+      <Stack.Protected guard={area === 'remote'}>
+        <Stack.Screen name="nurseries" options={FIRST_SCREEN} />
+        <Stack.Screen name="add-hub" options={{ title: 'Add Hub' }} />
+      </Stack.Protected>
+      <Stack.Protected guard={area === 'hub'}>
+        <Stack.Screen name="hub" options={FIRST_SCREEN} />
+      </Stack.Protected>
+      <Stack.Screen name="+not-found" options={WITHOUT_HEADER} />
+    </Stack>
+  )
 }

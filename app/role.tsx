@@ -1,0 +1,5 @@
+import { RoleChoiceContainer } from '@/features/auth/RoleChoiceContainer'
+
+export default function RoleChoiceRoute() {
+  return <RoleChoiceContainer />
+}

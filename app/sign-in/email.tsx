@@ -1,0 +1,5 @@
+import { EmailEntryContainer } from '@/features/auth/EmailEntryContainer'
+
+export default function EmailEntryRoute() {
+  return <EmailEntryContainer />
+}

@@ -1,0 +1,5 @@
+import { WelcomeContainer } from '@/features/auth/WelcomeContainer'
+
+export default function WelcomeRoute() {
+  return <WelcomeContainer />
+}

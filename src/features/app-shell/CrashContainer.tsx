@@ -1,0 +1,20 @@
+import type { ErrorBoundaryProps } from 'expo-router'
+import { useEffect } from 'react'
+
+import { useServices } from '@/services/services-context'
+
+import { AppProviders } from './AppProviders'
+import { CrashView } from './CrashView'
+
+/** Takes the place of the root layout, so it brings the providers itself. */
+export function CrashContainer({ error, retry }: ErrorBoundaryProps) {
+  const { reportError } = useServices()
+
+  useEffect(() => reportError(error), [error, reportError])
+
+  return (
+    <AppProviders>
+      <CrashView onRetry={retry} />
+    </AppProviders>
+  )
+}

@@ -1,0 +1,48 @@
+import type { LucideIcon } from 'lucide-react-native'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import { StyleSheet, View } from 'react-native'
+
+import { SoundArtwork } from '@/components/artwork/sound-artwork'
+import { useCardStyle } from '@/components/ui/card'
+import { Pressable, type PressableProps } from '@/components/ui/pressable'
+import { Spinner } from '@/components/ui/spinner'
+import { Text } from '@/components/ui/text'
+import { spacing } from '@/theme/tokens'
+import { useTheme } from '@/theme/use-theme'
+
+type RoleCardProps = Pick<PressableProps, 'label' | 'isDisabled' | 'isPending' | 'onPress'> & {
+  description: string
+  icon: LucideIcon
+  /** The sound whose scene illustrates the card. */
+  soundId: string
+}
+
+export function RoleCard({ description, icon: Icon, soundId, ...props }: RoleCardProps) {
+  const { colors } = useTheme()
+
+  return (
+    <Pressable
+      {...props}
+      accessibilityHint={description}
+      pressedScale={0.98}
+      style={[useCardStyle(), styles.card]}
+    >
+      <SoundArtwork soundId={soundId} style={styles.artwork} />
+      <View style={styles.row}>
+        <Icon color={colors.text} size={24} />
+        <View style={styles.text}>
+          <Text variant="cardTitle">{props.label}</Text>
+          <Text variant="secondary">{description}</Text>
+        </View>
+        {props.isPending ? <Spinner /> : <ChevronRight color={colors.secondaryText} size={20} />}
+      </View>
+    </Pressable>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, overflow: 'hidden', padding: 0 },
+  artwork: { flexGrow: 1, minHeight: 64 },
+  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.row, padding: spacing.md },
+  text: { flex: 1, gap: 2 },
+})

@@ -1,0 +1,62 @@
+import Mail from 'lucide-react-native/icons/mail'
+import Speaker from 'lucide-react-native/icons/speaker'
+import { StyleSheet, View } from 'react-native'
+
+import { SoundArtwork } from '@/components/artwork/sound-artwork'
+import { Button } from '@/components/ui/button'
+import { FieldMessage } from '@/components/ui/field-message'
+import { Screen } from '@/components/ui/screen'
+import { Text } from '@/components/ui/text'
+import { radius, spacing } from '@/theme/tokens'
+
+type WelcomeViewProps = {
+  isHubPending: boolean
+  error: string | null
+  onContinueWithEmail: () => void
+  onUseAsHub: () => void
+}
+
+export function WelcomeView({
+  isHubPending,
+  error,
+  onContinueWithEmail,
+  onUseAsHub,
+}: WelcomeViewProps) {
+  return (
+    <Screen contentStyle={styles.content}>
+      <SoundArtwork soundId="brahms-lullaby" style={styles.artwork} />
+      <View style={styles.group}>
+        <Text variant="title">Tiptoe</Text>
+        <Text color="secondaryText">
+          Settle the nursery without opening the door. A spare phone plays; yours is the remote.
+        </Text>
+      </View>
+      <View style={styles.group}>
+        <FieldMessage error={error} />
+        <Button
+          label="Continue with email"
+          icon={Mail}
+          isDisabled={isHubPending}
+          onPress={onContinueWithEmail}
+        />
+        <Button
+          label="Use as Hub"
+          variant="secondary"
+          icon={Speaker}
+          isPending={isHubPending}
+          onPress={onUseAsHub}
+        />
+        <Text variant="secondary" isCentered style={styles.note}>
+          Not a medical device. It never replaces supervision.
+        </Text>
+      </View>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, justifyContent: 'center' },
+  artwork: { borderRadius: radius.artwork, flexGrow: 1, maxHeight: 560, minHeight: 140 },
+  group: { gap: spacing.sm },
+  note: { marginTop: spacing.sm },
+})

@@ -1,0 +1,53 @@
+import { router } from 'expo-router'
+import { useEffect, useState } from 'react'
+
+import type { NurseryDetails } from '@/api/generated/types.gen'
+import { showToast } from '@/lib/toast'
+
+import { type AddHubErrors, findMissingInput } from './add-hub-model'
+import { AddHubView } from './AddHubView'
+import { AwaitingConfirmationView } from './AwaitingConfirmationView'
+import { useHubClaim } from './use-hub-claim'
+
+/** Pairs a Hub to `nursery`, or to a new Nursery without one. */
+export function AddHubContainer({ nursery }: { nursery?: NurseryDetails }) {
+  const [input, setInput] = useState({ code: '', name: nursery?.name ?? '' })
+  const [inputErrors, setInputErrors] = useState<AddHubErrors | null>(null)
+  const claim = useHubClaim()
+  const isPending = claim.phase !== 'editing'
+
+  useEffect(() => {
+    if (claim.phase !== 'linked') return
+    showToast('Hub paired', 'success')
+    router.dismissTo('/nurseries')
+  }, [claim.phase])
+
+  function handleChange(change: Partial<typeof input>) {
+    if (isPending) return
+    setInput({ ...input, ...change })
+    setInputErrors(null)
+    claim.reset()
+  }
+
+  function handleSubmit() {
+    if (isPending) return
+    const missingInput = findMissingInput(input.code, input.name)
+    setInputErrors(missingInput)
+    if (!missingInput) claim.submit({ ...input, nurseryId: nursery?.id })
+  }
+
+  if (claim.phase === 'awaitingConfirmation') {
+    return <AwaitingConfirmationView isOffline={claim.isOffline} onChangeCode={claim.reset} />
+  }
+  return (
+    <AddHubView
+      {...input}
+      isExistingNursery={nursery !== undefined}
+      errors={inputErrors ?? claim.errors}
+      isPending={isPending}
+      onChangeCode={(code) => handleChange({ code })}
+      onChangeName={(name) => handleChange({ name })}
+      onSubmit={handleSubmit}
+    />
+  )
+}

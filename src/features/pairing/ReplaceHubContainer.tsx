@@ -1,0 +1,28 @@
+import { useQuery } from '@tanstack/react-query'
+
+import { ERROR_MESSAGES, getErrorMessage } from '@/api/error-messages'
+import { listNurseriesOptions } from '@/api/generated/@tanstack/react-query.gen'
+import { Screen } from '@/components/ui/screen'
+import { ErrorState, LoadingState } from '@/components/ui/states'
+
+import { AddHubContainer } from './AddHubContainer'
+
+/** Add Hub for a Nursery that has lost its Hub. */
+export function ReplaceHubContainer({ nurseryId }: { nurseryId: string }) {
+  const { data, error, isFetching, refetch } = useQuery(listNurseriesOptions())
+  const nursery = data?.find(({ id }) => id === nurseryId)
+
+  if (nursery) return <AddHubContainer nursery={nursery} />
+  return (
+    <Screen hasHeader>
+      {isFetching ? (
+        <LoadingState />
+      ) : (
+        <ErrorState
+          message={error ? getErrorMessage(error) : ERROR_MESSAGES.nurseryNotFound}
+          onRetry={() => void refetch()}
+        />
+      )}
+    </Screen>
+  )
+}

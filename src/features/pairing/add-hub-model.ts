@@ -1,0 +1,36 @@
+import { ApiError } from '@/api/api-error'
+import { getErrorMessage } from '@/api/error-messages'
+import type { ClaimStatus } from '@/api/generated/types.gen'
+
+import { PAIRING_CODE_LENGTH } from './pairing-code'
+
+/** `form` holds an error that belongs to no field. */
+export type AddHubErrors = { code?: string; name?: string; form?: string }
+
+const CODE_MESSAGE = 'Enter the 4 digits shown on the Hub.'
+const NAME_MESSAGE = 'Use a name of 1 to 30 characters.'
+
+/** Finds missing input. The server checks the name's length, since it can count emoji as one. */
+export function findMissingInput(code: string, name: string): AddHubErrors | null {
+  const errors = {
+    code: code.length < PAIRING_CODE_LENGTH ? CODE_MESSAGE : undefined,
+    name: name.trim() === '' ? NAME_MESSAGE : undefined,
+  }
+  return errors.code || errors.name ? errors : null
+}
+
+export function getClaimErrors(error: unknown): AddHubErrors {
+  const message = getErrorMessage(error)
+  if (!(error instanceof ApiError)) return { form: message }
+  if (error.code === 'pairingCodeInvalid' || error.code === 'pairingCodeExpired') {
+    return { code: message }
+  }
+  if (error.code === 'invalidRequest' && 'name' in error.details) return { name: NAME_MESSAGE }
+  return { form: message }
+}
+
+export function getClaimStatusErrors(status: ClaimStatus | undefined): AddHubErrors {
+  if (status === 'declined') return { code: 'The Hub said no. Check its code and try again.' }
+  if (status === 'expired') return { code: 'Nobody confirmed on the Hub in time. Try again.' }
+  return {}
+}

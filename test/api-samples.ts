@@ -1,0 +1,22 @@
+import type { HubSession, NurseryDetails, UserSession } from '@/api/generated/types.gen'
+
+export const USER_SESSION: UserSession = {
+  token: 'user-token',
+  user: {
+    id: 'user-1',
+    email: 'parent@example.com',
+    displayName: 'parent',
+    createdAt: '2027-01-01T00:00:00Z',
+  },
+}
+
+export const HUB_SESSION: HubSession = { token: 'hub-token', hubId: 'hub-1' }
+
+export const NURSERY: NurseryDetails = {
+  id: 'nursery-1',
+  name: 'Nursery A',
+  role: 'owner',
+  fadeSec: 60,
+  hasHub: true,
+  limits: { maxTimerMin: 30, isAllNightAllowed: false, maxNurseryCount: 1 },
+}
