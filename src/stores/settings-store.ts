@@ -1,6 +1,8 @@
 import { create } from 'zustand'
 import { persist } from 'zustand/middleware'
 
+import { clamp } from '@/lib/clamp'
+
 import { createPersistOptions } from './store-persistence'
 
 export const MIN_ADD_STEP_MIN = 5
@@ -11,7 +13,8 @@ export type Appearance = 'dark' | 'light' | 'system'
 type SettingsState = {
   addStepMin: number
   appearance: Appearance
-  setAddStepMin: (minutes: number) => void
+  /** Applies at once, and rejects if the value could not be written to storage. */
+  setAddStepMin: (minutes: number) => Promise<void>
   setAppearance: (appearance: Appearance) => void
 }
 
@@ -21,8 +24,9 @@ export const useSettingsStore = create<SettingsState>()(
     (set) => ({
       addStepMin: 15,
       appearance: 'dark',
-      setAddStepMin: (minutes) =>
-        set({ addStepMin: Math.min(Math.max(minutes, MIN_ADD_STEP_MIN), MAX_ADD_STEP_MIN) }),
+      setAddStepMin: async (minutes) => {
+        await set({ addStepMin: clamp(minutes, MIN_ADD_STEP_MIN, MAX_ADD_STEP_MIN) })
+      },
       setAppearance: (appearance) => set({ appearance }),
     }),
     createPersistOptions('settings', 1),

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 
 import { getErrorMessage } from '@/api/error-messages'
+import { showToast } from '@/lib/toast'
 import { useNursery } from '@/remote/nursery-context'
 import { useUpdateNursery } from '@/remote/use-update-nursery'
 import { useSettingsStore } from '@/stores/settings-store'
@@ -14,6 +15,12 @@ export function SettingsContainer({ children }: { children?: ReactNode }) {
   const update = useUpdateNursery(nursery.id)
   const requestedFadeSec = update.variables?.fadeSec ?? nursery.fadeSec
 
+  function saveAddStep(minutes: number) {
+    setAddStepMin(minutes).catch(() =>
+      showToast('Not saved. Check this phone’s storage.', 'danger'),
+    )
+  }
+
   return (
     <SettingsView
       nurseryName={nursery.name}
@@ -21,7 +28,7 @@ export function SettingsContainer({ children }: { children?: ReactNode }) {
       fadeSec={update.isPending ? requestedFadeSec : nursery.fadeSec}
       isSavingFade={update.isPending}
       fadeErrorMessage={update.isError ? getErrorMessage(update.error) : null}
-      onAddStepChange={setAddStepMin}
+      onAddStepChange={saveAddStep}
       onFadeChange={(fadeSec) => update.mutate({ fadeSec })}
       onRetryFade={() => update.mutate({ fadeSec: requestedFadeSec })}
     >

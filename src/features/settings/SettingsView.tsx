@@ -58,7 +58,7 @@ export function SettingsView(props: SettingsViewProps) {
       </ListSection>
       {props.fadeErrorMessage !== null && (
         <Banner
-          title="Couldn’t save the fade length"
+          title="Fade length not saved"
           message={props.fadeErrorMessage}
           icon={CircleAlert}
           tone="danger"
@@ -87,7 +87,7 @@ function StepperRow({ isSaving = false, ...stepperProps }: StepperRowProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
+  content: { gap: spacing.lg, paddingTop: spacing.md },
   row: {
     alignItems: 'center',
     flexDirection: 'row',
