@@ -64,8 +64,12 @@ def _measure_block_power(samples: Samples) -> Samples:
     hop_count = len(samples) // _HOP_SIZE
     if hop_count < _HOPS_PER_BLOCK:
         raise SilentAudioError(f"sample count {len(samples)} is below one 400 ms block")
-    hops = signal.sosfilt(_K_WEIGHTING, samples[: hop_count * _HOP_SIZE]).reshape(hop_count, -1)
-    hop_power = np.einsum("ij,ij->i", hops, hops) / _HOP_SIZE
+    # Filtering hop by hop avoids a double-precision copy of the whole sound.
+    filter_state = np.zeros((len(_K_WEIGHTING), 2))
+    hop_power = np.empty(hop_count)
+    for index, hop in enumerate(samples[: hop_count * _HOP_SIZE].reshape(hop_count, -1)):
+        weighted, filter_state = signal.sosfilt(_K_WEIGHTING, hop, zi=filter_state)
+        hop_power[index] = np.square(weighted).mean()
     return np.convolve(hop_power, np.ones(_HOPS_PER_BLOCK) / _HOPS_PER_BLOCK, "valid")
 
 
