@@ -41,13 +41,39 @@ it('plays at the volume that was set while paused', () => {
   expect(nativePlayer).toMatchObject({ paused: false, volume: 0.3 })
 })
 
-it('reports a loop boundary as playing', () => {
+it.each([
+  { currentTime: 0, duration: 60 },
+  { currentTime: 60, duration: 60, isBuffering: true },
+  { currentTime: 0, duration: 0, isLoaded: false },
+])('reports the loop boundary %j as playing', (status) => {
   const { player, listener, emitStatus } = setUpPlayer()
   player.play()
+  emitStatus({ playing: true })
 
-  emitStatus({ playing: false })
+  emitStatus(status)
 
   expect(listener).toHaveBeenLastCalledWith('playing')
+})
+
+it('reports a stall in the middle of a sound as loading', () => {
+  const { player, listener, emitStatus } = setUpPlayer()
+  player.play()
+  emitStatus({ playing: true })
+
+  emitStatus({ currentTime: 30, duration: 60, isBuffering: true })
+
+  expect(listener).toHaveBeenLastCalledWith('loading')
+})
+
+it('restores the volume after a media services reset', () => {
+  const { player, nativePlayer, emitStatus } = setUpPlayer()
+  player.setVolume(0.3)
+  player.play()
+
+  nativePlayer.volume = 1
+  emitStatus({ mediaServicesDidReset: true })
+
+  expect(nativePlayer.volume).toBe(0.3)
 })
 
 it('reports a pause made by the system', () => {

@@ -5,6 +5,7 @@ import { findBundledSoundAsset } from './bundled-sound-assets'
 
 /** These events drive ramps and the fade while JavaScript timers are suspended. */
 const STATUS_INTERVAL_MS = 100
+const LOOP_BOUNDARY_SEC = 0.5
 
 const FAILED_PLAYER: SoundPlayer = {
   play() {},
@@ -17,11 +18,20 @@ const FAILED_PLAYER: SoundPlayer = {
   },
 }
 
-function getPlayerStatus(player: AudioPlayer, event: AudioStatus): SoundPlayerStatus {
+function isAtLoopBoundary({ currentTime, duration }: AudioStatus): boolean {
+  return Math.min(currentTime, duration - currentTime) < LOOP_BOUNDARY_SEC
+}
+
+function getPlayerStatus(
+  player: AudioPlayer,
+  event: AudioStatus,
+  hasPlayed: boolean,
+): SoundPlayerStatus {
   if (event.error) return 'failed'
   if (event.playing) return 'playing'
+  // At a loop boundary `playing` can be false, and iOS loads the next repetition as a new item.
+  if (hasPlayed && isAtLoopBoundary(event) && !player.paused) return 'playing'
   if (event.isBuffering || !event.isLoaded) return 'loading'
-  // `playing` is false at a loop boundary, although the player has not paused.
   return player.paused ? 'paused' : 'playing'
 }
 
@@ -41,9 +51,18 @@ export function createSoundPlayer(source: SoundSource): SoundPlayer {
   const listeners = new Set<(status: SoundPlayerStatus) => void>()
   let isPlayRequested = false
   let requestedVolume = 0
+  let hasPlayed = false
+
+  // Volume 0 keeps an unrequested resume inaudible until the status listener has undone it.
+  function applyVolume(): void {
+    player.volume = isPlayRequested ? requestedVolume : 0
+  }
 
   const subscription = player.addListener('playbackStatusUpdate', (event) => {
-    const status = getPlayerStatus(player, event)
+    // After an iOS media services reset, expo-audio loads a new AVPlayer at full volume.
+    if (!event.playing || event.mediaServicesDidReset) applyVolume()
+    hasPlayed ||= event.playing
+    const status = getPlayerStatus(player, event, hasPlayed)
     if (status === 'playing' && !isPlayRequested) {
       // expo-audio resumes by itself after an iOS interruption and on an Android media button.
       player.pause()
@@ -55,18 +74,17 @@ export function createSoundPlayer(source: SoundSource): SoundPlayer {
   return {
     play() {
       isPlayRequested = true
-      player.volume = requestedVolume
+      applyVolume()
       player.play()
     },
     pause() {
       isPlayRequested = false
-      // Keeps an unrequested resume inaudible until the status listener has undone it.
-      player.volume = 0
+      applyVolume()
       player.pause()
     },
     setVolume(volume) {
       requestedVolume = volume
-      if (isPlayRequested) player.volume = volume
+      applyVolume()
     },
     subscribe(listener) {
       listeners.add(listener)
