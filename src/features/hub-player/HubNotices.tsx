@@ -14,7 +14,7 @@ export function HubNotices({ device, isInterrupted }: HubNoticesProps) {
   const { colors } = useTheme()
   const notices = [
     { isShown: isInterrupted, Icon: Hourglass, text: 'The sound will resume by itself' },
-    { isShown: device.isMuted, Icon: VolumeX, text: 'Muted. Press the volume-up button' },
+    { isShown: device.isMuted, Icon: VolumeX, text: 'Muted. Press volume up' },
     { isShown: !device.charging, Icon: Plug, text: 'Keep open & plugged in' },
   ].filter((notice) => notice.isShown)
 

@@ -15,7 +15,7 @@ type HubSurfaceProps = {
 
 const LONG_PRESS_MS = 3_000
 const LONG_PRESS_MAX_DISTANCE = 40
-const DIMMED = { toValue: 0.4, duration: 2_000, useNativeDriver: true }
+const DIMMED = { toValue: 0.5, duration: 2_000, useNativeDriver: true }
 const UNDIMMED = { toValue: 1, duration: 200, useNativeDriver: true }
 
 /** The black, full-screen background, which dims its content and reports touches anywhere on it. */

@@ -17,6 +17,7 @@ import type { PlaybackSummary } from './hub-player-model'
 type TimerRingProps = { soundId: string; summary: PlaybackSummary; size: number }
 
 const STROKE_WIDTH = 3
+const LARGE_RING_SIZE = 360
 const MAX_SHORT_COUNTDOWN_LENGTH = '59:59'.length
 /** Text inside the ring scales with the ring, and only this far with the system's text size. */
 const MAX_RING_FONT_SCALE = 1.2
@@ -65,7 +66,12 @@ export function TimerRing({ soundId, summary, size }: TimerRingProps) {
       >
         {headline}
       </Text>
-      <Text isCentered numberOfLines={1} maxFontSizeMultiplier={MAX_RING_FONT_SCALE}>
+      <Text
+        isCentered
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_RING_FONT_SCALE}
+        style={size > LARGE_RING_SIZE && styles.largeTitle}
+      >
         {soundTitle}
       </Text>
       <Text
@@ -83,5 +89,6 @@ export function TimerRing({ soundId, summary, size }: TimerRingProps) {
 const styles = StyleSheet.create({
   ring: { alignItems: 'center', justifyContent: 'center', paddingTop: spacing.md },
   arc: { left: 0, position: 'absolute', top: 0, transform: [{ rotate: '-90deg' }] },
+  largeTitle: { fontSize: 24, lineHeight: 34 },
   status: { marginTop: 2, minHeight: 18 },
 })
