@@ -6,6 +6,7 @@ import { previewBattery } from './stand-ins/battery'
 import { dialogs } from './stand-ins/dialogs'
 import { PreviewOutputPicker } from './stand-ins/PreviewOutputPicker'
 import { SheetPresenter } from './stand-ins/sheet-presenter'
+import { Switch } from './stand-ins/switch'
 import { TabNavigator } from './stand-ins/tab-navigator'
 import { createTabStorage } from './stand-ins/tab-storage'
 
@@ -19,6 +20,7 @@ export function createPreviewServices(): Services {
     deviceKind: 'phone',
     dialogs,
     SheetPresenter,
+    Switch,
     TabNavigator,
     storage: createTabStorage('storage'),
     secureStorage: createTabStorage('secureStorage'),

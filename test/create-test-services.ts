@@ -1,3 +1,5 @@
+import { Switch } from 'react-native'
+
 import type { Services } from '@/services/services'
 
 import { SheetPresenter } from '../dev/stand-ins/sheet-presenter'
@@ -15,6 +17,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     deviceKind: 'phone',
     dialogs: createFakeDialogs(),
     SheetPresenter,
+    Switch,
     TabNavigator: FakeTabNavigator,
     storage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),

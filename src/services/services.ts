@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react'
+import type { SwitchProps } from 'react-native'
 
 import type { AudioSession } from './audio-session'
 import type { Battery } from './battery'
@@ -18,6 +19,7 @@ export type Services = {
   deviceKind: DeviceKind
   dialogs: Dialogs
   SheetPresenter: ComponentType<SheetPresenterProps>
+  Switch: ComponentType<SwitchProps>
   TabNavigator: ComponentType<TabNavigatorProps>
   storage: KeyValueStorage
   /** The keychain. Readable while the phone is locked, once it has been unlocked after boot. */

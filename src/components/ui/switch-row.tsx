@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
-import { Switch } from 'react-native'
 
+import { useServices } from '@/services/services-context'
 import { useTheme } from '@/theme/use-theme'
 
 import { ListRow } from './list-row'
@@ -17,6 +17,7 @@ type SwitchRowProps = {
 }
 
 export function SwitchRow({ value, onChange, isDisabled, isPending, ...rowProps }: SwitchRowProps) {
+  const { Switch } = useServices()
   const { colors, scheme } = useTheme()
   return (
     <ListRow
@@ -28,7 +29,9 @@ export function SwitchRow({ value, onChange, isDisabled, isPending, ...rowProps 
             aria-label={rowProps.title}
             disabled={isDisabled || isPending}
             onValueChange={onChange}
-            thumbColor={scheme === 'hub' ? colors.secondaryText : '#ffffff'}
+            thumbColor={
+              scheme === 'hub' ? (value ? colors.background : colors.secondaryText) : '#ffffff'
+            }
             trackColor={{
               false: scheme === 'hub' ? colors.fill : '#78788066',
               true: colors.success,

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { DeviceType, deviceType } from 'expo-device'
-import { Appearance } from 'react-native'
+import { Appearance, Switch } from 'react-native'
 
 import type { Services } from '../services'
 import { createAudioSession } from './audio-session'
@@ -21,6 +21,7 @@ export function createNativeServices(): Services {
     deviceKind: deviceType === DeviceType.TABLET ? 'tablet' : 'phone',
     dialogs,
     SheetPresenter,
+    Switch,
     TabNavigator,
     storage: AsyncStorage,
     secureStorage,
