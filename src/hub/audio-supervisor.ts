@@ -4,6 +4,8 @@ import type { AudioMixer } from './audio-mixer'
 import type { Clock } from './clock'
 
 const RETRY_INTERVAL_MS = 1000
+/** With timers suspended, a stop event is the only chance to restart a player. */
+const MAX_IMMEDIATE_RESTART_COUNT = 3
 /** Silence that lasts longer than this is reported. */
 const START_TIMEOUT_MS = 2000
 /** A player that stays silent this long, although the system allows audio, is replaced. */
@@ -33,6 +35,8 @@ export function createAudioSupervisor(options: AudioSupervisorOptions): AudioSup
   const { audioSession, clock, mixer } = options
   let silentSinceMs: number | null = null
   let lastAttemptMs = -Infinity
+  let hasPlayedSinceAttempt = false
+  let attemptCount = 0
   let resetCount = 0
   let isAudioDenied = false
 
@@ -53,6 +57,8 @@ export function createAudioSupervisor(options: AudioSupervisorOptions): AudioSup
   function reset() {
     silentSinceMs = null
     lastAttemptMs = -Infinity
+    hasPlayedSinceAttempt = false
+    attemptCount = 0
     isAudioDenied = false
     resetCount += 1
   }
@@ -91,11 +97,15 @@ export function createAudioSupervisor(options: AudioSupervisorOptions): AudioSup
       if (getHealth() === 'playing') {
         // A player that stops again right after each start has not recovered.
         if (isRetryDue) reset()
+        hasPlayedSinceAttempt = true
         return
       }
       silentSinceMs ??= nowMs
-      if (!isRetryDue) return
+      const canRestart = hasPlayedSinceAttempt && attemptCount <= MAX_IMMEDIATE_RESTART_COUNT
+      if (!isRetryDue && !canRestart) return
       lastAttemptMs = nowMs
+      hasPlayedSinceAttempt = false
+      attemptCount += 1
       void attemptStart()
     },
     reset,

@@ -1,5 +1,5 @@
 import { getErrorCode } from '@/api/api-error'
-import type { HubConfig } from '@/api/generated/types.gen'
+import type { HubConfig, PairRequestEvent } from '@/api/generated/types.gen'
 import type { HubStore } from '@/stores/hub-store'
 
 import { createCommandHandler } from './command-handler'
@@ -20,12 +20,13 @@ export interface HubConnection {
 export function openHubConnection(
   store: HubStore,
   engine: PlaybackEngine,
-  { openHubSocket, requestUnpair, soundLibrary, reportError }: HubDependencies,
+  { clock, openHubSocket, requestUnpair, soundLibrary, reportError }: HubDependencies,
 ): HubConnection {
   const hubSocket = openHubSocket(handleRevocation)
   const { socket } = hubSocket
   const handleCommand = createCommandHandler({ store, engine, hubSocket, soundLibrary })
   const reporter = createPlaybackReporter(store, engine, hubSocket)
+  let cancelRequestExpiry: (() => void) | undefined
 
   function handleRevocation() {
     store.setState({ connection: 'revoked', config: null, isUnpairPending: false })
@@ -59,6 +60,13 @@ export function openHubConnection(
     if (config.nursery.id !== previous.config?.nursery?.id) sendSnapshot()
   }
 
+  function handlePairingRequest(pairingRequest: PairRequestEvent) {
+    const lifetimeMs = Date.parse(pairingRequest.expiresAt) - hubSocket.clock.getServerNow()
+    cancelRequestExpiry?.()
+    cancelRequestExpiry = clock.schedule(() => store.setState({ pairingRequest: null }), lifetimeMs)
+    store.setState({ pairingRequest })
+  }
+
   socket.on('connect', () => {
     store.setState({ connection: 'online' })
     sendSnapshot()
@@ -66,14 +74,9 @@ export function openHubConnection(
   })
   socket.on('disconnect', () => store.setState({ connection: 'offline' }))
   socket.on('hub:config', handleConfig)
-  socket.on('pair:request', (pairingRequest) => store.setState({ pairingRequest }))
+  socket.on('pair:request', handlePairingRequest)
   socket.on('command', (command, acknowledge) => {
-    const answerCommand = async () => {
-      const answer = await handleCommand(command)
-      acknowledge(answer)
-      return answer
-    }
-    reporter.trackCommand(answerCommand).catch(reportError)
+    handleCommand(command).then(acknowledge, reportError)
   })
 
   const unsubscribe = store.subscribe((state, previous) => {
@@ -85,7 +88,7 @@ export function openHubConnection(
     hubSocket,
     sendHeartbeat() {
       sendDeviceStatus()
-      void reporter.reportUnconfirmed()
+      void reporter.reportChange()
       void completeUnpairing()
     },
     unpair() {
@@ -95,6 +98,7 @@ export function openHubConnection(
     },
     dispose() {
       unsubscribe()
+      cancelRequestExpiry?.()
       hubSocket.close()
     },
   }

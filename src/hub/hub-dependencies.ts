@@ -7,7 +7,7 @@ import type { SoundLibrary } from './sound-library'
 /** Everything outside itself that the Hub runtime uses. */
 export interface HubDependencies extends Pick<
   Services,
-  'audioSession' | 'battery' | 'createSoundPlayer' | 'storage'
+  'audioSession' | 'battery' | 'createSoundPlayer' | 'reportError' | 'storage'
 > {
   hubId: string
   clock: Clock
@@ -16,5 +16,4 @@ export interface HubDependencies extends Pick<
   openHubSocket(onSessionRefused: () => void): HubSocket
   /** Resolves once the server has recorded the unpairing, and rejects with an `ApiError`. */
   requestUnpair(): Promise<unknown>
-  reportError(error: unknown): void
 }

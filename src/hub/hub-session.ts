@@ -1,5 +1,3 @@
-import { captureException } from '@sentry/react-native'
-
 import { unpairHub } from '@/api/generated/sdk.gen'
 import type { HubSession } from '@/api/generated/types.gen'
 import { openSocket } from '@/api/socket'
@@ -34,19 +32,19 @@ async function startSessionRuntime(
   services: Services,
   extensions?: readonly HubExtension[],
 ): Promise<HubRuntime> {
-  const { apiUrl, audioSession, battery, createSoundPlayer, storage } = services
+  const { apiUrl, audioSession, battery, createSoundPlayer, reportError, storage } = services
   const runtime = await startHubRuntime(
     {
       audioSession,
       battery,
       createSoundPlayer,
+      reportError,
       storage,
       hubId,
       clock: systemClock,
       soundLibrary: bundledSoundLibrary,
       openHubSocket: (onSessionRefused) => openSocket({ apiUrl, token, onSessionRefused }),
       requestUnpair: () => unpairHub({ throwOnError: true }),
-      reportError: captureException,
     },
     extensions,
   )
