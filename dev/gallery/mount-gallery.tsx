@@ -1,6 +1,6 @@
+import type { ReactNode } from 'react'
 import { flushSync } from 'react-dom'
 import { createRoot } from 'react-dom/client'
-import type { ReactNode } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context'
@@ -11,7 +11,7 @@ import { ThemeProvider } from '@/theme/use-theme'
 
 import { createPreviewServices } from '../create-preview-services'
 import { FixtureScreen } from './fixture-screen'
-import { listFixtures } from './list-fixtures'
+import { type Fixture, listFixtures } from './list-fixtures'
 
 const services = createPreviewServices()
 
@@ -28,7 +28,7 @@ function GalleryProviders({ children }: { children: ReactNode }) {
 
 /** The gallery's entry point. `modules` holds the exports of each fixtures file by its name. */
 export function mountGallery(modules: Record<string, Record<string, unknown>>): void {
-  const fixtures = new Map(
+  const fixtures = new Map<string, Fixture>(
     Object.entries(modules).flatMap(([moduleName, moduleExports]) =>
       listFixtures(moduleExports).map(
         (fixture) => [`${moduleName}.${fixture.id}`, fixture] as const,

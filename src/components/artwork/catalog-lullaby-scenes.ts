@@ -115,12 +115,12 @@ export const CATALOG_LULLABY_SCENES = {
     background: '#241f33',
     drawShapes: () => [
       ...drawStars('#fbe5c6', 130),
-      ...drawFullMoon(180, 138, 54, '#f7c987'),
+      ...drawFullMoon(180, 124, 50, '#f7c987'),
       drawPines(
         Array.from({ length: 15 }, (_, index) => [
           index * 26 - 2,
           196,
-          30 + Math.abs(index - 7) * 8 + (index % 2) * 10,
+          18 + Math.abs(index - 7) * 10 + (index % 2) * 10,
         ]),
         '#15121f',
       ),

@@ -127,7 +127,7 @@ export const NATURE_SCENES = {
     background: '#0d2430',
     drawShapes: () => [
       ...drawStars('#bfe7f0', 70),
-      ...drawOrb(180, 66, 24, '#dff4f7'),
+      ...drawCrescent(186, 40, 15, '#dff4f7'),
       fillPath(getRectanglePath(130, 72, 100, 160), '#56a9c4'),
       strokePath(
         'M154 80v56M154 152v40M171 96v96M189 80v30M189 126v70M206 88v64M206 168v24',
@@ -220,10 +220,11 @@ export const NATURE_SCENES = {
     drawShapes: () => [
       ...drawStars('#d3e6ea', 120),
       drawTerrain(206, 230, 40, '#38605f', 20),
-      fillPath('M100 206C106 180 110 160 124 132L134 136C122 162 120 184 122 206Z', '#16262b'),
-      ...transformShapes({ x: 78, y: 78, degrees: 8 }, drawCloud(0, 0, 0.9, '#79b596')),
+      fillPath('M100 206C106 180 110 160 124 132L134 136C122 162 120 184 122 206Z', '#8a6650'),
+      ...transformShapes({ x: 62, y: 84, degrees: 6 }, drawCloud(0, 0, 1, '#4f8f76')),
+      ...transformShapes({ x: 86, y: 68, degrees: 10 }, drawCloud(0, 0, 0.85, '#79b596')),
       strokePath(
-        'M150 166h100a17 17 0 1 0-17-17M208 106h56a14 14 0 1 0-14-14M20 152h52M216 188h66a11 11 0 1 1-11 11M30 126h34',
+        'M150 166h100a17 17 0 1 0-17-17M208 106h56a14 14 0 1 0-14-14M20 168h52M216 188h66a11 11 0 1 1-11 11M16 110h30',
         '#dcefee',
         4.5,
         0.85,

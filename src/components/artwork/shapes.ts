@@ -81,15 +81,17 @@ export function getWavePath(y: number, halfPeriod: number, amplitude: number, of
   return `M${-offset} ${y}q${halfPeriod / 2} ${-amplitude} ${halfPeriod} 0${`t${halfPeriod} 0`.repeat(segmentCount)}`
 }
 
-/** Returns a generator of numbers in [0, 1) that depends only on `seed` (FNV-1a, then an LCG). */
+/** Returns a generator of numbers in [0, 1) that depends only on `seed` (FNV-1a, then SplitMix32). */
 export function createRandom(seed: string): () => number {
   let state = 0x811c9dc5
   for (let index = 0; index < seed.length; index += 1) {
     state = Math.imul(state ^ seed.charCodeAt(index), 0x01000193)
   }
   return () => {
-    state = (Math.imul(state, 1664525) + 1013904223) >>> 0
-    return state / 2 ** 32
+    state = (state + 0x9e3779b9) | 0
+    let bits = Math.imul(state ^ (state >>> 16), 0x21f0aaad)
+    bits = Math.imul(bits ^ (bits >>> 15), 0x735a2d97)
+    return ((bits ^ (bits >>> 15)) >>> 0) / 2 ** 32
   }
 }
 

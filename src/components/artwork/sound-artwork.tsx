@@ -78,6 +78,7 @@ function useDriftStyle(isAnimated: boolean) {
         useNativeDriver: true,
       })
     const animation = Animated.loop(Animated.sequence([driftTo(DRIFT_SCALE), driftTo(1)]), {
+      iterations: -1,
       resetBeforeIteration: false,
     })
     animation.start()
