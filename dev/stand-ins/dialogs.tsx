@@ -10,7 +10,7 @@ import { useTheme } from '@/theme/use-theme'
 
 type ConfirmDialogProps = ConfirmOptions & { onAnswer: (isConfirmed: boolean) => void }
 
-export function ConfirmDialog({
+function ConfirmDialog({
   title,
   message,
   confirmLabel,

@@ -47,15 +47,15 @@ export function VolumeSlider({
   const { colors } = useTheme()
   const [width, setWidth] = useState(0)
   const [dragStartVolume, setDragStartVolume] = useState<number | null>(null)
-  const [draggedVolume, setDraggedVolume] = useState<number | null>(null)
   const [requestedVolume, setRequestedVolume] = useState<number | null>(null)
 
-  const restingVolume = isPending ? (requestedVolume ?? value) : value
-  const percent = Math.round((draggedVolume ?? restingVolume) * 100)
+  const isUnconfirmed = isPending || dragStartVolume !== null
+  const shownVolume = isUnconfirmed ? (requestedVolume ?? value) : value
+  const percent = Math.round(shownVolume * 100)
   const Icon = percent === 0 ? VolumeX : percent < 60 ? Volume1 : Volume2
 
   function getVolumeAt(translationX: number): number {
-    return roundVolume((dragStartVolume ?? restingVolume) + translationX / width)
+    return roundVolume((dragStartVolume ?? shownVolume) + translationX / width)
   }
 
   function requestVolume(volume: number) {
@@ -69,16 +69,18 @@ export function VolumeSlider({
     runOnJS: true,
     activeOffsetX: [-4, 4],
     failOffsetY: [-16, 16],
-    onActivate: () => setDragStartVolume(restingVolume),
+    onActivate: () => {
+      setDragStartVolume(shownVolume)
+      setRequestedVolume(shownVolume)
+    },
     onUpdate: ({ translationX }) => {
       const volume = getVolumeAt(translationX)
-      setDraggedVolume(volume)
+      setRequestedVolume(volume)
       onDrag?.(volume)
     },
     onDeactivate: ({ translationX, canceled }) => {
       if (!canceled) requestVolume(getVolumeAt(translationX))
       setDragStartVolume(null)
-      setDraggedVolume(null)
     },
   })
 
@@ -99,7 +101,7 @@ export function VolumeSlider({
         onAccessibilityAction={({ nativeEvent }) => {
           if (isDisabled) return
           const direction = nativeEvent.actionName === 'increment' ? 1 : -1
-          requestVolume(roundVolume(restingVolume + direction * ACCESSIBILITY_STEP))
+          requestVolume(roundVolume(shownVolume + direction * ACCESSIBILITY_STEP))
         }}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={[useCardStyle(), styles.track, isDisabled && styles.disabled]}
