@@ -15,3 +15,7 @@ class ClockSyncReply(Schema):
     """The ack of `clock:sync`."""
 
     server_time: datetime
+
+
+class EmptyPayload(Schema):
+    """The payload of an event that takes no arguments."""

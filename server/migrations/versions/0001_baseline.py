@@ -1,0 +1,300 @@
+"""Baseline"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "email_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("email_codes_pkey")),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("hit_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("rate_limit_counters_pkey")),
+        prefixes=["UNLOGGED"],
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("users_pkey")),
+        sa.UniqueConstraint("email", name=op.f("users_email_key")),
+    )
+    op.create_table(
+        "entitlements",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "tier",
+            sa.Enum("free", "monthly", "lifetime", name="tier", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("credits", sa.Integer(), nullable=False),
+        sa.CheckConstraint("credits >= 0", name=op.f("entitlements_credits_check")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("entitlements_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("entitlements_pkey")),
+    )
+    op.create_table(
+        "nurseries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("fade_sec", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("nurseries_owner_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("nurseries_pkey")),
+    )
+    op.create_index(op.f("nurseries_owner_id_idx"), "nurseries", ["owner_id"], unique=False)
+    op.create_table(
+        "commands",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("nursery_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("sent", "acked", "failed", name="commandstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "error_code",
+            sa.Enum(
+                "invalidRequest",
+                "unauthenticated",
+                "forbidden",
+                "notFound",
+                "methodNotAllowed",
+                "payloadTooLarge",
+                "rateLimited",
+                "internalError",
+                "serviceUnavailable",
+                "emailCodeInvalid",
+                "emailCodeExpired",
+                "emailCodeAttemptsExceeded",
+                "emailDeliveryFailed",
+                "nurseryNotFound",
+                "ownerRequired",
+                "nurseryLimitReached",
+                "nurseryHasHub",
+                "pairingCodeInvalid",
+                "pairingCodeExpired",
+                "pairingCodeTaken",
+                "pairingClaimPending",
+                "pairingClaimClosed",
+                "hubAlreadyPaired",
+                "hubNotPaired",
+                "hubUnreachable",
+                "timerLocked",
+                "commandIdConflict",
+                "commandExpired",
+                "nothingPlaying",
+                "addTimeInAllNight",
+                "timerLimitReached",
+                "soundNotFound",
+                "playbackFailed",
+                name="errorcode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["nursery_id"],
+            ["nurseries.id"],
+            name=op.f("commands_nursery_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("commands_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("commands_pkey")),
+    )
+    op.create_index(op.f("commands_nursery_id_idx"), "commands", ["nursery_id"], unique=False)
+    op.create_index(op.f("commands_user_id_idx"), "commands", ["user_id"], unique=False)
+    op.create_table(
+        "hubs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("nursery_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "platform",
+            sa.Enum("phone", "tablet", name="hubplatform", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("socket_id", sa.Text(), nullable=True),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_announced_online", sa.Boolean(), nullable=False),
+        sa.Column(
+            "heartbeat", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column(
+            "playback", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("reported_revision", sa.BigInteger(), nullable=False),
+        sa.Column("published_revision", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["nursery_id"], ["nurseries.id"], name=op.f("hubs_nursery_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("hubs_pkey")),
+        sa.UniqueConstraint("nursery_id", name=op.f("hubs_nursery_id_key")),
+    )
+    op.create_table(
+        "memberships",
+        sa.Column("nursery_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("owner", "caregiver", name="role", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["nursery_id"],
+            ["nurseries.id"],
+            name=op.f("memberships_nursery_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("memberships_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("nursery_id", "user_id", name=op.f("memberships_pkey")),
+    )
+    op.create_index(op.f("memberships_user_id_idx"), "memberships", ["user_id"], unique=False)
+    op.create_table(
+        "pairing_claims",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("hub_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("nursery_id", sa.Uuid(), nullable=True),
+        sa.Column("nursery_name", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "linked",
+                "awaitingConfirmation",
+                "declined",
+                "expired",
+                name="claimstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["hub_id"], ["hubs.id"], name=op.f("pairing_claims_hub_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["nursery_id"],
+            ["nurseries.id"],
+            name=op.f("pairing_claims_nursery_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("pairing_claims_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pairing_claims_pkey")),
+    )
+    op.create_index(op.f("pairing_claims_hub_id_idx"), "pairing_claims", ["hub_id"], unique=False)
+    op.create_index(
+        op.f("pairing_claims_nursery_id_idx"), "pairing_claims", ["nursery_id"], unique=False
+    )
+    op.create_index(op.f("pairing_claims_user_id_idx"), "pairing_claims", ["user_id"], unique=False)
+    op.create_table(
+        "pairing_codes",
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("hub_id", sa.Uuid(), nullable=False),
+        sa.Column("network_id", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["hub_id"], ["hubs.id"], name=op.f("pairing_codes_hub_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("code", name=op.f("pairing_codes_pkey")),
+        sa.UniqueConstraint("hub_id", name=op.f("pairing_codes_hub_id_key")),
+    )
+    op.create_table(
+        "sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("user", "hub", name="sessionkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("hub_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(user_id, hub_id) = 1", name=op.f("sessions_subject_check")
+        ),
+        sa.ForeignKeyConstraint(
+            ["hub_id"], ["hubs.id"], name=op.f("sessions_hub_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("sessions_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("sessions_pkey")),
+    )
+    op.create_index(op.f("sessions_hub_id_idx"), "sessions", ["hub_id"], unique=False)
+    op.create_index(op.f("sessions_user_id_idx"), "sessions", ["user_id"], unique=False)
+    op.create_table(
+        "open_sockets",
+        sa.Column("socket_id", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["sessions.id"],
+            name=op.f("open_sockets_session_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("socket_id", name=op.f("open_sockets_pkey")),
+    )
+    op.create_index(
+        op.f("open_sockets_session_id_idx"), "open_sockets", ["session_id"], unique=False
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("open_sockets_session_id_idx"), table_name="open_sockets")
+    op.drop_table("open_sockets")
+    op.drop_index(op.f("sessions_user_id_idx"), table_name="sessions")
+    op.drop_index(op.f("sessions_hub_id_idx"), table_name="sessions")
+    op.drop_table("sessions")
+    op.drop_table("pairing_codes")
+    op.drop_index(op.f("pairing_claims_user_id_idx"), table_name="pairing_claims")
+    op.drop_index(op.f("pairing_claims_nursery_id_idx"), table_name="pairing_claims")
+    op.drop_index(op.f("pairing_claims_hub_id_idx"), table_name="pairing_claims")
+    op.drop_table("pairing_claims")
+    op.drop_index(op.f("memberships_user_id_idx"), table_name="memberships")
+    op.drop_table("memberships")
+    op.drop_table("hubs")
+    op.drop_index(op.f("commands_user_id_idx"), table_name="commands")
+    op.drop_index(op.f("commands_nursery_id_idx"), table_name="commands")
+    op.drop_table("commands")
+    op.drop_index(op.f("nurseries_owner_id_idx"), table_name="nurseries")
+    op.drop_table("nurseries")
+    op.drop_table("entitlements")
+    op.drop_table("users")
+    op.drop_table("rate_limit_counters")
+    op.drop_table("email_codes")

@@ -1,0 +1,43 @@
+"""Production entry: `python -m tiptoe`, after `alembic upgrade head`."""
+
+import gc
+import sys
+
+from pydantic import ValidationError
+
+from tiptoe.adapters.email import SmtpEmailSender
+from tiptoe.app import create_app
+from tiptoe.context import Adapters
+from tiptoe.core.clock import SystemClock
+from tiptoe.core.crash_reports import start_crash_reports
+from tiptoe.core.settings import Settings
+from tiptoe.server import configure_logging, create_server
+
+GC_THRESHOLDS = (50_000, 20, 100)
+
+
+def load_settings() -> Settings:
+    try:
+        return Settings()
+    except ValidationError as error:
+        reasons = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
+        sys.exit(f"Invalid environment. {'; '.join(reasons)}")
+
+
+def main() -> None:
+    settings = load_settings()
+    configure_logging()
+    start_crash_reports(settings.sentry_dsn)
+    adapters = Adapters(
+        clock=SystemClock(),
+        email_sender=SmtpEmailSender(settings),
+    )
+    server = create_server(create_app(settings, adapters), settings)
+    # With thousands of open sockets, a full collection pauses the process for over a second.
+    gc.freeze()
+    gc.set_threshold(*GC_THRESHOLDS)
+    server.run()
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,50 @@
+from email.message import EmailMessage
+from email.utils import formatdate, make_msgid, parseaddr
+from typing import Protocol
+
+import aiosmtplib
+
+from tiptoe.core.settings import Settings
+
+SMTP_TIMEOUT_SEC = 8
+
+
+class EmailDeliveryError(Exception):
+    pass
+
+
+class EmailSender(Protocol):
+    async def send(self, recipient: str, subject: str, body: str) -> None:
+        """Raises `EmailDeliveryError` when the message was not accepted."""
+
+
+class SmtpEmailSender:
+    def __init__(self, settings: Settings) -> None:
+        self._settings = settings
+
+    async def send(self, recipient: str, subject: str, body: str) -> None:
+        settings = self._settings
+        _, sender_address = parseaddr(settings.smtp_sender)
+        message = EmailMessage()
+        message["From"] = settings.smtp_sender
+        message["To"] = recipient
+        message["Subject"] = subject
+        message["Date"] = formatdate(usegmt=True)
+        message["Message-ID"] = make_msgid(domain=sender_address.rpartition("@")[2])
+        message.set_content(body)
+        try:
+            await aiosmtplib.send(
+                message,
+                hostname=settings.smtp_host,
+                port=settings.smtp_port,
+                username=settings.smtp_username,
+                password=settings.smtp_password.get_secret_value()
+                if settings.smtp_password
+                else None,
+                use_tls=settings.smtp_security == "tls",
+                start_tls=settings.smtp_security == "starttls",
+                timeout=SMTP_TIMEOUT_SEC,
+            )
+        except (aiosmtplib.SMTPException, OSError) as error:
+            # The SMTP server's reply may quote the recipient, so only the error type is kept.
+            raise EmailDeliveryError(type(error).__name__) from None

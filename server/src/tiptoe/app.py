@@ -1,0 +1,73 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+import socketio
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from tiptoe.context import Adapters, AppContext
+from tiptoe.core.database import Database
+from tiptoe.core.error_responses import register_error_handlers
+from tiptoe.core.schemas import ErrorResponse
+from tiptoe.core.settings import Settings
+from tiptoe.modules.connections.events import register_connection_handlers
+from tiptoe.realtime.gateway import Gateway
+from tiptoe.registry import JOBS, ROUTERS, SOCKET_EVENTS
+from tiptoe.scheduler import create_scheduler
+from tiptoe.socket_events import register_socket_event
+
+# A route that takes more declares its own `max_body_size`.
+MAX_BODY_BYTES = 64 * 1024
+
+
+@asynccontextmanager
+async def _run_background_work(api: FastAPI) -> AsyncIterator[None]:
+    context: AppContext = api.state.context
+    scheduler = create_scheduler(context, JOBS)
+    scheduler.start()
+    yield
+    scheduler.shutdown()
+    await context.gateway.server.shutdown()
+    await context.database.close()
+
+
+def create_api() -> FastAPI:
+    """Returns the HTTP routes alone, which is all that the OpenAPI export needs."""
+    api = FastAPI(
+        title="Tiptoe",
+        openapi_url=None,
+        lifespan=_run_background_work,
+        max_body_size=MAX_BODY_BYTES,
+        separate_input_output_schemas=False,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+    )
+    register_error_handlers(api)
+    for router in ROUTERS:
+        api.include_router(router)
+    return api
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    context = AppContext(
+        settings=settings,
+        adapters=adapters,
+        database=Database(settings.database_url, settings.database_pool_size),
+        gateway=Gateway(settings),
+        started_at=adapters.clock.now(),
+    )
+    register_connection_handlers(context)
+    for event in SOCKET_EVENTS:
+        register_socket_event(context, event)
+
+    api = create_api()
+    api.state.context = context
+    if settings.allowed_origin_regex:
+        api.add_middleware(
+            CORSMiddleware,
+            allow_origin_regex=settings.allowed_origin_regex,
+            allow_methods=["*"],
+            allow_headers=["*"],
+        )
+    api.add_middleware(lambda app: socketio.ASGIApp(context.gateway.server, app))
+    return api

@@ -1,0 +1,44 @@
+from dataclasses import dataclass, field
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Request
+
+from tiptoe.adapters.email import EmailSender
+from tiptoe.core.clock import Clock
+from tiptoe.core.database import Database
+from tiptoe.core.settings import Settings
+from tiptoe.modules.hubs.schemas import HubHeartbeat
+from tiptoe.realtime.gateway import Gateway
+
+
+@dataclass(frozen=True)
+class Adapters:
+    """Everything outside the process that an entry point chooses."""
+
+    clock: Clock
+    email_sender: EmailSender
+
+
+@dataclass(frozen=True)
+class AppContext:
+    """What routers, socket events and jobs share within one server process."""
+
+    settings: Settings
+    adapters: Adapters
+    database: Database
+    gateway: Gateway
+    started_at: datetime
+    pending_heartbeats: dict[UUID, tuple[datetime, HubHeartbeat]] = field(default_factory=dict)
+
+    def now(self) -> datetime:
+        return self.adapters.clock.now()
+
+
+async def get_context(request: Request) -> AppContext:
+    context: AppContext = request.app.state.context
+    return context
+
+
+ContextDep = Annotated[AppContext, Depends(get_context)]

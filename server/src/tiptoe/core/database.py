@@ -1,0 +1,93 @@
+from contextlib import AbstractAsyncContextManager
+from datetime import datetime
+from enum import StrEnum
+from functools import partial
+from typing import Any
+
+import asyncpg
+from sqlalchemy import DateTime, Enum, MetaData, Text, event, exc
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.pool import ConnectionPoolEntry
+
+CONNECT_TIMEOUT_SEC = 5
+
+# What a query raises while PostgreSQL is down, restarting or saturated.
+UNAVAILABLE_ERRORS: tuple[type[Exception], ...] = (
+    OSError,
+    exc.InterfaceError,
+    exc.OperationalError,
+    exc.TimeoutError,
+    asyncpg.OperatorInterventionError,
+    asyncpg.PostgresConnectionError,
+    asyncpg.TooManyConnectionsError,
+)
+
+
+class Model(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "%(table_name)s_pkey",
+            "fk": "%(table_name)s_%(column_0_N_name)s_fkey",
+            "uq": "%(table_name)s_%(column_0_N_name)s_key",
+            "ix": "%(table_name)s_%(column_0_N_name)s_idx",
+            "ck": "%(table_name)s_%(constraint_name)s_check",
+        }
+    )
+    type_annotation_map = {  # noqa: RUF012
+        str: Text,
+        datetime: DateTime(timezone=True),
+        dict[str, Any]: JSONB(none_as_null=True),
+        StrEnum: Enum(
+            StrEnum,
+            native_enum=False,
+            length=40,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+def create_engine(database_url: str, pool_size: int = 5) -> AsyncEngine:
+    """`database_url` goes to asyncpg unchanged, so libpq parameters such as `sslmode` apply."""
+    engine = create_async_engine(
+        "postgresql+asyncpg://",
+        async_creator=partial(asyncpg.connect, database_url, timeout=CONNECT_TIMEOUT_SEC),
+        pool_size=pool_size,
+        max_overflow=0,
+        pool_timeout=CONNECT_TIMEOUT_SEC,
+        hide_parameters=True,
+    )
+    event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
+    return engine
+
+
+def _reject_closed_connection(_: object, entry: ConnectionPoolEntry, __: object) -> None:
+    """Makes the pool reconnect after a PostgreSQL restart, without a ping per checkout."""
+    if entry.driver_connection is None or entry.driver_connection.is_closed():
+        raise exc.DisconnectionError
+
+
+class Database:
+    def __init__(self, database_url: str, pool_size: int) -> None:
+        self._engine = create_engine(database_url, pool_size)
+        self._create_session = async_sessionmaker(self._engine, expire_on_commit=False)
+        self._create_autocommit_session = async_sessionmaker(
+            self._engine.execution_options(isolation_level="AUTOCOMMIT"), expire_on_commit=False
+        )
+
+    def begin(self) -> AbstractAsyncContextManager[AsyncSession]:
+        """One transaction, committed when the block ends and rolled back when it raises."""
+        return self._create_session.begin()
+
+    def connect(self) -> AbstractAsyncContextManager[AsyncSession]:
+        """An autocommit session, for reads and single statements: no BEGIN or COMMIT is sent."""
+        return self._create_autocommit_session()
+
+    async def close(self) -> None:
+        await self._engine.dispose()

@@ -1,0 +1,69 @@
+import re
+from typing import Annotated, Literal
+
+from pydantic import AfterValidator, Field, IPvAnyNetwork, SecretStr, field_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+MIN_SECRET_LENGTH = 32
+_MIN_DISTINCT_CHARACTERS = 8
+_PLACEHOLDER = re.compile(r"change.?(me|this)|replace|placeholder|example|secret|password", re.I)
+
+
+def _validate_secret(secret: SecretStr) -> SecretStr:
+    value = secret.get_secret_value()
+    if (
+        len(value) < MIN_SECRET_LENGTH
+        or len(set(value)) < _MIN_DISTINCT_CHARACTERS
+        or _PLACEHOLDER.search(value)
+    ):
+        raise ValueError(
+            f"must be at least {MIN_SECRET_LENGTH} random characters, not a placeholder; "
+            "generate one with `openssl rand -hex 32`"
+        )
+    return secret
+
+
+RandomSecret = Annotated[SecretStr, AfterValidator(_validate_secret)]
+
+
+class DatabaseSettings(BaseSettings):
+    """The part of the settings that migrations need."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+
+
+class Settings(DatabaseSettings):
+    """Each field is read from the environment variable of the same name, in upper case."""
+
+    host: str = "127.0.0.1"
+    port: int = Field(default=8000, ge=0, le=65535)
+    database_pool_size: int = Field(default=20, ge=5)
+    # Required when more than one server process runs.
+    redis_url: str | None = Field(default=None, repr=False)
+
+    # Signs session tokens and keys the hashes of email codes. Changing it signs everyone out.
+    session_secret: RandomSecret
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_sender: str
+
+    # Comma-separated addresses or networks whose X-Forwarded-For header is believed.
+    trusted_proxies: Annotated[list[IPvAnyNetwork], NoDecode] = []
+    # Origins, besides the server's own, that may call the API and open a socket.
+    allowed_origin_regex: str | None = None
+    # Scales every per-address rate limit, for clients that share one address.
+    address_rate_limit_multiplier: int = Field(default=1, ge=1)
+    command_timeout_sec: float = Field(default=4, gt=0)
+
+    sentry_dsn: str | None = None
+
+    @field_validator("trusted_proxies", mode="before")
+    @classmethod
+    def split_list(cls, value: object) -> object:
+        return value.replace(",", " ").split() if isinstance(value, str) else value

@@ -1,0 +1,58 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tiptoe.core.principal import Principal, SessionKind
+from tiptoe.core.text import MAX_NAME_LENGTH, truncate_text
+from tiptoe.modules.auth.models import AuthSession, User
+from tiptoe.modules.auth.tokens import create_unauthenticated_error
+from tiptoe.modules.connections.service import list_socket_ids
+from tiptoe.modules.entitlements.models import Entitlement
+
+
+async def get_or_create_user(db: AsyncSession, email: str, now: datetime) -> User:
+    display_name = truncate_text(email.partition("@")[0], MAX_NAME_LENGTH)
+    created_user = await db.scalar(
+        insert(User)
+        .values(email=email, display_name=display_name, created_at=now)
+        .on_conflict_do_nothing()
+        .returning(User)
+    )
+    if created_user is None:
+        return (await db.scalars(select(User).where(User.email == email))).one()
+    db.add(Entitlement(user_id=created_user.id))
+    return created_user
+
+
+def create_session(db: AsyncSession, kind: SessionKind, subject_id: UUID, now: datetime) -> UUID:
+    is_hub = kind is SessionKind.HUB
+    session = AuthSession(
+        id=uuid4(),
+        kind=kind,
+        user_id=None if is_hub else subject_id,
+        hub_id=subject_id if is_hub else None,
+        created_at=now,
+    )
+    db.add(session)
+    return session.id
+
+
+async def load_principal(db: AsyncSession, session_id: UUID) -> Principal:
+    subject_id = func.coalesce(AuthSession.user_id, AuthSession.hub_id)
+    result = await db.execute(
+        select(AuthSession.kind, subject_id).where(AuthSession.id == session_id)
+    )
+    row = result.one_or_none()
+    if row is None:
+        raise create_unauthenticated_error()
+    return Principal(session_id, *row)
+
+
+async def revoke_sessions(db: AsyncSession, condition: ColumnElement[bool]) -> list[str]:
+    """Deletes the matching sessions. Returns their socket ids, to disconnect after the commit."""
+    socket_ids = await list_socket_ids(db, condition)
+    await db.execute(delete(AuthSession).where(condition))
+    return socket_ids

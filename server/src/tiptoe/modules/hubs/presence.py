@@ -1,0 +1,98 @@
+from collections.abc import Mapping, Sequence
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import DateTime, Uuid, bindparam, column, func, select, update
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tiptoe.modules.hubs.models import NO_REVISION, Hub
+from tiptoe.modules.hubs.schemas import HubHeartbeat, HubStatus
+
+OFFLINE_TIMEOUT = timedelta(seconds=30)
+
+_batch = (
+    func.jsonb_to_recordset(bindparam("batch", type_=JSONB))
+    .table_valued(
+        column("id", Uuid),
+        column("received_at", DateTime(timezone=True)),
+        column("heartbeat", JSONB),
+    )
+    .render_derived(with_types=True)
+)
+_STORE_HEARTBEATS = (
+    update(Hub)
+    .where(Hub.id == _batch.c.id)
+    .values(
+        heartbeat=_batch.c.heartbeat,
+        last_seen_at=func.greatest(Hub.last_seen_at, _batch.c.received_at),
+        is_announced_online=True,
+    )
+    .returning(Hub)
+    .execution_options(synchronize_session=False)
+)
+
+
+def is_online(hub: Hub, now: datetime) -> bool:
+    return hub.last_seen_at is not None and now - hub.last_seen_at <= OFFLINE_TIMEOUT
+
+
+def get_live_socket_id(hub: Hub, now: datetime) -> str | None:
+    """Returns None when the Hub is known to be unreachable."""
+    return hub.socket_id if is_online(hub, now) else None
+
+
+def build_hub_status(hub: Hub, now: datetime) -> HubStatus:
+    return HubStatus(
+        **hub.heartbeat,
+        hub_id=hub.id,
+        online=is_online(hub, now),
+        last_seen_at=hub.last_seen_at,
+        platform=hub.platform,
+    )
+
+
+async def attach_socket(db: AsyncSession, hub_id: UUID, socket_id: str, now: datetime) -> None:
+    """A reinstalled Hub counts revisions from zero, so each socket starts a new ordering."""
+    await db.execute(
+        update(Hub)
+        .where(Hub.id == hub_id)
+        .values(
+            socket_id=socket_id,
+            last_seen_at=now,
+            is_announced_online=True,
+            reported_revision=NO_REVISION,
+        )
+    )
+
+
+async def detach_socket(db: AsyncSession, hub_id: UUID, socket_id: str) -> None:
+    await db.execute(
+        update(Hub).where(Hub.id == hub_id, Hub.socket_id == socket_id).values(socket_id=None)
+    )
+
+
+async def store_heartbeats(
+    db: AsyncSession, heartbeats: Mapping[UUID, tuple[datetime, HubHeartbeat]]
+) -> Sequence[Hub]:
+    batch = [
+        {"id": str(hub_id), "received_at": at.isoformat(), "heartbeat": heartbeat.to_payload()}
+        for hub_id, (at, heartbeat) in heartbeats.items()
+    ]
+    return (await db.scalars(_STORE_HEARTBEATS, {"batch": batch})).all()
+
+
+async def mark_silent_hubs_offline(db: AsyncSession, now: datetime) -> Sequence[Hub]:
+    """Returns the Hubs that went offline since the previous call."""
+    silent_hub_ids = (
+        select(Hub.id)
+        .where(Hub.is_announced_online, Hub.last_seen_at < now - OFFLINE_TIMEOUT)
+        .with_for_update(skip_locked=True, key_share=True)
+    )
+    hubs = await db.scalars(
+        update(Hub)
+        .where(Hub.id.in_(silent_hub_ids))
+        .values(is_announced_online=False)
+        .returning(Hub)
+    )
+    return hubs.all()

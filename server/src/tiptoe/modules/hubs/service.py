@@ -1,0 +1,75 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tiptoe.modules.auth.tokens import create_unauthenticated_error
+from tiptoe.modules.entitlements.models import Entitlement
+from tiptoe.modules.entitlements.service import FREE_LIMITS, get_limits
+from tiptoe.modules.hubs.models import Hub
+from tiptoe.modules.hubs.schemas import (
+    AudioOutput,
+    HubConfig,
+    HubHeartbeat,
+    HubNursery,
+    HubPlatform,
+)
+from tiptoe.modules.nurseries.models import Nursery
+from tiptoe.modules.playback.schemas import DEFAULT_FADE_SEC
+
+_INITIAL_HEARTBEAT = HubHeartbeat(
+    battery_pct=None, charging=False, output=AudioOutput.SPEAKER, is_muted=False
+)
+
+
+async def create_hub(db: AsyncSession, platform: HubPlatform, now: datetime) -> Hub:
+    hub = Hub(platform=platform, created_at=now, heartbeat=_INITIAL_HEARTBEAT.to_payload())
+    db.add(hub)
+    await db.flush()
+    return hub
+
+
+async def lock_hub(db: AsyncSession, hub_id: UUID) -> Hub:
+    """Serialises changes to the calling Hub's pairing."""
+    hub = await db.get(Hub, hub_id, with_for_update={"key_share": True})
+    if hub is None:
+        raise create_unauthenticated_error()
+    return hub
+
+
+async def find_nursery_hub(db: AsyncSession, nursery_id: UUID) -> Hub | None:
+    return await db.scalar(select(Hub).where(Hub.nursery_id == nursery_id))
+
+
+async def delete_hub(db: AsyncSession, hub_id: UUID) -> UUID | None:
+    """Returns the id of the Nursery that the Hub was paired with."""
+    return await db.scalar(delete(Hub).where(Hub.id == hub_id).returning(Hub.nursery_id))
+
+
+async def load_configs_by_socket(
+    db: AsyncSession, condition: ColumnElement[bool], now: datetime
+) -> dict[str, HubConfig]:
+    """Returns the config of each connected Hub that matches `condition`."""
+    rows = await db.execute(
+        select(Hub.socket_id, Nursery, Entitlement)
+        .select_from(Hub)
+        .outerjoin(Nursery, Nursery.id == Hub.nursery_id)
+        .outerjoin(Entitlement, Entitlement.user_id == Nursery.owner_id)
+        .where(condition)
+    )
+    return {
+        socket_id: _build_config(nursery, entitlement, now)
+        for socket_id, nursery, entitlement in rows
+        if socket_id
+    }
+
+
+def _build_config(nursery: Nursery | None, entitlement: Entitlement, now: datetime) -> HubConfig:
+    if nursery is None:
+        return HubConfig(nursery=None, limits=FREE_LIMITS, fade_sec=DEFAULT_FADE_SEC)
+    return HubConfig(
+        nursery=HubNursery.model_validate(nursery),
+        limits=get_limits(entitlement, now),
+        fade_sec=nursery.fade_sec,
+    )

@@ -1,0 +1,20 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Path
+
+from tiptoe.context import ContextDep
+from tiptoe.modules.auth.dependencies import UncheckedSessionIdDep
+from tiptoe.modules.nurseries.access import NurseryAccess, authorize_session
+
+NurseryIdPath = Annotated[UUID, Path(alias="nurseryId")]
+
+
+async def get_member_access(
+    context: ContextDep, session_id: UncheckedSessionIdDep, nursery_id: NurseryIdPath
+) -> NurseryAccess:
+    async with context.database.connect() as db:
+        return await authorize_session(db, session_id, nursery_id, context.now())
+
+
+MemberDep = Annotated[NurseryAccess, Depends(get_member_access)]

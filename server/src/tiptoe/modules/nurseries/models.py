@@ -1,0 +1,34 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tiptoe.core.database import Model
+from tiptoe.modules.nurseries.schemas import Role
+from tiptoe.modules.playback.schemas import DEFAULT_FADE_SEC
+
+
+class Nursery(Model):
+    __tablename__ = "nurseries"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    name: Mapped[str]
+    fade_sec: Mapped[int] = mapped_column(default=DEFAULT_FADE_SEC)
+    created_at: Mapped[datetime]
+
+
+class Membership(Model):
+    """The owner has one too."""
+
+    __tablename__ = "memberships"
+
+    nursery_id: Mapped[UUID] = mapped_column(
+        ForeignKey("nurseries.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    role: Mapped[Role]
+    joined_at: Mapped[datetime]

@@ -1,0 +1,40 @@
+from datetime import timedelta
+
+from fastapi import APIRouter
+
+from tiptoe.context import ContextDep
+from tiptoe.modules.auth.dependencies import UserIdDep
+from tiptoe.modules.nurseries import service
+from tiptoe.modules.nurseries.access import authorize_user, list_accesses
+from tiptoe.modules.nurseries.dependencies import MemberDep
+from tiptoe.modules.nurseries.publisher import publish_nursery_change
+from tiptoe.modules.nurseries.schemas import NurseryDetails, NurseryState, NurseryUpdate
+from tiptoe.modules.rate_limits.service import RateLimit, enforce_rate_limit
+
+UPDATES_PER_USER = RateLimit("nursery-updates-per-user", 120, timedelta(minutes=1))
+
+router = APIRouter(prefix="/nurseries", tags=["nurseries"])
+
+
+@router.get("")
+async def list_nurseries(context: ContextDep, user_id: UserIdDep) -> list[NurseryDetails]:
+    async with context.database.connect() as db:
+        accesses = await list_accesses(db, user_id, context.now())
+    return [service.build_details(access) for access in accesses]
+
+
+@router.patch("/{nurseryId}")
+async def update_nursery(
+    context: ContextDep, access: MemberDep, body: NurseryUpdate
+) -> NurseryDetails:
+    await enforce_rate_limit(context, UPDATES_PER_USER, access.user_id)
+    async with context.database.begin() as db:
+        await service.update_nursery(db, access, body)
+        updated_access = await authorize_user(db, access.user_id, access.nursery.id, context.now())
+    await publish_nursery_change(context, access.nursery.id)
+    return service.build_details(updated_access)
+
+
+@router.get("/{nurseryId}/state")
+async def get_nursery_state(context: ContextDep, access: MemberDep) -> NurseryState:
+    return service.build_state(access.hub, context.now())

@@ -1,0 +1,70 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tiptoe.core.errors import ApiError, ErrorCode
+from tiptoe.modules.entitlements.models import Entitlement
+from tiptoe.modules.entitlements.service import get_limits
+from tiptoe.modules.hubs.models import Hub
+from tiptoe.modules.hubs.presence import build_hub_status
+from tiptoe.modules.nurseries.access import NurseryAccess, require_owner
+from tiptoe.modules.nurseries.models import Membership, Nursery
+from tiptoe.modules.nurseries.schemas import NurseryDetails, NurseryState, NurseryUpdate, Role
+from tiptoe.modules.playback.service import get_playback_state
+
+OWNER_ONLY_FIELDS = {"name"}
+
+
+def build_details(access: NurseryAccess) -> NurseryDetails:
+    return NurseryDetails(
+        id=access.nursery.id,
+        name=access.nursery.name,
+        role=access.role,
+        fade_sec=access.nursery.fade_sec,
+        has_hub=access.hub is not None,
+        limits=access.limits,
+    )
+
+
+def build_state(hub: Hub | None, now: datetime) -> NurseryState:
+    return NurseryState(
+        hub=build_hub_status(hub, now) if hub else None,
+        playback=get_playback_state(hub),
+        server_time=now,
+    )
+
+
+async def lock_owner(db: AsyncSession, owner_id: UUID) -> Entitlement:
+    """Serialises changes to the set of an owner's Nurseries and their Hubs."""
+    return await db.get_one(Entitlement, owner_id, with_for_update=True)
+
+
+async def require_nursery_capacity(db: AsyncSession, owner_id: UUID, now: datetime) -> None:
+    """The result holds until the transaction ends."""
+    max_count = get_limits(await lock_owner(db, owner_id), now).max_nursery_count
+    result = await db.execute(select(func.count()).where(Nursery.owner_id == owner_id))
+    if result.scalar_one() >= max_count:
+        raise ApiError(
+            ErrorCode.NURSERY_LIMIT_REACHED,
+            f"The owner's plan has maxNurseryCount={max_count}.",
+            {"maxNurseryCount": max_count},
+        )
+
+
+async def create_nursery(db: AsyncSession, owner_id: UUID, name: str, now: datetime) -> Nursery:
+    await require_nursery_capacity(db, owner_id, now)
+    nursery = Nursery(owner_id=owner_id, name=name, created_at=now)
+    db.add(nursery)
+    await db.flush()
+    db.add(Membership(nursery_id=nursery.id, user_id=owner_id, role=Role.OWNER, joined_at=now))
+    return nursery
+
+
+async def update_nursery(db: AsyncSession, access: NurseryAccess, changes: NurseryUpdate) -> None:
+    values = changes.model_dump(by_alias=False, exclude_none=True)
+    if OWNER_ONLY_FIELDS & values.keys():
+        require_owner(access)
+    if values:
+        await db.execute(update(Nursery).where(Nursery.id == access.nursery.id).values(values))

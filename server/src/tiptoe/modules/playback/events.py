@@ -1,0 +1,22 @@
+from tiptoe.context import AppContext
+from tiptoe.core.principal import SessionKind
+from tiptoe.modules.playback.publisher import publish_playback_state
+from tiptoe.modules.playback.schemas import PlaybackState
+from tiptoe.modules.playback.service import PlaybackReport, store_report
+from tiptoe.realtime.gateway import Connection
+from tiptoe.socket_events import SocketEvent
+
+
+async def receive_playback_state(
+    context: AppContext, connection: Connection, state: PlaybackState
+) -> None:
+    report = PlaybackReport(
+        connection.principal.subject_id, connection.socket_id, state, context.now()
+    )
+    async with context.database.connect() as db:
+        event = await store_report(db, report)
+    if event:
+        await publish_playback_state(context, event)
+
+
+EVENTS = [SocketEvent("playback:state", {SessionKind.HUB}, PlaybackState, receive_playback_state)]

@@ -1,0 +1,127 @@
+"""The one place that talks to python-socketio."""
+
+import re
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import dataclass
+from typing import Any
+from urllib.parse import urlsplit
+from uuid import UUID
+
+import socketio
+
+from tiptoe.core.principal import Principal
+from tiptoe.core.schemas import Schema
+from tiptoe.core.settings import Settings
+
+MAX_MESSAGE_BYTES = 64 * 1024
+PING_INTERVAL_SEC = 10
+PING_TIMEOUT_SEC = 10
+
+_NAMESPACE = "/"
+_NURSERY_ROOM_PREFIX = "nursery:"
+# python-socketio keeps a socket's ack id counter under this key, among its callbacks.
+_ACK_COUNTER_KEY = 0
+
+
+@dataclass(slots=True)
+class Connection:
+    """An authenticated socket of this process."""
+
+    socket_id: str
+    principal: Principal
+    message_count: int = 0
+
+
+def _get_room(nursery_id: UUID) -> str:
+    return f"{_NURSERY_ROOM_PREFIX}{nursery_id}"
+
+
+class Gateway:
+    """Methods that take a socket id or a Nursery id reach the sockets of every process."""
+
+    def __init__(self, settings: Settings) -> None:
+        self._allowed_origin_regex = settings.allowed_origin_regex
+        self._pending_acks: list[tuple[str, int]] = []
+        self.connections: dict[str, Connection] = {}
+        self.server = socketio.AsyncServer(
+            async_mode="asgi",
+            client_manager=socketio.AsyncRedisManager(settings.redis_url)
+            if settings.redis_url
+            else None,
+            transports=["websocket"],
+            ping_interval=PING_INTERVAL_SEC,
+            ping_timeout=PING_TIMEOUT_SEC,
+            max_http_buffer_size=MAX_MESSAGE_BYTES,
+            cors_allowed_origins=self._is_origin_allowed,
+        )
+
+    def _is_origin_allowed(self, origin: str | None, environ: dict[str, Any]) -> bool:
+        if origin is None:
+            return True
+        if self._allowed_origin_regex and re.fullmatch(self._allowed_origin_regex, origin):
+            return True
+        # React Native sends the server's own address. A proxy may change its scheme and port.
+        try:
+            return urlsplit(origin).hostname == urlsplit(f"//{environ.get('HTTP_HOST')}").hostname
+        except ValueError:
+            return False
+
+    async def emit_to_socket(self, socket_id: str, event: str, payload: Schema) -> None:
+        await self.server.emit(event, payload.to_payload(), to=socket_id)
+
+    async def emit_to_nursery(self, nursery_id: UUID, event: str, payload: Schema) -> None:
+        """Reaches the Remotes of the Nursery's members. Its Hub is not in the room."""
+        await self.server.emit(event, payload.to_payload(), to=_get_room(nursery_id))
+
+    async def call(self, socket_id: str, event: str, payload: Schema, timeout_sec: float) -> object:
+        """Returns the socket's ack, or raises `TimeoutError`."""
+        try:
+            return await self.server.call(
+                event, payload.to_payload(), to=socket_id, timeout=timeout_sec
+            )
+        except socketio.exceptions.TimeoutError:
+            raise TimeoutError from None
+
+    async def enter_room(self, socket_id: str, nursery_id: UUID) -> None:
+        # Without Redis, the library raises for a socket that has gone.
+        if socket_id in self.connections or isinstance(
+            self.server.manager, socketio.AsyncRedisManager
+        ):
+            await self.server.enter_room(socket_id, _get_room(nursery_id))
+
+    async def disconnect(self, socket_ids: Iterable[str]) -> None:
+        for socket_id in socket_ids:
+            await self.server.disconnect(socket_id)
+
+    def list_established_connections(self) -> list[Connection]:
+        """Returns this process's connections whose handshake has finished."""
+        return [
+            connection
+            for connection in self.connections.values()
+            if self.server.manager.is_connected(connection.socket_id, _NAMESPACE)
+        ]
+
+    def get_nursery_ids_by_socket(self) -> defaultdict[str, set[UUID]]:
+        """Returns the rooms of this process's sockets, in one pass over all rooms."""
+        nursery_ids: defaultdict[str, set[UUID]] = defaultdict(set)
+        for room, socket_ids in self.server.manager.rooms.get(_NAMESPACE, {}).items():
+            if room and room.startswith(_NURSERY_ROOM_PREFIX):
+                for socket_id in socket_ids:
+                    nursery_ids[socket_id].add(UUID(room.removeprefix(_NURSERY_ROOM_PREFIX)))
+        return nursery_ids
+
+    def prune_callbacks(self) -> None:
+        """Drops the acks pending since the previous run, which the library would keep forever."""
+        callbacks = self.server.manager.callbacks
+        for socket_id in callbacks.keys() - self.connections.keys():
+            if callbacks[socket_id].keys() == {_ACK_COUNTER_KEY}:
+                del callbacks[socket_id]
+        for socket_id, ack_id in self._pending_acks:
+            callbacks.get(socket_id, {}).pop(ack_id, None)
+        self._pending_acks = [
+            (socket_id, ack_id)
+            for socket_id, acks in callbacks.items()
+            for ack_id in acks
+            if ack_id != _ACK_COUNTER_KEY
+        ]

@@ -1,0 +1,44 @@
+"""Everything that the modules contribute to the application."""
+
+from typing import Any
+
+from tiptoe.modules.auth import jobs as auth_jobs
+from tiptoe.modules.auth import router as auth_router
+from tiptoe.modules.commands import jobs as command_jobs
+from tiptoe.modules.commands import router as command_router
+from tiptoe.modules.connections import events as connection_events
+from tiptoe.modules.connections import jobs as connection_jobs
+from tiptoe.modules.entitlements import jobs as entitlement_jobs
+from tiptoe.modules.health import router as health_router
+from tiptoe.modules.hubs import events as hub_events
+from tiptoe.modules.hubs import jobs as hub_jobs
+from tiptoe.modules.nurseries import router as nursery_router
+from tiptoe.modules.pairing import jobs as pairing_jobs
+from tiptoe.modules.pairing import router as pairing_router
+from tiptoe.modules.playback import events as playback_events
+from tiptoe.modules.rate_limits import jobs as rate_limit_jobs
+from tiptoe.socket_events import SocketEvent
+
+ROUTERS = [
+    command_router.router,
+    auth_router.router,
+    health_router.router,
+    nursery_router.router,
+    pairing_router.router,
+]
+
+SOCKET_EVENTS: list[SocketEvent[Any]] = [
+    *connection_events.EVENTS,
+    *hub_events.EVENTS,
+    *playback_events.EVENTS,
+]
+
+JOBS = [
+    *auth_jobs.JOBS,
+    *command_jobs.JOBS,
+    *connection_jobs.JOBS,
+    *entitlement_jobs.JOBS,
+    *hub_jobs.JOBS,
+    *pairing_jobs.JOBS,
+    *rate_limit_jobs.JOBS,
+]

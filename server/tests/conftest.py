@@ -1,0 +1,121 @@
+"""Override `settings` or `adapters` in a test module to change the `server` that it gets."""
+
+import asyncio
+import os
+from ipaddress import ip_network
+from urllib.parse import urlsplit
+from uuid import uuid4
+
+import asyncpg
+import httpx
+import pytest
+
+from dev.database import DEFAULT_DATABASE_URL, create_database, drop_database, migrate_database
+from dev.inbox import Inbox
+from dev.settings import create_dev_settings
+from tests.support.clock import FakeClock
+from tests.support.server import run_server
+from tiptoe.adapters.email import SmtpEmailSender
+from tiptoe.context import Adapters
+from tiptoe.core.database import Model
+
+
+@pytest.fixture(scope="session")
+def migrated_database_url():
+    """A database of this run's own, on the PostgreSQL server that DATABASE_URL names."""
+    base_url = urlsplit(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
+    query = f"?{base_url.query}" if base_url.query else ""
+    url = f"{base_url.scheme}://{base_url.netloc}/tiptoe_test_{uuid4().hex}{query}"
+    asyncio.run(create_database(url))
+    try:
+        asyncio.run(migrate_database(url))
+        yield url
+    finally:
+        asyncio.run(drop_database(url))
+
+
+@pytest.fixture
+async def database_url(migrated_database_url):
+    """The migrated database, emptied."""
+    tables = reversed(Model.metadata.sorted_tables)
+    connection = await asyncpg.connect(migrated_database_url)
+    await connection.execute(";".join(f'DELETE FROM "{table.name}"' for table in tables))
+    await connection.close()
+    return migrated_database_url
+
+
+@pytest.fixture
+def clock():
+    return FakeClock()
+
+
+@pytest.fixture
+async def inbox():
+    inbox = Inbox()
+    async with inbox.listen():
+        yield inbox
+
+
+@pytest.fixture
+async def http():
+    # The server speaks plain HTTP; loading the CA bundle would slow every test.
+    async with httpx.AsyncClient(timeout=15, trust_env=False, verify=False) as client:
+        yield client
+
+
+@pytest.fixture
+def settings(database_url, inbox):
+    return create_dev_settings(database_url, inbox).model_copy(
+        update={
+            "host": "127.0.0.1",
+            "port": 0,
+            "redis_url": None,
+            "trusted_proxies": [ip_network("127.0.0.1")],
+            "address_rate_limit_multiplier": 1,
+        }
+    )
+
+
+@pytest.fixture
+def adapters(settings, clock):
+    return Adapters(
+        clock=clock,
+        email_sender=SmtpEmailSender(settings),
+    )
+
+
+@pytest.fixture
+async def server(settings, adapters, http, inbox):
+    async with run_server(settings, adapters, http, inbox) as server:
+        yield server
+
+
+@pytest.fixture
+async def user(server):
+    """A signed-in user on the free plan."""
+    return await server.sign_in_user()
+
+
+@pytest.fixture
+async def hub(server):
+    """A connected Hub."""
+    return await server.connect_hub()
+
+
+@pytest.fixture
+async def nursery(user, hub):
+    """A Nursery that `user` owns, paired with `hub`."""
+    return await user.pair(hub)
+
+
+@pytest.fixture
+async def caregiver(server, nursery):
+    return await server.add_caregiver(nursery)
+
+
+@pytest.fixture
+async def remote(user, nursery):
+    """The owner's socket, past its first snapshot."""
+    socket = await user.open_socket()
+    await socket.discard_events()
+    return socket
