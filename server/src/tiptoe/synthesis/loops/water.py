@@ -47,14 +47,14 @@ def render_ocean_waves(rng: Generator) -> Samples:
         add_event(swell, strength * create_swell(rng.uniform(2.6, 3.2), 4), onset_sec)
         add_event(surf, strength * create_swell(rng.uniform(1.9, 2.4), 2), break_sec)
         add_event(foam, strength * create_swell(rng.uniform(2.5, 3), 2.2), break_sec + 0.6)
-    swell_noise = create_noise(rng, {63: -14, 250: -2, 500: 0, 1000: -3, 4000: -20})
-    surf_noise = create_noise(rng, {125: -14, 500: -2, 1000: 0, 2000: -2, 4000: -6, 8000: -14})
-    foam_noise = create_crackle(rng, 4000, {700: -12, 2000: -2, 4000: 0, 8000: -4, 13000: -12})
+    swell *= create_noise(rng, {63: -14, 250: -2, 500: 0, 1000: -3, 4000: -20})
+    surf *= create_noise(rng, {125: -14, 500: -2, 1000: 0, 2000: -2, 4000: -6, 8000: -14})
+    foam *= create_crackle(rng, 4000, {700: -12, 2000: -2, 4000: 0, 8000: -4, 13000: -12})
     distant_noise = create_noise(rng, {63: -12, 400: 0, 1000: -1, 4000: -10, 10000: -20})
     return mix_layers(
-        (swell_noise * swell * create_drifting_gain(rng, 2, 1.5), -4),
-        (surf_noise * surf * create_drifting_gain(rng, 5, 1.5), 0),
-        (foam_noise * foam * create_drifting_gain(rng, 7, 2), -6),
+        (swell * create_drifting_gain(rng, 2, 1.5), -4),
+        (surf * create_drifting_gain(rng, 5, 1.5), 0),
+        (foam * create_drifting_gain(rng, 7, 2), -6),
         (distant_noise * create_drifting_gain(rng, 0.3, 1.5), -6.5),
     )
 
