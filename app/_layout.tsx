@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router'
 
-import { useAppArea } from '@/features/app-shell/app-area'
+import { FIRST_ROUTE_NAMES, useAppArea } from '@/features/app-shell/app-area'
 import { AppProviders } from '@/features/app-shell/AppProviders'
 import { getStackOptions } from '@/theme/stack-options'
 import { useTheme } from '@/theme/use-theme'
@@ -20,23 +20,24 @@ export default function RootLayout() {
 
 function RootStack() {
   const area = useAppArea()
+  const redirectTo = FIRST_ROUTE_NAMES[area]
 
   return (
     <Stack screenOptions={getStackOptions(useTheme())}>
       <Stack.Screen name="index" options={FIRST_SCREEN} />
-      <Stack.Protected guard={area === 'signIn'}>
+      <Stack.Protected guard={area === 'signIn'} redirectTo={redirectTo}>
         <Stack.Screen name="welcome" options={FIRST_SCREEN} />
         <Stack.Screen name="sign-in/email" options={{ title: 'Sign in' }} />
         <Stack.Screen name="sign-in/code" options={{ title: 'Sign in' }} />
       </Stack.Protected>
-      <Stack.Protected guard={area === 'roleChoice'}>
+      <Stack.Protected guard={area === 'roleChoice'} redirectTo={redirectTo}>
         <Stack.Screen name="role" options={FIRST_SCREEN} />
       </Stack.Protected>
-      <Stack.Protected guard={area === 'remote'}>
+      <Stack.Protected guard={area === 'remote'} redirectTo={redirectTo}>
         <Stack.Screen name="nurseries" options={FIRST_SCREEN} />
         <Stack.Screen name="add-hub" options={{ title: 'Add Hub' }} />
       </Stack.Protected>
-      <Stack.Protected guard={area === 'hub'}>
+      <Stack.Protected guard={area === 'hub'} redirectTo={redirectTo}>
         <Stack.Screen name="hub" options={FIRST_SCREEN} />
       </Stack.Protected>
       <Stack.Screen name="+not-found" options={WITHOUT_HEADER} />

@@ -1,7 +1,8 @@
 import { Redirect } from 'expo-router'
 
-import { FIRST_ROUTES, useAppArea } from '@/features/app-shell/app-area'
+import { FIRST_ROUTE_NAMES, useAppArea } from '@/features/app-shell/app-area'
 
 export default function IndexRoute() {
-  return <Redirect href={FIRST_ROUTES[useAppArea()]} />
+  const area = useAppArea()
+  return <Redirect href={`/${FIRST_ROUTE_NAMES[area]}`} />
 }

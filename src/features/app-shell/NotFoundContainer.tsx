@@ -1,9 +1,9 @@
 import { router } from 'expo-router'
 
-import { FIRST_ROUTES, useAppArea } from './app-area'
+import { FIRST_ROUTE_NAMES, useAppArea } from './app-area'
 import { NotFoundView } from './NotFoundView'
 
 export function NotFoundContainer() {
   const area = useAppArea()
-  return <NotFoundView onGoHome={() => router.dismissTo(FIRST_ROUTES[area])} />
+  return <NotFoundView onGoHome={() => router.dismissTo(`/${FIRST_ROUTE_NAMES[area]}`)} />
 }

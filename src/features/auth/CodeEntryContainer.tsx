@@ -35,7 +35,7 @@ export function CodeEntryContainer({ email }: { email: string }) {
   const resend = useMutation({
     ...requestEmailCodeMutation(),
     onSuccess() {
-      setSentAtMs(Date.now())
+      setSentAtMs(nowMs)
       handleChangeCode('')
       showToast('New code sent', 'success')
     },

@@ -78,6 +78,6 @@ export function CodeEntryView({
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: spacing.sm, marginBottom: spacing.sm },
+  introduction: { gap: spacing.sm, marginBottom: spacing.sm, marginTop: spacing.md },
   cooldown: { paddingVertical: 10 },
 })

@@ -52,5 +52,5 @@ export function EmailEntryView({
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: spacing.sm, marginBottom: spacing.sm },
+  introduction: { gap: spacing.sm, marginBottom: spacing.sm, marginTop: spacing.md },
 })

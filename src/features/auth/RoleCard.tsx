@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { SoundArtwork } from '@/components/artwork/sound-artwork'
 import { useCardStyle } from '@/components/ui/card'
@@ -9,6 +9,9 @@ import { Spinner } from '@/components/ui/spinner'
 import { Text } from '@/components/ui/text'
 import { spacing } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
+
+/** In a lower window, two illustrated cards would not fit. */
+const MIN_HEIGHT_FOR_ARTWORK = 720
 
 type RoleCardProps = Pick<PressableProps, 'label' | 'isDisabled' | 'isPending' | 'onPress'> & {
   description: string
@@ -19,15 +22,16 @@ type RoleCardProps = Pick<PressableProps, 'label' | 'isDisabled' | 'isPending' |
 
 export function RoleCard({ description, icon: Icon, soundId, ...props }: RoleCardProps) {
   const { colors } = useTheme()
+  const hasArtwork = useWindowDimensions().height >= MIN_HEIGHT_FOR_ARTWORK
 
   return (
     <Pressable
       {...props}
       accessibilityHint={description}
       pressedScale={0.98}
-      style={[useCardStyle(), styles.card]}
+      style={[useCardStyle(), styles.card, hasArtwork && styles.illustratedCard]}
     >
-      <SoundArtwork soundId={soundId} style={styles.artwork} />
+      {hasArtwork && <SoundArtwork soundId={soundId} style={styles.artwork} />}
       <View style={styles.row}>
         <Icon color={colors.text} size={24} />
         <View style={styles.text}>
@@ -41,8 +45,9 @@ export function RoleCard({ description, icon: Icon, soundId, ...props }: RoleCar
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, overflow: 'hidden', padding: 0 },
-  artwork: { flexGrow: 1, minHeight: 64 },
+  card: { overflow: 'hidden', padding: 0 },
+  illustratedCard: { flexGrow: 1 },
+  artwork: { borderRadius: 0, flexGrow: 1, minHeight: 112 },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.row, padding: spacing.md },
   text: { flex: 1, gap: 2 },
 })

@@ -1,6 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail'
 import Speaker from 'lucide-react-native/icons/speaker'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { SoundArtwork } from '@/components/artwork/sound-artwork'
 import { Button } from '@/components/ui/button'
@@ -8,6 +8,9 @@ import { FieldMessage } from '@/components/ui/field-message'
 import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
 import { radius, spacing } from '@/theme/tokens'
+
+/** In a lower window, such as a phone on its side, the artwork would push the buttons off screen. */
+const MIN_HEIGHT_FOR_ARTWORK = 480
 
 type WelcomeViewProps = {
   isHubPending: boolean
@@ -22,13 +25,16 @@ export function WelcomeView({
   onContinueWithEmail,
   onUseAsHub,
 }: WelcomeViewProps) {
+  const hasArtwork = useWindowDimensions().height >= MIN_HEIGHT_FOR_ARTWORK
+
   return (
     <Screen contentStyle={styles.content}>
-      <SoundArtwork soundId="brahms-lullaby" style={styles.artwork} />
+      {hasArtwork && <SoundArtwork soundId="brahms-lullaby" style={styles.artwork} />}
       <View style={styles.group}>
         <Text variant="title">Tiptoe</Text>
         <Text color="secondaryText">
-          Settle the nursery without opening the door. A spare phone plays; yours is the remote.
+          Settle the nursery without opening the door. A&nbsp;spare phone plays; yours is the
+          remote.
         </Text>
       </View>
       <View style={styles.group}>

@@ -137,7 +137,7 @@ describe('a claim that awaits confirmation', () => {
   })
 
   it.each([
-    ['declined', /The Hub said no/],
+    ['declined', /The Hub declined/],
     ['expired', /Nobody confirmed/],
   ] as const)('returns to the form when it is %s', async (status, expectedMessage) => {
     stubApi({ ...claimHandlers, [POLL_ROUTE]: createClaimHandler(status) })

@@ -86,7 +86,7 @@ export function AddHubView({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
+  content: { gap: spacing.lg, paddingTop: spacing.md },
   instructions: {
     alignItems: 'center',
     flexDirection: 'row',

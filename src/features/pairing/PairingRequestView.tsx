@@ -43,7 +43,7 @@ export function PairingRequestView({
     >
       <PairingStep
         title={`Pair with “${nurseryName}”?`}
-        message={`${claimantName} entered this Hub’s code from another network. Pair only if that was you or someone you trust.`}
+        message={`“${claimantName}” entered this Hub’s code from another network. Pair only if that was you or someone you trust.`}
       />
     </Screen>
   )

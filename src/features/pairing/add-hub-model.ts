@@ -30,7 +30,7 @@ export function getClaimErrors(error: unknown): AddHubErrors {
 }
 
 export function getClaimStatusErrors(status: ClaimStatus | undefined): AddHubErrors {
-  if (status === 'declined') return { code: 'The Hub said no. Check its code and try again.' }
+  if (status === 'declined') return { code: 'The Hub declined. Check its code and try again.' }
   if (status === 'expired') return { code: 'Nobody confirmed on the Hub in time. Try again.' }
   return {}
 }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
 
-import { ApiError } from '@/api/api-error'
+import { ApiError, getErrorCode } from '@/api/api-error'
 import { getErrorMessage } from '@/api/error-messages'
 import { useNow } from '@/lib/use-now'
 
@@ -42,6 +42,8 @@ export function usePairingCode(isConnected: boolean): {
   function getCodeState(): PairingCodeState {
     if (!isConnected) return { status: 'offline' }
     if (isFetching) return { status: 'loading' }
+    // The server has lost this Hub's socket, which the Hub has yet to notice.
+    if (getErrorCode(error) === 'hubUnreachable') return { status: 'offline' }
     if (error) return { status: 'failed', message: getErrorMessage(error) }
     if (!data || isExpired) return { status: 'loading' }
     return { status: 'live', code: data.code, remainingMs }
