@@ -60,6 +60,7 @@ function holdScreen() {
 }
 
 beforeEach(() => jest.useFakeTimers())
+afterAll(() => jest.useRealTimers())
 afterEach(() => jest.restoreAllMocks())
 
 describe('playback', () => {

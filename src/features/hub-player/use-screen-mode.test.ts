@@ -3,6 +3,7 @@ import { act, renderHook } from '@testing-library/react-native'
 import { useScreenMode } from './use-screen-mode'
 
 beforeEach(() => jest.useFakeTimers())
+afterAll(() => jest.useRealTimers())
 
 it('dims the screen when it is untouched', async () => {
   const { result } = await renderHook(useScreenMode)
