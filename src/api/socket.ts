@@ -100,9 +100,9 @@ export function openSocket<ServerEvents extends EventMap, ClientEvents extends E
   }
 
   socket.io.on('open', () => {
-    // Socket.IO also buffers what is emitted after a missed ping, while `connected` is still true.
+    // Drops what was emitted on `socket` directly while it was disconnected.
     socket.sendBuffer = []
-    // It has no timeout of its own for a handshake that the server never answers.
+    // Socket.IO has no timeout of its own for a handshake that the server never answers.
     scheduleReconnect(responseTimeoutMs)
   })
   // Pings arrive even while Android holds back the timers of an app in the background.
@@ -114,6 +114,9 @@ export function openSocket<ServerEvents extends EventMap, ClientEvents extends E
     void measureClock()
   })
   socket.on('disconnect', (reason) => {
+    // Socket.IO buffers what is emitted after a missed ping, while `connected` is still true. It
+    // would replay those events, and leave their acks pending into the next connection.
+    socket.sendBuffer = []
     if (reason === 'io server disconnect') handleRejection()
   })
   socket.on('connect_error', ({ data }: Error & { data?: unknown }) => {
