@@ -38,9 +38,9 @@ export function formatTimeLeft(remainingMs: number): string {
   return `${formatMinutes(Math.max(1, Math.round(remainingMs / millisecondsInMinute)))} left`
 }
 
-/** "8:38 PM" or "20:38", in the device's locale and time zone. */
+/** "8:38 PM" or "20:38", in the device's locale and time zone. It never wraps across lines. */
 export function formatClockTime(timeMs: number): string {
-  return new Date(timeMs).toLocaleTimeString(undefined, CLOCK_FORMAT)
+  return new Date(timeMs).toLocaleTimeString(undefined, CLOCK_FORMAT).replace(/\s/g, '\u00a0')
 }
 
 /** "at 8:11 PM" on the day of `nowMs`, otherwise "on Jan 9 at 8:11 PM". */

@@ -5,8 +5,8 @@ import type { NurseryStatus } from './nursery-status'
 /** A few words for a card or the mini player, such as "24 min left" or "Paused on Hub". */
 export function describePlayback(status: NurseryStatus): string {
   const { reachability, playback, isPlaying, remainingMs } = status
-  if (reachability === 'unpaired') return 'No Hub paired'
-  if (reachability === 'connecting') return 'Connecting…'
+  if (reachability === 'unpaired') return 'Sounds play once a Hub is paired'
+  if (reachability === 'connecting') return 'Checking the Hub…'
   if (reachability !== 'online') return isPlaying ? 'May still be playing' : 'Status unknown'
   if (playback?.status === 'paused') return playback.pausedBy === 'hub' ? 'Paused on Hub' : 'Paused'
   if (!isPlaying) return 'Ready'

@@ -108,6 +108,11 @@ export const SAMPLE_STATUSES = {
     playback: { endsAt: getSampleTime(-60_000) },
   }),
   phoneOffline: createSampleStatus({ connectionStatus: 'disconnected' }),
+  launchedOffline: createSampleStatus({
+    connectionStatus: 'disconnected',
+    live: { hub: null, playback: null, isSynchronized: false },
+  }),
+  reconnecting: createSampleStatus({ connectionStatus: 'connecting' }),
   connecting: createSampleStatus({
     connectionStatus: 'connecting',
     live: { hub: null, playback: null, isSynchronized: false },

@@ -93,10 +93,11 @@ it('reports a change of the Nursery list', async () => {
   await waitFor(() => expect(onNurseriesChanged).toHaveBeenCalledTimes(1), { timeout: 20_000 })
 })
 
-it('shows connecting, not an offline Hub, when the app wakes after a long suspension', () => {
+it('shows connecting, not an offline Hub, when the app wakes after a long suspension', async () => {
   jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 600_000)
 
   resumeApp()
+  await new Promise(setImmediate)
 
   expect(getStatus().reachability).toBe('connecting')
 })

@@ -1,11 +1,9 @@
-import { AppState } from 'react-native'
-
 import type {
   HubStatusEvent,
   NurseryChangedEvent,
   PlaybackStateEvent,
 } from '@/api/generated/types.gen'
-import { openSocket, type SocketConnection } from '@/api/socket'
+import { openSocket } from '@/api/socket'
 import {
   applyHubStatus,
   applyPlaybackState,
@@ -14,16 +12,11 @@ import {
   resetLiveNurseries,
 } from '@/stores/live-nursery-store'
 
-/** Longer than the server's ping interval, so only a suspended or dead socket is this silent. */
-const MAX_SOCKET_SILENCE_MS = 15_000
-
 type ServerEvents = {
   'hub:status': (event: HubStatusEvent) => void
   'playback:state': (event: PlaybackStateEvent) => void
   'nursery:changed': (event: NurseryChangedEvent) => void
 }
-
-type RemoteConnection = SocketConnection<ServerEvents, Record<never, never>>
 
 type RemoteConnectionOptions = Parameters<typeof openSocket>[0] & {
   /** The fetched Nursery list may be out of date. */
@@ -35,7 +28,7 @@ export function openRemoteConnection({
   onNurseriesChanged,
   ...socketOptions
 }: RemoteConnectionOptions): () => void {
-  const connection: RemoteConnection = openSocket(socketOptions)
+  const connection = openSocket<ServerEvents, Record<never, never>>(socketOptions)
   const { socket } = connection
 
   socket.on('connect', async () => {
@@ -49,28 +42,9 @@ export function openRemoteConnection({
   socket.on('hub:status', ({ nurseryId, hub }) => applyHubStatus(nurseryId, hub))
   socket.on('playback:state', ({ nurseryId, playback }) => applyPlaybackState(nurseryId, playback))
   socket.on('nursery:changed', onNurseriesChanged)
-  const stopWatchingResume = reconnectAfterSuspension(connection)
 
   return () => {
-    stopWatchingResume()
     connection.close()
     resetLiveNurseries()
   }
-}
-
-/** A suspended app hears no heartbeats, and that silence must not be shown as "Hub offline". */
-function reconnectAfterSuspension({ socket }: RemoteConnection): () => void {
-  let lastHeardAtMs = Date.now()
-  const recordActivity = () => {
-    lastHeardAtMs = Date.now()
-  }
-  socket.on('connect', recordActivity)
-  socket.io.on('ping', recordActivity)
-
-  const subscription = AppState.addEventListener('change', (state) => {
-    if (state !== 'active' || Date.now() - lastHeardAtMs <= MAX_SOCKET_SILENCE_MS) return
-    markConnectionLost('connecting')
-    if (socket.connected) socket.disconnect().connect()
-  })
-  return () => subscription.remove()
 }

@@ -70,7 +70,7 @@ function AddNurseryButton({
   if (availability === 'full') {
     return (
       <Text variant="secondary" isCentered>
-        You have all {MAX_NURSERY_COUNT} Nurseries that an account can hold.
+        An account holds up to {MAX_NURSERY_COUNT} Nurseries.
       </Text>
     )
   }

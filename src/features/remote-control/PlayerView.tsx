@@ -7,12 +7,12 @@ import { getStatusPills, StatusPills } from '@/components/common/status-pills'
 import { useStatusColor } from '@/components/common/use-status-color'
 import { ProgressBar } from '@/components/ui/progress-bar'
 import { Screen } from '@/components/ui/screen'
-import { EmptyState } from '@/components/ui/states'
+import { EmptyState, LoadingState } from '@/components/ui/states'
 import { Text } from '@/components/ui/text'
 import { VolumeSlider } from '@/components/ui/volume-slider'
 import { isConfirmedPlaying } from '@/remote/nursery-status'
-import type { NurseryControl } from '@/remote/use-nursery-control'
 import { getSoundTitle } from '@/remote/sound-title'
+import type { NurseryControl } from '@/remote/use-nursery-control'
 import { radius, spacing } from '@/theme/tokens'
 
 import {
@@ -40,18 +40,31 @@ export type PlayerViewProps = NurseryControl & {
 }
 
 export function PlayerView(props: PlayerViewProps) {
-  const { nursery, status, pendingActions, onCommand, onVolumeChange } = props
+  const { nursery, status, onBack } = props
   const isCompact = useWindowDimensions().height < COMPACT_HEIGHT
-  const color = useStatusColor(status)
-  const notices = getPlayerNotices(status)
 
-  if (status.reachability === 'unpaired') return <UnpairedPlayer {...props} />
   return (
     <Screen contentStyle={isCompact ? styles.compactContent : styles.content}>
       <View style={styles.header}>
-        <NurseryHeader name={nursery.name} onBack={props.onBack} />
+        <NurseryHeader name={nursery.name} onBack={onBack} />
         <StatusPills pills={getStatusPills(status, { hasOutput: true })} style={styles.pills} />
       </View>
+      <PlayerContent {...props} isCompact={isCompact} />
+    </Screen>
+  )
+}
+
+function PlayerContent(props: PlayerViewProps & { isCompact: boolean }) {
+  const { status, pendingActions, isCompact, onCommand, onVolumeChange } = props
+  const color = useStatusColor(status)
+  const notices = getPlayerNotices(status)
+
+  if (status.reachability === 'unpaired') return <UnpairedState {...props} />
+  if (status.reachability === 'connecting' && !status.playback) {
+    return <LoadingState label="Checking the Hub" />
+  }
+  return (
+    <>
       <PlayerNotices
         notices={notices}
         isResuming={isActionPending(pendingActions, 'resume')}
@@ -104,34 +117,32 @@ export function PlayerView(props: PlayerViewProps) {
         onCommand={onCommand}
         onAddTime={props.onAddTime}
       />
-      <VolumeSlider
-        value={status.playback?.volume ?? 0}
-        color={color}
-        isDisabled={!status.playback}
-        isPending={isActionPending(pendingActions, 'setVolume')}
-        onDrag={onVolumeChange}
-        onChange={onVolumeChange}
-      />
-    </Screen>
+      {status.playback && (
+        <VolumeSlider
+          value={status.playback.volume}
+          color={color}
+          isPending={isActionPending(pendingActions, 'setVolume')}
+          onDrag={onVolumeChange}
+          onChange={onVolumeChange}
+        />
+      )}
+    </>
   )
 }
 
-function UnpairedPlayer({ nursery, onBack, onPairHub }: PlayerViewProps) {
+function UnpairedState({ nursery, onPairHub }: PlayerViewProps) {
   const isOwner = nursery.role === 'owner'
   return (
-    <Screen contentStyle={styles.content}>
-      <NurseryHeader name={nursery.name} onBack={onBack} />
-      <EmptyState
-        illustration={<SoundArtwork soundId="night-rain" style={styles.illustration} />}
-        title="No Hub in this Nursery"
-        message={
-          isOwner
-            ? 'Open Tiptoe on a spare phone or tablet and choose Use as Hub.'
-            : 'Ask the Nursery’s owner to pair one.'
-        }
-        action={isOwner ? { label: 'Pair a Hub', onPress: onPairHub } : undefined}
-      />
-    </Screen>
+    <EmptyState
+      illustration={<SoundArtwork soundId="night-rain" style={styles.illustration} />}
+      title="No Hub in this Nursery"
+      message={
+        isOwner
+          ? 'Open Tiptoe on a spare phone or tablet and choose Use as Hub.'
+          : 'Ask the Nursery’s owner to pair one.'
+      }
+      action={isOwner ? { label: 'Pair a Hub', onPress: onPairHub } : undefined}
+    />
   )
 }
 

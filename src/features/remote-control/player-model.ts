@@ -26,7 +26,7 @@ export function getPlayerNotices(status: NurseryStatus): PlayerNotice[] {
   const { reachability, hub, playback } = status
   if (reachability === 'hubOffline') return [getHubOfflineNotice(status)]
   if (reachability === 'phoneOffline') {
-    const message = 'The Hub carries on by itself. Check your connection.'
+    const message = 'Check its connection. The Hub carries on.'
     return [{ kind: 'phoneOffline', title: 'This phone can’t connect', message }]
   }
   if (reachability !== 'online') return []
@@ -50,7 +50,7 @@ export function getPlayerNotices(status: NurseryStatus): PlayerNotice[] {
 export function getPlayerSubtitle(status: NurseryStatus): string {
   const { reachability, playback, isPlaying, endsAtMs, nowMs } = status
   const isOnline = reachability === 'online'
-  if (reachability === 'connecting') return 'Connecting…'
+  if (reachability === 'connecting') return 'Checking the Hub…'
   if (!playback) return isOnline ? 'Ready' : 'Status unknown'
   if (playback.status === 'paused') return isOnline ? 'Paused' : 'Last seen paused'
   if (!isPlaying) {
