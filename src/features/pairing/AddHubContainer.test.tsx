@@ -76,7 +76,7 @@ describe('Add Hub', () => {
 
   it('explains a name that the server rejects', async () => {
     stubApi({
-      [CLAIM_ROUTE]: () => createErrorResponse(422, 'invalidRequest', { name: 'too long' }),
+      [CLAIM_ROUTE]: () => createErrorResponse(422, 'invalidRequest', { 'body.name': 'too long' }),
     })
 
     await submitForm('4827', 'a'.repeat(31))

@@ -25,7 +25,7 @@ export function getClaimErrors(error: unknown): AddHubErrors {
   if (error.code === 'pairingCodeInvalid' || error.code === 'pairingCodeExpired') {
     return { code: message }
   }
-  if (error.code === 'invalidRequest' && 'name' in error.details) return { name: NAME_MESSAGE }
+  if (error.code === 'invalidRequest' && 'body.name' in error.details) return { name: NAME_MESSAGE }
   return { form: message }
 }
 
