@@ -18,6 +18,7 @@ AudioFormat: TypeAlias = Literal["wav", "m4a"]
 MEDIA_TYPES: dict[AudioFormat, str] = {"wav": "audio/wav", "m4a": "audio/mp4"}
 
 _AAC_BIT_RATE = 64_000
+_ENCODER_CHUNK_SIZE = 65_536
 _INT16_MAX = 32_767
 # Playlist demuxers would open the files and URLs that an upload names.
 _ALLOWED_DEMUXERS = "wav,mov,mp3,aac,flac,ogg,aiff"
@@ -46,11 +47,14 @@ def encode_m4a(samples: Samples) -> bytes:
         stream = container.add_stream("aac", rate=SAMPLE_RATE, layout="mono")
         stream.cctx.bit_rate = _AAC_BIT_RATE
         stream.cctx.options = {"aac_coder": "fast"}
-        planes = np.ascontiguousarray(samples[np.newaxis], dtype=np.float32)
-        frame = av.AudioFrame.from_ndarray(planes, format="fltp", layout="mono")
-        frame.sample_rate = SAMPLE_RATE
-        frame.pts = 0
-        container.mux(stream.encode(frame))
+        # The encoder copies each frame twice, so short frames bound the memory.
+        for start in range(0, len(samples), _ENCODER_CHUNK_SIZE):
+            chunk = samples[np.newaxis, start : start + _ENCODER_CHUNK_SIZE]
+            planes = np.ascontiguousarray(chunk, dtype=np.float32)
+            frame = av.AudioFrame.from_ndarray(planes, format="fltp", layout="mono")
+            frame.sample_rate = SAMPLE_RATE
+            frame.pts = start
+            container.mux(stream.encode(frame))
         container.mux(stream.encode(None))
     return buffer.getvalue()
 

@@ -24,6 +24,7 @@ _RELATIVE_GATE_LU = -10.0
 _LOUDNESS_OFFSET_DB = -0.691
 _HOP_SIZE = count_samples(0.1)
 _HOPS_PER_BLOCK = 4
+_HOPS_PER_CHUNK = 20
 _OVERSAMPLING_FACTOR = 4
 _PEAK_CHUNK_SIZE = count_samples(5)
 _PEAK_CHUNK_MARGIN = 32
@@ -64,12 +65,14 @@ def _measure_block_power(samples: Samples) -> Samples:
     hop_count = len(samples) // _HOP_SIZE
     if hop_count < _HOPS_PER_BLOCK:
         raise SilentAudioError(f"sample count {len(samples)} is below one 400 ms block")
-    # Filtering hop by hop avoids a double-precision copy of the whole sound.
+    # Filtering in chunks avoids a double-precision copy of the whole sound.
+    hops = samples[: hop_count * _HOP_SIZE].reshape(hop_count, -1)
     filter_state = np.zeros((len(_K_WEIGHTING), 2))
     hop_power = np.empty(hop_count)
-    for index, hop in enumerate(samples[: hop_count * _HOP_SIZE].reshape(hop_count, -1)):
-        weighted, filter_state = signal.sosfilt(_K_WEIGHTING, hop, zi=filter_state)
-        hop_power[index] = np.square(weighted).mean()
+    for start in range(0, hop_count, _HOPS_PER_CHUNK):
+        chunk = slice(start, start + _HOPS_PER_CHUNK)
+        weighted, filter_state = signal.sosfilt(_K_WEIGHTING, hops[chunk].ravel(), zi=filter_state)
+        hop_power[chunk] = np.square(weighted).reshape(-1, _HOP_SIZE).mean(axis=1)
     return np.convolve(hop_power, np.ones(_HOPS_PER_BLOCK) / _HOPS_PER_BLOCK, "valid")
 
 
