@@ -40,7 +40,8 @@ class Instrument:
 
 
 def _compute_lowpass_gain(frequencies_hz: Samples, cutoff_hz: float) -> Samples:
-    return 1 / (1 + (frequencies_hz / cutoff_hz) ** 2)
+    gain: Samples = 1 / (1 + (frequencies_hz / cutoff_hz) ** 2)
+    return gain
 
 
 def _add_aftersound(partials: Partials, gain: float, detune_ratio: float) -> Partials:

@@ -4,12 +4,12 @@ from collections.abc import Callable, Sequence
 from itertools import groupby
 
 import numpy as np
-from scipy import ndimage, signal
+from scipy import fft, ndimage, signal
 
 from tiptoe.synthesis.loudness import (
+    TARGET_LUFS,
     measure_integrated_loudness,
     measure_momentary_loudness,
-    normalize_loudness,
 )
 from tiptoe.synthesis.music.instruments import create_fade_out, render_note
 from tiptoe.synthesis.music.performance import NoteEvent
@@ -62,9 +62,12 @@ def _create_room_response() -> Samples:
 
 def _add_room(mix: Samples) -> None:
     response = _create_room_response()
+    fft_size = fft.next_fast_len(_CHUNK_SIZE + len(response), real=True)
+    response_spectrum = fft.rfft(response, fft_size)
     # Working backwards, a chunk's reverberation only reaches chunks that are already done.
     for start in reversed(range(0, len(mix), _CHUNK_SIZE)):
-        reverberation = signal.fftconvolve(mix[start : start + _CHUNK_SIZE], response)
+        spectrum = fft.rfft(mix[start : start + _CHUNK_SIZE], fft_size)
+        reverberation = fft.irfft(spectrum * response_spectrum, fft_size)
         target = mix[start : start + len(reverberation)]
         target += reverberation[: len(target)]
 
@@ -104,14 +107,15 @@ def render_events(
     report_progress: Callable[[float], None] = lambda _: None,
 ) -> Samples:
     """Return audio at the library's loudness, with the loop bed repeated below the music."""
-    mix = _mix_events(events, lambda fraction: report_progress(0.4 * fraction))
+    mix = _mix_events(events, lambda fraction: report_progress(0.45 * fraction))
     _add_room(mix)
-    report_progress(0.55)
+    report_progress(0.65)
     if bed is not None:
         _add_bed(mix, bed)
     _limit_momentary_rise(mix)
     _fade_ends(mix)
-    report_progress(0.7)
-    samples = normalize_loudness(mix)
+    report_progress(0.85)
+    # Limiting the rise keeps peaks well below the true-peak limit, so no oversampling is needed.
+    mix *= convert_db_to_gain(TARGET_LUFS - measure_integrated_loudness(mix))
     report_progress(1)
-    return samples
+    return mix
