@@ -1,5 +1,7 @@
 """Waves, rain and running water."""
 
+import math
+
 import numpy as np
 from numpy.random import Generator
 
@@ -17,7 +19,7 @@ from tiptoe.synthesis.loops.circular import (
     mix_layers,
     soften_peaks,
 )
-from tiptoe.synthesis.samples import Samples
+from tiptoe.synthesis.samples import Samples, count_samples
 
 _RESONANCE_TIME_CONSTANTS = 6
 
@@ -27,13 +29,17 @@ def _create_droplets(
 ) -> Samples:
     """Return damped resonances; glide is the relative pitch rise of a surfacing bubble."""
     loop = np.zeros(LOOP_SIZE, dtype=np.float32)
-    for onset_sec in rng.uniform(0, LOOP_DURATION_SEC, round(rate_hz * LOOP_DURATION_SEC)):
-        frequency_hz = np.exp(rng.uniform(*np.log(range_hz)))
+    # Scalar math and single precision matter here: a stream has about 15,000 droplets.
+    log_range = [math.log(frequency_hz) for frequency_hz in range_hz]
+    times = create_time_axis(1).astype(np.float32)
+    onsets_sec = rng.uniform(0, LOOP_DURATION_SEC, round(rate_hz * LOOP_DURATION_SEC))
+    for onset_sec in onsets_sec.tolist():
+        frequency_hz = math.exp(rng.uniform(log_range[0], log_range[1]))
         decay_sec = ring_cycles * rng.uniform(0.6, 1.4) / frequency_hz
-        time = create_time_axis(_RESONANCE_TIME_CONSTANTS * decay_sec)
+        time = times[: count_samples(_RESONANCE_TIME_CONSTANTS * decay_sec)]
         age = time / decay_sec
-        phase = 2 * np.pi * frequency_hz * time * (1 + glide * rng.random() * age / 2)
-        envelope = (np.exp(-age) - np.exp(-8 * age)) * 10 ** -np.sqrt(rng.random())
+        phase = 2 * np.pi * frequency_hz * time * (1 + glide * rng.random() / 2 * age)
+        envelope = (np.exp(-age) - np.exp(-8 * age)) * 10 ** -math.sqrt(rng.random())
         add_event(loop, envelope * np.sin(phase), onset_sec)
     return loop
 
