@@ -1,4 +1,7 @@
+import { useIsFocused } from 'expo-router'
 import { Tabs } from 'expo-router/js-tabs'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
 
 import type { TabNavigatorProps } from '@/services/tab-navigator'
 
@@ -8,7 +11,7 @@ export function TabNavigator({ tabs }: TabNavigatorProps) {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <TabSafeArea>{children}</TabSafeArea>}
+      screenLayout={({ children }) => <TabScreen>{children}</TabScreen>}
       tabBar={({ state, navigateToTab }) => (
         <TabBar
           tabs={tabs}
@@ -24,5 +27,14 @@ export function TabNavigator({ tabs }: TabNavigatorProps) {
         <Tabs.Screen key={name} name={name} options={{ title }} />
       ))}
     </Tabs>
+  )
+}
+
+/** A browser would otherwise keep the controls of covered tabs focusable and announced. */
+function TabScreen({ children }: { children: ReactNode }) {
+  return (
+    <View style={{ display: useIsFocused() ? 'flex' : 'none', flex: 1 }}>
+      <TabSafeArea>{children}</TabSafeArea>
+    </View>
   )
 }
