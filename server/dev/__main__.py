@@ -41,12 +41,15 @@ def explain_database_errors() -> Iterator[None]:
 
 def bind_listener(settings: Settings) -> socket.socket:
     try:
-        return socket.create_server((settings.host, settings.port))
+        listener = socket.create_server((settings.host, settings.port))
     except OSError as error:
         raise StartupError(
             f"Cannot listen on {settings.host}:{settings.port} ({os.strerror(error.errno or 0)}). "
             "Free the port, or set PORT to another."
         ) from None
+    # asyncio leaves Nagle's algorithm on for a socket made this way, which adds 40 ms to a reply.
+    listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
+    return listener
 
 
 def print_code(email: ReceivedEmail) -> None:

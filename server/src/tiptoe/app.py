@@ -24,10 +24,11 @@ MAX_BODY_BYTES = 64 * 1024
 async def _run_background_work(api: FastAPI) -> AsyncIterator[None]:
     context: AppContext = api.state.context
     scheduler = create_scheduler(context, JOBS)
+    context.gateway.start()
     scheduler.start()
     yield
     scheduler.shutdown()
-    await context.gateway.server.shutdown()
+    await context.gateway.stop()
     await context.database.close()
 
 

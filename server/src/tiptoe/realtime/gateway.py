@@ -42,12 +42,13 @@ class Gateway:
 
     def __init__(self, settings: Settings) -> None:
         self._allowed_origin_regex = settings.allowed_origin_regex
+        self._has_redis = settings.redis_url is not None
         self._pending_acks: list[tuple[str, int]] = []
         self.connections: dict[str, Connection] = {}
         self.server = socketio.AsyncServer(
             async_mode="asgi",
             client_manager=socketio.AsyncRedisManager(settings.redis_url)
-            if settings.redis_url
+            if self._has_redis
             else None,
             transports=["websocket"],
             ping_interval=PING_INTERVAL_SEC,
@@ -55,6 +56,17 @@ class Gateway:
             max_http_buffer_size=MAX_MESSAGE_BYTES,
             cors_allowed_origins=self._is_origin_allowed,
         )
+
+    def start(self) -> None:
+        # The library would subscribe to Redis at this process's first socket. Until then, the
+        # acks of commands sent to Hubs on other processes would be lost.
+        self.server.manager_initialized = True
+        self.server.manager.initialize()
+
+    async def stop(self) -> None:
+        await self.server.shutdown()
+        if self._has_redis:
+            self.server.manager.thread.cancel()
 
     def _is_origin_allowed(self, origin: str | None, environ: dict[str, Any]) -> bool:
         if origin is None:
@@ -85,9 +97,7 @@ class Gateway:
 
     async def enter_room(self, socket_id: str, nursery_id: UUID) -> None:
         # Without Redis, the library raises for a socket that has gone.
-        if socket_id in self.connections or isinstance(
-            self.server.manager, socketio.AsyncRedisManager
-        ):
+        if socket_id in self.connections or self._has_redis:
             await self.server.enter_room(socket_id, _get_room(nursery_id))
 
     async def disconnect(self, socket_ids: Iterable[str]) -> None:

@@ -1,5 +1,6 @@
 """Session tokens carry only a session id and never expire; deleting the session revokes them."""
 
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -14,6 +15,7 @@ def create_unauthenticated_error() -> ApiError:
     return ApiError(ErrorCode.UNAUTHENTICATED, "The session token is missing, invalid or revoked.")
 
 
+@cache
 def _load_key(secret: SecretStr) -> jwt.Key:
     return jwt.Key.load(secret.get_secret_value(), _ALGORITHM)
 
