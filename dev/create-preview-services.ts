@@ -3,6 +3,7 @@ import type { Services } from '@/services/services'
 
 import { createPreviewAudioSession } from './stand-ins/audio-session'
 import { previewBattery } from './stand-ins/battery'
+import { previewCapturePermissions } from './stand-ins/capture-permissions'
 import { dialogs } from './stand-ins/dialogs'
 import { PreviewOutputPicker } from './stand-ins/PreviewOutputPicker'
 import { SheetPresenter } from './stand-ins/sheet-presenter'
@@ -29,6 +30,7 @@ export function createPreviewServices(): Services {
     audioSession: createPreviewAudioSession(),
     OutputPicker: PreviewOutputPicker,
     battery: previewBattery,
+    capturePermissions: previewCapturePermissions,
     reportError: console.error,
     setNativeColorScheme(scheme) {
       document.documentElement.style.colorScheme = scheme === 'system' ? 'light dark' : scheme

@@ -5,6 +5,7 @@ import type { Services } from '@/services/services'
 import { SheetPresenter } from '../dev/stand-ins/sheet-presenter'
 import { createFakeAudioSession } from './fakes/audio-session'
 import { createFakeBattery } from './fakes/battery'
+import { createFakeCapturePermissions } from './fakes/capture-permissions'
 import { createFakeDialogs } from './fakes/dialogs'
 import { FakeOutputPicker } from './fakes/FakeOutputPicker'
 import { createMemoryStorage } from './fakes/memory-storage'
@@ -25,6 +26,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     createSoundPlayer: createFakeSoundPlayers().createSoundPlayer,
     audioSession: createFakeAudioSession(),
     battery: createFakeBattery(),
+    capturePermissions: createFakeCapturePermissions(),
     reportError: jest.fn(),
     setNativeColorScheme: jest.fn(),
     ...overrides,

@@ -16,6 +16,7 @@ import {
 } from '../dev/in-memory-server/start-in-memory-server'
 import { createFakeAudioSession } from './fakes/audio-session'
 import { createFakeBattery } from './fakes/battery'
+import { createFakeCapturePermissions } from './fakes/capture-permissions'
 import { createFakeClock } from './fakes/clock'
 import { createMemoryStorage } from './fakes/memory-storage'
 import { createFakeSoundPlayers } from './fakes/sound-players'
@@ -82,6 +83,7 @@ export async function startTestHub(
     clock,
     audioSession,
     battery,
+    capturePermissions: createFakeCapturePermissions(),
     createSoundPlayer: speaker.createSoundPlayer,
     storage: createMemoryStorage(),
     soundLibrary: bundledSoundLibrary,

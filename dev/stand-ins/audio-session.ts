@@ -14,6 +14,7 @@ export function createPreviewAudioSession(): AudioSession {
     async activate() {
       if (isInterrupted) throw new Error('Cannot activate the audio session while interrupted.')
     },
+    hold: async () => () => {},
     setNowPlaying() {},
     subscribe(listener) {
       queueMicrotask(() => {

@@ -7,7 +7,12 @@ import type { SoundLibrary } from './sound-library'
 /** Everything outside itself that the Hub runtime uses. */
 export interface HubDependencies extends Pick<
   Services,
-  'audioSession' | 'battery' | 'createSoundPlayer' | 'reportError' | 'storage'
+  | 'audioSession'
+  | 'battery'
+  | 'capturePermissions'
+  | 'createSoundPlayer'
+  | 'reportError'
+  | 'storage'
 > {
   hubId: string
   clock: Clock

@@ -8,7 +8,10 @@ const STORAGE_KEY = 'hub'
 /** Raise it, and convert older records in `loadHubState`, when `StoredState` changes shape. */
 const STORAGE_VERSION = 1
 
-type StoredState = Pick<HubState, 'commandOutcomes' | 'config' | 'isUnpairPending' | 'playback'>
+type StoredState = Pick<
+  HubState,
+  'captureConsent' | 'commandOutcomes' | 'config' | 'isUnpairPending' | 'playback'
+>
 
 interface StoredRecord {
   version: number
@@ -17,8 +20,8 @@ interface StoredRecord {
 }
 
 function selectStoredState(state: HubState): StoredState {
-  const { commandOutcomes, config, isUnpairPending, playback } = state
-  return { commandOutcomes, config, isUnpairPending, playback }
+  const { captureConsent, commandOutcomes, config, isUnpairPending, playback } = state
+  return { captureConsent, commandOutcomes, config, isUnpairPending, playback }
 }
 
 /** Resolves to undefined when the record is missing, unreadable or from another device session. */

@@ -33,6 +33,8 @@ describe('device status', () => {
       charging: true,
       output: 'speaker',
       isMuted: false,
+      isCameraAvailable: false,
+      isMicrophoneAvailable: false,
     })
   })
 

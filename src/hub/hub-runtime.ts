@@ -1,6 +1,7 @@
 import type { PlaybackCommand } from '@/playback/playback-action'
 import { createHubStore, type HubStore } from '@/stores/hub-store'
 
+import { type CaptureConsentWatcher, watchCaptureConsent } from './capture-consent'
 import { startHeartbeat } from './heartbeat'
 import { openHubConnection } from './hub-connection'
 import type { HubDependencies } from './hub-dependencies'
@@ -17,6 +18,7 @@ export interface HubRuntime {
   dispatch(command: PlaybackCommand): void
   /** Ramps the sound to `duckingGain` times its volume. A gain of 1 restores it. */
   setDuckingGain(duckingGain: number): void
+  setCaptureConsent: CaptureConsentWatcher['setCaptureConsent']
   /** Takes effect at once; the server is told as soon as it can be reached. */
   unpair(): void
   clearPairingRequest(): void
@@ -35,10 +37,12 @@ export async function startHubRuntime(
   const stopPersisting = persistHubState(store, dependencies)
   const engine = startPlaybackEngine(store, dependencies)
   const deviceWatcher = watchDevice(store, engine, dependencies)
+  const consentWatcher = watchCaptureConsent(store, dependencies)
   const connection = openHubConnection(store, engine, dependencies)
   const stopHeartbeat = startHeartbeat(connection.hubSocket, dependencies.clock, () => {
     engine.tick()
     deviceWatcher.refreshBattery()
+    consentWatcher.refreshAvailability()
     connection.sendHeartbeat()
   })
 
@@ -47,12 +51,14 @@ export async function startHubRuntime(
     hubSocket: connection.hubSocket,
     dispatch: (command) => void engine.dispatch(command, 'hub'),
     setDuckingGain: engine.setDuckingGain,
+    setCaptureConsent: consentWatcher.setCaptureConsent,
     unpair: connection.unpair,
     clearPairingRequest: () => store.setState({ pairingRequest: null }),
     dispose() {
       stopExtensions.forEach((stopExtension) => stopExtension())
       stopHeartbeat()
       connection.dispose()
+      consentWatcher.dispose()
       deviceWatcher.dispose()
       engine.dispose()
       stopPersisting()

@@ -32,14 +32,10 @@ async function startSessionRuntime(
   services: Services,
   extensions?: readonly HubExtension[],
 ): Promise<HubRuntime> {
-  const { apiUrl, audioSession, battery, createSoundPlayer, reportError, storage } = services
+  const { apiUrl } = services
   const runtime = await startHubRuntime(
     {
-      audioSession,
-      battery,
-      createSoundPlayer,
-      reportError,
-      storage,
+      ...services,
       hubId,
       clock: systemClock,
       soundLibrary: bundledSoundLibrary,

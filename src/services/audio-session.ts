@@ -16,12 +16,20 @@ export interface NowPlaying {
   isPlaying: boolean
 }
 
+/** `listening` is a Remote's monitor, which has to continue while the screen is locked. */
+export type AudioUse = 'playback' | 'listening' | 'recording'
+
 export interface AudioSession {
   /**
    * Takes the audio for background playback. Idempotent. Rejects while the system refuses, as it
    * does during a call.
    */
   activate(): Promise<void>
+  /**
+   * Keeps the audio ready for `use`, on the same output, until the returned function is called.
+   * Rejects like `activate`. `recording` requires the microphone permission.
+   */
+  hold(use: AudioUse): Promise<() => void>
   /** Shows the lock-screen controls, or removes them when `nowPlaying` is null. */
   setNowPlaying(nowPlaying: NowPlaying | null): void
   /** Reports the current output and system volume soon after subscribing, then every event. */

@@ -3,6 +3,7 @@ import type { SwitchProps } from 'react-native'
 
 import type { AudioSession } from './audio-session'
 import type { Battery } from './battery'
+import type { CapturePermissions } from './capture-permissions'
 import type { Dialogs } from './dialogs'
 import type { KeyValueStorage } from './key-value-storage'
 import type { OutputPicker } from './output-picker'
@@ -28,6 +29,7 @@ export type Services = {
   audioSession: AudioSession
   OutputPicker: OutputPicker
   battery: Battery
+  capturePermissions: CapturePermissions
   /** Sends a caught error to crash reporting. */
   reportError: (error: unknown) => void
   /** Sets the colours of what the system draws: alerts, sheets, the tab bar. */

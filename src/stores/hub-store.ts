@@ -4,6 +4,7 @@ import type { CommandRefusal, HubConfig, PairRequestEvent } from '@/api/generate
 import { INITIAL_PLAYBACK, isPlaybackActive, type PlaybackState } from '@/playback/playback-state'
 import type { AudioOutput } from '@/services/audio-session'
 import type { BatteryStatus } from '@/services/battery'
+import type { CaptureDevice } from '@/services/capture-permissions'
 
 /** `revoked` is final: the server no longer accepts this Hub's token. */
 type HubConnectionStatus = 'offline' | 'online' | 'revoked'
@@ -11,6 +12,18 @@ type HubConnectionStatus = 'offline' | 'online' | 'revoked'
 export interface HubDeviceStatus extends BatteryStatus {
   output: AudioOutput
   isMuted: boolean
+  /** Enabled on the Hub and permitted by the system. Nothing may capture otherwise. */
+  isCameraAvailable: boolean
+  isMicrophoneAvailable: boolean
+}
+
+export const NO_CAPTURE_CONSENT = { camera: false, microphone: false }
+
+export interface MonitorViewer {
+  name: string
+  isListening: boolean
+  /** The viewer's voice is on the Hub's speaker. */
+  isTalking: boolean
 }
 
 export interface CommandOutcome {
@@ -30,6 +43,10 @@ export interface HubState {
   pairingRequest: PairRequestEvent | null
   /** The most recent commands from the server, kept so that a retry is not applied again. */
   commandOutcomes: CommandOutcome[]
+  /** What a person enabled on the Hub itself since its latest pairing. */
+  captureConsent: Record<CaptureDevice, boolean>
+  monitorViewers: MonitorViewer[]
+  isMonitorUsingMicrophone: boolean
 }
 
 export type HubStore = StoreApi<HubState>
@@ -40,9 +57,19 @@ export function createHubStore(initialState: Partial<HubState> = {}): HubStore {
     isUnpairPending: false,
     playback: INITIAL_PLAYBACK,
     connection: 'offline',
-    device: { batteryPct: null, charging: true, output: 'speaker', isMuted: false },
+    device: {
+      batteryPct: null,
+      charging: true,
+      output: 'speaker',
+      isMuted: false,
+      isCameraAvailable: false,
+      isMicrophoneAvailable: false,
+    },
     pairingRequest: null,
     commandOutcomes: [],
+    captureConsent: NO_CAPTURE_CONSENT,
+    monitorViewers: [],
+    isMonitorUsingMicrophone: false,
     ...initialState,
   }))
 }

@@ -19,6 +19,8 @@ async def test_heartbeat_is_relayed_to_remotes(hub, remote):
         "charging": False,
         "output": "bluetooth",
         "isMuted": True,
+        "isCameraAvailable": False,
+        "isMicrophoneAvailable": False,
     }
 
 

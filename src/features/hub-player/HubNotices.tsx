@@ -1,18 +1,22 @@
+import Eye from 'lucide-react-native/icons/eye'
 import Hourglass from 'lucide-react-native/icons/hourglass'
 import Plug from 'lucide-react-native/icons/plug'
 import VolumeX from 'lucide-react-native/icons/volume-x'
 import { StyleSheet, View } from 'react-native'
 
 import { Text } from '@/components/ui/text'
-import type { HubDeviceStatus } from '@/stores/hub-store'
+import type { HubDeviceStatus, MonitorViewer } from '@/stores/hub-store'
 import { radius, sizes, spacing } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
-type HubNoticesProps = { device: HubDeviceStatus; isInterrupted: boolean }
+import { describeViewers } from './hub-player-model'
 
-export function HubNotices({ device, isInterrupted }: HubNoticesProps) {
+type HubNoticesProps = { device: HubDeviceStatus; viewers: MonitorViewer[]; isInterrupted: boolean }
+
+export function HubNotices({ device, viewers, isInterrupted }: HubNoticesProps) {
   const { colors } = useTheme()
   const notices = [
+    { isShown: viewers.length > 0, Icon: Eye, text: describeViewers(viewers) },
     { isShown: isInterrupted, Icon: Hourglass, text: 'The sound will resume by itself' },
     { isShown: device.isMuted, Icon: VolumeX, text: 'Muted. Press volume up' },
     { isShown: !device.charging, Icon: Plug, text: 'Keep open & plugged in' },

@@ -29,7 +29,12 @@ async function renderHubPlayer(state: Partial<HubState> = {}) {
     },
     ...state,
   })
-  const runtime = { store, dispatch: jest.fn(), unpair: jest.fn() }
+  const runtime = {
+    store,
+    dispatch: jest.fn(),
+    unpair: jest.fn(),
+    setCaptureConsent: jest.fn().mockResolvedValue(true),
+  }
   const onRender = jest.fn()
   await renderWithProviders(
     <HubRuntimeContext value={runtime as never}>
@@ -180,7 +185,7 @@ describe('unpairing', () => {
     await renderHubPlayer()
 
     await fireEvent(
-      screen.getByText('Hold for 3 seconds to unpair').parent!,
+      screen.getByText('Hold 3 seconds for camera, mic or to unpair').parent!,
       'accessibilityAction',
       {
         nativeEvent: { actionName: 'unpair' },
@@ -199,9 +204,49 @@ describe('unpairing', () => {
   })
 })
 
+describe('camera and mic', () => {
+  async function openCaptureSheet() {
+    await holdScreen()
+    await fireEvent.press(screen.getByRole('button', { name: 'Camera and mic' }))
+  }
+
+  it('are out of reach of a short touch', async () => {
+    await renderHubPlayer()
+
+    await touchScreen()
+
+    expect(screen.queryByRole('button', { name: 'Camera and mic' })).toBeNull()
+  })
+
+  it('explain a refused system permission', async () => {
+    const { runtime } = await renderHubPlayer()
+    runtime.setCaptureConsent.mockResolvedValue(false)
+    await openCaptureSheet()
+
+    await fireEvent(screen.getByLabelText('Camera'), 'valueChange', true)
+
+    expect(screen.getByText('Allow the camera in Settings')).toBeOnTheScreen()
+  })
+
+  it('have a sheet that closes by itself', async () => {
+    await renderHubPlayer()
+    await openCaptureSheet()
+
+    await advanceSeconds(31)
+
+    expect(screen.queryByText('For live view')).toBeNull()
+  })
+})
+
+it('shows who is watching', async () => {
+  await renderHubPlayer({ monitorViewers: [{ name: 'Sam', isListening: false, isTalking: false }] })
+
+  expect(screen.getByText('Sam is watching')).toBeOnTheScreen()
+})
+
 it('asks to be plugged in while on battery', async () => {
   await renderHubPlayer({
-    device: { batteryPct: 64, charging: false, output: 'speaker', isMuted: false },
+    device: { ...createHubStore().getState().device, charging: false },
   })
 
   expect(screen.getByText('Keep open & plugged in')).toBeOnTheScreen()

@@ -8,6 +8,7 @@ import { useNow } from '@/lib/use-now'
 import { useServices } from '@/services/services-context'
 
 import { HubPlayerView } from './HubPlayerView'
+import { useCaptureSheet } from './use-capture-sheet'
 import { useScreenMode } from './use-screen-mode'
 
 function useBlockedBackButton(): void {
@@ -25,6 +26,8 @@ export function HubPlayerContainer() {
   const nurseryName = useHubState((state) => state.config?.nursery?.name ?? null)
   const connection = useHubState((state) => state.connection)
   const device = useHubState((state) => state.device)
+  const viewers = useHubState((state) => state.monitorViewers)
+  const { sheet, openSheet } = useCaptureSheet()
   const nowMs = useNow()
   const { mode, showControls, showUnpair, hideUnpair } = useScreenMode()
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
@@ -39,6 +42,8 @@ export function HubPlayerContainer() {
         nurseryName={nurseryName}
         connection={connection}
         device={device}
+        viewers={viewers}
+        captureSheet={sheet}
         mode={mode}
         OutputPicker={OutputPicker}
         onTransport={(type) => runtime.dispatch({ type })}
@@ -47,6 +52,10 @@ export function HubPlayerContainer() {
           runtime.dispatch({ type: 'setVolume', volume })
         }}
         onTouch={showControls}
+        onOpenCaptureSheet={() => {
+          hideUnpair()
+          openSheet()
+        }}
         onUnpairRequest={showUnpair}
         onUnpairCancel={hideUnpair}
         onUnpair={() => {

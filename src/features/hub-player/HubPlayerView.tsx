@@ -1,15 +1,18 @@
 import Pause from 'lucide-react-native/icons/pause'
 import Play from 'lucide-react-native/icons/play'
+import Video from 'lucide-react-native/icons/video'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
+import { Button } from '@/components/ui/button'
 import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
 import { clamp } from '@/lib/clamp'
 import type { PlaybackState } from '@/playback/playback-state'
 import type { OutputPicker } from '@/services/output-picker'
-import type { HubDeviceStatus, HubState } from '@/stores/hub-store'
+import type { HubDeviceStatus, HubState, MonitorViewer } from '@/stores/hub-store'
 import { sizes, spacing } from '@/theme/tokens'
 
+import { CaptureSheet, type CaptureSheetProps } from './CaptureSheet'
 import {
   formatConnectionLine,
   getTransportCommand,
@@ -30,11 +33,14 @@ export type HubPlayerViewProps = {
   nurseryName: string | null
   connection: HubState['connection']
   device: HubDeviceStatus
+  viewers: MonitorViewer[]
+  captureSheet: CaptureSheetProps
   mode: ScreenMode
   OutputPicker: OutputPicker
   onTransport: (command: TransportCommand) => void
   onVolumeChange: (volume: number) => void
   onTouch: () => void
+  onOpenCaptureSheet: () => void
   onUnpairRequest: () => void
   onUnpairCancel: () => void
   onUnpair: () => void
@@ -47,6 +53,7 @@ const TRANSPORT_BUTTONS = {
 }
 
 const SHOW_CONTROLS_ACTION = { name: 'activate', label: 'Show volume and output' }
+const CAPTURE_ACTION = { name: 'capture', label: 'Camera and mic' }
 const UNPAIR_ACTION = { name: 'unpair', label: 'Unpair this Hub' }
 
 function getRingSize(width: number, height: number): number {
@@ -60,7 +67,18 @@ export function HubPlayerView(props: HubPlayerViewProps) {
   const isPaired = nurseryName !== null
   const command = getTransportCommand(playback)
 
-  const notices = <HubNotices device={device} isInterrupted={playback.isInterrupted} />
+  const notices =
+    mode === 'unpair' ? (
+      <Button
+        label={CAPTURE_ACTION.label}
+        icon={Video}
+        variant="secondary"
+        isCompact
+        onPress={props.onOpenCaptureSheet}
+      />
+    ) : (
+      <HubNotices device={device} viewers={props.viewers} isInterrupted={playback.isInterrupted} />
+    )
   const ring = (
     <TimerRing
       soundId={playback.soundId}
@@ -92,19 +110,24 @@ export function HubPlayerView(props: HubPlayerViewProps) {
           />
           <View
             accessible
-            accessibilityActions={[SHOW_CONTROLS_ACTION, ...(isPaired ? [UNPAIR_ACTION] : [])]}
-            onAccessibilityAction={({ nativeEvent }) =>
-              nativeEvent.actionName === UNPAIR_ACTION.name
-                ? props.onUnpairRequest()
-                : props.onTouch()
-            }
+            accessibilityActions={[
+              SHOW_CONTROLS_ACTION,
+              ...(isPaired ? [CAPTURE_ACTION, UNPAIR_ACTION] : []),
+            ]}
+            onAccessibilityAction={({ nativeEvent: { actionName } }) => {
+              if (actionName === UNPAIR_ACTION.name) props.onUnpairRequest()
+              else if (actionName === CAPTURE_ACTION.name) props.onOpenCaptureSheet()
+              else props.onTouch()
+            }}
             style={styles.connection}
           >
             <Text variant="secondary" isCentered isTabular>
               {formatConnectionLine(nurseryName, connection, device.batteryPct)}
             </Text>
             <Text variant="secondary" isCentered>
-              {isPaired ? 'Hold for 3 seconds to unpair' : 'Pause to get a new pairing code'}
+              {isPaired
+                ? 'Hold 3 seconds for camera, mic or to unpair'
+                : 'Pause to get a new pairing code'}
             </Text>
           </View>
         </>
@@ -137,6 +160,7 @@ export function HubPlayerView(props: HubPlayerViewProps) {
           {footer}
         </View>
       )}
+      <CaptureSheet {...props.captureSheet} />
     </HubSurface>
   )
 }

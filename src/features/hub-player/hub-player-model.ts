@@ -5,7 +5,7 @@ import { clamp } from '@/lib/clamp'
 import { formatCountdown } from '@/lib/format-time'
 import { getRemainingMs } from '@/playback/get-remaining-ms'
 import { isPlaybackActive, type PlaybackState } from '@/playback/playback-state'
-import type { HubState } from '@/stores/hub-store'
+import type { HubState, MonitorViewer } from '@/stores/hub-store'
 
 export type PlaybackSummary = {
   /** The countdown, or the word that stands in its place. */
@@ -62,4 +62,13 @@ export function formatConnectionLine(
       : [nurseryName, connection === 'online' ? 'Connected' : 'Reconnecting…']
   const batteryParts = batteryPct === null ? [] : [`${batteryPct}%`]
   return [...linkParts, ...batteryParts].join(' · ')
+}
+
+function getViewerActivity({ isTalking, isListening }: MonitorViewer): string {
+  if (isTalking) return 'talking'
+  return isListening ? 'listening' : 'watching'
+}
+
+export function describeViewers(viewers: MonitorViewer[]): string {
+  return viewers.map((viewer) => `${viewer.name} is ${getViewerActivity(viewer)}`).join(' · ')
 }

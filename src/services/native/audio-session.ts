@@ -5,11 +5,13 @@ import { AudioManager, PlaybackNotificationManager } from 'react-native-audio-ap
 
 import { type AudioRoute, audioRouteModule } from '../../../modules/audio-route'
 import type { AudioSession, AudioSessionEvent } from '../audio-session'
+import { createAudioHolds } from './audio-holds'
 import { updateLockScreen } from './lock-screen'
 
 /** The only code that configures the iOS audio session or requests Android's audio focus. */
 export function createAudioSession(): AudioSession {
   const listeners = new Set<(event: AudioSessionEvent) => void>()
+  const holds = createAudioHolds(activate)
   let stopObserving: (() => void) | undefined
   let isConfigured = false
   let isLockScreenShown = false
@@ -67,24 +69,27 @@ export function createAudioSession(): AudioSession {
       shouldPlayInBackground: true,
       interruptionMode: 'mixWithOthers',
     })
-    AudioManager.setAudioSessionOptions({ iosCategory: 'playback', iosMode: 'default' })
+    holds.applyCategory()
     isConfigured = true
   }
 
+  async function activate(): Promise<void> {
+    if (!isConfigured) await configure()
+    // react-native-audio-api does not report a refused focus request on Android.
+    if (Platform.OS === 'android' && (await audioRouteModule.isCallOrAlarmActive())) {
+      throw new Error('Cannot request the audio focus while a call or an alarm is active.')
+    }
+    await AudioManager.setAudioSessionActivity(true)
+    // On Android this call is the focus request.
+    AudioManager.observeAudioInterruptions(true)
+    // iOS does not update the volume of an inactive session. The output is not reported here,
+    // because a listener may answer `outputChanged` by activating again.
+    audioRouteModule.getRoute().then(emitSystemVolume, captureException)
+  }
+
   return {
-    async activate() {
-      if (!isConfigured) await configure()
-      // react-native-audio-api does not report a refused focus request on Android.
-      if (Platform.OS === 'android' && (await audioRouteModule.isCallOrAlarmActive())) {
-        throw new Error('Cannot request the audio focus while a call or an alarm is active.')
-      }
-      await AudioManager.setAudioSessionActivity(true)
-      // On Android this call is the focus request.
-      AudioManager.observeAudioInterruptions(true)
-      // iOS does not update the volume of an inactive session. The output is not reported here,
-      // because a listener may answer `outputChanged` by activating again.
-      audioRouteModule.getRoute().then(emitSystemVolume, captureException)
-    },
+    activate,
+    hold: holds.hold,
     setNowPlaying(nowPlaying) {
       isLockScreenShown = nowPlaying !== null
       updateLockScreen(nowPlaying).catch(captureException)

@@ -5,6 +5,7 @@ import { Appearance, Switch } from 'react-native'
 import type { Services } from '../services'
 import { createAudioSession } from './audio-session'
 import { battery } from './battery'
+import { capturePermissions } from './capture-permissions'
 import { startCrashReporter } from './crash-reporter'
 import { dialogs } from './dialogs'
 import { secureStorage } from './secure-storage'
@@ -29,6 +30,7 @@ export function createNativeServices(): Services {
     audioSession: createAudioSession(),
     OutputPicker: SystemOutputPicker,
     battery,
+    capturePermissions,
     setNativeColorScheme: (scheme) =>
       Appearance.setColorScheme(scheme === 'system' ? 'auto' : scheme),
   }

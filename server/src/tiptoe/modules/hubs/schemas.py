@@ -27,6 +27,9 @@ class HubHeartbeat(Schema):
     charging: bool
     output: AudioOutput
     is_muted: bool
+    # Enabled on the Hub and permitted by its system.
+    is_camera_available: bool = False
+    is_microphone_available: bool = False
 
 
 class HubStatus(HubHeartbeat):

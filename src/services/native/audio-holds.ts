@@ -1,0 +1,100 @@
+import { captureException } from '@sentry/react-native'
+import { type AudioPlayer, createAudioPlayer } from 'expo-audio'
+import { Platform } from 'react-native'
+import {
+  AudioManager,
+  PlaybackNotificationManager,
+  RecordingNotificationManager,
+} from 'react-native-audio-api'
+
+import type { AudioSession, AudioUse } from '../audio-session'
+
+type SessionOptions = Parameters<typeof AudioManager.setAudioSessionOptions>[0]
+
+const PLAYBACK_OPTIONS: SessionOptions = {
+  iosCategory: 'playback',
+  iosMode: 'default',
+}
+
+// Without these options iOS moves the sound to the earpiece and drops Bluetooth and AirPlay.
+const RECORDING_OPTIONS: SessionOptions = {
+  iosCategory: 'playAndRecord',
+  iosMode: 'default',
+  iosOptions: ['defaultToSpeaker', 'allowBluetoothA2DP', 'allowAirPlay'],
+}
+
+/** On Android a notification runs the foreground service, with the type that its use needs. */
+const NOTIFICATIONS: Partial<Record<AudioUse, Record<'show' | 'hide', () => Promise<void>>>> = {
+  recording: {
+    show: () =>
+      RecordingNotificationManager.show({ title: 'Tiptoe', contentText: 'The microphone is on' }),
+    hide: () => RecordingNotificationManager.hide(),
+  },
+  listening: {
+    show: () =>
+      PlaybackNotificationManager.show({
+        title: 'Listening to the nursery',
+        artist: 'Tiptoe',
+        state: 'playing',
+      }),
+    hide: () => PlaybackNotificationManager.hide(),
+  },
+}
+
+export interface AudioHolds {
+  hold: AudioSession['hold']
+  /** Sets the iOS category that the current holds need. */
+  applyCategory(): void
+}
+
+/** The part of the audio session that serves the microphone and the monitor. */
+export function createAudioHolds(activate: () => Promise<void>): AudioHolds {
+  const holds = new Set<{ use: AudioUse }>()
+  let keeperPlayer: AudioPlayer | undefined
+
+  const isHeld = (use: AudioUse) => [...holds].some((hold) => hold.use === use)
+
+  function applyCategory() {
+    AudioManager.setAudioSessionOptions(isHeld('recording') ? RECORDING_OPTIONS : PLAYBACK_OPTIONS)
+  }
+
+  // expo-audio deactivates the iOS session when its last started player is released, which would
+  // stop the microphone at the end of a timer.
+  function startKeeperPlayer() {
+    keeperPlayer = createAudioPlayer(null, { keepAudioSessionActive: true })
+    keeperPlayer.play()
+    keeperPlayer.pause()
+  }
+
+  return {
+    applyCategory,
+    async hold(use) {
+      const hold = { use }
+      const notification = Platform.OS === 'android' ? NOTIFICATIONS[use] : undefined
+      const wasHeld = isHeld(use)
+
+      function release() {
+        if (!holds.delete(hold) || isHeld(use)) return
+        notification?.hide().catch(captureException)
+        if (use === 'recording') applyCategory()
+        if (holds.size > 0) return
+        keeperPlayer?.release()
+        keeperPlayer = undefined
+      }
+
+      holds.add(hold)
+      try {
+        applyCategory()
+        if (Platform.OS === 'ios') {
+          await activate()
+          if (!keeperPlayer) startKeeperPlayer()
+        }
+        if (!wasHeld) await notification?.show()
+      } catch (error) {
+        release()
+        throw error
+      }
+      return release
+    },
+  }
+}
