@@ -26,7 +26,7 @@ export async function startTestServer(): Promise<TestServer> {
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'tiptoe-media-'))
   const server = await startDevServer({
     port: await getPort(),
-    env: { DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory },
+    env: { DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory, PRERENDER_CATALOG: 'false' },
     stdio: ['ignore', 'ignore', 'inherit'],
   })
   return {

@@ -11,6 +11,7 @@ from collections.abc import Iterator
 
 import asyncpg
 
+from dev.composer import DevComposer
 from dev.database import DEFAULT_DATABASE_URL, create_database, drop_database, migrate_database
 from dev.inbox import Inbox, ReceivedEmail
 from dev.router import create_dev_router
@@ -66,6 +67,7 @@ async def serve(database_url: str) -> None:
         await migrate_database(database_url)
         adapters = Adapters(
             clock=SystemClock(),
+            composer=DevComposer(),
             email_sender=SmtpEmailSender(settings),
         )
         app = create_app(settings, adapters)

@@ -1,4 +1,6 @@
 import hashlib
+import os
+from pathlib import Path
 
 from pydantic import SecretStr
 
@@ -6,6 +8,7 @@ from dev.inbox import Inbox
 from tiptoe.core.settings import Settings
 
 PREVIEW_ORIGIN_REGEX = r"http://(localhost|127\.0\.0\.1)(:[0-9]+)?"
+DEFAULT_MEDIA_DIRECTORY = Path(__file__).parents[1] / "media"
 # Constant, so that sessions survive a restart.
 SESSION_SECRET = SecretStr(hashlib.sha256(b"tiptoe development").hexdigest())
 
@@ -21,6 +24,7 @@ def create_dev_settings(database_url: str, inbox: Inbox) -> Settings:
         smtp_username=None,
         smtp_password=None,
         smtp_sender="Tiptoe <hello@tiptoe.localhost>",
+        media_directory=Path(os.environ.get("MEDIA_DIRECTORY") or DEFAULT_MEDIA_DIRECTORY),
         allowed_origin_regex=PREVIEW_ORIGIN_REGEX,
         # Every local client has the loopback address.
         address_rate_limit_multiplier=1000,

@@ -14,6 +14,7 @@ from dev.database import DEFAULT_DATABASE_URL, create_database, drop_database, m
 from dev.inbox import Inbox
 from dev.settings import create_dev_settings
 from tests.support.clock import FakeClock
+from tests.support.composer import FakeComposer
 from tests.support.server import run_server
 from tiptoe.adapters.email import SmtpEmailSender
 from tiptoe.context import Adapters
@@ -64,12 +65,15 @@ async def http():
 
 
 @pytest.fixture
-def settings(database_url, inbox):
+def settings(database_url, tmp_path, inbox):
     return create_dev_settings(database_url, inbox).model_copy(
         update={
             "host": "127.0.0.1",
             "port": 0,
             "redis_url": None,
+            "media_directory": tmp_path / "media",
+            "prerender_catalog": False,
+            "admin_token": None,
             "trusted_proxies": [ip_network("127.0.0.1")],
             "address_rate_limit_multiplier": 1,
         }
@@ -80,6 +84,7 @@ def settings(database_url, inbox):
 def adapters(settings, clock):
     return Adapters(
         clock=clock,
+        composer=FakeComposer(),
         email_sender=SmtpEmailSender(settings),
     )
 

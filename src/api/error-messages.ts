@@ -43,6 +43,9 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   timerLimitReached: 'The timer is already at its longest.',
   soundNotFound: "That sound isn't available. Choose another.",
   playbackFailed: "The Hub couldn't play that sound. Try another.",
+
+  noCredits: 'You’re out of lullaby credits. Get more in the Store.',
+  soundLimitReached: 'Your lullaby list is full. Delete one to make room.',
 }
 
 /** The text that users see for a failed request. */

@@ -5,6 +5,7 @@ import sys
 
 from pydantic import ValidationError
 
+from tiptoe.adapters.composer import SynthesisComposer
 from tiptoe.adapters.email import SmtpEmailSender
 from tiptoe.app import create_app
 from tiptoe.context import Adapters
@@ -30,6 +31,7 @@ def main() -> None:
     start_crash_reports(settings.sentry_dsn)
     adapters = Adapters(
         clock=SystemClock(),
+        composer=SynthesisComposer(),
         email_sender=SmtpEmailSender(settings),
     )
     server = create_server(create_app(settings, adapters), settings)

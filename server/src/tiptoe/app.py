@@ -8,6 +8,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from tiptoe.context import Adapters, AppContext
 from tiptoe.core.database import Database
 from tiptoe.core.error_responses import register_error_handlers
+from tiptoe.core.media import MediaStorage
 from tiptoe.core.schemas import ErrorResponse
 from tiptoe.core.settings import Settings
 from tiptoe.modules.connections.events import register_connection_handlers
@@ -55,6 +56,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         adapters=adapters,
         database=Database(settings.database_url, settings.database_pool_size),
         gateway=Gateway(settings),
+        media=MediaStorage(settings.media_directory),
         started_at=adapters.clock.now(),
     )
     register_connection_handlers(context)

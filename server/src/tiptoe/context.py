@@ -1,3 +1,4 @@
+import asyncio
 from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Annotated
@@ -5,9 +6,11 @@ from uuid import UUID
 
 from fastapi import Depends, Request
 
+from tiptoe.adapters.composer import Composer
 from tiptoe.adapters.email import EmailSender
 from tiptoe.core.clock import Clock
 from tiptoe.core.database import Database
+from tiptoe.core.media import MediaStorage
 from tiptoe.core.settings import Settings
 from tiptoe.modules.hubs.schemas import HubHeartbeat
 from tiptoe.realtime.gateway import Gateway
@@ -18,6 +21,7 @@ class Adapters:
     """Everything outside the process that an entry point chooses."""
 
     clock: Clock
+    composer: Composer
     email_sender: EmailSender
 
 
@@ -29,7 +33,10 @@ class AppContext:
     adapters: Adapters
     database: Database
     gateway: Gateway
+    media: MediaStorage
     started_at: datetime
+    # Lets one catalog sound or upload be rendered at a time.
+    render_lock: asyncio.Lock = field(default_factory=asyncio.Lock)
     pending_heartbeats: dict[UUID, tuple[datetime, HubHeartbeat]] = field(default_factory=dict)
 
     def now(self) -> datetime:

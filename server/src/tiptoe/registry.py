@@ -9,6 +9,8 @@ from tiptoe.modules.commands import router as command_router
 from tiptoe.modules.connections import events as connection_events
 from tiptoe.modules.connections import jobs as connection_jobs
 from tiptoe.modules.entitlements import jobs as entitlement_jobs
+from tiptoe.modules.generations import jobs as generation_jobs
+from tiptoe.modules.generations import router as generation_router
 from tiptoe.modules.health import router as health_router
 from tiptoe.modules.hubs import events as hub_events
 from tiptoe.modules.hubs import jobs as hub_jobs
@@ -17,14 +19,19 @@ from tiptoe.modules.pairing import jobs as pairing_jobs
 from tiptoe.modules.pairing import router as pairing_router
 from tiptoe.modules.playback import events as playback_events
 from tiptoe.modules.rate_limits import jobs as rate_limit_jobs
+from tiptoe.modules.sounds import jobs as sound_jobs
+from tiptoe.modules.sounds import router as sound_router
 from tiptoe.socket_events import SocketEvent
 
 ROUTERS = [
     command_router.router,
     auth_router.router,
+    generation_router.router,
     health_router.router,
     nursery_router.router,
     pairing_router.router,
+    sound_router.router,
+    sound_router.admin_router,
 ]
 
 SOCKET_EVENTS: list[SocketEvent[Any]] = [
@@ -38,7 +45,9 @@ JOBS = [
     *command_jobs.JOBS,
     *connection_jobs.JOBS,
     *entitlement_jobs.JOBS,
+    *generation_jobs.JOBS,
     *hub_jobs.JOBS,
     *pairing_jobs.JOBS,
     *rate_limit_jobs.JOBS,
+    *sound_jobs.JOBS,
 ]

@@ -10,11 +10,14 @@ from tiptoe.app import create_api
 def production_environment(monkeypatch):
     monkeypatch.setenv("DATABASE_URL", "postgresql://tiptoe@127.0.0.1/tiptoe")
     monkeypatch.setenv("SESSION_SECRET", secrets.token_hex(32))
+    monkeypatch.setenv("MEDIA_DIRECTORY", "media")
     monkeypatch.setenv("SMTP_HOST", "127.0.0.1")
     monkeypatch.setenv("SMTP_SENDER", "hello@example.com")
 
 
-@pytest.mark.parametrize("name", ["DATABASE_URL", "SESSION_SECRET", "SMTP_HOST", "SMTP_SENDER"])
+@pytest.mark.parametrize(
+    "name", ["DATABASE_URL", "MEDIA_DIRECTORY", "SESSION_SECRET", "SMTP_HOST", "SMTP_SENDER"]
+)
 def test_start_is_refused_without_required_variable(monkeypatch, name):
     monkeypatch.delenv(name)
 

@@ -51,6 +51,9 @@ class ErrorCode(StrEnum):
     SOUND_NOT_FOUND = "soundNotFound", 404
     PLAYBACK_FAILED = "playbackFailed", 409
 
+    NO_CREDITS = "noCredits", 402
+    SOUND_LIMIT_REACHED = "soundLimitReached", 409
+
 
 ErrorDetails = dict[str, str | int]
 

@@ -1,4 +1,5 @@
 import re
+from pathlib import Path
 from typing import Annotated, Literal
 
 from pydantic import AfterValidator, Field, IPvAnyNetwork, SecretStr, field_validator
@@ -60,6 +61,13 @@ class Settings(DatabaseSettings):
     # Scales every per-address rate limit, for clients that share one address.
     address_rate_limit_multiplier: int = Field(default=1, ge=1)
     command_timeout_sec: float = Field(default=4, gt=0)
+
+    # Holds catalog and generated audio. Every server process needs the same, persistent one.
+    media_directory: Path
+    # Renders the catalog in the background. When off, each sound is rendered on its first request.
+    prerender_catalog: bool = True
+    # The bearer token of /admin/sounds, which is off without one.
+    admin_token: RandomSecret | None = None
 
     sentry_dsn: str | None = None
 

@@ -6,12 +6,14 @@ from uuid import UUID
 from pydantic import AwareDatetime, Field
 
 from tiptoe.core.schemas import Schema
+from tiptoe.core.text import MAX_INPUT_LENGTH
 
 DEFAULT_FADE_SEC = 60
 MAX_TIMER_MIN = 180
 _MAX_SAFE_INTEGER = 2**53 - 1
 
 SoundId = Annotated[str, Field(min_length=1, max_length=200, pattern=r"^[\w.:/-]+$")]
+SoundTitle = Annotated[str, Field(max_length=MAX_INPUT_LENGTH, pattern=r"^[^\x00]*$")]
 Volume = Annotated[float, Field(ge=0, le=1)]
 FadeSec = Annotated[int, Field(ge=10, le=300)]
 TimerMin = Annotated[int, Field(ge=1, le=MAX_TIMER_MIN)]
@@ -40,6 +42,10 @@ class PlaybackState(Schema):
     )
     status: PlaybackStatus
     sound_id: SoundId
+    sound_title: SoundTitle | None = None
+    failed_sound_title: SoundTitle | None = Field(
+        default=None, description="Set while white noise replaces a sound that would not play."
+    )
     volume: Volume
     timer_min: TimerMin | None
     all_night: bool

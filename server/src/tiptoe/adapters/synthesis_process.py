@@ -1,0 +1,56 @@
+"""Runs synthesis in a child process, where it holds neither the GIL nor the server's memory."""
+
+import asyncio
+import contextlib
+import json
+import os
+import sys
+from collections.abc import Callable
+from pathlib import Path
+from typing import Any, Literal
+
+from tiptoe.synthesis.encoding import InvalidAudioError
+
+TIMEOUT_SEC = 300
+NICENESS = 10
+
+
+class SynthesisError(Exception):
+    """The child process ended without a result."""
+
+
+async def run_synthesis_task(
+    task: Literal["catalog", "upload", "compose"],
+    argument: str,
+    output_path: Path,
+    input_data: bytes = b"",
+    report_progress: Callable[[float], None] = lambda _: None,
+) -> dict[str, Any]:
+    """Returns the result of `tiptoe.synthesis.worker`. Cancelling the call kills the process."""
+    process = await asyncio.create_subprocess_exec(
+        *(sys.executable, "-m", "tiptoe.synthesis.worker", task, argument, str(output_path)),
+        stdin=asyncio.subprocess.PIPE,
+        stdout=asyncio.subprocess.PIPE,
+        # The decoder reads uploads, so it gets none of the server's secrets.
+        env={"OPENBLAS_NUM_THREADS": "1", "PYTHONPATH": os.pathsep.join(sys.path)},
+    )
+    assert process.stdin is not None and process.stdout is not None
+    try:
+        server_niceness = os.getpriority(os.PRIO_PROCESS, 0)
+        os.setpriority(os.PRIO_PROCESS, process.pid, server_niceness + NICENESS)
+        process.stdin.write(input_data)
+        process.stdin.close()
+        async with asyncio.timeout(TIMEOUT_SEC):
+            async for line in process.stdout:
+                match json.loads(line):
+                    case {"progress": fraction}:
+                        report_progress(fraction)
+                    case {"invalid_audio": reason}:
+                        raise InvalidAudioError(reason)
+                    case {"result": dict(result)}:
+                        return result
+            raise SynthesisError(f"task={task} exited with status {await process.wait()}")
+    finally:
+        with contextlib.suppress(ProcessLookupError):
+            process.kill()
+        await process.wait()
