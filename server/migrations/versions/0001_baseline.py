@@ -64,6 +64,35 @@ def upgrade() -> None:
     )
     op.create_index(op.f("nurseries_owner_id_idx"), "nurseries", ["owner_id"], unique=False)
     op.create_table(
+        "sounds",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("subtitle", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "noise",
+                "comfort",
+                "nature",
+                "home",
+                "travel",
+                "lullaby",
+                name="soundcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("duration_sec", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("sounds_owner_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("sounds_pkey")),
+    )
+    op.create_index(op.f("sounds_owner_id_idx"), "sounds", ["owner_id"], unique=False)
+    op.create_table(
         "commands",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("nursery_id", sa.Uuid(), nullable=False),
@@ -112,6 +141,8 @@ def upgrade() -> None:
                 "timerLimitReached",
                 "soundNotFound",
                 "playbackFailed",
+                "noCredits",
+                "soundLimitReached",
                 name="errorcode",
                 native_enum=False,
                 length=40,
@@ -132,6 +163,41 @@ def upgrade() -> None:
     )
     op.create_index(op.f("commands_nursery_id_idx"), "commands", ["nursery_id"], unique=False)
     op.create_index(op.f("commands_user_id_idx"), "commands", ["user_id"], unique=False)
+    op.create_table(
+        "generation_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("mood", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "done", "failed", name="generationstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("progress", sa.Double(), nullable=False),
+        sa.Column("sound_id", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["sound_id"],
+            ["sounds.id"],
+            name=op.f("generation_jobs_sound_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("generation_jobs_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("generation_jobs_pkey")),
+    )
+    op.create_index(
+        op.f("generation_jobs_sound_id_idx"), "generation_jobs", ["sound_id"], unique=False
+    )
+    op.create_index(op.f("generation_jobs_status_idx"), "generation_jobs", ["status"], unique=False)
+    op.create_index(
+        op.f("generation_jobs_user_id_idx"), "generation_jobs", ["user_id"], unique=False
+    )
     op.create_table(
         "hubs",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -289,9 +355,15 @@ def downgrade() -> None:
     op.drop_index(op.f("memberships_user_id_idx"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_table("hubs")
+    op.drop_index(op.f("generation_jobs_user_id_idx"), table_name="generation_jobs")
+    op.drop_index(op.f("generation_jobs_status_idx"), table_name="generation_jobs")
+    op.drop_index(op.f("generation_jobs_sound_id_idx"), table_name="generation_jobs")
+    op.drop_table("generation_jobs")
     op.drop_index(op.f("commands_user_id_idx"), table_name="commands")
     op.drop_index(op.f("commands_nursery_id_idx"), table_name="commands")
     op.drop_table("commands")
+    op.drop_index(op.f("sounds_owner_id_idx"), table_name="sounds")
+    op.drop_table("sounds")
     op.drop_index(op.f("nurseries_owner_id_idx"), table_name="nurseries")
     op.drop_table("nurseries")
     op.drop_table("entitlements")
