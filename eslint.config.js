@@ -16,7 +16,7 @@ const LAYERS = [
   ['src/hub'],
   ['src/stores'],
   ['src/api', 'src/services'],
-  ['src/playback', 'src/lib'],
+  ['src/playback', 'src/cry', 'src/lib'],
 ]
 
 const layerZones = LAYERS.slice(1).map((target, index) => ({

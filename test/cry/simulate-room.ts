@@ -1,0 +1,34 @@
+import { CRY_SAMPLE_RATE } from '../../src/cry/cry-detector'
+
+const REFLECTION_COUNT = 5
+const MAX_REFLECTION_SEC = 0.06
+const MICROPHONE_NOISE = 0.0005
+
+/** Returns a seeded generator of values in [0, 1), by the Park-Miller method. */
+export function createRandom(seed: number): () => number {
+  let state = seed
+  return () => {
+    state = (state * 48_271) % 2_147_483_647
+    return state / 2_147_483_647
+  }
+}
+
+/**
+ * Returns one repeat of `loop` as a microphone would hear it: from a random start, at a random
+ * volume, with the reflections of a random room and a little noise.
+ */
+export function simulateRoom(loop: Float32Array, random: () => number): Float32Array {
+  const { length } = loop
+  const start = Math.floor(random() * length)
+  const volume = 10 ** (-1.5 * random())
+  const heard = new Float32Array(length)
+  for (let index = 0; index < length; index++) heard[index] = MICROPHONE_NOISE * (random() - 0.5)
+  for (let path = 0; path <= REFLECTION_COUNT; path++) {
+    const offset = start + length - Math.floor(random() * MAX_REFLECTION_SEC * CRY_SAMPLE_RATE)
+    const gain = path === 0 ? volume : volume * (random() - 0.5)
+    for (let index = 0; index < length; index++) {
+      heard[index]! += gain * loop[(index + offset) % length]!
+    }
+  }
+  return heard
+}
