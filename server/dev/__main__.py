@@ -15,6 +15,7 @@ from dev.composer import DevComposer
 from dev.database import DEFAULT_DATABASE_URL, create_database, drop_database, migrate_database
 from dev.inbox import Inbox, ReceivedEmail
 from dev.router import create_dev_router
+from dev.seed import format_accounts, seed_accounts
 from dev.settings import create_dev_settings
 from tiptoe.adapters.email import SmtpEmailSender
 from tiptoe.app import create_app
@@ -72,6 +73,8 @@ async def serve(database_url: str) -> None:
         )
         app = create_app(settings, adapters)
         app.include_router(create_dev_router(inbox))
+        await seed_accounts(app.state.context)
+        print(format_accounts(), flush=True)
         print(f"Server   http://{settings.host}:{listener.getsockname()[1]}", flush=True)
         await create_server(app, settings).serve([listener])
 

@@ -26,6 +26,15 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   nurseryLimitReached: 'Your plan has no room for another Nursery.',
   nurseryHasHub: 'This Nursery already has a Hub. Unpair that one first.',
 
+  inviteInvalid: 'Invite no longer valid',
+  inviteCodeTaken: "Couldn't create the invite. Try again.",
+  inviteAlreadyUsed: 'Someone has already joined with that invite.',
+  inviteLimitReached: 'You have several open invites. Cancel one first.',
+  alreadyMember: "You're already in this Nursery. The invite still works for someone else.",
+  memberLimitReached: 'This Nursery is full. Its owner can remove someone to make room.',
+  joinLimitReached: "You've joined as many Nurseries as you can. Leave one first.",
+  ownerCannotLeave: "An owner can't leave. Delete the Nursery instead.",
+
   pairingCodeInvalid: "That code isn't right. Check the code on the Hub and keep its screen open.",
   pairingCodeExpired: 'That code has expired. Enter the new one on the Hub.',
   pairingCodeTaken: "Couldn't get a code. Try again.",

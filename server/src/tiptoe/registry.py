@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from tiptoe.modules.account import router as account_router
 from tiptoe.modules.auth import jobs as auth_jobs
 from tiptoe.modules.auth import router as auth_router
 from tiptoe.modules.commands import jobs as command_jobs
@@ -14,6 +15,9 @@ from tiptoe.modules.generations import router as generation_router
 from tiptoe.modules.health import router as health_router
 from tiptoe.modules.hubs import events as hub_events
 from tiptoe.modules.hubs import jobs as hub_jobs
+from tiptoe.modules.invites import jobs as invite_jobs
+from tiptoe.modules.invites import router as invite_router
+from tiptoe.modules.members import router as member_router
 from tiptoe.modules.nurseries import router as nursery_router
 from tiptoe.modules.pairing import jobs as pairing_jobs
 from tiptoe.modules.pairing import router as pairing_router
@@ -25,9 +29,12 @@ from tiptoe.socket_events import SocketEvent
 
 ROUTERS = [
     command_router.router,
+    account_router.router,
     auth_router.router,
     generation_router.router,
     health_router.router,
+    invite_router.router,
+    member_router.router,
     nursery_router.router,
     pairing_router.router,
     sound_router.router,
@@ -47,6 +54,7 @@ JOBS = [
     *entitlement_jobs.JOBS,
     *generation_jobs.JOBS,
     *hub_jobs.JOBS,
+    *invite_jobs.JOBS,
     *pairing_jobs.JOBS,
     *rate_limit_jobs.JOBS,
     *sound_jobs.JOBS,

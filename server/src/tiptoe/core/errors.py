@@ -33,6 +33,15 @@ class ErrorCode(StrEnum):
     NURSERY_LIMIT_REACHED = "nurseryLimitReached", 403
     NURSERY_HAS_HUB = "nurseryHasHub", 409
 
+    INVITE_INVALID = "inviteInvalid", 400
+    INVITE_CODE_TAKEN = "inviteCodeTaken", 409
+    INVITE_ALREADY_USED = "inviteAlreadyUsed", 409
+    INVITE_LIMIT_REACHED = "inviteLimitReached", 409
+    ALREADY_MEMBER = "alreadyMember", 409
+    MEMBER_LIMIT_REACHED = "memberLimitReached", 409
+    JOIN_LIMIT_REACHED = "joinLimitReached", 409
+    OWNER_CANNOT_LEAVE = "ownerCannotLeave", 409
+
     PAIRING_CODE_INVALID = "pairingCodeInvalid", 400
     PAIRING_CODE_EXPIRED = "pairingCodeExpired", 400
     PAIRING_CODE_TAKEN = "pairingCodeTaken", 409

@@ -27,6 +27,14 @@ async def get_or_create_user(db: AsyncSession, email: str, now: datetime) -> Use
     return created_user
 
 
+async def lock_user(db: AsyncSession, user_id: UUID) -> User:
+    """Serialises changes to the calling User, and holds off new rows that reference it."""
+    user = await db.get(User, user_id, with_for_update=True)
+    if user is None:
+        raise create_unauthenticated_error()
+    return user
+
+
 def create_session(db: AsyncSession, kind: SessionKind, subject_id: UUID, now: datetime) -> UUID:
     is_hub = kind is SessionKind.HUB
     session = AuthSession(

@@ -5,7 +5,7 @@ from fastapi import Depends, Path
 
 from tiptoe.context import ContextDep
 from tiptoe.modules.auth.dependencies import UncheckedSessionIdDep
-from tiptoe.modules.nurseries.access import NurseryAccess, authorize_session
+from tiptoe.modules.nurseries.access import NurseryAccess, authorize_session, require_owner
 
 NurseryIdPath = Annotated[UUID, Path(alias="nurseryId")]
 
@@ -18,3 +18,11 @@ async def get_member_access(
 
 
 MemberDep = Annotated[NurseryAccess, Depends(get_member_access)]
+
+
+async def get_owner_access(access: MemberDep) -> NurseryAccess:
+    require_owner(access)
+    return access
+
+
+OwnerDep = Annotated[NurseryAccess, Depends(get_owner_access)]

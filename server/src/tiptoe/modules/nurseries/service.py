@@ -1,10 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import ColumnElement, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tiptoe.core.errors import ApiError, ErrorCode
+from tiptoe.modules.auth.models import AuthSession
+from tiptoe.modules.auth.service import revoke_sessions
 from tiptoe.modules.entitlements.models import Entitlement
 from tiptoe.modules.entitlements.service import get_limits
 from tiptoe.modules.hubs.models import Hub
@@ -41,6 +43,12 @@ async def lock_owner(db: AsyncSession, owner_id: UUID) -> Entitlement:
     return await db.get_one(Entitlement, owner_id, with_for_update=True)
 
 
+async def lock_nursery(db: AsyncSession, nursery_id: UUID) -> None:
+    """Serialises changes to a Nursery's members and invites."""
+    if await db.get(Nursery, nursery_id, with_for_update={"key_share": True}) is None:
+        raise ApiError(ErrorCode.NURSERY_NOT_FOUND, f"Nursery {nursery_id} has been deleted.")
+
+
 async def require_nursery_capacity(db: AsyncSession, owner_id: UUID, now: datetime) -> None:
     """The result holds until the transaction ends."""
     max_count = get_limits(await lock_owner(db, owner_id), now).max_nursery_count
@@ -68,3 +76,17 @@ async def update_nursery(db: AsyncSession, access: NurseryAccess, changes: Nurse
         require_owner(access)
     if values:
         await db.execute(update(Nursery).where(Nursery.id == access.nursery.id).values(values))
+
+
+async def delete_nursery(db: AsyncSession, nursery_id: UUID) -> UUID | None:
+    """Returns the id of its Hub, which keeps its session and becomes unpaired."""
+    hub_id = await db.scalar(select(Hub.id).where(Hub.nursery_id == nursery_id))
+    await db.execute(delete(Nursery).where(Nursery.id == nursery_id))
+    return hub_id
+
+
+async def revoke_hubs(db: AsyncSession, condition: ColumnElement[bool]) -> list[str]:
+    """Deletes the matching Hubs. Returns their socket ids, to disconnect after the commit."""
+    socket_ids = await revoke_sessions(db, AuthSession.hub_id.in_(select(Hub.id).where(condition)))
+    await db.execute(delete(Hub).where(condition))
+    return socket_ids

@@ -1,0 +1,38 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, BeforeValidator, Field
+
+from tiptoe.core.schemas import Schema
+from tiptoe.core.text import normalize_code
+
+# Keeps at most one character of each look-alike group: 0OQ, 1IL, 2Z, 5S, 6G, 8B and UV.
+CODE_ALPHABET = "ABCDEFGHJKMNPRSTVWXYZ3479"
+CODE_LENGTH = 8
+
+_LOOK_ALIKES = str.maketrans("2568U", "ZSGBV")
+
+
+def _replace_look_alikes(code: str) -> str:
+    return code.translate(_LOOK_ALIKES)
+
+
+class InviteProposal(Schema):
+    nursery_id: UUID
+    code: str = Field(pattern=f"^[{CODE_ALPHABET}]{{{CODE_LENGTH}}}$")
+
+
+class InviteRedemption(Schema):
+    code: Annotated[
+        str,
+        Field(pattern=f"^[0-9A-Z]{{{CODE_LENGTH}}}$"),
+        BeforeValidator(normalize_code),
+        AfterValidator(_replace_look_alikes),
+    ]
+
+
+class InviteDetails(Schema):
+    id: UUID
+    code: str
+    expires_at: datetime
