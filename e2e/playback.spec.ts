@@ -10,6 +10,7 @@ import {
   openTab,
   readSecondsLeft,
   startPlayback,
+  waitForHubReport,
   waitForVolume,
 } from './support/flows'
 
@@ -53,6 +54,8 @@ test('acceptance 9: Resume after a pause on the Hub keeps the remaining time', a
   await expect.poll(() => getPlayingAudio(hub.page)).toEqual([])
   const pausedSeconds = await readSecondsLeft(remote.page)
   await shiftWallClock(hub.page, 10 * MINUTE_MS)
+  // Socket.IO takes a forward clock jump for a missed ping and reconnects.
+  await waitForHubReport(hub.page, remote.page)
 
   await getButton(remote.page, 'Resume').first().click()
 

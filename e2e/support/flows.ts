@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test'
 
 import { getOutputVolume } from './audio-probe'
 import { getSignInCode } from './dev-api'
+import { dispatchDeviceEvent } from './device'
 
 export const NURSERY_NAME = 'Nursery A'
 export const DEFAULT_VOLUME = 0.5
@@ -72,4 +73,10 @@ export async function startPlayback(hub: Page, remote: Page): Promise<void> {
 export async function readSecondsLeft(remote: Page): Promise<number> {
   const text = await remote.getByTestId('time-left').innerText()
   return text.split(':').reduce((seconds, part) => seconds * 60 + Number(part), 0)
+}
+
+/** Changes the Hub's battery level and waits for it on the Remote, which proves the connection. */
+export async function waitForHubReport(hub: Page, remote: Page): Promise<void> {
+  await dispatchDeviceEvent(hub, 'tiptoe:battery', { batteryPct: 55, charging: true })
+  await expect(getVisibleText(remote, '55%')).toBeVisible()
 }
