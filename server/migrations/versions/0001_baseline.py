@@ -18,6 +18,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("email", name=op.f("email_codes_pkey")),
     )
     op.create_table(
+        "platform_nonces",
+        sa.Column("value", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("value", name=op.f("platform_nonces_pkey")),
+    )
+    op.create_table(
         "rate_limit_counters",
         sa.Column("key", sa.Text(), nullable=False),
         sa.Column("hit_count", sa.Integer(), nullable=False),
@@ -64,6 +70,26 @@ def upgrade() -> None:
     )
     op.create_index(op.f("nurseries_owner_id_idx"), "nurseries", ["owner_id"], unique=False)
     op.create_table(
+        "platform_identities",
+        sa.Column(
+            "provider",
+            sa.Enum("apple", "google", name="identityprovider", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("platform_identities_user_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("provider", "subject", name=op.f("platform_identities_pkey")),
+    )
+    op.create_index(
+        op.f("platform_identities_user_id_idx"), "platform_identities", ["user_id"], unique=False
+    )
+    op.create_table(
         "sounds",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=True),
@@ -92,6 +118,51 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("sounds_pkey")),
     )
     op.create_index(op.f("sounds_owner_id_idx"), "sounds", ["owner_id"], unique=False)
+    op.create_table(
+        "store_transactions",
+        sa.Column(
+            "store",
+            sa.Enum("appStore", "googlePlay", name="store", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("transaction_id", sa.Text(), nullable=False),
+        sa.Column("purchase_id", sa.Text(), nullable=False),
+        sa.Column(
+            "product_id",
+            sa.Enum(
+                "plus_monthly",
+                "plus_lifetime",
+                "credits_5",
+                "credits_20",
+                "credits_50",
+                name="productid",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("granted_credits", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_revoked", sa.Boolean(), nullable=False),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("store_transactions_user_id_fkey"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("store", "transaction_id", name=op.f("store_transactions_pkey")),
+    )
+    op.create_index(
+        op.f("store_transactions_purchase_id_idx"),
+        "store_transactions",
+        ["purchase_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("store_transactions_user_id_idx"), "store_transactions", ["user_id"], unique=False
+    )
     op.create_table(
         "commands",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -125,6 +196,14 @@ def upgrade() -> None:
                 "ownerRequired",
                 "nurseryLimitReached",
                 "nurseryHasHub",
+                "inviteInvalid",
+                "inviteCodeTaken",
+                "inviteAlreadyUsed",
+                "inviteLimitReached",
+                "alreadyMember",
+                "memberLimitReached",
+                "joinLimitReached",
+                "ownerCannotLeave",
                 "pairingCodeInvalid",
                 "pairingCodeExpired",
                 "pairingCodeTaken",
@@ -225,6 +304,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("hubs_pkey")),
         sa.UniqueConstraint("nursery_id", name=op.f("hubs_nursery_id_key")),
     )
+    op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("nursery_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("invites_created_by_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["nursery_id"],
+            ["nurseries.id"],
+            name=op.f("invites_nursery_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["used_by"], ["users.id"], name=op.f("invites_used_by_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("invites_pkey")),
+        sa.UniqueConstraint("code", name=op.f("invites_code_key")),
+    )
+    op.create_index(op.f("invites_created_by_idx"), "invites", ["created_by"], unique=False)
+    op.create_index(op.f("invites_nursery_id_idx"), "invites", ["nursery_id"], unique=False)
+    op.create_index(op.f("invites_used_by_idx"), "invites", ["used_by"], unique=False)
     op.create_table(
         "memberships",
         sa.Column("nursery_id", sa.Uuid(), nullable=False),
@@ -354,6 +459,10 @@ def downgrade() -> None:
     op.drop_table("pairing_claims")
     op.drop_index(op.f("memberships_user_id_idx"), table_name="memberships")
     op.drop_table("memberships")
+    op.drop_index(op.f("invites_used_by_idx"), table_name="invites")
+    op.drop_index(op.f("invites_nursery_id_idx"), table_name="invites")
+    op.drop_index(op.f("invites_created_by_idx"), table_name="invites")
+    op.drop_table("invites")
     op.drop_table("hubs")
     op.drop_index(op.f("generation_jobs_user_id_idx"), table_name="generation_jobs")
     op.drop_index(op.f("generation_jobs_status_idx"), table_name="generation_jobs")
@@ -362,11 +471,17 @@ def downgrade() -> None:
     op.drop_index(op.f("commands_user_id_idx"), table_name="commands")
     op.drop_index(op.f("commands_nursery_id_idx"), table_name="commands")
     op.drop_table("commands")
+    op.drop_index(op.f("store_transactions_user_id_idx"), table_name="store_transactions")
+    op.drop_index(op.f("store_transactions_purchase_id_idx"), table_name="store_transactions")
+    op.drop_table("store_transactions")
     op.drop_index(op.f("sounds_owner_id_idx"), table_name="sounds")
     op.drop_table("sounds")
+    op.drop_index(op.f("platform_identities_user_id_idx"), table_name="platform_identities")
+    op.drop_table("platform_identities")
     op.drop_index(op.f("nurseries_owner_id_idx"), table_name="nurseries")
     op.drop_table("nurseries")
     op.drop_table("entitlements")
     op.drop_table("users")
     op.drop_table("rate_limit_counters")
+    op.drop_table("platform_nonces")
     op.drop_table("email_codes")
