@@ -13,11 +13,15 @@ import asyncpg
 
 from dev.composer import DevComposer
 from dev.database import DEFAULT_DATABASE_URL, create_database, drop_database, migrate_database
+from dev.identity import FakeIdentityVerifier
 from dev.inbox import Inbox, ReceivedEmail
 from dev.router import create_dev_router
 from dev.seed import format_accounts, seed_accounts
 from dev.settings import create_dev_settings
+from dev.stores import FakeStoreClient
 from tiptoe.adapters.email import SmtpEmailSender
+from tiptoe.adapters.identity import IdentityProvider
+from tiptoe.adapters.stores.interface import Store
 from tiptoe.app import create_app
 from tiptoe.context import Adapters
 from tiptoe.core.clock import SystemClock
@@ -66,10 +70,13 @@ async def serve(database_url: str) -> None:
         settings = create_dev_settings(database_url, inbox)
         listener = bind_listener(settings)
         await migrate_database(database_url)
+        clock = SystemClock()
         adapters = Adapters(
-            clock=SystemClock(),
+            clock=clock,
             composer=DevComposer(),
             email_sender=SmtpEmailSender(settings),
+            identity_verifiers=dict.fromkeys(IdentityProvider, FakeIdentityVerifier()),
+            stores={store: FakeStoreClient(store, clock) for store in Store},
         )
         app = create_app(settings, adapters)
         app.include_router(create_dev_router(inbox))

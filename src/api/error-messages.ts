@@ -21,6 +21,17 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   emailCodeAttemptsExceeded: 'Too many wrong tries. Send a new code.',
   emailDeliveryFailed: "We couldn't send the email. Check the address and try again.",
 
+  idTokenInvalid: "That sign-in didn't work. Try again, or continue with email.",
+  platformEmailUnverified: 'Continue with email to confirm your address.',
+  platformNotConfigured: "That sign-in isn't available. Continue with email.",
+
+  receiptInvalid: "The store couldn't confirm that purchase.",
+  purchasePending: 'The store is still waiting for the payment.',
+  purchaseOwnedByAnotherAccount:
+    'That purchase belongs to another Tiptoe account. Sign in with that one to use it.',
+  storeUnavailable: "Couldn't reach the store. Try again in a moment.",
+  storeNotConfigured: "Purchases aren't available right now. Try again later.",
+
   nurseryNotFound: 'This Nursery is no longer available.',
   ownerRequired: "Only the Nursery's owner can do that.",
   nurseryLimitReached: 'Your plan has no room for another Nursery.',

@@ -7,6 +7,8 @@ from pydantic import ValidationError
 
 from tiptoe.adapters.composer import SynthesisComposer
 from tiptoe.adapters.email import SmtpEmailSender
+from tiptoe.adapters.identity import create_identity_verifiers
+from tiptoe.adapters.stores.factory import create_store_clients
 from tiptoe.app import create_app
 from tiptoe.context import Adapters
 from tiptoe.core.clock import SystemClock
@@ -29,10 +31,13 @@ def main() -> None:
     settings = load_settings()
     configure_logging()
     start_crash_reports(settings.sentry_dsn)
+    clock = SystemClock()
     adapters = Adapters(
-        clock=SystemClock(),
+        clock=clock,
         composer=SynthesisComposer(),
         email_sender=SmtpEmailSender(settings),
+        identity_verifiers=create_identity_verifiers(settings),
+        stores=create_store_clients(settings, clock),
     )
     server = create_server(create_app(settings, adapters), settings)
     # With thousands of open sockets, a full collection pauses the process for over a second.

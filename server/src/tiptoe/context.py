@@ -1,4 +1,5 @@
 import asyncio
+from collections.abc import Mapping
 from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Annotated
@@ -8,6 +9,8 @@ from fastapi import Depends, Request
 
 from tiptoe.adapters.composer import Composer
 from tiptoe.adapters.email import EmailSender
+from tiptoe.adapters.identity import IdentityProvider, IdentityVerifier
+from tiptoe.adapters.stores.interface import Store, StoreClient
 from tiptoe.core.clock import Clock
 from tiptoe.core.database import Database
 from tiptoe.core.media import MediaStorage
@@ -16,13 +19,16 @@ from tiptoe.modules.hubs.schemas import HubHeartbeat
 from tiptoe.realtime.gateway import Gateway
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, kw_only=True)
 class Adapters:
     """Everything outside the process that an entry point chooses."""
 
     clock: Clock
     composer: Composer
     email_sender: EmailSender
+    # Requests for a provider or a store that is absent here are refused.
+    identity_verifiers: Mapping[IdentityProvider, IdentityVerifier] = field(default_factory=dict)
+    stores: Mapping[Store, StoreClient] = field(default_factory=dict)
 
 
 @dataclass(frozen=True)

@@ -5,6 +5,7 @@ from typing import Any
 from tiptoe.modules.account import router as account_router
 from tiptoe.modules.auth import jobs as auth_jobs
 from tiptoe.modules.auth import router as auth_router
+from tiptoe.modules.billing import router as billing_router
 from tiptoe.modules.commands import jobs as command_jobs
 from tiptoe.modules.commands import router as command_router
 from tiptoe.modules.connections import events as connection_events
@@ -21,6 +22,8 @@ from tiptoe.modules.members import router as member_router
 from tiptoe.modules.nurseries import router as nursery_router
 from tiptoe.modules.pairing import jobs as pairing_jobs
 from tiptoe.modules.pairing import router as pairing_router
+from tiptoe.modules.platform_auth import jobs as platform_auth_jobs
+from tiptoe.modules.platform_auth import router as platform_auth_router
 from tiptoe.modules.playback import events as playback_events
 from tiptoe.modules.rate_limits import jobs as rate_limit_jobs
 from tiptoe.modules.sounds import jobs as sound_jobs
@@ -31,12 +34,14 @@ ROUTERS = [
     command_router.router,
     account_router.router,
     auth_router.router,
+    billing_router.router,
     generation_router.router,
     health_router.router,
     invite_router.router,
     member_router.router,
     nursery_router.router,
     pairing_router.router,
+    platform_auth_router.router,
     sound_router.router,
     sound_router.admin_router,
 ]
@@ -56,6 +61,7 @@ JOBS = [
     *hub_jobs.JOBS,
     *invite_jobs.JOBS,
     *pairing_jobs.JOBS,
+    *platform_auth_jobs.JOBS,
     *rate_limit_jobs.JOBS,
     *sound_jobs.JOBS,
 ]

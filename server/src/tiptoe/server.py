@@ -14,6 +14,8 @@ def configure_logging() -> None:
     logging.basicConfig(level=logging.INFO, format="%(asctime)s %(levelname)s %(name)s %(message)s")
     # It logs every run of every job, and every run skipped because the last is still going.
     logging.getLogger("apscheduler").setLevel(logging.ERROR)
+    # It logs every request's URL, which can hold a purchase token.
+    logging.getLogger("httpx").setLevel(logging.WARNING)
 
 
 def create_server(app: FastAPI, settings: Settings) -> uvicorn.Server:

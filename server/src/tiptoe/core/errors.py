@@ -28,6 +28,16 @@ class ErrorCode(StrEnum):
     EMAIL_CODE_ATTEMPTS_EXCEEDED = "emailCodeAttemptsExceeded", 400
     EMAIL_DELIVERY_FAILED = "emailDeliveryFailed", 502
 
+    ID_TOKEN_INVALID = "idTokenInvalid", 400
+    PLATFORM_EMAIL_UNVERIFIED = "platformEmailUnverified", 403
+    PLATFORM_NOT_CONFIGURED = "platformNotConfigured", 503
+
+    RECEIPT_INVALID = "receiptInvalid", 400
+    PURCHASE_PENDING = "purchasePending", 409
+    PURCHASE_OWNED_BY_ANOTHER_ACCOUNT = "purchaseOwnedByAnotherAccount", 409
+    STORE_UNAVAILABLE = "storeUnavailable", 502
+    STORE_NOT_CONFIGURED = "storeNotConfigured", 503
+
     NURSERY_NOT_FOUND = "nurseryNotFound", 404
     OWNER_REQUIRED = "ownerRequired", 403
     NURSERY_LIMIT_REACHED = "nurseryLimitReached", 403

@@ -2,7 +2,7 @@ import re
 from pathlib import Path
 from typing import Annotated, Literal
 
-from pydantic import AfterValidator, Field, IPvAnyNetwork, SecretStr, field_validator
+from pydantic import AfterValidator, Field, FilePath, IPvAnyNetwork, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -68,6 +68,18 @@ class Settings(DatabaseSettings):
     prerender_catalog: bool = True
     # The bearer token of /admin/sounds, which is off without one.
     admin_token: RandomSecret | None = None
+
+    ios_bundle_id: str = "app.tiptoe.mobile"
+    android_package_name: str = "app.tiptoe.mobile"
+    # The OAuth client of type "Web application" that Google issues ID tokens for.
+    google_client_id: str | None = None
+    # A store is on when both of its settings are given.
+    app_store_app_id: int | None = None
+    app_store_root_certificate_file: FilePath | None = None
+    play_key_file: FilePath | None = None
+    play_notification_url: str | None = None
+    # Sandbox and licence-tester purchases cost nothing.
+    allow_sandbox_purchases: bool = False
 
     sentry_dsn: str | None = None
 

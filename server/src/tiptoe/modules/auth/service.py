@@ -13,8 +13,10 @@ from tiptoe.modules.connections.service import list_socket_ids
 from tiptoe.modules.entitlements.models import Entitlement
 
 
-async def get_or_create_user(db: AsyncSession, email: str, now: datetime) -> User:
-    display_name = truncate_text(email.partition("@")[0], MAX_NAME_LENGTH)
+async def get_or_create_user(
+    db: AsyncSession, email: str, now: datetime, display_name: str | None = None
+) -> User:
+    display_name = truncate_text(display_name or email.partition("@")[0], MAX_NAME_LENGTH)
     created_user = await db.scalar(
         insert(User)
         .values(email=email, display_name=display_name, created_at=now)
