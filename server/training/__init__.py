@@ -1,0 +1,1 @@
+"""Training of the cry detector that runs in the app. See docs/cry-detection.md."""
