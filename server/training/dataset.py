@@ -14,9 +14,10 @@ from numpy.typing import NDArray
 from tiptoe.synthesis.samples import Samples
 from training.audio import TRAINING_RATE
 from training.augmentation import augment_waveform
+from training.calls import synthesize_calls
 from training.corpus import Clip
 from training.features import BAND_COUNT, FRAME_RATE, compute_features, compute_mel_power
-from training.voices import CRY, OTHER_VOICES, synthesize_calls
+from training.voices import CRY, OTHER_VOICES
 
 _CLIP_SEC = 5
 _CLIP_FRAME_COUNT = _CLIP_SEC * FRAME_RATE

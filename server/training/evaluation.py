@@ -16,7 +16,7 @@ def mix_conditions(
     rng = np.random.default_rng(0)
     for clip in clips:
         samples = clip.load_samples(DETECTOR_RATE)
-        lullaby = lullabies[rng.integers(len(lullabies))]
+        lullaby = lullabies[int(rng.integers(len(lullabies)))]
         start = rng.integers(len(lullaby) - 2 * len(samples))
         white_noise = rng.standard_normal(len(samples))
         yield "clean", clip, samples

@@ -10,10 +10,11 @@ from torch import Tensor
 from torch.nn.utils import fuse_conv_bn_eval
 
 from training.audio import DETECTOR_RATE, TRAINING_RATE, read_wav, resample, write_wav
+from training.calls import synthesize_calls
 from training.features import BAND_COUNT
 from training.network import LOGIT_BOUND, SCORE_WINDOW_SIZE, CryNetwork
 from training.validation import extract_features, score_features
-from training.voices import CRY, synthesize_calls
+from training.voices import CRY
 
 _APP_DIRECTORY = Path(__file__).parents[2]
 _MODEL_PATH = _APP_DIRECTORY / "src/cry/generated/model.json"

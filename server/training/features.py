@@ -54,4 +54,5 @@ def compute_features(mel_power: Samples, is_warm: bool = False) -> Samples:
         floor_db += np.minimum(_FLOOR_FALL_RATIO * difference_db, _FLOOR_RISE_DB)
         excess_db[:, frame_index] = difference_db
     shape_db = levels_db - levels_db.mean(axis=2, keepdims=True)
-    return np.stack([np.clip(excess_db, 0, _MAX_EXCESS_DB), shape_db], axis=1) / _SCALE_DB
+    features_db: Samples = np.stack([np.clip(excess_db, 0, _MAX_EXCESS_DB), shape_db], axis=1)
+    return features_db / _SCALE_DB

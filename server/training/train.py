@@ -39,7 +39,7 @@ def _compute_loss(logits: Tensor, labels: Tensor) -> tuple[Tensor, Tensor]:
 
 
 def train_network(rng: Generator, pools: dict[str, Pool], step_count: int) -> CryNetwork:
-    network = CryNetwork().train()
+    network = CryNetwork()
     optimizer = torch.optim.AdamW(network.parameters(), weight_decay=_WEIGHT_DECAY, fused=True)
     schedule = torch.optim.lr_scheduler.OneCycleLR(
         optimizer, _LEARNING_RATE, total_steps=step_count, pct_start=0.1
