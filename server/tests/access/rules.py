@@ -1,0 +1,69 @@
+"""Who gets past the access check of each route and socket event. One line adds one.
+
+A line is `name: callers`, or `name: (callers, body)` when the body is validated before the check.
+`{nurseryId}` is the id of the owner's Nursery, in a path or a body. Any other path parameter is an
+id that names nothing: each module's own tests cover access to one user's objects.
+"""
+
+from tests.support.clients import HEARTBEAT, IDLE_PLAYBACK
+
+ADMIN_ONLY = set()
+OWNER = {"owner"}
+MEMBERS = OWNER | {"caregiver"}
+USERS = MEMBERS | {"stranger"}
+OWN_HUB = {"own_hub"}
+HUBS = OWN_HUB | {"other_hub"}
+SIGNED_IN = USERS | HUBS
+PUBLIC = SIGNED_IN | {"anonymous"}
+
+ROUTE_RULES = {
+    "GET /health/live": PUBLIC,
+    "GET /health/ready": PUBLIC,
+    "POST /auth/email/request": PUBLIC,
+    "POST /auth/email/verify": PUBLIC,
+    "POST /auth/device": PUBLIC,
+    "POST /auth/sign-out": SIGNED_IN,
+    "POST /auth/platform/nonce": PUBLIC,
+    "POST /auth/platform": PUBLIC,
+    "GET /entitlements/stores": USERS,
+    "POST /entitlements/verify": USERS,
+    "POST /store-notifications/{store}": PUBLIC,
+    "GET /me": USERS,
+    "PATCH /me": USERS,
+    "DELETE /me": USERS,
+    "DELETE /me/sessions": USERS,
+    "POST /pair/code": HUBS,
+    "POST /pair/claim": USERS,
+    "GET /pair/claims/{claimId}": USERS,
+    "POST /pair/claims/{claimId}/decision": HUBS,
+    "POST /pair/unpair": HUBS,
+    "GET /nurseries": USERS,
+    "PATCH /nurseries/{nurseryId}": (MEMBERS, {"fadeSec": 30}),
+    "DELETE /nurseries/{nurseryId}": OWNER,
+    "DELETE /nurseries/{nurseryId}/hub": OWNER,
+    "GET /nurseries/{nurseryId}/state": MEMBERS,
+    "POST /nurseries/{nurseryId}/commands": MEMBERS,
+    "GET /nurseries/{nurseryId}/members": OWNER,
+    "DELETE /nurseries/{nurseryId}/members/{userId}": OWNER,
+    "POST /nurseries/{nurseryId}/leave": MEMBERS,
+    "GET /nurseries/{nurseryId}/invites": OWNER,
+    "DELETE /nurseries/{nurseryId}/invites/{inviteId}": OWNER,
+    "POST /invites": (OWNER, {"nurseryId": "{nurseryId}", "code": "ABCDEFGH"}),
+    "POST /invites/redeem": USERS,
+    "GET /sounds": SIGNED_IN,
+    "GET /sounds/{soundId}": SIGNED_IN,
+    "GET /sounds/{soundId}/audio": PUBLIC,
+    "PATCH /sounds/{soundId}": USERS,
+    "DELETE /sounds/{soundId}": USERS,
+    "POST /admin/sounds": ADMIN_ONLY,
+    "DELETE /admin/sounds/{soundId}": ADMIN_ONLY,
+    "POST /generations": USERS,
+    "GET /generations": USERS,
+    "GET /generations/{generationId}": USERS,
+}
+
+EVENT_RULES = {
+    "clock:sync": SIGNED_IN,
+    "hub:status": (HUBS, HEARTBEAT),
+    "playback:state": (HUBS, IDLE_PLAYBACK),
+}
