@@ -5,6 +5,7 @@ import { createPreviewAudioSession } from './stand-ins/audio-session'
 import { previewBattery } from './stand-ins/battery'
 import { previewCapturePermissions } from './stand-ins/capture-permissions'
 import { dialogs } from './stand-ins/dialogs'
+import { previewFileCache } from './stand-ins/file-cache'
 import { PreviewOutputPicker } from './stand-ins/PreviewOutputPicker'
 import { SheetPresenter } from './stand-ins/sheet-presenter'
 import { Switch } from './stand-ins/switch'
@@ -25,6 +26,7 @@ export function createPreviewServices(): Services {
     TabNavigator,
     storage: createTabStorage('storage'),
     secureStorage: createTabStorage('secureStorage'),
+    fileCache: previewFileCache,
     // expo-audio also runs in a browser, so the preview uses the phone's player.
     createSoundPlayer,
     audioSession: createPreviewAudioSession(),

@@ -8,6 +8,7 @@ import { createFakeBattery } from './fakes/battery'
 import { createFakeCapturePermissions } from './fakes/capture-permissions'
 import { createFakeDialogs } from './fakes/dialogs'
 import { FakeOutputPicker } from './fakes/FakeOutputPicker'
+import { createFakeFileCache } from './fakes/file-cache'
 import { createMemoryStorage } from './fakes/memory-storage'
 import { createFakeSoundPlayers } from './fakes/sound-players'
 import { FakeTabNavigator } from './fakes/tab-navigator'
@@ -22,6 +23,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     TabNavigator: FakeTabNavigator,
     storage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
+    fileCache: createFakeFileCache(),
     OutputPicker: FakeOutputPicker,
     createSoundPlayer: createFakeSoundPlayers().createSoundPlayer,
     audioSession: createFakeAudioSession(),

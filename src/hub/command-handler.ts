@@ -54,6 +54,9 @@ export function createCommandHandler({
   }
 
   return async function handleCommand(command) {
+    const { action } = command
+    // A lullaby can be played the moment it exists, before the Hub has fetched the new list.
+    if ('soundId' in action && action.soundId) await soundLibrary.prepareSound(action.soundId)
     await hubSocket.refreshClock()
     const timeLeftMs = getTimeLeftMs(command.deadline)
     const errorCode = applyOnce(command, timeLeftMs)

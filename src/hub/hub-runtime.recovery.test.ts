@@ -239,7 +239,7 @@ describe('the lock screen', () => {
     await hub.advance(5000)
 
     expect(hub.getPlayback()).toMatchObject({ status: 'paused', pausedBy: 'hub' })
-    expect(hub.audioSession.nowPlaying).toEqual({ soundId: 'white-noise', isPlaying: false })
+    expect(hub.audioSession.nowPlaying).toEqual({ title: 'White noise', isPlaying: false })
   })
 
   it('starts the sound', async () => {

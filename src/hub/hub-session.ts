@@ -1,4 +1,4 @@
-import { unpairHub } from '@/api/generated/sdk.gen'
+import { listSounds, unpairHub } from '@/api/generated/sdk.gen'
 import type { HubSession } from '@/api/generated/types.gen'
 import { openSocket } from '@/api/socket'
 import { isPlaybackActive } from '@/playback/playback-state'
@@ -8,7 +8,7 @@ import { clearSession, useSessionStore } from '@/stores/session-store'
 
 import { systemClock } from './clock'
 import { type HubExtension, type HubRuntime, startHubRuntime } from './hub-runtime'
-import { bundledSoundLibrary } from './sound-library'
+import { loadServerSoundLibrary } from './server-sound-library'
 
 const runtimesByToken = new Map<string, Promise<HubRuntime>>()
 
@@ -30,19 +30,24 @@ export function getSessionRuntime(
 async function startSessionRuntime(
   { hubId, token }: HubSession,
   services: Services,
-  extensions?: readonly HubExtension[],
+  extensions: readonly HubExtension[] = [],
 ): Promise<HubRuntime> {
   const { apiUrl } = services
+  const { soundLibrary, syncSounds } = await loadServerSoundLibrary({
+    ...services,
+    hubId,
+    fetchSounds: async () => (await listSounds({ throwOnError: true })).data,
+  })
   const runtime = await startHubRuntime(
     {
       ...services,
       hubId,
       clock: systemClock,
-      soundLibrary: bundledSoundLibrary,
+      soundLibrary,
       openHubSocket: (onSessionRefused) => openSocket({ apiUrl, token, onSessionRefused }),
       requestUnpair: () => unpairHub({ throwOnError: true }),
     },
-    extensions,
+    [syncSounds, ...extensions],
   )
 
   const unsubscribeHub = runtime.store.subscribe(signOutIfRevoked)

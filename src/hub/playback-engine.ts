@@ -6,6 +6,7 @@ import type { PlaybackAction, PlaybackCommand, PlaybackContext } from '@/playbac
 import { type ActionOrigin, FREE_LIMITS, isPlaybackActive } from '@/playback/playback-state'
 import { reducePlayback } from '@/playback/reduce-playback'
 import type { NowPlaying } from '@/services/audio-session'
+import type { SoundSource } from '@/services/sound-player'
 import type { HubStore } from '@/stores/hub-store'
 
 import { createAudioMixer } from './audio-mixer'
@@ -42,9 +43,13 @@ export function startPlaybackEngine(
 ): PlaybackEngine {
   const { audioSession, clock, soundLibrary } = dependencies
   const getPlayback = () => store.getState().playback
+  let loadedSourceType: SoundSource['type'] | undefined
   const mixer = createAudioMixer({
     initialSoundId: getPlayback().soundId,
-    createPlayer: (soundId) => openSoundPlayer(soundId, dependencies),
+    createPlayer(soundId) {
+      loadedSourceType = soundLibrary.findSource(soundId)?.type
+      return openSoundPlayer(soundId, dependencies)
+    },
     onStatus: tick,
   })
   const supervisor = createAudioSupervisor({ audioSession, clock, mixer, onChange: tick })
@@ -62,6 +67,7 @@ export function startPlaybackEngine(
       limits: config?.limits ?? FREE_LIMITS,
       fadeSec: config?.fadeSec ?? playback.fadeSec,
       getNextSoundId: soundLibrary.getNextSoundId,
+      getSoundTitle: soundLibrary.getTitle,
     }
   }
 
@@ -83,7 +89,7 @@ export function startPlaybackEngine(
     const { config, playback } = store.getState()
     const isPlaying = isPlaybackActive(playback)
     // A paired Hub keeps the controls while idle: Android cannot add them from the background.
-    const next = config !== null || isPlaying ? { soundId: playback.soundId, isPlaying } : null
+    const next = config !== null || isPlaying ? { title: playback.soundTitle, isPlaying } : null
     if (shallow(nowPlaying, next)) return
     nowPlaying = next
     audioSession.setNowPlaying(nowPlaying)
@@ -92,6 +98,7 @@ export function startPlaybackEngine(
   function superviseAudio() {
     const health = supervisor.getHealth()
     if (health === 'failed' && getPlayback().soundId !== DEFAULT_SOUND_ID) {
+      soundLibrary.reportFailure(getPlayback().soundId)
       applyAction({ type: 'soundFailed' })
     } else if (health !== 'starting') {
       applyAction({ type: 'setInterrupted', isInterrupted: health !== 'playing' })
@@ -132,6 +139,20 @@ export function startPlaybackEngine(
     tick()
   }
 
+  function handleLibraryChange() {
+    const { soundId, status } = getPlayback()
+    const source = soundLibrary.findSource(soundId)
+    if (source === null && status === 'idle') {
+      applyAction({ type: 'soundFailed' })
+    } else if (source?.type === 'file' && loadedSourceType === 'stream') {
+      // A stream would stall at a later repetition if the network went down.
+      mixer.reloadSound()
+      supervisor.reset()
+    }
+    tick()
+  }
+
+  const unsubscribeLibrary = soundLibrary.subscribe(handleLibraryChange)
   const unsubscribe = store.subscribe((state, previous) => {
     if (state.config !== previous.config) tick()
   })
@@ -172,6 +193,7 @@ export function startPlaybackEngine(
     dispose() {
       isDisposed = true
       unsubscribe()
+      unsubscribeLibrary()
       cancelTick?.()
       supervisor.reset()
       mixer.release()

@@ -24,4 +24,6 @@ export interface PlaybackContext {
   /** The configured fade length. */
   fadeSec: number
   getNextSoundId(soundId: string): string
+  /** Null for an unknown sound, such as one that was deleted while it plays. */
+  getSoundTitle(soundId: string): string | null
 }

@@ -1,4 +1,4 @@
-import { DEFAULT_SOUND_ID } from '@/lib/bundled-sounds'
+import { BUNDLED_SOUNDS, DEFAULT_SOUND_ID } from '@/lib/bundled-sounds'
 
 export type PlaybackStatus = 'idle' | 'playing' | 'fading' | 'paused'
 
@@ -10,6 +10,9 @@ export interface PlaybackState {
   revision: number
   status: PlaybackStatus
   soundId: string
+  soundTitle: string
+  /** Set while white noise replaces a sound that would not play. */
+  failedSoundTitle: string | null
   volume: number
   /** The chosen timer. Null when `allNight` is chosen. */
   timerMin: number | null
@@ -32,6 +35,8 @@ export interface PlaybackLimits {
   isAllNightAllowed: boolean
 }
 
+export const UNKNOWN_SOUND_TITLE = 'Sleep sound'
+
 const DEFAULT_TIMER_MIN = 30
 export const DEFAULT_FADE_SEC = 60
 
@@ -41,6 +46,8 @@ export const INITIAL_PLAYBACK: PlaybackState = {
   revision: 0,
   status: 'idle',
   soundId: DEFAULT_SOUND_ID,
+  soundTitle: BUNDLED_SOUNDS[0].title,
+  failedSoundTitle: null,
   volume: 0.5,
   timerMin: DEFAULT_TIMER_MIN,
   allNight: false,

@@ -39,7 +39,12 @@ const scenarioArbitrary = fc
     let nowMs = 0
     const createContext = ({ elapsedMs, ...settings }: typeof lastStep) => {
       nowMs += elapsedMs
-      return { ...settings, nowMs, getNextSoundId: (soundId: string) => `after-${soundId}` }
+      return {
+        ...settings,
+        nowMs,
+        getNextSoundId: (soundId: string) => `after-${soundId}`,
+        getSoundTitle: () => null,
+      }
     }
     const state = history.reduce(
       (previous, [step, action]) => reducePlayback(previous, action, createContext(step)),

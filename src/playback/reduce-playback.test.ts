@@ -18,6 +18,7 @@ function createContext(minute: number, overrides: Partial<PlaybackContext> = {})
     limits: { maxTimerMin: 180, isAllNightAllowed: true },
     fadeSec: 60,
     getNextSoundId: (soundId) => `after-${soundId}`,
+    getSoundTitle: () => null,
     ...overrides,
   }
 }

@@ -6,7 +6,7 @@ import { clamp } from '@/lib/clamp'
 import { getCommandRefusal } from './get-command-refusal'
 import { getRemainingMs } from './get-remaining-ms'
 import type { PlaybackAction, PlaybackContext } from './playback-action'
-import { isPlaybackActive, type PlaybackState } from './playback-state'
+import { isPlaybackActive, type PlaybackState, UNKNOWN_SOUND_TITLE } from './playback-state'
 import {
   adoptFade,
   advanceTimer,
@@ -32,7 +32,8 @@ export function reducePlayback(
 
 function applyContext(state: PlaybackState, context: PlaybackContext): PlaybackState {
   const { nowMs, fadeSec, limits } = context
-  const advanced = advanceTimer(state, nowMs)
+  const soundTitle = context.getSoundTitle(state.soundId) ?? state.soundTitle
+  const advanced = advanceTimer({ ...state, soundTitle }, nowMs)
   return applyLimits(advanceTimer(adoptFade(advanced, fadeSec, nowMs), nowMs), limits)
 }
 
@@ -43,7 +44,7 @@ function applyAction(
 ): PlaybackState {
   switch (action.type) {
     case 'play':
-      return startPlayback({ ...state, soundId: action.soundId ?? state.soundId }, context)
+      return startPlayback(action.soundId ? selectSound(state, action.soundId) : state, context)
     case 'resume':
       return startPlayback(state, context)
     case 'pause':
@@ -51,7 +52,7 @@ function applyAction(
     case 'stop':
       return stopPlayback(state)
     case 'next':
-      return { ...state, soundId: context.getNextSoundId(state.soundId) }
+      return selectSound(state, context.getNextSoundId(state.soundId))
     case 'addTime':
       return addTime(state, action.minutes, context)
     case 'setVolume':
@@ -61,17 +62,27 @@ function applyAction(
     case 'setInterrupted':
       return { ...state, isInterrupted: action.isInterrupted && isPlaybackActive(state) }
     case 'soundFailed':
-      return { ...state, soundId: DEFAULT_SOUND_ID }
+      return fallBackToDefaultSound(state)
     case 'tick':
       return state
   }
+}
+
+function selectSound(state: PlaybackState, soundId: string): PlaybackState {
+  const soundTitle = soundId === state.soundId ? state.soundTitle : UNKNOWN_SOUND_TITLE
+  return { ...state, soundId, soundTitle, failedSoundTitle: null }
+}
+
+function fallBackToDefaultSound(state: PlaybackState): PlaybackState {
+  const failedSoundTitle = isPlaybackActive(state) ? state.soundTitle : null
+  return { ...selectSound(state, DEFAULT_SOUND_ID), failedSoundTitle }
 }
 
 /** Starts the chosen timer from idle, continues a paused one and leaves a running one alone. */
 function startPlayback(state: PlaybackState, { nowMs }: PlaybackContext): PlaybackState {
   if (isPlaybackActive(state)) return state
   const playing: PlaybackState = { ...state, status: 'playing', pausedBy: null }
-  if (state.status === 'idle') return restartTimer(playing, nowMs)
+  if (state.status === 'idle') return restartTimer({ ...playing, failedSoundTitle: null }, nowMs)
   return setRemainingMs(playing, state.remainingMs, nowMs)
 }
 

@@ -12,7 +12,7 @@ export type AudioSessionEvent =
   | { type: 'pauseRequested' }
 
 export interface NowPlaying {
-  soundId: string
+  title: string
   isPlaying: boolean
 }
 

@@ -5,6 +5,7 @@ import type { AudioSession } from './audio-session'
 import type { Battery } from './battery'
 import type { CapturePermissions } from './capture-permissions'
 import type { Dialogs } from './dialogs'
+import type { FileCache } from './file-cache'
 import type { KeyValueStorage } from './key-value-storage'
 import type { OutputPicker } from './output-picker'
 import type { SheetPresenterProps } from './sheet-presenter'
@@ -25,6 +26,7 @@ export type Services = {
   storage: KeyValueStorage
   /** The keychain. Readable while the phone is locked, once it has been unlocked after boot. */
   secureStorage: KeyValueStorage
+  fileCache: FileCache
   createSoundPlayer: CreateSoundPlayer
   audioSession: AudioSession
   OutputPicker: OutputPicker

@@ -1,4 +1,5 @@
-export type SoundSource = { type: 'bundled'; soundId: string }
+export type SoundSource =
+  { type: 'bundled'; soundId: string } | { type: 'file' | 'stream'; soundId: string; uri: string }
 
 /** `loading` includes buffering. A loop boundary is `playing`, never `paused`. */
 export type SoundPlayerStatus = 'loading' | 'playing' | 'paused' | 'failed'

@@ -7,6 +7,7 @@ import type {
 
 export interface FakeSoundPlayer extends SoundPlayer {
   soundId: string
+  sourceType: SoundSource['type']
   status: SoundPlayerStatus
   volume: number
   /** Changes the status as the system would, without being asked. */
@@ -31,10 +32,11 @@ export function createFakeSoundPlayers(): FakeSoundPlayers {
   const startStatuses = new Map<string, SoundPlayerStatus>()
   const getPlayingPlayers = () => players.filter((player) => player.status === 'playing')
 
-  function createSoundPlayer({ soundId }: SoundSource): FakeSoundPlayer {
+  function createSoundPlayer({ soundId, type }: SoundSource): FakeSoundPlayer {
     const listeners = new Set<(status: SoundPlayerStatus) => void>()
     const player: FakeSoundPlayer = {
       soundId,
+      sourceType: type,
       status: 'paused',
       volume: 0,
       emitStatus(status) {

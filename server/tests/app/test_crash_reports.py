@@ -29,7 +29,7 @@ async def sentry():
 
 
 @pytest.fixture
-async def production_url(database_url, sentry):
+async def production_url(database_url, tmp_path, sentry):
     with socket.create_server(("127.0.0.1", 0)) as listener:
         port = listener.getsockname()[1]
     process = await asyncio.create_subprocess_exec(
@@ -40,6 +40,8 @@ async def production_url(database_url, sentry):
             "PORT": str(port),
             "DATABASE_URL": database_url,
             "SESSION_SECRET": secrets.token_hex(32),
+            "MEDIA_DIRECTORY": str(tmp_path),
+            "PRERENDER_CATALOG": "false",
             "SMTP_HOST": "127.0.0.1",
             "SMTP_SENDER": "hello@example.com",
             "SENTRY_DSN": f"http://key@127.0.0.1:{sentry.port}/1",

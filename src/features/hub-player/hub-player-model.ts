@@ -1,6 +1,5 @@
 import { millisecondsInSecond } from 'date-fns/constants'
 
-import { findBundledSound } from '@/lib/bundled-sounds'
 import { clamp } from '@/lib/clamp'
 import { formatCountdown } from '@/lib/format-time'
 import { getRemainingMs } from '@/playback/get-remaining-ms'
@@ -30,7 +29,7 @@ export function summarizePlayback(playback: PlaybackState, nowMs: number): Playb
   const displayTimeMs = clamp(playback.updatedAt, nowMs, nowMs + millisecondsInSecond)
   const remainingMs = getRemainingMs(playback, displayTimeMs)
   const summary = {
-    soundTitle: findBundledSound(playback.soundId)?.title ?? 'Sleep sound',
+    soundTitle: playback.soundTitle,
     statusText: getStatusText(playback),
     isCountdown: false,
   }

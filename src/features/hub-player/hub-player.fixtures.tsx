@@ -14,6 +14,7 @@ const playback: PlaybackState = {
   ...INITIAL_PLAYBACK,
   status: 'playing',
   soundId: 'ocean-waves',
+  soundTitle: 'Ocean waves',
   endsAt: NOW_MS + REMAINING_MS,
   durationMs: 30 * millisecondsInMinute,
 }
@@ -75,14 +76,26 @@ export const hubPlayer = defineFixtures(HubPlayerView, {
   dimmed: { ...playing, mode: 'dimmed' },
   idle: withPlayback(INITIAL_PLAYBACK),
   paused: withPlayback({ status: 'paused', endsAt: null, remainingMs: REMAINING_MS }),
-  fading: withPlayback({ status: 'fading', soundId: 'night-rain', endsAt: NOW_MS + 42_000 }),
-  allNight: withPlayback({ soundId: 'heartbeat', allNight: true, endsAt: null, durationMs: null }),
+  fading: withPlayback({
+    status: 'fading',
+    soundId: 'night-rain',
+    soundTitle: 'Night rain',
+    endsAt: NOW_MS + 42_000,
+  }),
+  allNight: withPlayback({
+    soundId: 'heartbeat',
+    soundTitle: 'Heartbeat',
+    allNight: true,
+    endsAt: null,
+    durationMs: null,
+  }),
   interrupted: withPlayback({ isInterrupted: true }),
   offline: { ...playing, connection: 'offline' },
   unpairedWhilePlaying: { ...playing, nurseryName: null },
   longestText: {
     ...withPlayback({
       soundId: 'all-through-the-night',
+      soundTitle: 'All Through the Night',
       endsAt: NOW_MS + 179 * millisecondsInMinute,
       durationMs: 180 * millisecondsInMinute,
     }),

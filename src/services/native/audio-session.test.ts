@@ -40,7 +40,7 @@ jest.mock('../../../modules/audio-route', () => ({
   },
 }))
 
-const NOW_PLAYING = { soundId: 'ocean-waves', isPlaying: true }
+const NOW_PLAYING = { title: 'Ocean waves', isPlaying: true }
 
 async function setUpSession(platform: 'ios' | 'android' = 'ios') {
   jest.replaceProperty(Platform, 'OS', platform)

@@ -8,6 +8,7 @@ import { battery } from './battery'
 import { capturePermissions } from './capture-permissions'
 import { startCrashReporter } from './crash-reporter'
 import { dialogs } from './dialogs'
+import { fileCache } from './file-cache'
 import { secureStorage } from './secure-storage'
 import { SheetPresenter } from './sheet-presenter'
 import { createSoundPlayer } from './sound-player'
@@ -26,6 +27,7 @@ export function createNativeServices(): Services {
     TabNavigator,
     storage: AsyncStorage,
     secureStorage,
+    fileCache,
     createSoundPlayer,
     audioSession: createAudioSession(),
     OutputPicker: SystemOutputPicker,

@@ -1,8 +1,6 @@
 import { Platform } from 'react-native'
 import { type PlaybackControlName, PlaybackNotificationManager } from 'react-native-audio-api'
 
-import { findBundledSound } from '@/lib/bundled-sounds'
-
 import type { NowPlaying } from '../audio-session'
 
 // Android starts with no control, and iOS with play, pause and all of these.
@@ -33,7 +31,7 @@ export async function updateLockScreen(nowPlaying: NowPlaying | null): Promise<v
   await Promise.all([
     ...setControls(),
     PlaybackNotificationManager.show({
-      title: findBundledSound(nowPlaying.soundId)?.title ?? 'Sleep sound',
+      title: nowPlaying.title,
       artist: 'Tiptoe',
       state: nowPlaying.isPlaying ? 'playing' : 'paused',
       speed: nowPlaying.isPlaying ? 1 : 0,

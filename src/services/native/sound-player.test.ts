@@ -1,5 +1,6 @@
 import { createAudioPlayer } from 'expo-audio'
 
+import type { SoundSource } from '../sound-player'
 import { createSoundPlayer } from './sound-player'
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn() }))
@@ -7,7 +8,7 @@ jest.mock('./bundled-sound-assets', () => ({
   findBundledSoundAsset: (soundId: string) => ({ 'white-noise': 1 })[soundId],
 }))
 
-function setUpPlayer() {
+function setUpPlayer(source: SoundSource = { type: 'bundled', soundId: 'white-noise' }) {
   const nativePlayer = {
     loop: false,
     volume: 1,
@@ -18,7 +19,7 @@ function setUpPlayer() {
     addListener: jest.fn().mockReturnValue({ remove: jest.fn() }),
   }
   jest.mocked(createAudioPlayer).mockReturnValue(nativePlayer as never)
-  const player = createSoundPlayer({ type: 'bundled', soundId: 'white-noise' })
+  const player = createSoundPlayer(source)
   const listener = jest.fn()
   player.subscribe(listener)
   const emitStatus = (status: object) =>
@@ -53,6 +54,16 @@ it.each([
   emitStatus(status)
 
   expect(listener).toHaveBeenLastCalledWith('playing')
+})
+
+it('reports a buffering stream as loading, although Android calls it playing', () => {
+  const uri = 'http://api.test/sounds/fan/audio'
+  const { player, listener, emitStatus } = setUpPlayer({ type: 'stream', soundId: 'fan', uri })
+  player.play()
+
+  emitStatus({ playing: true, isBuffering: true, currentTime: 0, duration: 60 })
+
+  expect(listener).toHaveBeenLastCalledWith('loading')
 })
 
 it('reports a stall in the middle of a sound as loading', () => {

@@ -36,7 +36,8 @@ function getPlayerStatus(
 }
 
 export function createSoundPlayer(source: SoundSource): SoundPlayer {
-  const asset = findBundledSoundAsset(source.soundId)
+  const asset =
+    source.type === 'bundled' ? findBundledSoundAsset(source.soundId) : { uri: source.uri }
   if (asset === undefined) return FAILED_PLAYER
 
   const player = createAudioPlayer(asset, {
@@ -62,7 +63,9 @@ export function createSoundPlayer(source: SoundSource): SoundPlayer {
     // After an iOS media services reset, expo-audio loads a new AVPlayer at full volume.
     if (!event.playing || event.mediaServicesDidReset) applyVolume()
     hasPlayed ||= event.playing
-    const status = getPlayerStatus(player, event, hasPlayed)
+    // Android reports a stalled stream as playing.
+    const isStalled = source.type === 'stream' && event.isBuffering && !event.error
+    const status = isStalled ? 'loading' : getPlayerStatus(player, event, hasPlayed)
     if (status === 'playing' && !isPlayRequested) {
       // expo-audio resumes by itself after an iOS interruption and on an Android media button.
       player.pause()

@@ -1,0 +1,50 @@
+import type { HubExtension } from './hub-runtime'
+import { openSoundCache, type SoundCacheDependencies } from './sound-cache'
+import { loadSoundIndex, type SoundIndexDependencies } from './sound-index'
+import { bundledSoundLibrary, getFollowingSoundId, type SoundLibrary } from './sound-library'
+import { createSoundSync } from './sound-sync'
+
+const MAX_CACHE_SIZE_BYTES = 200_000_000
+
+/** The bundled sounds plus the server's. `syncSounds` must be among the runtime's extensions. */
+export async function loadServerSoundLibrary(
+  dependencies: SoundCacheDependencies & SoundIndexDependencies,
+  maxCacheSizeBytes = MAX_CACHE_SIZE_BYTES,
+): Promise<{ soundLibrary: SoundLibrary; syncSounds: HubExtension }> {
+  const [index, cache] = await Promise.all([
+    loadSoundIndex(dependencies),
+    openSoundCache(dependencies),
+  ])
+  const listeners = new Set<() => void>()
+
+  const soundLibrary: SoundLibrary = {
+    findSource(soundId) {
+      const fileUri = cache.findUri(soundId)
+      if (fileUri) return { type: 'file', soundId, uri: fileUri }
+      const sound = index.findSound(soundId)
+      if (sound) return { type: 'stream', soundId, uri: dependencies.apiUrl + sound.audioUrl }
+      return bundledSoundLibrary.findSource(soundId)
+    },
+    getNextSoundId(soundId) {
+      const sound = index.findSound(soundId)
+      if (!sound) return bundledSoundLibrary.getNextSoundId(soundId)
+      // A tab is the catalog, which has no owner, or one member's lullabies.
+      const tabSounds = index.getSounds()?.filter(({ ownerId }) => ownerId === sound.ownerId)
+      return getFollowingSoundId(tabSounds ?? [], soundId)
+    },
+    getTitle: (soundId) => index.findSound(soundId)?.title ?? bundledSoundLibrary.getTitle(soundId),
+    async prepareSound(soundId) {
+      if (!soundLibrary.findSource(soundId)) await index.refresh()
+    },
+    reportFailure: (failedSoundId) => cache.deleteFiles((soundId) => soundId === failedSoundId),
+    subscribe(listener) {
+      listeners.add(listener)
+      return () => listeners.delete(listener)
+    },
+  }
+  const onChange = () => listeners.forEach((listener) => listener())
+  return {
+    soundLibrary,
+    syncSounds: createSoundSync({ index, cache, maxCacheSizeBytes, onChange }),
+  }
+}
