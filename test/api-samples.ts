@@ -17,6 +17,7 @@ export const NURSERY: NurseryDetails = {
   name: 'Nursery A',
   role: 'owner',
   fadeSec: 60,
+  goToSoundId: null,
   hasHub: true,
-  limits: { maxTimerMin: 30, isAllNightAllowed: false, maxNurseryCount: 1 },
+  limits: { maxTimerMin: 30, isAllNightAllowed: false, isMusicAllowed: false, maxNurseryCount: 1 },
 }

@@ -24,6 +24,7 @@ import { createFakeSoundPlayers } from './fakes/sound-players'
 const PAID_LIMITS: PlanLimits = {
   maxTimerMin: 180,
   isAllNightAllowed: true,
+  isMusicAllowed: true,
   maxNurseryCount: 5,
 }
 

@@ -78,8 +78,10 @@ export async function startInMemoryServer({
 
   let config: HubConfig = {
     nursery: NURSERY,
-    limits: { ...FREE_LIMITS, maxNurseryCount: 1 },
+    limits: { ...FREE_LIMITS, isMusicAllowed: false, maxNurseryCount: 1 },
     fadeSec: DEFAULT_FADE_SEC,
+    goToSoundId: null,
+    routines: [],
   }
   let hub: HubStatus = { ...INITIAL_HUB, lastSeenAt: getServerTime() }
   let playback = virtualHub.getPlayback()
@@ -104,8 +106,8 @@ export async function startInMemoryServer({
   const io = new Server(httpServer, { transports: ['websocket'], serveClient: false })
 
   function getNurseryDetails(): NurseryDetails {
-    const { nursery, limits, fadeSec } = config
-    return { ...NURSERY, role: 'owner', hasHub: nursery !== null, limits, fadeSec }
+    const { nursery, limits, fadeSec, goToSoundId } = config
+    return { ...NURSERY, role: 'owner', hasHub: nursery !== null, limits, fadeSec, goToSoundId }
   }
 
   function updateConfig(changes: Partial<HubConfig>) {

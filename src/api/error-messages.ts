@@ -64,6 +64,14 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   soundNotFound: "That sound isn't available. Choose another.",
   playbackFailed: "The Hub couldn't play that sound. Try another.",
 
+  routineNotFound: 'That routine has been deleted.',
+  routineLimitReached: 'This Nursery has as many routines as it can. Delete one to make room.',
+
+  musicLocked: 'Your own music comes with paid access.',
+  musicNeedsPhone: 'Music needs a phone as the Hub.',
+  musicNotAuthorized: 'Allow music on the Hub first.',
+  musicUnavailable: "The Hub couldn't open its music. Try again in a moment.",
+
   noCredits: 'You’re out of lullaby credits. Get more in the Store.',
   soundLimitReached: 'Your lullaby list is full. Delete one to make room.',
 }

@@ -13,13 +13,14 @@ export const SAMPLE_NURSERY: NurseryDetails = {
   name: 'Mila’s room',
   role: 'owner',
   fadeSec: 60,
+  goToSoundId: null,
   hasHub: true,
-  limits: { maxTimerMin: 30, isAllNightAllowed: false, maxNurseryCount: 1 },
+  limits: { maxTimerMin: 30, isAllNightAllowed: false, isMusicAllowed: false, maxNurseryCount: 1 },
 }
 
 export const SAMPLE_PAID_NURSERY: NurseryDetails = {
   ...SAMPLE_NURSERY,
-  limits: { maxTimerMin: 180, isAllNightAllowed: true, maxNurseryCount: 5 },
+  limits: { maxTimerMin: 180, isAllNightAllowed: true, isMusicAllowed: true, maxNurseryCount: 5 },
 }
 
 export const LONGEST_NURSERY_NAME = 'Wilhelmina and Maximilian room'

@@ -13,6 +13,7 @@ from tiptoe.modules.commands.schemas import (
     CommandSuccess,
 )
 from tiptoe.modules.hubs.schemas import HubConfig, HubHeartbeat, HubStatusEvent
+from tiptoe.modules.music.schemas import MusicQuery, MusicRefusal
 from tiptoe.modules.nurseries.schemas import NurseryChangedEvent
 from tiptoe.modules.pairing.schemas import PairRequestEvent
 from tiptoe.modules.playback.schemas import PlaybackStateEvent
@@ -27,6 +28,8 @@ SOCKET_PAYLOADS: list[type[Schema]] = [
     HubConfig,
     HubHeartbeat,
     HubStatusEvent,
+    MusicQuery,
+    MusicRefusal,
     NurseryChangedEvent,
     PairRequestEvent,
     PlaybackStateEvent,

@@ -19,6 +19,7 @@ from tiptoe.modules.hubs import jobs as hub_jobs
 from tiptoe.modules.invites import jobs as invite_jobs
 from tiptoe.modules.invites import router as invite_router
 from tiptoe.modules.members import router as member_router
+from tiptoe.modules.music import router as music_router
 from tiptoe.modules.nurseries import router as nursery_router
 from tiptoe.modules.pairing import jobs as pairing_jobs
 from tiptoe.modules.pairing import router as pairing_router
@@ -26,6 +27,7 @@ from tiptoe.modules.platform_auth import jobs as platform_auth_jobs
 from tiptoe.modules.platform_auth import router as platform_auth_router
 from tiptoe.modules.playback import events as playback_events
 from tiptoe.modules.rate_limits import jobs as rate_limit_jobs
+from tiptoe.modules.routines import router as routine_router
 from tiptoe.modules.sounds import jobs as sound_jobs
 from tiptoe.modules.sounds import router as sound_router
 from tiptoe.socket_events import SocketEvent
@@ -39,9 +41,11 @@ ROUTERS = [
     health_router.router,
     invite_router.router,
     member_router.router,
+    music_router.router,
     nursery_router.router,
     pairing_router.router,
     platform_auth_router.router,
+    routine_router.router,
     sound_router.router,
     sound_router.admin_router,
 ]

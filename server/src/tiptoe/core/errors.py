@@ -70,6 +70,14 @@ class ErrorCode(StrEnum):
     SOUND_NOT_FOUND = "soundNotFound", 404
     PLAYBACK_FAILED = "playbackFailed", 409
 
+    ROUTINE_NOT_FOUND = "routineNotFound", 404
+    ROUTINE_LIMIT_REACHED = "routineLimitReached", 409
+
+    MUSIC_LOCKED = "musicLocked", 403
+    MUSIC_NEEDS_PHONE = "musicNeedsPhone", 409
+    MUSIC_NOT_AUTHORIZED = "musicNotAuthorized", 409
+    MUSIC_UNAVAILABLE = "musicUnavailable", 409
+
     NO_CREDITS = "noCredits", 402
     SOUND_LIMIT_REACHED = "soundLimitReached", 409
 

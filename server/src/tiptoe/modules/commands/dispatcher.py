@@ -102,7 +102,7 @@ async def dispatch_command(
     nursery_id = access.nursery.id
     if access.hub is None:
         raise ApiError(ErrorCode.HUB_NOT_PAIRED, f"Nursery {nursery_id} has no Hub.")
-    service.require_within_limits(request.action, access.limits)
+    service.require_within_limits(request.action, access)
     async with context.database.connect() as db:
         original = await service.register_command(db, access, request, context.now())
     if original is not None:

@@ -1,14 +1,14 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated, Literal, Self
+from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, model_validator
+from pydantic import AwareDatetime, Field
 from typing_extensions import TypeAliasType
 
 from tiptoe.core.errors import ErrorCode
 from tiptoe.core.schemas import Schema
-from tiptoe.modules.playback.schemas import PlaybackState, SoundId, TimerMin, Volume
+from tiptoe.modules.playback.schemas import PlaybackState, SoundId, TimerChoice, Volume
 
 
 class PlayAction(Schema):
@@ -42,16 +42,20 @@ class SetVolumeAction(Schema):
     volume: Volume
 
 
-class SetTimerAction(Schema):
+class SetTimerAction(TimerChoice):
     type: Literal["setTimer"]
-    timer_min: TimerMin | None
-    all_night: bool
 
-    @model_validator(mode="after")
-    def validate_mode(self) -> Self:
-        if self.all_night != (self.timer_min is None):
-            raise ValueError("timerMin must be null exactly when allNight is true")
-        return self
+
+class StartRoutineAction(Schema):
+    type: Literal["startRoutine"]
+    routine_id: UUID
+
+
+class StartQuickTimerAction(Schema):
+    type: Literal["startQuickTimer"]
+    routine_id: UUID | None = Field(
+        default=None, description="The device's chosen routine. Ignored if it no longer exists."
+    )
 
 
 CommandAction = TypeAliasType(
@@ -64,7 +68,9 @@ CommandAction = TypeAliasType(
         | NextAction
         | AddTimeAction
         | SetVolumeAction
-        | SetTimerAction,
+        | SetTimerAction
+        | StartRoutineAction
+        | StartQuickTimerAction,
         Field(discriminator="type"),
     ],
 )
@@ -110,6 +116,8 @@ class CommandRefusal(Schema):
         ErrorCode.TIMER_LIMIT_REACHED,
         ErrorCode.TIMER_LOCKED,
         ErrorCode.SOUND_NOT_FOUND,
+        ErrorCode.ROUTINE_NOT_FOUND,
+        ErrorCode.MUSIC_NOT_AUTHORIZED,
         ErrorCode.PLAYBACK_FAILED,
     ]
 

@@ -13,9 +13,11 @@ from tiptoe.modules.commands.schemas import (
     CommandAction,
     CommandRequest,
     CommandStatus,
+    PlayAction,
     SetTimerAction,
 )
-from tiptoe.modules.entitlements.schemas import PlanLimits
+from tiptoe.modules.music.schemas import MUSIC_SOUND_PREFIX
+from tiptoe.modules.music.service import require_music_hub
 from tiptoe.modules.nurseries.access import NurseryAccess
 from tiptoe.modules.playback.schemas import PlaybackStateEvent
 from tiptoe.modules.playback.service import STORE_REPORT, PlaybackReport, store_report
@@ -56,8 +58,11 @@ _STORE_REPORT_AND_ACK = STORE_REPORT.add_cte(
 )
 
 
-def require_within_limits(action: CommandAction, limits: PlanLimits) -> None:
-    """Add-time is capped by the Hub, which knows the time remaining."""
+def require_within_limits(action: CommandAction, access: NurseryAccess) -> None:
+    """The Hub caps add-time, since it knows the time remaining, and shortens a routine's timer."""
+    limits = access.limits
+    if isinstance(action, PlayAction) and (action.sound_id or "").startswith(MUSIC_SOUND_PREFIX):
+        require_music_hub(access)
     if not isinstance(action, SetTimerAction):
         return
     if action.timer_min is None and not limits.is_all_night_allowed:

@@ -13,6 +13,7 @@ class Tier(StrEnum):
 class PlanLimits(Schema):
     max_timer_min: int
     is_all_night_allowed: bool
+    is_music_allowed: bool
     max_nursery_count: int
 
 

@@ -8,9 +8,14 @@ from tiptoe.modules.entitlements.models import Entitlement
 from tiptoe.modules.entitlements.schemas import Plan, PlanLimits, Tier
 from tiptoe.modules.playback.schemas import MAX_TIMER_MIN
 
-FREE_LIMITS = PlanLimits(max_timer_min=30, is_all_night_allowed=False, max_nursery_count=1)
+FREE_LIMITS = PlanLimits(
+    max_timer_min=30, is_all_night_allowed=False, is_music_allowed=False, max_nursery_count=1
+)
 PAID_LIMITS = PlanLimits(
-    max_timer_min=MAX_TIMER_MIN, is_all_night_allowed=True, max_nursery_count=5
+    max_timer_min=MAX_TIMER_MIN,
+    is_all_night_allowed=True,
+    is_music_allowed=True,
+    max_nursery_count=5,
 )
 
 

@@ -7,6 +7,7 @@ from pydantic import Field
 
 from tiptoe.core.schemas import Schema
 from tiptoe.modules.entitlements.schemas import PlanLimits
+from tiptoe.modules.routines.schemas import RoutineDetails
 
 
 class HubPlatform(StrEnum):
@@ -57,3 +58,5 @@ class HubConfig(Schema):
     nursery: HubNursery | None
     limits: PlanLimits
     fade_sec: int
+    go_to_sound_id: str | None
+    routines: list[RoutineDetails]

@@ -17,6 +17,8 @@ from tiptoe.modules.hubs.schemas import (
 )
 from tiptoe.modules.nurseries.models import Nursery
 from tiptoe.modules.playback.schemas import DEFAULT_FADE_SEC
+from tiptoe.modules.routines.queries import load_routines_by_nursery
+from tiptoe.modules.routines.schemas import RoutineDetails
 
 _INITIAL_HEARTBEAT = HubHeartbeat(
     battery_pct=None, charging=False, output=AudioOutput.SPEAKER, is_muted=False
@@ -51,25 +53,40 @@ async def load_configs_by_socket(
     db: AsyncSession, condition: ColumnElement[bool], now: datetime
 ) -> dict[str, HubConfig]:
     """Returns the config of each connected Hub that matches `condition`."""
-    rows = await db.execute(
+    result = await db.execute(
         select(Hub.socket_id, Nursery, Entitlement)
         .select_from(Hub)
         .outerjoin(Nursery, Nursery.id == Hub.nursery_id)
         .outerjoin(Entitlement, Entitlement.user_id == Nursery.owner_id)
         .where(condition)
     )
+    rows = result.all()
+    routines = await load_routines_by_nursery(db, [nursery.id for _, nursery, _ in rows if nursery])
     return {
-        socket_id: _build_config(nursery, entitlement, now)
+        socket_id: _build_config(nursery, entitlement, routines, now)
         for socket_id, nursery, entitlement in rows
         if socket_id
     }
 
 
-def _build_config(nursery: Nursery | None, entitlement: Entitlement, now: datetime) -> HubConfig:
+def _build_config(
+    nursery: Nursery | None,
+    entitlement: Entitlement,
+    routines_by_nursery: dict[UUID, list[RoutineDetails]],
+    now: datetime,
+) -> HubConfig:
     if nursery is None:
-        return HubConfig(nursery=None, limits=FREE_LIMITS, fade_sec=DEFAULT_FADE_SEC)
+        return HubConfig(
+            nursery=None,
+            limits=FREE_LIMITS,
+            fade_sec=DEFAULT_FADE_SEC,
+            go_to_sound_id=None,
+            routines=[],
+        )
     return HubConfig(
         nursery=HubNursery.model_validate(nursery),
         limits=get_limits(entitlement, now),
         fade_sec=nursery.fade_sec,
+        go_to_sound_id=nursery.go_to_sound_id,
+        routines=routines_by_nursery[nursery.id],
     )

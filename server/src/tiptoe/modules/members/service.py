@@ -10,6 +10,7 @@ from tiptoe.modules.connections.service import list_socket_ids
 from tiptoe.modules.members.schemas import Member
 from tiptoe.modules.nurseries.models import Membership, Nursery
 from tiptoe.modules.nurseries.schemas import Role
+from tiptoe.modules.routines.queries import reset_member_sound_references
 
 MAX_MEMBERS = 10
 MAX_JOINED_NURSERIES = 20
@@ -61,6 +62,7 @@ async def remove_caregiver(db: AsyncSession, nursery: Nursery, user_id: UUID) ->
     """Returns the caregiver's socket ids. Removing a non-member changes nothing."""
     if user_id == nursery.owner_id:
         raise ApiError(ErrorCode.OWNER_CANNOT_LEAVE, "The owner's membership cannot be removed.")
+    await reset_member_sound_references(db, nursery.id, user_id)
     return await delete_memberships(
         db, (Membership.nursery_id == nursery.id) & (Membership.user_id == user_id)
     )

@@ -16,6 +16,7 @@ class Nursery(Model):
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     name: Mapped[str]
     fade_sec: Mapped[int] = mapped_column(default=DEFAULT_FADE_SEC)
+    go_to_sound_id: Mapped[str | None] = mapped_column(index=True)
     created_at: Mapped[datetime]
 
 

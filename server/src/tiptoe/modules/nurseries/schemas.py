@@ -21,6 +21,7 @@ class NurseryDetails(Schema):
     name: str
     role: Role
     fade_sec: int
+    go_to_sound_id: str | None
     has_hub: bool
     limits: PlanLimits
 

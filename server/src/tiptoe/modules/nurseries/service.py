@@ -25,6 +25,7 @@ def build_details(access: NurseryAccess) -> NurseryDetails:
         name=access.nursery.name,
         role=access.role,
         fade_sec=access.nursery.fade_sec,
+        go_to_sound_id=access.nursery.go_to_sound_id,
         has_hub=access.hub is not None,
         limits=access.limits,
     )

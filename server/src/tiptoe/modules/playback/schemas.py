@@ -1,9 +1,9 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import AwareDatetime, Field, model_validator
 
 from tiptoe.core.schemas import Schema
 from tiptoe.core.text import MAX_INPUT_LENGTH
@@ -18,6 +18,17 @@ Volume = Annotated[float, Field(ge=0, le=1)]
 FadeSec = Annotated[int, Field(ge=10, le=300)]
 TimerMin = Annotated[int, Field(ge=1, le=MAX_TIMER_MIN)]
 Milliseconds = Annotated[float, Field(ge=0)]
+
+
+class TimerChoice(Schema):
+    timer_min: TimerMin | None
+    all_night: bool
+
+    @model_validator(mode="after")
+    def validate_mode(self) -> Self:
+        if self.all_night != (self.timer_min is None):
+            raise ValueError("timerMin must be null exactly when allNight is true")
+        return self
 
 
 class PlaybackStatus(StrEnum):
@@ -53,6 +64,10 @@ class PlaybackState(Schema):
     remaining_ms: Milliseconds | None
     duration_ms: Milliseconds | None
     fade_sec: FadeSec
+    routine_id: UUID | None = Field(default=None, description="The routine that started this run.")
+    is_timer_shortened: bool = Field(
+        default=False, description="The routine's timer was above the plan's limit."
+    )
     paused_by: PausedBy | None
     is_interrupted: bool
     updated_at: AwareDatetime

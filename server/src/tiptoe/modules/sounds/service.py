@@ -10,6 +10,7 @@ from tiptoe.core.errors import ApiError, ErrorCode
 from tiptoe.core.principal import Principal, SessionKind
 from tiptoe.modules.hubs.models import Hub
 from tiptoe.modules.nurseries.models import Membership
+from tiptoe.modules.routines.queries import reset_sound_references
 from tiptoe.modules.sounds.catalog import SYNTHESIZED_SOUNDS
 from tiptoe.modules.sounds.grants import create_grant
 from tiptoe.modules.sounds.models import Sound
@@ -135,6 +136,7 @@ async def rename_sound(db: AsyncSession, owner_id: UUID, sound_id: str, title: s
 async def delete_sounds(db: AsyncSession, condition: ColumnElement[bool]) -> DeletedSounds:
     """Pass the result to `complete_sound_deletion` after the commit."""
     sounds = list(await db.scalars(delete(Sound).where(condition).returning(Sound)))
+    await reset_sound_references(db, [sound.id for sound in sounds])
     nursery_ids = await list_nursery_ids(db, {sound.owner_id for sound in sounds})
     return DeletedSounds([sound.file_name for sound in sounds], nursery_ids)
 
