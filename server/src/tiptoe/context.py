@@ -44,6 +44,8 @@ class AppContext:
     # Lets one catalog sound or upload be rendered at a time.
     render_lock: asyncio.Lock = field(default_factory=asyncio.Lock)
     pending_heartbeats: dict[UUID, tuple[datetime, HubHeartbeat]] = field(default_factory=dict)
+    # The viewer's and the Hub's socket id for each monitor that this process's Hubs answered.
+    monitor_viewers: set[tuple[str, str]] = field(default_factory=set)
 
     def now(self) -> datetime:
         return self.adapters.clock.now()

@@ -13,6 +13,7 @@ from tiptoe.modules.commands.schemas import (
     CommandSuccess,
 )
 from tiptoe.modules.hubs.schemas import HubConfig, HubHeartbeat, HubStatusEvent
+from tiptoe.modules.monitor import schemas as monitor
 from tiptoe.modules.music.schemas import MusicQuery, MusicRefusal
 from tiptoe.modules.nurseries.schemas import NurseryChangedEvent
 from tiptoe.modules.pairing.schemas import PairRequestEvent
@@ -30,6 +31,16 @@ SOCKET_PAYLOADS: list[type[Schema]] = [
     HubStatusEvent,
     MusicQuery,
     MusicRefusal,
+    monitor.MonitorAnswer,
+    monitor.MonitorGrant,
+    monitor.MonitorIce,
+    monitor.MonitorIceEvent,
+    monitor.MonitorJoin,
+    monitor.MonitorLease,
+    monitor.MonitorOffer,
+    monitor.MonitorOfferEvent,
+    monitor.MonitorRefusal,
+    monitor.MonitorRevocation,
     NurseryChangedEvent,
     PairRequestEvent,
     PlaybackStateEvent,

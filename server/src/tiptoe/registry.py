@@ -19,6 +19,8 @@ from tiptoe.modules.hubs import jobs as hub_jobs
 from tiptoe.modules.invites import jobs as invite_jobs
 from tiptoe.modules.invites import router as invite_router
 from tiptoe.modules.members import router as member_router
+from tiptoe.modules.monitor import events as monitor_events
+from tiptoe.modules.monitor import jobs as monitor_jobs
 from tiptoe.modules.music import router as music_router
 from tiptoe.modules.nurseries import router as nursery_router
 from tiptoe.modules.pairing import jobs as pairing_jobs
@@ -53,6 +55,7 @@ ROUTERS = [
 SOCKET_EVENTS: list[SocketEvent[Any]] = [
     *connection_events.EVENTS,
     *hub_events.EVENTS,
+    *monitor_events.EVENTS,
     *playback_events.EVENTS,
 ]
 
@@ -64,6 +67,7 @@ JOBS = [
     *generation_jobs.JOBS,
     *hub_jobs.JOBS,
     *invite_jobs.JOBS,
+    *monitor_jobs.JOBS,
     *pairing_jobs.JOBS,
     *platform_auth_jobs.JOBS,
     *rate_limit_jobs.JOBS,

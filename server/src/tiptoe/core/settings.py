@@ -1,8 +1,16 @@
 import re
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
-from pydantic import AfterValidator, Field, FilePath, IPvAnyNetwork, SecretStr, field_validator
+from pydantic import (
+    AfterValidator,
+    Field,
+    FilePath,
+    IPvAnyNetwork,
+    SecretStr,
+    field_validator,
+    model_validator,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -81,9 +89,20 @@ class Settings(DatabaseSettings):
     # Sandbox and licence-tester purchases cost nothing.
     allow_sandbox_purchases: bool = False
 
+    # Comma-separated addresses of the operator's coturn. The monitor needs it away from home.
+    turn_urls: Annotated[list[Annotated[str, Field(pattern=r"^turns?:\S+$")]], NoDecode] = []
+    # The same value as coturn's `static-auth-secret`.
+    turn_secret: RandomSecret | None = None
+
     sentry_dsn: str | None = None
 
-    @field_validator("trusted_proxies", mode="before")
+    @field_validator("trusted_proxies", "turn_urls", mode="before")
     @classmethod
     def split_list(cls, value: object) -> object:
         return value.replace(",", " ").split() if isinstance(value, str) else value
+
+    @model_validator(mode="after")
+    def validate_turn(self) -> Self:
+        if bool(self.turn_urls) != (self.turn_secret is not None):
+            raise ValueError("TURN_URLS and TURN_SECRET must be set together")
+        return self

@@ -5,13 +5,14 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import ARRAY, Text, and_, any_, bindparam, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tiptoe.core.errors import ApiError, ErrorCode
 from tiptoe.core.principal import SessionKind, require_kind
 from tiptoe.modules.auth.models import AuthSession
 from tiptoe.modules.auth.tokens import create_unauthenticated_error
+from tiptoe.modules.connections.models import OpenSocket
 from tiptoe.modules.entitlements.models import Entitlement
 from tiptoe.modules.entitlements.schemas import PlanLimits
 from tiptoe.modules.entitlements.service import get_limits
@@ -104,6 +105,18 @@ async def authorize_user(
 async def list_accesses(db: AsyncSession, user_id: UUID, now: datetime) -> list[NurseryAccess]:
     rows = await db.execute(_SELECT_BY_USER, {"user_id": user_id})
     return [_build_access(*row, now) for row in rows]
+
+
+async def find_reachable_hubs(db: AsyncSession, socket_ids: list[str]) -> set[tuple[str, UUID]]:
+    """Returns a (socket id, Hub id) pair for each Hub that a member's open socket may reach."""
+    rows = await db.execute(
+        select(OpenSocket.socket_id, Hub.id)
+        .join(AuthSession, AuthSession.id == OpenSocket.session_id)
+        .join(Membership, Membership.user_id == AuthSession.user_id)
+        .join(Hub, Hub.nursery_id == Membership.nursery_id)
+        .where(OpenSocket.socket_id == any_(literal(socket_ids, ARRAY(Text))))
+    )
+    return set(rows.tuples())
 
 
 def require_owner(access: NurseryAccess) -> None:
