@@ -62,11 +62,15 @@ def upgrade() -> None:
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("fade_sec", sa.Integer(), nullable=False),
+        sa.Column("go_to_sound_id", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["owner_id"], ["users.id"], name=op.f("nurseries_owner_id_fkey"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("nurseries_pkey")),
+    )
+    op.create_index(
+        op.f("nurseries_go_to_sound_id_idx"), "nurseries", ["go_to_sound_id"], unique=False
     )
     op.create_index(op.f("nurseries_owner_id_idx"), "nurseries", ["owner_id"], unique=False)
     op.create_table(
@@ -228,6 +232,12 @@ def upgrade() -> None:
                 "timerLimitReached",
                 "soundNotFound",
                 "playbackFailed",
+                "routineNotFound",
+                "routineLimitReached",
+                "musicLocked",
+                "musicNeedsPhone",
+                "musicNotAuthorized",
+                "musicUnavailable",
                 "noCredits",
                 "soundLimitReached",
                 name="errorcode",
@@ -361,6 +371,35 @@ def upgrade() -> None:
     )
     op.create_index(op.f("memberships_user_id_idx"), "memberships", ["user_id"], unique=False)
     op.create_table(
+        "routines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("nursery_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("sound_id", sa.Text(), nullable=False),
+        sa.Column("volume", sa.Double(), nullable=False),
+        sa.Column("timer_min", sa.Integer(), nullable=True),
+        sa.Column("all_night", sa.Boolean(), nullable=False),
+        sa.Column("fade_sec", sa.Integer(), nullable=False),
+        sa.Column("is_quick", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["nursery_id"],
+            ["nurseries.id"],
+            name=op.f("routines_nursery_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("routines_pkey")),
+    )
+    op.create_index(
+        "routines_is_quick_key",
+        "routines",
+        ["nursery_id"],
+        unique=True,
+        postgresql_where=sa.text("is_quick"),
+    )
+    op.create_index(op.f("routines_nursery_id_idx"), "routines", ["nursery_id"], unique=False)
+    op.create_index(op.f("routines_sound_id_idx"), "routines", ["sound_id"], unique=False)
+    op.create_table(
         "pairing_claims",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("hub_id", sa.Uuid(), nullable=False),
@@ -465,6 +504,12 @@ def downgrade() -> None:
     op.drop_index(op.f("pairing_claims_nursery_id_idx"), table_name="pairing_claims")
     op.drop_index(op.f("pairing_claims_hub_id_idx"), table_name="pairing_claims")
     op.drop_table("pairing_claims")
+    op.drop_index(op.f("routines_sound_id_idx"), table_name="routines")
+    op.drop_index(op.f("routines_nursery_id_idx"), table_name="routines")
+    op.drop_index(
+        "routines_is_quick_key", table_name="routines", postgresql_where=sa.text("is_quick")
+    )
+    op.drop_table("routines")
     op.drop_index(op.f("memberships_user_id_idx"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_index(op.f("invites_used_by_idx"), table_name="invites")
@@ -487,6 +532,7 @@ def downgrade() -> None:
     op.drop_index(op.f("platform_identities_user_id_idx"), table_name="platform_identities")
     op.drop_table("platform_identities")
     op.drop_index(op.f("nurseries_owner_id_idx"), table_name="nurseries")
+    op.drop_index(op.f("nurseries_go_to_sound_id_idx"), table_name="nurseries")
     op.drop_table("nurseries")
     op.drop_table("entitlements")
     op.drop_table("users")
