@@ -12,6 +12,7 @@ export function describePlayback(status: NurseryStatus): string {
   if (!isPlaying) return 'Ready'
   if (playback?.isInterrupted) return 'Interrupted'
   if (status.hub?.isMuted) return 'Hub is muted'
+  if (playback?.failedSoundTitle) return `Couldn’t play ${playback.failedSoundTitle}`
   if (playback?.status === 'fading') return 'Fading out'
   return remainingMs === null ? 'All Night' : formatTimeLeft(remainingMs)
 }

@@ -1,6 +1,9 @@
 import { findBundledSound } from '@/lib/bundled-sounds'
+import { UNKNOWN_SOUND_TITLE } from '@/playback/playback-state'
 
-/** A Hub with a newer app version can report a sound that this version does not know. */
-export function getSoundTitle(soundId: string): string {
-  return findBundledSound(soundId)?.title ?? 'Sleep sound'
+import type { NurseryStatus } from './nursery-status'
+
+/** The title of the Hub's sound. The Hub reports it, so no member has to list a private one. */
+export function getSoundTitle({ soundId, playback }: NurseryStatus): string {
+  return findBundledSound(soundId)?.title ?? playback?.soundTitle ?? UNKNOWN_SOUND_TITLE
 }

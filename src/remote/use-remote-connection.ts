@@ -1,7 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query'
 import { useEffect } from 'react'
 
-import { listNurseriesQueryKey } from '@/api/generated/@tanstack/react-query.gen'
+import {
+  listNurseriesQueryKey,
+  listSoundsQueryKey,
+} from '@/api/generated/@tanstack/react-query.gen'
 import { useServices } from '@/services/services-context'
 import { clearSession, useSessionStore } from '@/stores/session-store'
 
@@ -19,8 +22,10 @@ export function useRemoteConnection(): void {
       apiUrl,
       token,
       onSessionRefused: clearSession,
-      onNurseriesChanged: () =>
-        void queryClient.invalidateQueries({ queryKey: listNurseriesQueryKey() }),
+      onNurseriesChanged: () => {
+        void queryClient.invalidateQueries({ queryKey: listNurseriesQueryKey() })
+        void queryClient.invalidateQueries({ queryKey: listSoundsQueryKey() })
+      },
     })
   }, [apiUrl, queryClient, token])
 }

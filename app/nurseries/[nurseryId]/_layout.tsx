@@ -14,6 +14,7 @@ export default function NurseryLayout() {
     <NurseryProvider nurseryId={nurseryId}>
       <Stack screenOptions={getStackOptions(theme)}>
         <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Nursery' }} />
+        <Stack.Screen name="generate" options={{ title: 'New lullaby' }} />
         <Stack.Screen name="settings" options={{ title: 'Settings' }} />
       </Stack>
     </NurseryProvider>

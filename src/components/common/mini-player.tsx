@@ -23,7 +23,7 @@ export function MiniPlayer({ status, pendingActions, onCommand, onOpenPlayer }: 
   const cardStyle = useCardStyle()
   const isOnline = status.reachability === 'online'
   const [reachabilityPill] = getStatusPills(status, { hasOutput: false })
-  const title = isOnline ? getSoundTitle(status.soundId) : reachabilityPill?.label
+  const title = isOnline ? getSoundTitle(status) : reachabilityPill?.label
   const summary = describePlayback(status)
 
   return (

@@ -25,5 +25,5 @@ export function findLaunchNursery(nurseries: NurseryDetails[]): NurseryDetails |
 export function getCardSummary(status: NurseryStatus): string {
   const summary = describePlayback(status)
   if (status.reachability !== 'online') return summary
-  return `${getSoundTitle(status.soundId)} · ${summary}`
+  return `${getSoundTitle(status)} · ${summary}`
 }

@@ -1,6 +1,7 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import PhoneCall from 'lucide-react-native/icons/phone-call'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import VolumeX from 'lucide-react-native/icons/volume-x'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 
@@ -13,6 +14,7 @@ const APPEARANCES = {
   hubOffline: { icon: WifiOff, tone: 'danger' },
   pausedOnHub: { icon: CirclePause, tone: 'warning' },
   interrupted: { icon: PhoneCall, tone: 'warning' },
+  soundFailed: { icon: TriangleAlert, tone: 'warning' },
   muted: { icon: VolumeX, tone: 'warning' },
 } as const
 

@@ -84,7 +84,7 @@ function PlayerContent(props: PlayerViewProps & { isCompact: boolean }) {
         <View style={styles.row}>
           <View style={styles.fill}>
             <Text variant="heading" numberOfLines={2}>
-              {status.playback ? getSoundTitle(status.soundId) : 'Sleep sound'}
+              {status.playback ? getSoundTitle(status) : 'Sleep sound'}
             </Text>
             <Text variant="secondary">{getPlayerSubtitle(status)}</Text>
           </View>

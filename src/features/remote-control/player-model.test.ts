@@ -17,6 +17,12 @@ it.each([
   expect(getPlayerNotices(SAMPLE_STATUSES[name]).map(({ kind }) => kind)).toEqual(expected)
 })
 
+it('names the sound that white noise has replaced', () => {
+  const status = createSampleStatus({ playback: { failedSoundTitle: 'Fan' } })
+
+  expect(getPlayerNotices(status)).toMatchObject([{ title: 'Couldn’t play Fan' }])
+})
+
 it('does not report an offline Hub as muted', () => {
   const status = createSampleStatus({ hub: { online: false, isMuted: true } })
 

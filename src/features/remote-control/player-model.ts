@@ -3,7 +3,7 @@ import { formatClockTime, formatCountdown, formatPastTime } from '@/lib/format-t
 import type { NurseryStatus } from '@/remote/nursery-status'
 
 export interface PlayerNotice {
-  kind: 'phoneOffline' | 'hubOffline' | 'pausedOnHub' | 'interrupted' | 'muted'
+  kind: 'phoneOffline' | 'hubOffline' | 'pausedOnHub' | 'interrupted' | 'soundFailed' | 'muted'
   title: string
   message?: string
 }
@@ -38,6 +38,11 @@ export function getPlayerNotices(status: NurseryStatus): PlayerNotice[] {
   if (playback?.isInterrupted) {
     const message = 'Often a call or alarm. The Hub keeps trying.'
     notices.push({ kind: 'interrupted', title: 'The sound is interrupted', message })
+  }
+  if (playback?.failedSoundTitle && playback.status !== 'idle') {
+    const title = `Couldn’t play ${playback.failedSoundTitle}`
+    const message = 'The Hub switched to white noise. Choose the sound again to retry.'
+    notices.push({ kind: 'soundFailed', title, message })
   }
   if (hub?.isMuted) {
     const message = 'Turn it up with its volume buttons.'

@@ -10,13 +10,15 @@ import {
 import { stubApi } from '../../../test/stub-api'
 import { SoundsContainer } from './SoundsContainer'
 
+jest.mock('expo-router', () => ({ useFocusEffect: jest.fn() }))
+
 afterEach(() => jest.restoreAllMocks())
 
 it('plays a tapped sound on the Hub', async () => {
   const requests = stubApi({
     [COMMANDS_ROUTE]: () => createCommandResponse({ soundId: 'night-rain' }),
   })
-  await renderInNursery(<SoundsContainer />)
+  await renderInNursery(<SoundsContainer generatedHeader={null} />)
 
   await fireEvent.press(screen.getByRole('button', { name: 'Night rain' }))
 
@@ -25,7 +27,7 @@ it('plays a tapped sound on the Hub', async () => {
 })
 
 it('marks no sound as playing once the connection is lost', async () => {
-  await renderInNursery(<SoundsContainer />)
+  await renderInNursery(<SoundsContainer generatedHeader={null} />)
 
   await act(() => markConnectionLost('disconnected'))
 

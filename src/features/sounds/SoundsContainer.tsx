@@ -1,20 +1,63 @@
 import { router } from 'expo-router'
+import { useState } from 'react'
 
-import { BUNDLED_SOUNDS } from '@/lib/bundled-sounds'
+import { getErrorMessage } from '@/api/error-messages'
 import { useNursery } from '@/remote/nursery-context'
 import { useNurseryControl } from '@/remote/use-nursery-control'
+import { useSoundPreview } from '@/remote/use-sound-preview'
+import { type SoundSummary, useSounds } from '@/remote/use-sounds'
 
-import { SoundsView } from './SoundsView'
+import { EditLullabyContainer } from './EditLullabyContainer'
+import type { SoundTab } from './sounds-model'
+import { SoundsView, type SoundsViewProps } from './SoundsView'
 
-export function SoundsContainer() {
+type SoundsContainerProps = Pick<SoundsViewProps, 'generatedHeader' | 'goTo' | 'renderMusicTab'>
+
+export function SoundsContainer(props: SoundsContainerProps) {
   const nursery = useNursery()
-  const control = useNurseryControl(nursery)
+  const { onCommand, ...control } = useNurseryControl(nursery)
+  const { query, bundled, catalog, generated } = useSounds()
+  const { preview, togglePreview, stopPreview } = useSoundPreview()
+  const [tab, setTab] = useState<SoundTab>('bundled')
+  const [editedSound, setEditedSound] = useState<SoundSummary | null>(null)
+  const serverSounds = query.data ? (tab === 'catalog' ? catalog : generated) : null
 
   return (
-    <SoundsView
-      {...control}
-      sounds={BUNDLED_SOUNDS}
-      onOpenPlayer={() => router.navigate(`/nurseries/${nursery.id}`)}
-    />
+    <>
+      <SoundsView
+        {...props}
+        {...control}
+        tab={tab}
+        sounds={tab === 'bundled' ? bundled : serverSounds}
+        loadError={
+          query.isError
+            ? {
+                message: getErrorMessage(query.error),
+                isRetrying: query.isFetching,
+                onRetry: () => void query.refetch(),
+              }
+            : null
+        }
+        preview={preview}
+        onTabChange={(nextTab) => {
+          stopPreview()
+          setTab(nextTab)
+        }}
+        onPlay={({ id }) => {
+          stopPreview()
+          onCommand({ type: 'play', soundId: id })
+        }}
+        onTogglePreview={togglePreview}
+        onEdit={(sound) => {
+          stopPreview()
+          setEditedSound(sound)
+        }}
+        onCommand={onCommand}
+        onOpenPlayer={() => router.navigate(`/nurseries/${nursery.id}`)}
+      />
+      {editedSound && (
+        <EditLullabyContainer sound={editedSound} onClose={() => setEditedSound(null)} />
+      )}
+    </>
   )
 }

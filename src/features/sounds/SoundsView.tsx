@@ -1,45 +1,105 @@
-import { StyleSheet, View } from 'react-native'
+import Library from 'lucide-react-native/icons/library'
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 
+import { SoundArtwork } from '@/components/artwork/sound-artwork'
 import { MiniPlayer, type MiniPlayerProps } from '@/components/common/mini-player'
 import { Screen } from '@/components/ui/screen'
-import { spacing } from '@/theme/tokens'
+import { SegmentedControl } from '@/components/ui/segmented-control'
+import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states'
+import type { SoundSummary } from '@/remote/use-sounds'
+import { radius, spacing } from '@/theme/tokens'
 
-import { getSoundActivity, type SoundItem } from './sounds-model'
-import { SoundTile, TILE_INSET } from './SoundTile'
+import { SoundGrid } from './SoundGrid'
+import type { SoundTab } from './sounds-model'
+import type { SoundActions } from './SoundTile'
 
-export type SoundsViewProps = MiniPlayerProps & { sounds: readonly SoundItem[] }
+const TABS: { value: SoundTab; label: string }[] = [
+  { value: 'bundled', label: 'Bundled' },
+  { value: 'catalog', label: 'Catalog' },
+  { value: 'music', label: 'Music' },
+  { value: 'generated', label: 'Generated' },
+]
 
-export function SoundsView({ sounds, ...playerProps }: SoundsViewProps) {
-  const { status, pendingActions, onCommand } = playerProps
+export type SoundsViewProps = MiniPlayerProps &
+  SoundActions & {
+    tab: SoundTab
+    /** The sounds of `tab`, or null while they have not been loaded. */
+    sounds: readonly SoundSummary[] | null
+    loadError: { message: string; isRetrying: boolean; onRetry: () => void } | null
+    /** Shown above the lullabies of the Generated tab. */
+    generatedHeader: ReactNode
+    /** Renders the whole screen while Music is selected. */
+    renderMusicTab?: (tabBar: ReactNode) => ReactNode
+    onTabChange: (tab: SoundTab) => void
+  }
+
+export function SoundsView({
+  tab,
+  sounds,
+  loadError,
+  generatedHeader,
+  renderMusicTab,
+  onTabChange,
+  onCommand,
+  onOpenPlayer,
+  onEdit,
+  ...gridProps
+}: SoundsViewProps) {
+  const { status, pendingActions } = gridProps
+  const tabBar = (
+    <SegmentedControl
+      role="tab"
+      label="Kinds of sound"
+      options={TABS.filter(({ value }) => value !== 'music' || renderMusicTab)}
+      value={tab}
+      onChange={onTabChange}
+    />
+  )
+  if (tab === 'music') return renderMusicTab?.(tabBar)
+
+  const unloadedState = loadError ? (
+    <ErrorState title="Couldn’t load these sounds" {...loadError} />
+  ) : (
+    <LoadingState label="Loading sounds" />
+  )
 
   return (
-    <Screen title="Sounds" footer={<MiniPlayer {...playerProps} />}>
-      <View style={styles.grid}>
-        {sounds.map((sound) => (
-          <View key={sound.id} style={styles.cell}>
-            <SoundTile
-              sound={sound}
-              activity={getSoundActivity(sound.id, status)}
-              isPending={pendingActions.some(
-                (action) => action.type === 'play' && action.soundId === sound.id,
-              )}
-              onPress={() => onCommand({ type: 'play', soundId: sound.id })}
-            />
-          </View>
-        ))}
-      </View>
+    <Screen
+      title="Sounds"
+      isScrollable={false}
+      contentStyle={styles.content}
+      footer={<MiniPlayer {...{ status, pendingActions, onCommand, onOpenPlayer }} />}
+    >
+      {tabBar}
+      <SoundGrid
+        {...gridProps}
+        key={tab}
+        sounds={sounds ?? []}
+        hasHeadings={tab === 'catalog'}
+        header={tab === 'generated' && sounds ? generatedHeader : null}
+        emptyState={sounds ? <EmptyTab tab={tab} /> : unloadedState}
+        onEdit={tab === 'generated' ? onEdit : undefined}
+      />
     </Screen>
   )
 }
 
-const CELL_PADDING = 2
+function EmptyTab({ tab }: { tab: SoundTab }) {
+  if (tab !== 'generated') {
+    const message = 'The bundled sounds are ready to play in the meantime.'
+    return <EmptyState icon={Library} title="The catalog is empty" message={message} />
+  }
+  return (
+    <EmptyState
+      illustration={<SoundArtwork soundId="twinkle-twinkle" style={styles.illustration} />}
+      title="No lullabies yet"
+      message="Describe a mood in a few words, and Tiptoe composes a lullaby that’s yours alone."
+    />
+  )
+}
 
 const styles = StyleSheet.create({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    marginHorizontal: -(TILE_INSET + CELL_PADDING),
-    rowGap: spacing.row,
-  },
-  cell: { paddingHorizontal: CELL_PADDING, width: '50%' },
+  content: { gap: spacing.row, paddingBottom: 0 },
+  illustration: { borderRadius: radius.artwork, height: 112, width: 160 },
 })

@@ -1,9 +1,43 @@
+import type { SoundCategory } from '@/api/generated/types.gen'
 import { isConfirmedPlaying, type NurseryStatus } from '@/remote/nursery-status'
+import type { SoundSummary } from '@/remote/use-sounds'
 
-export interface SoundItem {
-  id: string
-  title: string
-  subtitle: string
+export type SoundTab = 'bundled' | 'catalog' | 'music' | 'generated'
+
+export type GoToControl = {
+  soundId: string | null
+  pendingSoundId: string | null
+  onToggle: (soundId: string) => void
+}
+
+export type GridRow = { key: string; heading: string | null; sounds: SoundSummary[] }
+
+const COLUMN_COUNT = 2
+
+const CATEGORY_HEADINGS: Record<SoundCategory, string> = {
+  noise: 'Noise',
+  comfort: 'Comfort',
+  nature: 'Nature',
+  home: 'Around the house',
+  travel: 'On the move',
+  lullaby: 'Lullabies',
+}
+
+/** With `hasHeadings`, each run of one category starts a row that carries its heading. */
+export function buildGridRows(sounds: readonly SoundSummary[], hasHeadings: boolean): GridRow[] {
+  const rows: GridRow[] = []
+  for (const sound of sounds) {
+    const lastRow = rows.at(-1)
+    const category =
+      hasHeadings && sound.category !== lastRow?.sounds[0]?.category && sound.category
+    if (lastRow && !category && lastRow.sounds.length < COLUMN_COUNT) {
+      lastRow.sounds.push(sound)
+    } else {
+      const heading = category ? CATEGORY_HEADINGS[category] : null
+      rows.push({ key: sound.id, heading, sounds: [sound] })
+    }
+  }
+  return rows
 }
 
 /** "Playing" or "Paused" for the sound that a reachable Hub has started, and otherwise null. */

@@ -1,5 +1,6 @@
+import { GenerationSummaryContainer } from '@/features/generation/GenerationSummaryContainer'
 import { SoundsContainer } from '@/features/sounds/SoundsContainer'
 
 export default function SoundsRoute() {
-  return <SoundsContainer />
+  return <SoundsContainer generatedHeader={<GenerationSummaryContainer />} />
 }

@@ -1,0 +1,5 @@
+import { GenerateContainer } from '@/features/generation/GenerateContainer'
+
+export default function GenerateRoute() {
+  return <GenerateContainer />
+}

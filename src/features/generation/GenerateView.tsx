@@ -1,0 +1,104 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
+import Sparkles from 'lucide-react-native/icons/sparkles'
+import { StyleSheet, View } from 'react-native'
+
+import { SoundArtwork } from '@/components/artwork/sound-artwork'
+import { Banner } from '@/components/ui/banner'
+import { Button } from '@/components/ui/button'
+import { FieldMessage } from '@/components/ui/field-message'
+import { Screen } from '@/components/ui/screen'
+import { Text } from '@/components/ui/text'
+import { TextField } from '@/components/ui/text-field'
+import { radius, spacing } from '@/theme/tokens'
+
+import {
+  FAILURE_NOTICE,
+  formatCredits,
+  type GenerateErrors,
+  MOOD_SUGGESTIONS,
+} from './generation-model'
+
+export type GenerateViewProps = {
+  mood: string
+  creditCount: number | null
+  errors: GenerateErrors
+  isSubmitting: boolean
+  /** True when the previous generation has failed. */
+  hasFailed: boolean
+  onMoodChange: (mood: string) => void
+  onGenerate: () => void
+  onGetCredits: () => void
+}
+
+function describeCost(creditCount: number | null): string {
+  if (creditCount === null) return 'Uses 1 credit'
+  if (creditCount === 0) return 'No credits left · Each lullaby uses 1'
+  return `You have ${formatCredits(creditCount)} · Uses 1`
+}
+
+export function GenerateView({
+  mood,
+  creditCount,
+  errors,
+  isSubmitting,
+  hasFailed,
+  onMoodChange,
+  onGenerate,
+  onGetCredits,
+}: GenerateViewProps) {
+  const footer = (
+    <>
+      <FieldMessage error={errors.form} />
+      <Text variant="secondary" isCentered>
+        {describeCost(creditCount)}
+      </Text>
+      {creditCount === 0 ? (
+        <Button label="Get credits" onPress={onGetCredits} />
+      ) : (
+        <Button label="Generate" icon={Sparkles} isPending={isSubmitting} onPress={onGenerate} />
+      )}
+    </>
+  )
+
+  return (
+    <Screen hasHeader footer={footer}>
+      {hasFailed ? (
+        <Banner {...FAILURE_NOTICE} icon={RotateCcw} tone="warning" />
+      ) : (
+        <SoundArtwork soundId="twinkle-twinkle" style={styles.artwork} />
+      )}
+      <TextField
+        label="Describe the mood"
+        placeholder="A slow, dreamy song about the moon"
+        hint="Name a feeling, an instrument or a sound of nature, in up to 200 characters."
+        value={mood}
+        error={errors.mood}
+        editable={!isSubmitting}
+        multiline
+        enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
+        onChangeText={onMoodChange}
+      />
+      {mood === '' && (
+        <View style={styles.suggestions}>
+          {MOOD_SUGGESTIONS.map((suggestion) => (
+            <Button
+              key={suggestion}
+              label={suggestion}
+              variant="secondary"
+              isCompact
+              onPress={() => onMoodChange(suggestion)}
+              style={styles.suggestion}
+            />
+          ))}
+        </View>
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  artwork: { aspectRatio: 2.4, borderRadius: radius.artwork },
+  suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  suggestion: { flexBasis: '40%', flexGrow: 1 },
+})

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react'
+import { FlatList, StyleSheet, View } from 'react-native'
+
+import { Text } from '@/components/ui/text'
+import type { NurseryControl } from '@/remote/use-nursery-control'
+import type { SoundSummary } from '@/remote/use-sounds'
+import { spacing } from '@/theme/tokens'
+
+import { buildGridRows, getSoundActivity } from './sounds-model'
+import { type SoundActions, SoundTile, TILE_INSET } from './SoundTile'
+
+const INITIAL_ROW_COUNT = 4
+/** In screen heights. Each tile is a drawing of many paths, so few are kept mounted. */
+const WINDOW_SIZE = 5
+
+type SoundGridProps = SoundActions &
+  Pick<NurseryControl, 'status' | 'pendingActions'> & {
+    sounds: readonly SoundSummary[]
+    hasHeadings: boolean
+    header: ReactNode
+    emptyState: ReactNode
+  }
+
+export function SoundGrid({
+  sounds,
+  hasHeadings,
+  header,
+  emptyState,
+  status,
+  pendingActions,
+  ...actions
+}: SoundGridProps) {
+  const isPending = (soundId: string) =>
+    pendingActions.some((action) => action.type === 'play' && action.soundId === soundId)
+
+  return (
+    <FlatList
+      data={buildGridRows(sounds, hasHeadings)}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={WINDOW_SIZE}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListEmptyComponent={<>{emptyState}</>}
+      renderItem={({ item: row }) => (
+        <View style={styles.section}>
+          {row.heading && (
+            <Text variant="cardTitle" role="heading" style={styles.heading}>
+              {row.heading}
+            </Text>
+          )}
+          <View style={styles.row}>
+            {row.sounds.map((sound) => (
+              <View key={sound.id} style={styles.cell}>
+                <SoundTile
+                  {...actions}
+                  sound={sound}
+                  activity={getSoundActivity(sound.id, status)}
+                  isPending={isPending(sound.id)}
+                />
+              </View>
+            ))}
+          </View>
+        </View>
+      )}
+      contentContainerStyle={styles.content}
+      style={styles.list}
+    />
+  )
+}
+
+const CELL_PADDING = 2
+
+const styles = StyleSheet.create({
+  // The list spans the screen's padding, which holds its scroll indicator and the tiles' rings.
+  list: { marginHorizontal: -spacing.screen },
+  content: { flexGrow: 1, paddingHorizontal: spacing.screen },
+  header: { gap: spacing.sm, paddingBottom: spacing.row, paddingTop: TILE_INSET },
+  section: { paddingBottom: spacing.row },
+  heading: { paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', marginHorizontal: -(TILE_INSET + CELL_PADDING) },
+  cell: { paddingHorizontal: CELL_PADDING, width: '50%' },
+})
