@@ -98,6 +98,9 @@ export const SAMPLE_STATUSES = {
     },
   }),
   interrupted: createSampleStatus({ playback: { isInterrupted: true } }),
+  soundFailed: createSampleStatus({
+    playback: { soundId: 'white-noise', failedSoundTitle: 'Rain on the roof' },
+  }),
   muted: createSampleStatus({ hub: { isMuted: true, output: 'speaker' } }),
   lowBattery: createSampleStatus({
     hub: { batteryPct: 14, charging: false, output: 'streaming' },
