@@ -15,6 +15,7 @@ from dev.composer import DevComposer
 from dev.database import DEFAULT_DATABASE_URL, create_database, drop_database, migrate_database
 from dev.identity import FakeIdentityVerifier
 from dev.inbox import Inbox, ReceivedEmail
+from dev.push import RecordingPushSender
 from dev.router import create_dev_router
 from dev.seed import format_accounts, seed_accounts
 from dev.settings import create_dev_settings
@@ -74,6 +75,7 @@ async def serve(database_url: str) -> None:
         adapters = Adapters(
             clock=clock,
             composer=DevComposer(),
+            decorate_push_sender=RecordingPushSender,
             email_sender=SmtpEmailSender(settings),
             identity_verifiers=dict.fromkeys(IdentityProvider, FakeIdentityVerifier()),
             stores={store: FakeStoreClient(store, clock) for store in Store},

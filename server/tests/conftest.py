@@ -12,6 +12,7 @@ import pytest
 
 from dev.database import DEFAULT_DATABASE_URL, create_database, drop_database, migrate_database
 from dev.inbox import Inbox
+from dev.push import RecordingPushSender
 from dev.settings import create_dev_settings
 from tests.support.clock import FakeClock
 from tests.support.composer import FakeComposer
@@ -85,6 +86,7 @@ def adapters(settings, clock):
     return Adapters(
         clock=clock,
         composer=FakeComposer(),
+        decorate_push_sender=RecordingPushSender,
         email_sender=SmtpEmailSender(settings),
     )
 

@@ -5,6 +5,7 @@ import sys
 
 from pydantic import ValidationError
 
+from tiptoe.adapters.apns import create_apns_client
 from tiptoe.adapters.composer import SynthesisComposer
 from tiptoe.adapters.email import SmtpEmailSender
 from tiptoe.adapters.identity import create_identity_verifiers
@@ -34,6 +35,7 @@ def main() -> None:
     clock = SystemClock()
     adapters = Adapters(
         clock=clock,
+        apns=create_apns_client(settings, clock),
         composer=SynthesisComposer(),
         email_sender=SmtpEmailSender(settings),
         identity_verifiers=create_identity_verifiers(settings),

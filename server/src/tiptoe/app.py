@@ -12,6 +12,7 @@ from tiptoe.core.media import MediaStorage
 from tiptoe.core.schemas import ErrorResponse
 from tiptoe.core.settings import Settings
 from tiptoe.modules.connections.events import register_connection_handlers
+from tiptoe.modules.push.sender import DevicePushSender
 from tiptoe.realtime.gateway import Gateway
 from tiptoe.registry import JOBS, ROUTERS, SOCKET_EVENTS
 from tiptoe.scheduler import create_scheduler
@@ -31,6 +32,8 @@ async def _run_background_work(api: FastAPI) -> AsyncIterator[None]:
     scheduler.shutdown()
     await context.gateway.stop()
     await context.database.close()
+    if context.adapters.apns:
+        await context.adapters.apns.close()
 
 
 def create_api() -> FastAPI:
@@ -51,11 +54,15 @@ def create_api() -> FastAPI:
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    database = Database(settings.database_url, settings.database_pool_size)
+    gateway = Gateway(settings)
+    push_sender = DevicePushSender(database, gateway, adapters.apns)
     context = AppContext(
         settings=settings,
         adapters=adapters,
-        database=Database(settings.database_url, settings.database_pool_size),
-        gateway=Gateway(settings),
+        database=database,
+        gateway=gateway,
+        push_sender=adapters.decorate_push_sender(push_sender),
         media=MediaStorage(settings.media_directory),
         started_at=adapters.clock.now(),
     )

@@ -1,5 +1,5 @@
 import asyncio
-from collections.abc import Mapping
+from collections.abc import Callable, Mapping
 from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Annotated
@@ -7,14 +7,17 @@ from uuid import UUID
 
 from fastapi import Depends, Request
 
+from tiptoe.adapters.apns import ApnsClient
 from tiptoe.adapters.composer import Composer
 from tiptoe.adapters.email import EmailSender
 from tiptoe.adapters.identity import IdentityProvider, IdentityVerifier
+from tiptoe.adapters.push import PushSender
 from tiptoe.adapters.stores.interface import Store, StoreClient
 from tiptoe.core.clock import Clock
 from tiptoe.core.database import Database
 from tiptoe.core.media import MediaStorage
 from tiptoe.core.settings import Settings
+from tiptoe.modules.alerts.uptime import UptimeTracker
 from tiptoe.modules.hubs.schemas import HubHeartbeat
 from tiptoe.realtime.gateway import Gateway
 
@@ -26,6 +29,9 @@ class Adapters:
     clock: Clock
     composer: Composer
     email_sender: EmailSender
+    apns: ApnsClient | None = None
+    # Receives the sender that reaches the devices, and returns the one that alerts go through.
+    decorate_push_sender: Callable[[PushSender], PushSender] = lambda sender: sender
     # Requests for a provider or a store that is absent here are refused.
     identity_verifiers: Mapping[IdentityProvider, IdentityVerifier] = field(default_factory=dict)
     stores: Mapping[Store, StoreClient] = field(default_factory=dict)
@@ -40,9 +46,11 @@ class AppContext:
     database: Database
     gateway: Gateway
     media: MediaStorage
+    push_sender: PushSender
     started_at: datetime
     # Lets one catalog sound or upload be rendered at a time.
     render_lock: asyncio.Lock = field(default_factory=asyncio.Lock)
+    uptime: UptimeTracker = field(default_factory=UptimeTracker)
     pending_heartbeats: dict[UUID, tuple[datetime, HubHeartbeat]] = field(default_factory=dict)
     # The viewer's and the Hub's socket id for each monitor that this process's Hubs answered.
     monitor_viewers: set[tuple[str, str]] = field(default_factory=set)

@@ -5,7 +5,9 @@ from typing import Any
 from fastapi import FastAPI
 from pydantic.json_schema import models_json_schema
 
+from tiptoe.adapters.push import PushMessage
 from tiptoe.core.schemas import Schema
+from tiptoe.modules.alerts.schemas import CryDetection
 from tiptoe.modules.commands.schemas import (
     CommandAckEvent,
     CommandEvent,
@@ -13,6 +15,7 @@ from tiptoe.modules.commands.schemas import (
     CommandSuccess,
 )
 from tiptoe.modules.hubs.schemas import HubConfig, HubHeartbeat, HubStatusEvent
+from tiptoe.modules.insights.schemas import InsightBatch
 from tiptoe.modules.monitor import schemas as monitor
 from tiptoe.modules.music.schemas import MusicQuery, MusicRefusal
 from tiptoe.modules.nurseries.schemas import NurseryChangedEvent
@@ -26,9 +29,11 @@ SOCKET_PAYLOADS: list[type[Schema]] = [
     CommandEvent,
     CommandRefusal,
     CommandSuccess,
+    CryDetection,
     HubConfig,
     HubHeartbeat,
     HubStatusEvent,
+    InsightBatch,
     MusicQuery,
     MusicRefusal,
     monitor.MonitorAnswer,
@@ -44,6 +49,7 @@ SOCKET_PAYLOADS: list[type[Schema]] = [
     NurseryChangedEvent,
     PairRequestEvent,
     PlaybackStateEvent,
+    PushMessage,
     SocketAuth,
 ]
 

@@ -48,6 +48,10 @@ ROUTE_RULES = {
     "POST /nurseries/{nurseryId}/leave": MEMBERS,
     "GET /nurseries/{nurseryId}/invites": OWNER,
     "DELETE /nurseries/{nurseryId}/invites/{inviteId}": OWNER,
+    "POST /nurseries/{nurseryId}/alerts/test": (MEMBERS, {}),
+    "GET /nurseries/{nurseryId}/insights": OWNER,
+    "DELETE /nurseries/{nurseryId}/insights": OWNER,
+    "PUT /push/device-token": USERS,
     "POST /invites": (OWNER, {"nurseryId": "{nurseryId}", "code": "ABCDEFGH"}),
     "POST /invites/redeem": USERS,
     "GET /sounds": SIGNED_IN,
@@ -65,5 +69,7 @@ ROUTE_RULES = {
 EVENT_RULES = {
     "clock:sync": SIGNED_IN,
     "hub:status": (HUBS, HEARTBEAT),
+    "cry:detected": (HUBS, {"detectedAt": "2030-01-15T20:00:00Z"}),
+    "insights:upload": (HUBS, {"nurseryId": "{nurseryId}", "events": []}),
     "playback:state": (HUBS, IDLE_PLAYBACK),
 }

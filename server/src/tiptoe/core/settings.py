@@ -94,6 +94,12 @@ class Settings(DatabaseSettings):
     # The same value as coturn's `static-auth-secret`.
     turn_secret: RandomSecret | None = None
 
+    # Locked iPhones get alerts only when the key, its id and the team id are all given.
+    apns_key_file: FilePath | None = None
+    apns_key_id: str | None = None
+    apns_team_id: str | None = None
+    apns_url: str = "https://api.push.apple.com"
+
     sentry_dsn: str | None = None
 
     @field_validator("trusted_proxies", "turn_urls", mode="before")

@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import Field
 
 from tiptoe.core.schemas import Schema
+from tiptoe.modules.alerts.schemas import CryDetectionStatus, CrySensitivity
 from tiptoe.modules.entitlements.schemas import PlanLimits
 from tiptoe.modules.routines.schemas import RoutineDetails
 
@@ -31,6 +32,7 @@ class HubHeartbeat(Schema):
     # Enabled on the Hub and permitted by its system.
     is_camera_available: bool = False
     is_microphone_available: bool = False
+    cry_detection: CryDetectionStatus = CryDetectionStatus.OFF
 
 
 class HubStatus(HubHeartbeat):
@@ -58,5 +60,8 @@ class HubConfig(Schema):
     nursery: HubNursery | None
     limits: PlanLimits
     fade_sec: int
+    cry_alerts_enabled: bool
+    cry_sensitivity: CrySensitivity
+    insights_enabled: bool
     go_to_sound_id: str | None
     routines: list[RoutineDetails]

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tiptoe.modules.alerts.schemas import CrySensitivity
 from tiptoe.modules.auth.tokens import create_unauthenticated_error
 from tiptoe.modules.entitlements.models import Entitlement
 from tiptoe.modules.entitlements.service import FREE_LIMITS, get_limits
@@ -80,6 +81,9 @@ def _build_config(
             nursery=None,
             limits=FREE_LIMITS,
             fade_sec=DEFAULT_FADE_SEC,
+            cry_alerts_enabled=False,
+            cry_sensitivity=CrySensitivity.MEDIUM,
+            insights_enabled=False,
             go_to_sound_id=None,
             routines=[],
         )
@@ -87,6 +91,9 @@ def _build_config(
         nursery=HubNursery.model_validate(nursery),
         limits=get_limits(entitlement, now),
         fade_sec=nursery.fade_sec,
+        cry_alerts_enabled=nursery.cry_alerts_enabled,
+        cry_sensitivity=nursery.cry_sensitivity,
+        insights_enabled=nursery.insights_enabled,
         go_to_sound_id=nursery.go_to_sound_id,
         routines=routines_by_nursery[nursery.id],
     )

@@ -5,6 +5,7 @@ from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tiptoe.core.database import Model
+from tiptoe.modules.alerts.schemas import CrySensitivity
 from tiptoe.modules.nurseries.schemas import Role
 from tiptoe.modules.playback.schemas import DEFAULT_FADE_SEC
 
@@ -17,6 +18,11 @@ class Nursery(Model):
     name: Mapped[str]
     fade_sec: Mapped[int] = mapped_column(default=DEFAULT_FADE_SEC)
     go_to_sound_id: Mapped[str | None] = mapped_column(index=True)
+    cry_alerts_enabled: Mapped[bool] = mapped_column(default=False)
+    cry_sensitivity: Mapped[CrySensitivity] = mapped_column(default=CrySensitivity.MEDIUM)
+    insights_enabled: Mapped[bool] = mapped_column(default=False)
+    # When Insights were last turned on or deleted. Uploads of earlier events are dropped.
+    insights_since: Mapped[datetime | None]
     created_at: Mapped[datetime]
 
 

@@ -34,7 +34,7 @@ async def update_nursery(
 ) -> NurseryDetails:
     await enforce_rate_limit(context, UPDATES_PER_USER, access.user_id)
     async with context.database.begin() as db:
-        await service.update_nursery(db, access, body)
+        await service.update_nursery(db, access, body, context.now())
         updated_access = await authorize_user(db, access.user_id, access.nursery.id, context.now())
     await publish_nursery_change(context, access.nursery.id)
     return service.build_details(updated_access)

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from tiptoe.core.schemas import Schema
 from tiptoe.core.text import Name
+from tiptoe.modules.alerts.schemas import CrySensitivity
 from tiptoe.modules.entitlements.schemas import PlanLimits
 from tiptoe.modules.hubs.schemas import HubStatus
 from tiptoe.modules.playback.schemas import FadeSec, PlaybackState
@@ -22,15 +23,21 @@ class NurseryDetails(Schema):
     role: Role
     fade_sec: int
     go_to_sound_id: str | None
+    cry_alerts_enabled: bool
+    cry_sensitivity: CrySensitivity
+    insights_enabled: bool
     has_hub: bool
     limits: PlanLimits
 
 
 class NurseryUpdate(Schema):
-    """Omitted and null fields keep their value. Only the owner may change `name`."""
+    """Omitted and null fields keep their value. `name` and `insightsEnabled` need the owner."""
 
     name: Name | None = None
     fade_sec: FadeSec | None = None
+    cry_alerts_enabled: bool | None = None
+    cry_sensitivity: CrySensitivity | None = None
+    insights_enabled: bool | None = None
 
 
 class NurseryState(Schema):

@@ -16,7 +16,7 @@ from tiptoe.modules.nurseries.models import Membership, Nursery
 from tiptoe.modules.nurseries.schemas import NurseryDetails, NurseryState, NurseryUpdate, Role
 from tiptoe.modules.playback.service import get_playback_state
 
-OWNER_ONLY_FIELDS = {"name"}
+OWNER_ONLY_FIELDS = {"insights_enabled", "name"}
 
 
 def build_details(access: NurseryAccess) -> NurseryDetails:
@@ -26,6 +26,9 @@ def build_details(access: NurseryAccess) -> NurseryDetails:
         role=access.role,
         fade_sec=access.nursery.fade_sec,
         go_to_sound_id=access.nursery.go_to_sound_id,
+        cry_alerts_enabled=access.nursery.cry_alerts_enabled,
+        cry_sensitivity=access.nursery.cry_sensitivity,
+        insights_enabled=access.nursery.insights_enabled,
         has_hub=access.hub is not None,
         limits=access.limits,
     )
@@ -71,10 +74,14 @@ async def create_nursery(db: AsyncSession, owner_id: UUID, name: str, now: datet
     return nursery
 
 
-async def update_nursery(db: AsyncSession, access: NurseryAccess, changes: NurseryUpdate) -> None:
+async def update_nursery(
+    db: AsyncSession, access: NurseryAccess, changes: NurseryUpdate, now: datetime
+) -> None:
     values = changes.model_dump(by_alias=False, exclude_none=True)
     if OWNER_ONLY_FIELDS & values.keys():
         require_owner(access)
+    if changes.insights_enabled and not access.nursery.insights_enabled:
+        values["insights_since"] = now
     if values:
         await db.execute(update(Nursery).where(Nursery.id == access.nursery.id).values(values))
 

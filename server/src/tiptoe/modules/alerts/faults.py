@@ -1,0 +1,104 @@
+"""Finds the Hubs that can no longer be relied on, with a fixed number of statements."""
+
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, DateTime, and_, case, cast, delete, literal, or_, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tiptoe.adapters.push import AlertKind
+from tiptoe.modules.alerts.models import BatteryPeak, ReportedFault
+from tiptoe.modules.alerts.schemas import CryDetectionStatus
+from tiptoe.modules.hubs.models import Hub
+from tiptoe.modules.nurseries.models import Nursery
+from tiptoe.modules.playback.schemas import PlaybackStatus
+
+# Longer than the presence timeout, so that a Wi-Fi drop of a few heartbeats wakes nobody.
+OFFLINE_ALERT_DELAY = timedelta(seconds=45)
+LOW_BATTERY_PCT = 20
+RECOVERED_BATTERY_PCT = 25
+# The level of a charging battery fluctuates, but a weak charger lets it keep falling.
+MIN_CHARGING_DROP_PCT = 3
+
+_battery_pct = Hub.heartbeat["batteryPct"].as_integer()
+_cry_detection = Hub.heartbeat["cryDetection"].as_string()
+
+
+def _build_in_use_condition(now: datetime) -> ColumnElement[bool]:
+    ends_at = cast(Hub.playback["endsAt"].as_string(), DateTime(timezone=True))
+    is_playing = and_(
+        Hub.playback["status"].as_string().in_([PlaybackStatus.PLAYING, PlaybackStatus.FADING]),
+        or_(ends_at.is_(None), ends_at > now),
+    )
+    return or_(Nursery.cry_alerts_enabled, is_playing)
+
+
+def _build_fault_condition(kind: AlertKind, now: datetime) -> ColumnElement[bool]:
+    is_offline = Hub.last_seen_at < now - OFFLINE_ALERT_DELAY
+    peak_pct = select(BatteryPeak.battery_pct).where(BatteryPeak.hub_id == Hub.id).scalar_subquery()
+    min_drop_pct = case((Hub.heartbeat["charging"].as_boolean(), MIN_CHARGING_DROP_PCT), else_=1)
+    return {
+        AlertKind.HUB_OFFLINE: is_offline,
+        AlertKind.BATTERY_LOW: and_(
+            ~is_offline, _battery_pct < LOW_BATTERY_PCT, _battery_pct <= peak_pct - min_drop_pct
+        ),
+        AlertKind.MICROPHONE_LOST: and_(
+            ~is_offline,
+            Nursery.cry_alerts_enabled,
+            _cry_detection.in_([CryDetectionStatus.LOST, CryDetectionStatus.UNAVAILABLE]),
+        ),
+    }[kind]
+
+
+async def track_battery_peaks(db: AsyncSession) -> None:
+    await db.execute(
+        delete(BatteryPeak).where(
+            BatteryPeak.hub_id == Hub.id, _battery_pct >= RECOVERED_BATTERY_PCT
+        )
+    )
+    new_peaks = (
+        select(Hub.id, _battery_pct)
+        .outerjoin(BatteryPeak, BatteryPeak.hub_id == Hub.id)
+        .where(
+            _battery_pct < RECOVERED_BATTERY_PCT,
+            or_(BatteryPeak.battery_pct.is_(None), _battery_pct > BatteryPeak.battery_pct),
+        )
+    )
+    upsert = insert(BatteryPeak).from_select(["hub_id", "battery_pct"], new_peaks)
+    await db.execute(
+        upsert.on_conflict_do_update(
+            index_elements=[BatteryPeak.hub_id], set_={"battery_pct": upsert.excluded.battery_pct}
+        )
+    )
+
+
+async def clear_recovered_faults(db: AsyncSession, now: datetime) -> None:
+    recoveries = {
+        AlertKind.HUB_OFFLINE: Hub.last_seen_at >= now - OFFLINE_ALERT_DELAY,
+        AlertKind.BATTERY_LOW: _battery_pct >= RECOVERED_BATTERY_PCT,
+        AlertKind.MICROPHONE_LOST: _cry_detection == CryDetectionStatus.LISTENING,
+    }
+    has_recovered = (and_(ReportedFault.kind == kind, test) for kind, test in recoveries.items())
+    await db.execute(
+        delete(ReportedFault).where(
+            ReportedFault.hub_id == Hub.id, or_(Hub.nursery_id.is_(None), *has_recovered)
+        )
+    )
+
+
+async def claim_new_faults(db: AsyncSession, kind: AlertKind, now: datetime) -> Sequence[UUID]:
+    """Returns the ids of the Hubs with an unreported fault of `kind`, to one caller only."""
+    faulty_hubs = (
+        select(Hub.id, literal(kind.value))
+        .join(Nursery, Nursery.id == Hub.nursery_id)
+        .where(_build_in_use_condition(now), _build_fault_condition(kind, now))
+    )
+    hub_ids = await db.scalars(
+        insert(ReportedFault)
+        .from_select(["hub_id", "kind"], faulty_hubs)
+        .on_conflict_do_nothing()
+        .returning(ReportedFault.hub_id)
+    )
+    return hub_ids.all()

@@ -1,0 +1,25 @@
+from tiptoe.adapters.push import AlertKind
+from tiptoe.context import AppContext
+from tiptoe.modules.alerts import faults, service
+from tiptoe.modules.alerts.publisher import send_alerts
+from tiptoe.scheduler import Job
+
+
+async def report_hub_faults(context: AppContext) -> None:
+    """Runs in every process, since each measures its own uptime. A fault is claimed by one."""
+    alerts: list[service.Alert] = []
+    async with context.database.connect() as db:
+        await faults.track_battery_peaks(db)
+        now = context.now()
+        await faults.clear_recovered_faults(db, now)
+        kinds = [AlertKind.BATTERY_LOW, AlertKind.MICROPHONE_LOST]
+        # After a restart or a database outage, every Hub looks silent until it reports again.
+        if context.uptime.record_success(now) > faults.OFFLINE_ALERT_DELAY:
+            kinds.append(AlertKind.HUB_OFFLINE)
+        for kind in kinds:
+            hub_ids = await faults.claim_new_faults(db, kind, now)
+            alerts += await service.build_member_alerts(db, kind, hub_ids, now)
+    await send_alerts(context, alerts)
+
+
+JOBS = [Job(report_hub_faults, interval_sec=5, is_exclusive=False)]

@@ -1,0 +1,29 @@
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tiptoe.adapters.push import AlertKind
+from tiptoe.core.database import Model
+
+
+class ReportedFault(Model):
+    """Exists from a fault's alert until the Hub recovers, so that each fault alerts once."""
+
+    __tablename__ = "reported_faults"
+
+    hub_id: Mapped[UUID] = mapped_column(
+        ForeignKey("hubs.id", ondelete="CASCADE"), primary_key=True
+    )
+    kind: Mapped[AlertKind] = mapped_column(primary_key=True)
+
+
+class BatteryPeak(Model):
+    """The highest level of a battery since it came near the low level, to tell if it is falling."""
+
+    __tablename__ = "battery_peaks"
+
+    hub_id: Mapped[UUID] = mapped_column(
+        ForeignKey("hubs.id", ondelete="CASCADE"), primary_key=True
+    )
+    battery_pct: Mapped[int]
