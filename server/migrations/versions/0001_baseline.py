@@ -63,6 +63,14 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("fade_sec", sa.Integer(), nullable=False),
         sa.Column("go_to_sound_id", sa.Text(), nullable=True),
+        sa.Column("cry_alerts_enabled", sa.Boolean(), nullable=False),
+        sa.Column(
+            "cry_sensitivity",
+            sa.Enum("low", "med", "high", name="crysensitivity", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("insights_enabled", sa.Boolean(), nullable=False),
+        sa.Column("insights_since", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["owner_id"], ["users.id"], name=op.f("nurseries_owner_id_fkey"), ondelete="CASCADE"
@@ -323,6 +331,35 @@ def upgrade() -> None:
         sa.UniqueConstraint("nursery_id", name=op.f("hubs_nursery_id_key")),
     )
     op.create_table(
+        "insight_events",
+        sa.Column("nursery_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "playStart",
+                "playStop",
+                "cryAlert",
+                name="insighteventtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "detail", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["nursery_id"],
+            ["nurseries.id"],
+            name=op.f("insight_events_nursery_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("nursery_id", "id", name=op.f("insight_events_pkey")),
+    )
+    op.create_index(op.f("insight_events_at_idx"), "insight_events", ["at"], unique=False)
+    op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("code", sa.Text(), nullable=False),
@@ -400,6 +437,15 @@ def upgrade() -> None:
     op.create_index(op.f("routines_nursery_id_idx"), "routines", ["nursery_id"], unique=False)
     op.create_index(op.f("routines_sound_id_idx"), "routines", ["sound_id"], unique=False)
     op.create_table(
+        "battery_peaks",
+        sa.Column("hub_id", sa.Uuid(), nullable=False),
+        sa.Column("battery_pct", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["hub_id"], ["hubs.id"], name=op.f("battery_peaks_hub_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("hub_id", name=op.f("battery_peaks_pkey")),
+    )
+    op.create_table(
         "pairing_claims",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("hub_id", sa.Uuid(), nullable=False),
@@ -452,6 +498,28 @@ def upgrade() -> None:
         sa.UniqueConstraint("hub_id", name=op.f("pairing_codes_hub_id_key")),
     )
     op.create_table(
+        "reported_faults",
+        sa.Column("hub_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "cry",
+                "hubOffline",
+                "batteryLow",
+                "microphoneLost",
+                "test",
+                name="alertkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["hub_id"], ["hubs.id"], name=op.f("reported_faults_hub_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("hub_id", "kind", name=op.f("reported_faults_pkey")),
+    )
+    op.create_table(
         "sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -476,6 +544,19 @@ def upgrade() -> None:
     op.create_index(op.f("sessions_hub_id_idx"), "sessions", ["hub_id"], unique=False)
     op.create_index(op.f("sessions_user_id_idx"), "sessions", ["user_id"], unique=False)
     op.create_table(
+        "device_tokens",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["sessions.id"],
+            name=op.f("device_tokens_session_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("device_tokens_pkey")),
+    )
+    op.create_index(op.f("device_tokens_token_idx"), "device_tokens", ["token"], unique=False)
+    op.create_table(
         "open_sockets",
         sa.Column("socket_id", sa.Text(), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=False),
@@ -496,14 +577,18 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("open_sockets_session_id_idx"), table_name="open_sockets")
     op.drop_table("open_sockets")
+    op.drop_index(op.f("device_tokens_token_idx"), table_name="device_tokens")
+    op.drop_table("device_tokens")
     op.drop_index(op.f("sessions_user_id_idx"), table_name="sessions")
     op.drop_index(op.f("sessions_hub_id_idx"), table_name="sessions")
     op.drop_table("sessions")
+    op.drop_table("reported_faults")
     op.drop_table("pairing_codes")
     op.drop_index(op.f("pairing_claims_user_id_idx"), table_name="pairing_claims")
     op.drop_index(op.f("pairing_claims_nursery_id_idx"), table_name="pairing_claims")
     op.drop_index(op.f("pairing_claims_hub_id_idx"), table_name="pairing_claims")
     op.drop_table("pairing_claims")
+    op.drop_table("battery_peaks")
     op.drop_index(op.f("routines_sound_id_idx"), table_name="routines")
     op.drop_index(op.f("routines_nursery_id_idx"), table_name="routines")
     op.drop_index(
@@ -516,6 +601,8 @@ def downgrade() -> None:
     op.drop_index(op.f("invites_nursery_id_idx"), table_name="invites")
     op.drop_index(op.f("invites_created_by_idx"), table_name="invites")
     op.drop_table("invites")
+    op.drop_index(op.f("insight_events_at_idx"), table_name="insight_events")
+    op.drop_table("insight_events")
     op.drop_table("hubs")
     op.drop_index(op.f("generation_jobs_user_id_idx"), table_name="generation_jobs")
     op.drop_index(op.f("generation_jobs_status_idx"), table_name="generation_jobs")
