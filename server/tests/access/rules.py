@@ -14,7 +14,9 @@ USERS = MEMBERS | {"stranger"}
 OWN_HUB = {"own_hub"}
 HUBS = OWN_HUB | {"other_hub"}
 SIGNED_IN = USERS | HUBS
-PUBLIC = SIGNED_IN | {"anonymous"}
+# The extension token of the owner's session.
+EXTENSION = {"extension"}
+PUBLIC = SIGNED_IN | EXTENSION | {"anonymous"}
 
 ROUTE_RULES = {
     "GET /health/live": PUBLIC,
@@ -22,6 +24,7 @@ ROUTE_RULES = {
     "POST /auth/email/request": PUBLIC,
     "POST /auth/email/verify": PUBLIC,
     "POST /auth/device": PUBLIC,
+    "POST /auth/extension": USERS,
     "POST /auth/sign-out": SIGNED_IN,
     "POST /auth/platform/nonce": PUBLIC,
     "POST /auth/platform": PUBLIC,
@@ -41,8 +44,8 @@ ROUTE_RULES = {
     "PATCH /nurseries/{nurseryId}": (MEMBERS, {"fadeSec": 30}),
     "DELETE /nurseries/{nurseryId}": OWNER,
     "DELETE /nurseries/{nurseryId}/hub": OWNER,
-    "GET /nurseries/{nurseryId}/state": MEMBERS,
-    "POST /nurseries/{nurseryId}/commands": MEMBERS,
+    "GET /nurseries/{nurseryId}/state": MEMBERS | EXTENSION,
+    "POST /nurseries/{nurseryId}/commands": MEMBERS | EXTENSION,
     "GET /nurseries/{nurseryId}/members": OWNER,
     "DELETE /nurseries/{nurseryId}/members/{userId}": OWNER,
     "POST /nurseries/{nurseryId}/leave": MEMBERS,

@@ -27,6 +27,7 @@ async def callers(server, nursery, caregiver):
         "other_hub": other_hub,
         "stranger": stranger,
         "own_hub": nursery.hub,
+        "extension": await nursery.owner.create_extension(),
         "caregiver": caregiver,
         "owner": nursery.owner,
     }

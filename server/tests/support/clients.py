@@ -1,6 +1,7 @@
 """The server's callers, speaking real HTTP and Socket.IO with real tokens."""
 
 import asyncio
+import copy
 from dataclasses import dataclass
 from uuid import uuid4
 
@@ -74,6 +75,12 @@ class UserClient(Client):
     async def set_entitlement(self, tier, **fields):
         body = {"email": self.email, "tier": tier, **fields}
         (await self.put("/dev/entitlements", body)).raise_for_status()
+
+    async def create_extension(self):
+        """Returns the same user, calling with the extension token of this session."""
+        extension = copy.copy(self)
+        extension.token = (await self.post("/auth/extension")).raise_for_status().json()["token"]
+        return extension
 
     async def claim(self, code, name="Nursery A", **fields):
         return await self.post("/pair/claim", {"code": code, "name": name, **fields})

@@ -9,6 +9,8 @@ from tiptoe.core.errors import ApiError, ErrorCode
 class SessionKind(StrEnum):
     USER = "user"
     HUB = "hub"
+    # For widgets, the watch and shortcuts: reads state and sends commands, and nothing else.
+    EXTENSION = "extension"
 
 
 @dataclass(frozen=True, slots=True)

@@ -31,6 +31,10 @@ class AuthSession(Model):
     hub_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("hubs.id", ondelete="CASCADE"), index=True
     )
+    # Set for kind `extension`: the user session whose end revokes this one.
+    parent_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("sessions.id", ondelete="CASCADE"), unique=True
+    )
     created_at: Mapped[datetime]
 
 

@@ -6,7 +6,7 @@ from fastapi import APIRouter
 from tiptoe.adapters.email import EmailDeliveryError
 from tiptoe.context import ContextDep
 from tiptoe.core.errors import ApiError, ErrorCode
-from tiptoe.core.principal import SessionKind
+from tiptoe.core.principal import SessionKind, require_kind
 from tiptoe.modules.auth import email_codes, service
 from tiptoe.modules.auth.dependencies import PrincipalDep, UserIdDep
 from tiptoe.modules.auth.models import AuthSession, User
@@ -15,6 +15,7 @@ from tiptoe.modules.auth.schemas import (
     DeviceSignIn,
     EmailCodeRequest,
     EmailCodeVerification,
+    ExtensionSession,
     HubSession,
     UserProfile,
     UserSession,
@@ -77,6 +78,21 @@ async def sign_in_device(context: ContextDep, body: DeviceSignIn) -> HubSession:
         session_id = service.create_session(db, SessionKind.HUB, hub.id, context.now())
     return HubSession(
         token=encode_token(session_id, context.settings.session_secret), hub_id=hub.id
+    )
+
+
+@router.post("/auth/extension")
+async def create_extension_session(
+    context: ContextDep, principal: PrincipalDep
+) -> ExtensionSession:
+    """Returns a token that only reads state and sends commands, until the caller signs out."""
+    require_kind(principal.kind, {SessionKind.USER})
+    async with context.database.begin() as db:
+        session_id = await service.get_or_create_extension_session(
+            db, principal.session_id, context.now()
+        )
+    return ExtensionSession(
+        token=encode_token(session_id, context.settings.session_secret), server_time=context.now()
     )
 
 

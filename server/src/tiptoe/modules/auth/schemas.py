@@ -42,3 +42,8 @@ class UserSession(Schema):
 class HubSession(Schema):
     token: str
     hub_id: UUID
+
+
+class ExtensionSession(Schema):
+    token: str
+    server_time: datetime

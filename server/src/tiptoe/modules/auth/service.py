@@ -50,6 +50,24 @@ def create_session(db: AsyncSession, kind: SessionKind, subject_id: UUID, now: d
     return session.id
 
 
+async def get_or_create_extension_session(db: AsyncSession, parent_id: UUID, now: datetime) -> UUID:
+    """Returns the id of the only extension session of the user session `parent_id`."""
+    parent = await db.get(AuthSession, parent_id, with_for_update=True)
+    if parent is None:
+        raise create_unauthenticated_error()
+    session = await db.scalar(select(AuthSession).filter_by(parent_id=parent_id))
+    if session is None:
+        session = AuthSession(
+            id=uuid4(),
+            kind=SessionKind.EXTENSION,
+            user_id=parent.user_id,
+            parent_id=parent_id,
+            created_at=now,
+        )
+        db.add(session)
+    return session.id
+
+
 async def load_principal(db: AsyncSession, session_id: UUID) -> Principal:
     subject_id = func.coalesce(AuthSession.user_id, AuthSession.hub_id)
     result = await db.execute(

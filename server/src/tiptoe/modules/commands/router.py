@@ -3,14 +3,14 @@ from fastapi import APIRouter
 from tiptoe.context import ContextDep
 from tiptoe.modules.commands.dispatcher import dispatch_command
 from tiptoe.modules.commands.schemas import CommandRequest, CommandResult
-from tiptoe.modules.nurseries.dependencies import MemberDep
+from tiptoe.modules.nurseries.dependencies import MemberOrExtensionDep
 
 router = APIRouter(tags=["commands"])
 
 
 @router.post("/nurseries/{nurseryId}/commands")
 async def send_command(
-    context: ContextDep, access: MemberDep, body: CommandRequest
+    context: ContextDep, access: MemberOrExtensionDep, body: CommandRequest
 ) -> CommandResult:
     """Answers once the Hub has applied the command. Nothing is queued for an offline Hub."""
     playback = await dispatch_command(context, access, body)

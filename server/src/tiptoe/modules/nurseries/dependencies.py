@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import Depends, Path
 
 from tiptoe.context import ContextDep
+from tiptoe.core.principal import SessionKind
 from tiptoe.modules.auth.dependencies import UncheckedSessionIdDep
 from tiptoe.modules.nurseries.access import NurseryAccess, authorize_session, require_owner
 
@@ -18,6 +19,18 @@ async def get_member_access(
 
 
 MemberDep = Annotated[NurseryAccess, Depends(get_member_access)]
+
+
+async def get_playback_access(
+    context: ContextDep, session_id: UncheckedSessionIdDep, nursery_id: NurseryIdPath
+) -> NurseryAccess:
+    allowed_kinds = (SessionKind.USER, SessionKind.EXTENSION)
+    async with context.database.connect() as db:
+        return await authorize_session(db, session_id, nursery_id, context.now(), allowed_kinds)
+
+
+# The only dependency that admits an extension token.
+MemberOrExtensionDep = Annotated[NurseryAccess, Depends(get_playback_access)]
 
 
 async def get_owner_access(access: MemberDep) -> NurseryAccess:

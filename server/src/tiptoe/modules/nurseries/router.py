@@ -10,7 +10,7 @@ from tiptoe.modules.members.publisher import disconnect_former_members
 from tiptoe.modules.members.service import delete_memberships
 from tiptoe.modules.nurseries import service
 from tiptoe.modules.nurseries.access import authorize_user, list_accesses
-from tiptoe.modules.nurseries.dependencies import MemberDep, OwnerDep
+from tiptoe.modules.nurseries.dependencies import MemberDep, MemberOrExtensionDep, OwnerDep
 from tiptoe.modules.nurseries.models import Membership
 from tiptoe.modules.nurseries.publisher import publish_hub_change, publish_nursery_change
 from tiptoe.modules.nurseries.schemas import NurseryDetails, NurseryState, NurseryUpdate
@@ -41,7 +41,7 @@ async def update_nursery(
 
 
 @router.get("/{nurseryId}/state")
-async def get_nursery_state(context: ContextDep, access: MemberDep) -> NurseryState:
+async def get_nursery_state(context: ContextDep, access: MemberOrExtensionDep) -> NurseryState:
     return service.build_state(access.hub, context.now())
 
 
