@@ -13,7 +13,7 @@ export function installAudioProbe(): void {
   const probe: Window['audioProbe'] = { elements: new Set(), startTimes: [] }
   window.audioProbe = probe
   const play = HTMLAudioElement.prototype.play
-  HTMLAudioElement.prototype.play = function playAndRecord() {
+  HTMLAudioElement.prototype.play = function () {
     probe.elements.add(this)
     this.addEventListener('playing', () => probe.startTimes.push(Date.now()), { once: true })
     return play.call(this)
