@@ -524,11 +524,12 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
             "kind",
-            sa.Enum("user", "hub", name="sessionkind", native_enum=False, length=40),
+            sa.Enum("user", "hub", "extension", name="sessionkind", native_enum=False, length=40),
             nullable=False,
         ),
         sa.Column("user_id", sa.Uuid(), nullable=True),
         sa.Column("hub_id", sa.Uuid(), nullable=True),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "num_nonnulls(user_id, hub_id) = 1", name=op.f("sessions_subject_check")
@@ -537,9 +538,13 @@ def upgrade() -> None:
             ["hub_id"], ["hubs.id"], name=op.f("sessions_hub_id_fkey"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(
+            ["parent_id"], ["sessions.id"], name=op.f("sessions_parent_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("sessions_user_id_fkey"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("sessions_pkey")),
+        sa.UniqueConstraint("parent_id", name=op.f("sessions_parent_id_key")),
     )
     op.create_index(op.f("sessions_hub_id_idx"), "sessions", ["hub_id"], unique=False)
     op.create_index(op.f("sessions_user_id_idx"), "sessions", ["user_id"], unique=False)
