@@ -1,4 +1,9 @@
-import type { HubSession, NurseryDetails, UserSession } from '@/api/generated/types.gen'
+import type {
+  HubSession,
+  NurseryDetails,
+  RoutineDetails,
+  UserSession,
+} from '@/api/generated/types.gen'
 
 export const USER_SESSION: UserSession = {
   token: 'user-token',
@@ -20,4 +25,15 @@ export const NURSERY: NurseryDetails = {
   goToSoundId: null,
   hasHub: true,
   limits: { maxTimerMin: 30, isAllNightAllowed: false, isMusicAllowed: false, maxNurseryCount: 1 },
+}
+
+export const ROUTINE: RoutineDetails = {
+  id: 'routine-1',
+  name: 'Bedtime',
+  soundId: 'night-rain',
+  volume: 0.3,
+  timerMin: 60,
+  allNight: false,
+  fadeSec: 120,
+  isQuick: false,
 }

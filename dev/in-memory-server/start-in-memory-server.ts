@@ -78,7 +78,7 @@ export async function startInMemoryServer({
 
   let config: HubConfig = {
     nursery: NURSERY,
-    limits: { ...FREE_LIMITS, isMusicAllowed: false, maxNurseryCount: 1 },
+    limits: { ...FREE_LIMITS, maxNurseryCount: 1 },
     fadeSec: DEFAULT_FADE_SEC,
     goToSoundId: null,
     routines: [],

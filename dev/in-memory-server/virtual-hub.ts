@@ -26,7 +26,15 @@ export function createVirtualHub(getConfig: () => HubConfig, getNow: () => numbe
   function applyAction(action: CommandAction, origin: ActionOrigin): CommandAnswer {
     const { limits, fadeSec } = getConfig()
     const { getNextSoundId, getTitle: getSoundTitle } = bundledSoundLibrary
-    const context = { nowMs: getNow(), origin, limits, fadeSec, getNextSoundId, getSoundTitle }
+    const context = {
+      nowMs: getNow(),
+      origin,
+      limits,
+      fadeSec,
+      routineConfig: getConfig(),
+      getNextSoundId,
+      getSoundTitle,
+    }
     const errorCode = getCommandRefusal(playback, action, context)
     if (errorCode) return { errorCode }
     playback = reducePlayback(playback, action, context)

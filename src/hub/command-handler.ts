@@ -1,4 +1,5 @@
 import type { CommandAction, CommandEvent } from '@/api/generated/types.gen'
+import { EMPTY_ROUTINE_CONFIG, resolveRoutine } from '@/playback/resolve-routine'
 import type { CommandOutcome, HubStore } from '@/stores/hub-store'
 
 import type { CommandAnswer, HubSocket } from './hub-socket'
@@ -32,6 +33,12 @@ export function createCommandHandler({
     return engine.dispatch(action, 'remote')
   }
 
+  function findRequestedSoundId(action: CommandAction) {
+    if (action.type === 'play') return action.soundId
+    if (action.type !== 'startRoutine' && action.type !== 'startQuickTimer') return null
+    return resolveRoutine(action, store.getState().config ?? EMPTY_ROUTINE_CONFIG)?.soundId
+  }
+
   function applyOnce({ id, action }: CommandEvent, timeLeftMs: number) {
     const { commandOutcomes, config } = store.getState()
     if (config === null) return 'hubNotPaired'
@@ -54,9 +61,9 @@ export function createCommandHandler({
   }
 
   return async function handleCommand(command) {
-    const { action } = command
+    const soundId = findRequestedSoundId(command.action)
     // A lullaby can be played the moment it exists, before the Hub has fetched the new list.
-    if ('soundId' in action && action.soundId) await soundLibrary.prepareSound(action.soundId)
+    if (soundId) await soundLibrary.prepareSound(soundId)
     await hubSocket.refreshClock()
     const timeLeftMs = getTimeLeftMs(command.deadline)
     const errorCode = applyOnce(command, timeLeftMs)

@@ -5,6 +5,7 @@ import { getCommandRefusal, type PlaybackRefusal } from '@/playback/get-command-
 import type { PlaybackAction, PlaybackCommand, PlaybackContext } from '@/playback/playback-action'
 import { type ActionOrigin, FREE_LIMITS, isPlaybackActive } from '@/playback/playback-state'
 import { reducePlayback } from '@/playback/reduce-playback'
+import { EMPTY_ROUTINE_CONFIG } from '@/playback/resolve-routine'
 import type { NowPlaying } from '@/services/audio-session'
 import type { SoundSource } from '@/services/sound-player'
 import type { HubStore } from '@/stores/hub-store'
@@ -66,6 +67,7 @@ export function startPlaybackEngine(
       nowMs: clock.getNow(),
       limits: config?.limits ?? FREE_LIMITS,
       fadeSec: config?.fadeSec ?? playback.fadeSec,
+      routineConfig: config ?? EMPTY_ROUTINE_CONFIG,
       getNextSoundId: soundLibrary.getNextSoundId,
       getSoundTitle: soundLibrary.getTitle,
     }

@@ -1,4 +1,5 @@
 import type { ActionOrigin, PlaybackLimits } from './playback-state'
+import type { RoutineCommand, RoutineConfig } from './resolve-routine'
 
 /** What a person can ask for, on a Remote or on the Hub. */
 export type PlaybackCommand =
@@ -10,6 +11,7 @@ export type PlaybackCommand =
   | { type: 'addTime'; minutes: number }
   | { type: 'setVolume'; volume: number }
   | { type: 'setTimer'; timerMin: number | null; allNight: boolean }
+  | RoutineCommand
 
 /** What the Hub observes. */
 type PlaybackEvent =
@@ -23,6 +25,7 @@ export interface PlaybackContext {
   limits: PlaybackLimits
   /** The configured fade length. */
   fadeSec: number
+  routineConfig: RoutineConfig
   getNextSoundId(soundId: string): string
   /** Null for an unknown sound, such as one that was deleted while it plays. */
   getSoundTitle(soundId: string): string | null

@@ -24,6 +24,10 @@ export interface PlaybackState {
   /** The full length of the running or paused timer, added time included. */
   durationMs: number | null
   fadeSec: number
+  /** The routine that started this run. The run keeps its fade length. */
+  routineId: string | null
+  /** True when that routine's timer was above the plan's limit. */
+  isTimerShortened: boolean
   pausedBy: ActionOrigin | null
   /** True while the sound should be audible but the system withholds the audio. */
   isInterrupted: boolean
@@ -33,6 +37,7 @@ export interface PlaybackState {
 export interface PlaybackLimits {
   maxTimerMin: number
   isAllNightAllowed: boolean
+  isMusicAllowed: boolean
 }
 
 export const UNKNOWN_SOUND_TITLE = 'Sleep sound'
@@ -40,7 +45,11 @@ export const UNKNOWN_SOUND_TITLE = 'Sleep sound'
 const DEFAULT_TIMER_MIN = 30
 export const DEFAULT_FADE_SEC = 60
 
-export const FREE_LIMITS: PlaybackLimits = { maxTimerMin: 30, isAllNightAllowed: false }
+export const FREE_LIMITS: PlaybackLimits = {
+  maxTimerMin: 30,
+  isAllNightAllowed: false,
+  isMusicAllowed: false,
+}
 
 export const INITIAL_PLAYBACK: PlaybackState = {
   revision: 0,
@@ -55,6 +64,8 @@ export const INITIAL_PLAYBACK: PlaybackState = {
   remainingMs: null,
   durationMs: null,
   fadeSec: DEFAULT_FADE_SEC,
+  routineId: null,
+  isTimerShortened: false,
   pausedBy: null,
   isInterrupted: false,
   updatedAt: 0,

@@ -3,6 +3,7 @@ import { getRemainingMs } from './get-remaining-ms'
 import type { PlaybackAction, PlaybackContext } from './playback-action'
 import { FREE_LIMITS, INITIAL_PLAYBACK, type PlaybackState } from './playback-state'
 import { reducePlayback } from './reduce-playback'
+import { EMPTY_ROUTINE_CONFIG } from './resolve-routine'
 
 const MINUTE_MS = 60_000
 const TICK = { type: 'tick' } as const
@@ -15,7 +16,8 @@ function createContext(minute: number, overrides: Partial<PlaybackContext> = {})
   return {
     nowMs: minute * MINUTE_MS,
     origin: 'remote',
-    limits: { maxTimerMin: 180, isAllNightAllowed: true },
+    limits: { maxTimerMin: 180, isAllNightAllowed: true, isMusicAllowed: true },
+    routineConfig: EMPTY_ROUTINE_CONFIG,
     fadeSec: 60,
     getNextSoundId: (soundId) => `after-${soundId}`,
     getSoundTitle: () => null,

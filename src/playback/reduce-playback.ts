@@ -5,13 +5,21 @@ import { clamp } from '@/lib/clamp'
 
 import { getCommandRefusal } from './get-command-refusal'
 import { getRemainingMs } from './get-remaining-ms'
+import { isMusicSound } from './music-sound'
 import type { PlaybackAction, PlaybackContext } from './playback-action'
-import { isPlaybackActive, type PlaybackState, UNKNOWN_SOUND_TITLE } from './playback-state'
+import {
+  isPlaybackActive,
+  type PlaybackLimits,
+  type PlaybackState,
+  UNKNOWN_SOUND_TITLE,
+} from './playback-state'
+import { resolveRoutine, type RoutineCommand } from './resolve-routine'
 import {
   adoptFade,
   advanceTimer,
   applyLimits,
   getAddableMs,
+  limitTimer,
   restartTimer,
   setRemainingMs,
   stopPlayback,
@@ -32,9 +40,15 @@ export function reducePlayback(
 
 function applyContext(state: PlaybackState, context: PlaybackContext): PlaybackState {
   const { nowMs, fadeSec, limits } = context
-  const soundTitle = context.getSoundTitle(state.soundId) ?? state.soundTitle
-  const advanced = advanceTimer({ ...state, soundTitle }, nowMs)
-  return applyLimits(advanceTimer(adoptFade(advanced, fadeSec, nowMs), nowMs), limits)
+  const advanced = advanceTimer(adoptFade(advanceTimer(state, nowMs), fadeSec, nowMs), nowMs)
+  const limited = deselectLockedMusic(applyLimits(advanced, limits), limits)
+  return { ...limited, soundTitle: context.getSoundTitle(limited.soundId) ?? limited.soundTitle }
+}
+
+/** Music that is playing or paused when the plan lapses continues, but cannot start again. */
+function deselectLockedMusic(state: PlaybackState, limits: PlaybackLimits): PlaybackState {
+  const isLocked = state.status === 'idle' && !limits.isMusicAllowed && isMusicSound(state.soundId)
+  return isLocked ? selectSound(state, DEFAULT_SOUND_ID) : state
 }
 
 function applyAction(
@@ -59,6 +73,9 @@ function applyAction(
       return { ...state, volume: clamp(action.volume, 0, 1) }
     case 'setTimer':
       return setTimer(state, action.timerMin, context)
+    case 'startRoutine':
+    case 'startQuickTimer':
+      return startRoutine(state, action, context)
     case 'setInterrupted':
       return { ...state, isInterrupted: action.isInterrupted && isPlaybackActive(state) }
     case 'soundFailed':
@@ -86,6 +103,30 @@ function startPlayback(state: PlaybackState, { nowMs }: PlaybackContext): Playba
   return setRemainingMs(playing, state.remainingMs, nowMs)
 }
 
+/** Replaces whatever is playing or paused, with a full timer. */
+function startRoutine(
+  state: PlaybackState,
+  command: RoutineCommand,
+  context: PlaybackContext,
+): PlaybackState {
+  const resolved = resolveRoutine(command, context.routineConfig)
+  if (resolved === null) return state
+  const { routine, soundId } = resolved
+  const timerMin = limitTimer(resolved.timerMin, context.limits)
+  const started: PlaybackState = {
+    ...selectSound(state, soundId),
+    status: 'playing',
+    pausedBy: null,
+    volume: routine?.volume ?? state.volume,
+    timerMin,
+    allNight: timerMin === null,
+    fadeSec: routine?.fadeSec ?? context.fadeSec,
+    routineId: routine?.id ?? null,
+    isTimerShortened: timerMin !== resolved.timerMin,
+  }
+  return restartTimer(started, context.nowMs)
+}
+
 function pausePlayback(state: PlaybackState, { nowMs, origin }: PlaybackContext): PlaybackState {
   if (!isPlaybackActive(state)) return state
   const paused: PlaybackState = {
@@ -110,6 +151,6 @@ function setTimer(
   timerMin: number | null,
   { nowMs }: PlaybackContext,
 ): PlaybackState {
-  const chosen = { ...state, timerMin, allNight: timerMin === null }
+  const chosen = { ...state, timerMin, allNight: timerMin === null, isTimerShortened: false }
   return state.status === 'idle' ? chosen : restartTimer(chosen, nowMs)
 }

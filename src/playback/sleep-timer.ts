@@ -1,6 +1,7 @@
 import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants'
 
 import { getRemainingMs } from './get-remaining-ms'
+import { hasVolumeControl } from './music-sound'
 import { isPlaybackActive, type PlaybackLimits, type PlaybackState } from './playback-state'
 
 export function stopPlayback(state: PlaybackState): PlaybackState {
@@ -10,6 +11,8 @@ export function stopPlayback(state: PlaybackState): PlaybackState {
     endsAt: null,
     remainingMs: null,
     durationMs: null,
+    routineId: null,
+    isTimerShortened: false,
     pausedBy: null,
     isInterrupted: false,
   }
@@ -38,6 +41,10 @@ export function isTimerAllowed(
   return timerMin === null ? limits.isAllNightAllowed : timerMin <= limits.maxTimerMin
 }
 
+export function limitTimer(timerMin: number | null, limits: PlaybackLimits): number | null {
+  return isTimerAllowed({ timerMin }, limits) ? timerMin : limits.maxTimerMin
+}
+
 /** How much of `minutes` fits under the plan's limit. Zero when the timer is at or above it. */
 export function getAddableMs(remainingMs: number, minutes: number, limits: PlaybackLimits): number {
   const availableMs = limits.maxTimerMin * millisecondsInMinute - remainingMs
@@ -49,13 +56,14 @@ export function advanceTimer(state: PlaybackState, nowMs: number): PlaybackState
   if (!isPlaybackActive(state)) return state
   const remainingMs = getRemainingMs(state, nowMs) ?? Infinity
   if (remainingMs === 0) return stopPlayback(state)
-  const status = remainingMs <= state.fadeSec * millisecondsInSecond ? 'fading' : 'playing'
+  const isInsideFade = remainingMs <= state.fadeSec * millisecondsInSecond
+  const status = isInsideFade && hasVolumeControl(state.soundId) ? 'fading' : 'playing'
   return status === state.status ? state : { ...state, status }
 }
 
 /** Inside the old or the new fade the level would jump, so the change waits until outside both. */
 export function adoptFade(state: PlaybackState, fadeSec: number, nowMs: number): PlaybackState {
-  if (fadeSec === state.fadeSec) return state
+  if (fadeSec === state.fadeSec || state.routineId !== null) return state
   const remainingMs = getRemainingMs(state, nowMs) ?? Infinity
   const longerFadeMs = Math.max(fadeSec, state.fadeSec) * millisecondsInSecond
   return remainingMs < longerFadeMs ? state : { ...state, fadeSec }
