@@ -57,6 +57,7 @@ ROUTE_RULES = {
     "PUT /push/device-token": USERS,
     "POST /invites": (OWNER, {"nurseryId": "{nurseryId}", "code": "ABCDEFGH"}),
     "POST /invites/redeem": USERS,
+    "GET /join": PUBLIC,
     "GET /nurseries/{nurseryId}/routines": MEMBERS,
     "POST /nurseries/{nurseryId}/routines": MEMBERS,
     "PUT /nurseries/{nurseryId}/routines/{routineId}": MEMBERS,

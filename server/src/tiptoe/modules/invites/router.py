@@ -1,8 +1,10 @@
 from datetime import timedelta
+from importlib.resources import files
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Path
+from fastapi.responses import HTMLResponse
 
 from tiptoe.context import ContextDep
 from tiptoe.modules.auth.dependencies import UserIdDep
@@ -21,6 +23,8 @@ PROPOSALS_PER_USER = RateLimit("invite-proposals-per-user", 20, timedelta(hours=
 PROPOSALS_PER_ADDRESS = RateLimit("invite-proposals-per-address", 60, timedelta(hours=1))
 REDEMPTIONS_PER_USER = RateLimit("redemptions-per-user", 10, timedelta(minutes=10))
 REDEMPTIONS_PER_ADDRESS = RateLimit("redemptions-per-address", 30, timedelta(minutes=10))
+
+JOIN_PAGE = files("tiptoe.modules.invites").joinpath("join_page.html").read_bytes()
 
 router = APIRouter(tags=["invites"])
 
@@ -65,3 +69,9 @@ async def revoke_invite(
 ) -> None:
     async with context.database.begin() as db:
         await service.revoke_invite(db, access.nursery.id, invite_id)
+
+
+@router.get("/join", include_in_schema=False)
+async def get_join_page() -> HTMLResponse:
+    """The target of a shared link. Its script passes the code in the URL's fragment to the app."""
+    return HTMLResponse(JOIN_PAGE)
