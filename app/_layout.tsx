@@ -36,9 +36,14 @@ function RootStack() {
       <Stack.Protected guard={area === 'remote'} redirectTo={redirectTo}>
         <Stack.Screen name="nurseries" options={FIRST_SCREEN} />
         <Stack.Screen name="add-hub" options={{ title: 'Add Hub' }} />
+        <Stack.Screen name="account/index" options={{ title: 'Account' }} />
+        <Stack.Screen name="account/delete" options={{ title: 'Delete account' }} />
       </Stack.Protected>
       <Stack.Protected guard={area === 'hub'} redirectTo={redirectTo}>
         <Stack.Screen name="hub" options={FIRST_SCREEN} />
+      </Stack.Protected>
+      <Stack.Protected guard={area !== 'hub'} redirectTo={redirectTo}>
+        <Stack.Screen name="join" options={{ title: 'Join' }} />
       </Stack.Protected>
       <Stack.Screen name="+not-found" options={WITHOUT_HEADER} />
     </Stack>

@@ -7,6 +7,7 @@ import { previewCapturePermissions } from './stand-ins/capture-permissions'
 import { dialogs } from './stand-ins/dialogs'
 import { previewFileCache } from './stand-ins/file-cache'
 import { PreviewOutputPicker } from './stand-ins/PreviewOutputPicker'
+import { shareText } from './stand-ins/share-text'
 import { SheetPresenter } from './stand-ins/sheet-presenter'
 import { Switch } from './stand-ins/switch'
 import { TabNavigator } from './stand-ins/tab-navigator'
@@ -21,6 +22,7 @@ export function createPreviewServices(): Services {
       'http://localhost:8000',
     deviceKind: 'phone',
     dialogs,
+    shareText,
     SheetPresenter,
     Switch,
     TabNavigator,

@@ -18,6 +18,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     apiUrl: 'http://api.test',
     deviceKind: 'phone',
     dialogs: createFakeDialogs(),
+    shareText: jest.fn(async () => {}),
     SheetPresenter,
     Switch,
     TabNavigator: FakeTabNavigator,

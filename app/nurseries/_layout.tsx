@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router'
 
+import { useOpenPendingInvite } from '@/features/members/use-open-pending-invite'
 import { useRemoteConnection } from '@/remote/use-remote-connection'
 import { getStackOptions } from '@/theme/stack-options'
 import { useTheme } from '@/theme/use-theme'
@@ -9,5 +10,6 @@ export const unstable_settings = { anchor: 'index' }
 
 export default function NurseriesLayout() {
   useRemoteConnection()
+  useOpenPendingInvite()
   return <Stack screenOptions={{ ...getStackOptions(useTheme()), headerShown: false }} />
 }

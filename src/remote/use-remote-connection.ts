@@ -25,6 +25,8 @@ export function useRemoteConnection(): void {
       onNurseriesChanged: () => {
         void queryClient.invalidateQueries({ queryKey: listNurseriesQueryKey() })
         void queryClient.invalidateQueries({ queryKey: listSoundsQueryKey() })
+        void queryClient.invalidateQueries({ queryKey: [{ _id: 'listMembers' }] })
+        void queryClient.invalidateQueries({ queryKey: [{ _id: 'listInvites' }] })
       },
     })
   }, [apiUrl, queryClient, token])

@@ -8,6 +8,7 @@ import type { Dialogs } from './dialogs'
 import type { FileCache } from './file-cache'
 import type { KeyValueStorage } from './key-value-storage'
 import type { OutputPicker } from './output-picker'
+import type { ShareText } from './share-text'
 import type { SheetPresenterProps } from './sheet-presenter'
 import type { CreateSoundPlayer } from './sound-player'
 import type { TabNavigatorProps } from './tab-navigator'
@@ -20,6 +21,7 @@ export type Services = {
   apiUrl: string
   deviceKind: DeviceKind
   dialogs: Dialogs
+  shareText: ShareText
   SheetPresenter: ComponentType<SheetPresenterProps>
   Switch: ComponentType<SwitchProps>
   TabNavigator: ComponentType<TabNavigatorProps>

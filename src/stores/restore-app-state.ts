@@ -5,6 +5,7 @@ import { configureHttpClient } from '@/api/http-client'
 import { persistQueryCache } from '@/api/query-client'
 import type { Services } from '@/services/services'
 
+import { setPendingInvite, usePendingInviteStore } from './pending-invite-store'
 import { clearSession, type Session, useSessionStore } from './session-store'
 import { useSettingsStore } from './settings-store'
 import { restoreStore } from './store-persistence'
@@ -32,6 +33,7 @@ export async function restoreAppState(
   connectHttpClient(apiUrl)
   await Promise.all([
     restoreStore(useSessionStore, secureStorage),
+    restoreStore(usePendingInviteStore, secureStorage),
     restoreStore(useSettingsStore, storage),
   ])
 
@@ -41,6 +43,7 @@ export async function restoreAppState(
 
   const unsubscribe = useSessionStore.subscribe(({ session }, previous) => {
     if (getOwnerId(session) === getOwnerId(previous.session)) return
+    if (session?.kind !== 'user') setPendingInvite(null)
     // Cleared while still subscribed, so that the empty cache overwrites the stored one.
     queryClient.clear()
     persistence.stop()

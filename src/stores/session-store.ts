@@ -1,8 +1,8 @@
 import { create } from 'zustand'
 import { persist } from 'zustand/middleware'
 
-import { signOut } from '@/api/generated/sdk.gen'
-import type { HubSession, UserSession } from '@/api/generated/types.gen'
+import { signInDevice, signOut } from '@/api/generated/sdk.gen'
+import type { HubPlatform, HubSession, UserSession } from '@/api/generated/types.gen'
 
 import { createPersistOptions } from './store-persistence'
 
@@ -33,6 +33,12 @@ export function chooseRemoteRole(): void {
 export function startHubSession({ token, hubId }: HubSession): void {
   revokeCurrentToken()
   useSessionStore.setState({ session: { kind: 'hub', token, hubId } })
+}
+
+export async function signInAsHub(platform: HubPlatform): Promise<void> {
+  // Safe to retry: a device identity whose response was lost is never paired.
+  const { data } = await signInDevice({ body: { platform }, retry: 1, throwOnError: true })
+  startHubSession(data)
 }
 
 /** Forgets a session that the server has already ended. */

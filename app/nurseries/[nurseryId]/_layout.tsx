@@ -15,6 +15,8 @@ export default function NurseryLayout() {
       <Stack screenOptions={getStackOptions(theme)}>
         <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Nursery' }} />
         <Stack.Screen name="generate" options={{ title: 'New lullaby' }} />
+        <Stack.Screen name="members" options={{ title: 'Members' }} />
+        <Stack.Screen name="manage" options={{ title: 'Manage Nursery' }} />
         <Stack.Screen name="settings" options={{ title: 'Settings' }} />
       </Stack>
     </NurseryProvider>

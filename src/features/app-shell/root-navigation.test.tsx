@@ -23,6 +23,9 @@ const SCREEN_NAMES = [
   'role',
   'nurseries',
   'add-hub',
+  'account/index',
+  'account/delete',
+  'join',
   'hub',
   '+not-found',
 ]

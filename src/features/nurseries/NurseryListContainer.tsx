@@ -23,6 +23,8 @@ export function NurseryListContainer() {
       isRetrying={query.isFetching}
       renderCard={(nursery) => <NurseryCardContainer key={nursery.id} nursery={nursery} />}
       onRetry={() => void query.refetch()}
+      onJoin={() => router.push('/join')}
+      onOpenAccount={() => router.push('/account')}
       onAdd={() => router.push('/add-hub')}
       onLockedAdd={() => showPlanLimit('extraNursery', 'owner')}
     />

@@ -1,11 +1,13 @@
 import Lock from 'lucide-react-native/icons/lock'
 import Plus from 'lucide-react-native/icons/plus'
+import UserRound from 'lucide-react-native/icons/user-round'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
 import type { NurseryDetails } from '@/api/generated/types.gen'
 import { SoundArtwork } from '@/components/artwork/sound-artwork'
 import { Button } from '@/components/ui/button'
+import { IconButton } from '@/components/ui/icon-button'
 import { Screen } from '@/components/ui/screen'
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states'
 import { Text } from '@/components/ui/text'
@@ -22,6 +24,8 @@ export type NurseryListViewProps = {
   onRetry: () => void
   onAdd: () => void
   onLockedAdd: () => void
+  onJoin: () => void
+  onOpenAccount: () => void
 }
 
 export function NurseryListView(props: NurseryListViewProps) {
@@ -30,7 +34,15 @@ export function NurseryListView(props: NurseryListViewProps) {
     <Screen
       title="Nurseries"
       contentStyle={styles.content}
-      footer={nurseries && <AddNurseryButton {...props} nurseries={nurseries} />}
+      action={<IconButton label="Account" icon={UserRound} onPress={props.onOpenAccount} />}
+      footer={
+        nurseries && (
+          <>
+            <AddNurseryButton {...props} nurseries={nurseries} />
+            <Button label="Join with invite code" variant="plain" onPress={props.onJoin} />
+          </>
+        )
+      }
     >
       <NurseryListContent {...props} />
     </Screen>

@@ -36,6 +36,8 @@ function createListProps(
     onRetry: noop,
     onAdd: noop,
     onLockedAdd: noop,
+    onJoin: noop,
+    onOpenAccount: noop,
   }
 }
 

@@ -1,5 +1,7 @@
 import { router } from 'expo-router'
+import House from 'lucide-react-native/icons/house'
 import Settings from 'lucide-react-native/icons/settings'
+import Users from 'lucide-react-native/icons/users'
 
 import { useNursery } from '@/remote/nursery-context'
 import { useNurseryStatus } from '@/remote/use-nursery-control'
@@ -9,8 +11,15 @@ import { type MoreRow, MoreView } from './MoreView'
 export function MoreContainer() {
   const nursery = useNursery()
   const status = useNurseryStatus(nursery)
+  const isOwner = nursery.role === 'owner'
 
   const rows: MoreRow[] = [
+    {
+      title: 'Members',
+      subtitle: isOwner ? 'Invite a partner or caregiver' : 'You’re a caregiver here',
+      icon: Users,
+      onPress: () => router.push(`/nurseries/${nursery.id}/members`),
+    },
     {
       title: 'Settings',
       subtitle: 'Add-time step and fade length',
@@ -18,6 +27,14 @@ export function MoreContainer() {
       onPress: () => router.push(`/nurseries/${nursery.id}/settings`),
     },
   ]
+  if (isOwner) {
+    rows.push({
+      title: 'Manage Nursery',
+      subtitle: 'Rename it, replace its Hub or delete it',
+      icon: House,
+      onPress: () => router.push(`/nurseries/${nursery.id}/manage`),
+    })
+  }
 
   return <MoreView nurseryName={nursery.name} status={status} rows={rows} />
 }

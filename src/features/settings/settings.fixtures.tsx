@@ -1,4 +1,6 @@
+import House from 'lucide-react-native/icons/house'
 import Settings from 'lucide-react-native/icons/settings'
+import Users from 'lucide-react-native/icons/users'
 
 import { defineFixtures, noop } from '@/lib/fixtures'
 import {
@@ -14,7 +16,14 @@ const online = {
   nurseryName: SAMPLE_NURSERY.name,
   status: SAMPLE_STATUSES.playing,
   rows: [
+    { title: 'Members', subtitle: 'Invite a partner or caregiver', icon: Users, onPress: noop },
     { title: 'Settings', subtitle: 'Add-time step and fade length', icon: Settings, onPress: noop },
+    {
+      title: 'Manage Nursery',
+      subtitle: 'Rename it, replace its Hub or delete it',
+      icon: House,
+      onPress: noop,
+    },
   ],
 }
 

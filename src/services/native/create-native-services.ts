@@ -10,6 +10,7 @@ import { startCrashReporter } from './crash-reporter'
 import { dialogs } from './dialogs'
 import { fileCache } from './file-cache'
 import { secureStorage } from './secure-storage'
+import { shareText } from './share-text'
 import { SheetPresenter } from './sheet-presenter'
 import { createSoundPlayer } from './sound-player'
 import { SystemOutputPicker } from './SystemOutputPicker'
@@ -22,6 +23,7 @@ export function createNativeServices(): Services {
     apiUrl: process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:8000',
     deviceKind: deviceType === DeviceType.TABLET ? 'tablet' : 'phone',
     dialogs,
+    shareText,
     SheetPresenter,
     Switch,
     TabNavigator,

@@ -1,0 +1,5 @@
+import { DeleteAccountContainer } from '@/features/account/DeleteAccountContainer'
+
+export default function DeleteAccountRoute() {
+  return <DeleteAccountContainer />
+}

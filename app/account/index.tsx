@@ -1,0 +1,5 @@
+import { AccountContainer } from '@/features/account/AccountContainer'
+
+export default function AccountRoute() {
+  return <AccountContainer />
+}

@@ -1,0 +1,5 @@
+import { ManageNurseryContainer } from '@/features/members/ManageNurseryContainer'
+
+export default function ManageNurseryRoute() {
+  return <ManageNurseryContainer />
+}

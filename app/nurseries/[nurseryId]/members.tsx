@@ -1,0 +1,5 @@
+import { MembersContainer } from '@/features/members/MembersContainer'
+
+export default function MembersRoute() {
+  return <MembersContainer />
+}

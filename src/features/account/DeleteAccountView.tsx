@@ -1,0 +1,82 @@
+import CreditCard from 'lucide-react-native/icons/credit-card'
+import ExternalLink from 'lucide-react-native/icons/external-link'
+import House from 'lucide-react-native/icons/house'
+import Sparkles from 'lucide-react-native/icons/sparkles'
+import UserRound from 'lucide-react-native/icons/user-round'
+import { StyleSheet, View } from 'react-native'
+
+import { Button } from '@/components/ui/button'
+import { ListRow } from '@/components/ui/list-row'
+import { ListSection } from '@/components/ui/list-section'
+import { Screen } from '@/components/ui/screen'
+import { Text } from '@/components/ui/text'
+import { spacing } from '@/theme/tokens'
+
+type DeleteAccountViewProps = {
+  isDeleting: boolean
+  onManageSubscription: () => void
+  onDelete: () => void
+}
+
+export function DeleteAccountView({
+  isDeleting,
+  onManageSubscription,
+  onDelete,
+}: DeleteAccountViewProps) {
+  return (
+    <Screen
+      hasHeader
+      footer={
+        <Button
+          label="Delete my account"
+          variant="danger"
+          isPending={isDeleting}
+          onPress={onDelete}
+        />
+      }
+    >
+      <View style={styles.introduction}>
+        <Text variant="heading">This can’t be undone</Text>
+        <Text color="secondaryText">Everything below is deleted right away.</Text>
+      </View>
+      <ListSection footer="A sound that’s playing carries on until its timer ends or you pause it on the Hub.">
+        <ListRow
+          title="Your Nurseries"
+          subtitle="With their routines and Insights. Their Hubs and caregivers lose access."
+          icon={House}
+        />
+        <ListRow
+          title="Your lullabies and credits"
+          subtitle="Unused credits can’t be restored."
+          icon={Sparkles}
+        />
+        <ListRow
+          title="Your name and email"
+          subtitle="You also leave the Nurseries you joined."
+          icon={UserRound}
+        />
+      </ListSection>
+      <ListSection>
+        <ListRow
+          title="Subscribed? Cancel first"
+          subtitle="Deleting your account doesn’t stop Monthly. Only your app store can cancel it."
+          icon={CreditCard}
+        />
+        <Button
+          label="Manage subscription"
+          role="link"
+          icon={ExternalLink}
+          variant="secondary"
+          isCompact
+          onPress={onManageSubscription}
+          style={styles.subscriptionButton}
+        />
+      </ListSection>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.xs },
+  subscriptionButton: { marginBottom: spacing.md, marginHorizontal: spacing.md },
+})
