@@ -8,10 +8,12 @@ import { dialogs } from './stand-ins/dialogs'
 import { previewFileCache } from './stand-ins/file-cache'
 import { PreviewOutputPicker } from './stand-ins/PreviewOutputPicker'
 import { shareText } from './stand-ins/share-text'
+import { PreviewVideoView } from './stand-ins/PreviewVideoView'
 import { SheetPresenter } from './stand-ins/sheet-presenter'
 import { Switch } from './stand-ins/switch'
 import { TabNavigator } from './stand-ins/tab-navigator'
 import { createTabStorage } from './stand-ins/tab-storage'
+import { previewWebRtc } from './stand-ins/web-rtc'
 
 export function createPreviewServices(): Services {
   return {
@@ -35,6 +37,8 @@ export function createPreviewServices(): Services {
     OutputPicker: PreviewOutputPicker,
     battery: previewBattery,
     capturePermissions: previewCapturePermissions,
+    webRtc: previewWebRtc,
+    VideoView: PreviewVideoView,
     reportError: console.error,
     setNativeColorScheme(scheme) {
       document.documentElement.style.colorScheme = scheme === 'system' ? 'light dark' : scheme

@@ -12,6 +12,7 @@ import { createFakeFileCache } from './fakes/file-cache'
 import { createMemoryStorage } from './fakes/memory-storage'
 import { createFakeSoundPlayers } from './fakes/sound-players'
 import { FakeTabNavigator } from './fakes/tab-navigator'
+import { createFakeWebRtc } from './fakes/web-rtc'
 
 export function createTestServices(overrides: Partial<Services> = {}): Services {
   return {
@@ -30,6 +31,8 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     audioSession: createFakeAudioSession(),
     battery: createFakeBattery(),
     capturePermissions: createFakeCapturePermissions(),
+    webRtc: createFakeWebRtc(),
+    VideoView: () => null,
     reportError: jest.fn(),
     setNativeColorScheme: jest.fn(),
     ...overrides,

@@ -20,6 +20,7 @@ import { createFakeCapturePermissions } from './fakes/capture-permissions'
 import { createFakeClock } from './fakes/clock'
 import { createMemoryStorage } from './fakes/memory-storage'
 import { createFakeSoundPlayers } from './fakes/sound-players'
+import { createFakeWebRtc } from './fakes/web-rtc'
 
 const PAID_LIMITS: PlanLimits = {
   maxTimerMin: 180,
@@ -85,6 +86,7 @@ export async function startTestHub(
     audioSession,
     battery,
     capturePermissions: createFakeCapturePermissions(),
+    webRtc: createFakeWebRtc(),
     createSoundPlayer: speaker.createSoundPlayer,
     storage: createMemoryStorage(),
     soundLibrary: bundledSoundLibrary,

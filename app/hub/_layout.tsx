@@ -1,6 +1,9 @@
 import { Stack } from 'expo-router'
 
+import { startHubMonitor } from '@/features/monitor/hub-monitor'
 import { HubRuntimeProvider } from '@/hub/HubRuntimeProvider'
+
+const EXTENSIONS = [startHubMonitor]
 
 const SCREEN_OPTIONS = {
   headerShown: false,
@@ -10,7 +13,7 @@ const SCREEN_OPTIONS = {
 
 export default function HubLayout() {
   return (
-    <HubRuntimeProvider>
+    <HubRuntimeProvider extensions={EXTENSIONS}>
       <Stack screenOptions={SCREEN_OPTIONS} />
     </HubRuntimeProvider>
   )

@@ -17,6 +17,10 @@ export function getChromiumLaunchOptions(extraArguments: string[] = []): LaunchO
       '--disable-sync',
       // A phone plays audio without a preceding gesture.
       '--autoplay-policy=no-user-gesture-required',
+      '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream',
+      // Lets two pages connect on a machine without a network.
+      '--allow-loopback-in-peer-connection',
       ...extraArguments,
     ],
   }

@@ -13,6 +13,7 @@ export interface HubDependencies extends Pick<
   | 'createSoundPlayer'
   | 'reportError'
   | 'storage'
+  | 'webRtc'
 > {
   hubId: string
   clock: Clock

@@ -2,7 +2,15 @@ import type {
   CommandEvent,
   CommandRefusal,
   CommandSuccess,
+  ErrorResponse,
   HubConfig,
+  MonitorAnswer,
+  MonitorIce,
+  MonitorIceEvent,
+  MonitorLease,
+  MonitorOfferEvent,
+  MonitorRefusal,
+  MonitorRevocation,
   HubHeartbeat,
   PairRequestEvent,
   PlaybackState,
@@ -13,12 +21,22 @@ export type CommandAnswer = CommandSuccess | CommandRefusal
 
 type ServerToHubEvents = {
   'hub:config': (config: HubConfig) => void
+  'monitor:offer': (offer: MonitorOfferEvent) => void
+  'monitor:ice': (ice: MonitorIceEvent) => void
+  'monitor:revoke': (revocation: MonitorRevocation) => void
   'pair:request': (request: PairRequestEvent) => void
   command: (command: CommandEvent, acknowledge: (answer: CommandAnswer) => void) => void
 }
 
 type HubToServerEvents = {
   'hub:status': (heartbeat: HubHeartbeat) => void
+  'monitor:answer': (answer: MonitorAnswer) => void
+  'monitor:refusal': (refusal: MonitorRefusal) => void
+  'monitor:ice': (ice: MonitorIce) => void
+  'monitor:lease': (
+    lease: MonitorLease,
+    onAck: (ack?: MonitorLease | ErrorResponse) => void,
+  ) => void
   'playback:state': (playback: PlaybackState) => void
 }
 

@@ -12,6 +12,7 @@ import type { ShareText } from './share-text'
 import type { SheetPresenterProps } from './sheet-presenter'
 import type { CreateSoundPlayer } from './sound-player'
 import type { TabNavigatorProps } from './tab-navigator'
+import type { VideoViewProps, WebRtc } from './web-rtc'
 
 export type DeviceKind = 'phone' | 'tablet'
 
@@ -34,6 +35,8 @@ export type Services = {
   OutputPicker: OutputPicker
   battery: Battery
   capturePermissions: CapturePermissions
+  webRtc: WebRtc
+  VideoView: ComponentType<VideoViewProps>
   /** Sends a caught error to crash reporting. */
   reportError: (error: unknown) => void
   /** Sets the colours of what the system draws: alerts, sheets, the tab bar. */

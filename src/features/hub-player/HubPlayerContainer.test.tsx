@@ -239,9 +239,11 @@ describe('camera and mic', () => {
 })
 
 it('shows who is watching', async () => {
-  await renderHubPlayer({ monitorViewers: [{ name: 'Sam', isListening: false, isTalking: false }] })
+  await renderHubPlayer({
+    monitorViewers: [{ name: 'Grandparent', isListening: false, isTalking: false }],
+  })
 
-  expect(screen.getByText('Sam is watching')).toBeOnTheScreen()
+  expect(screen.getByText('Grandparent is watching')).toBeOnTheScreen()
 })
 
 it('asks to be plugged in while on battery', async () => {

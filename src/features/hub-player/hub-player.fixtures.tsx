@@ -69,8 +69,8 @@ export const hubPlayer = defineFixtures(HubPlayerView, {
   watched: {
     ...playing,
     viewers: [
-      { name: 'Sam', isListening: true, isTalking: false },
-      { name: 'Alex', isListening: false, isTalking: false },
+      { name: 'Parent', isListening: true, isTalking: false },
+      { name: 'Grandparent', isListening: false, isTalking: false },
     ],
   },
   dimmed: { ...playing, mode: 'dimmed' },

@@ -8,6 +8,7 @@ import {
 } from 'react-native-audio-api'
 
 import type { AudioSession, AudioUse } from '../audio-session'
+import { findBundledSoundAsset } from './bundled-sound-assets'
 
 type SessionOptions = Parameters<typeof AudioManager.setAudioSessionOptions>[0]
 
@@ -61,9 +62,15 @@ export function createAudioHolds(activate: () => Promise<void>): AudioHolds {
   // expo-audio deactivates the iOS session when its last started player is released, which would
   // stop the microphone at the end of a timer.
   function startKeeperPlayer() {
-    keeperPlayer = createAudioPlayer(null, { keepAudioSessionActive: true })
+    keeperPlayer ??= createAudioPlayer(findBundledSoundAsset('white-noise'), {
+      keepAudioSessionActive: true,
+      allowsExternalPlayback: false,
+    })
+    keeperPlayer.volume = 0
+    keeperPlayer.loop = true
     keeperPlayer.play()
-    keeperPlayer.pause()
+    // While it plays, iOS does not suspend a locked Remote whose monitor is reconnecting.
+    if (!isHeld('listening')) keeperPlayer.pause()
   }
 
   return {
@@ -78,6 +85,7 @@ export function createAudioHolds(activate: () => Promise<void>): AudioHolds {
         notification?.hide().catch(captureException)
         if (use === 'recording') applyCategory()
         if (holds.size > 0) return
+        keeperPlayer?.pause()
         keeperPlayer?.release()
         keeperPlayer = undefined
       }
@@ -87,7 +95,7 @@ export function createAudioHolds(activate: () => Promise<void>): AudioHolds {
         applyCategory()
         if (Platform.OS === 'ios') {
           await activate()
-          if (!keeperPlayer) startKeeperPlayer()
+          startKeeperPlayer()
         }
         if (!wasHeld) await notification?.show()
       } catch (error) {

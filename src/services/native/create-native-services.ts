@@ -15,6 +15,8 @@ import { SheetPresenter } from './sheet-presenter'
 import { createSoundPlayer } from './sound-player'
 import { SystemOutputPicker } from './SystemOutputPicker'
 import { TabNavigator } from './tab-navigator'
+import { VideoView } from './VideoView'
+import { webRtc } from './web-rtc'
 
 export function createNativeServices(): Services {
   return {
@@ -35,6 +37,8 @@ export function createNativeServices(): Services {
     OutputPicker: SystemOutputPicker,
     battery,
     capturePermissions,
+    webRtc,
+    VideoView,
     setNativeColorScheme: (scheme) =>
       Appearance.setColorScheme(scheme === 'system' ? 'auto' : scheme),
   }

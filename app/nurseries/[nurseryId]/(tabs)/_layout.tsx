@@ -1,6 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Moon from 'lucide-react-native/icons/moon'
 import Music from 'lucide-react-native/icons/music'
+import Video from 'lucide-react-native/icons/video'
 
 import { Tabs } from '@/components/ui/tabs'
 import type { Tab } from '@/services/tab-navigator'
@@ -14,6 +15,7 @@ const TABS: Tab[] = [
     sfSymbol: 'music.note',
     materialSymbol: 'music_note',
   },
+  { name: 'monitor', title: 'Monitor', icon: Video, sfSymbol: 'video', materialSymbol: 'videocam' },
   {
     name: 'more',
     title: 'More',

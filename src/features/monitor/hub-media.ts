@@ -1,0 +1,124 @@
+import { shallow } from 'zustand/vanilla/shallow'
+
+import type { HubDependencies } from '@/hub/hub-dependencies'
+import type { HubRuntime } from '@/hub/hub-runtime'
+import type { CameraFacing, Peer } from '@/services/web-rtc'
+
+import type { HubReport, ViewerRequest } from './control-messages'
+import {
+  createCameraSlot,
+  createMicrophoneSlot,
+  createSerialTask,
+  createSpeakerSlot,
+} from './media-slots'
+
+const DUCKING_GAIN = 0.3
+
+export interface HubViewer {
+  peerId: string
+  name: string
+  peer: Peer
+  /** Null until the connection is open. */
+  request: ViewerRequest | null
+  leaseEndMs: number
+}
+
+export interface HubMedia {
+  /** Brings the devices, the ducking and the Hub's screen in line with the viewers' requests. */
+  update(): void
+  setFacing(facing: CameraFacing): void
+}
+
+/** Camera and microphone are open only while a connected viewer asks for them. */
+export function createHubMedia(
+  viewers: ReadonlyMap<string, HubViewer>,
+  { store, setDuckingGain }: HubRuntime,
+  { audioSession, reportError, webRtc }: HubDependencies,
+): HubMedia {
+  const camera = createCameraSlot(webRtc)
+  const microphone = createMicrophoneSlot(webRtc, audioSession)
+  const speaker = createSpeakerSlot(audioSession)
+  let facing: CameraFacing = 'environment'
+  let isDucking = false
+
+  const getConnectedViewers = () => [...viewers.values()].filter(({ request }) => request)
+  const isRequested = (key: Exclude<keyof ViewerRequest, 'facing'>) =>
+    getConnectedViewers().some(({ request }) => request?.[key])
+
+  function getActivity({ request }: HubViewer) {
+    return {
+      isListening: request?.isListening === true && microphone.track !== null,
+      isTalking: request?.isTalking === true,
+    }
+  }
+
+  function publishActivity() {
+    const monitorViewers = getConnectedViewers().map((viewer) => ({
+      name: viewer.name,
+      ...getActivity(viewer),
+    }))
+    const previous = store.getState().monitorViewers
+    const isUnchanged =
+      previous.length === monitorViewers.length &&
+      previous.every((viewer, index) => shallow(viewer, monitorViewers[index]))
+    if (isUnchanged) return
+    store.setState({ monitorViewers })
+
+    const shouldDuck = monitorViewers.some(({ isListening, isTalking }) => isListening || isTalking)
+    if (shouldDuck !== isDucking) setDuckingGain(shouldDuck ? DUCKING_GAIN : 1)
+    isDucking = shouldDuck
+  }
+
+  function setMicrophoneUse(isMonitorUsingMicrophone: boolean) {
+    if (store.getState().isMonitorUsingMicrophone === isMonitorUsingMicrophone) return
+    store.setState({ isMonitorUsingMicrophone })
+  }
+
+  async function updateDevices() {
+    const { isCameraAvailable, isMicrophoneAvailable } = store.getState().device
+    const needsMicrophone = isMicrophoneAvailable && isRequested('isListening')
+    // Set first, so that cry detection knows the cause if it loses the microphone.
+    if (needsMicrophone && !microphone.hasFailed) setMicrophoneUse(true)
+    await Promise.all([
+      camera.update(isCameraAvailable && isRequested('isWatching') ? facing : null),
+      microphone.update(needsMicrophone ? 'on' : null),
+    ])
+    await speaker.update(isRequested('isTalking') ? 'playback' : null)
+    setMicrophoneUse(microphone.track !== null)
+    // A second viewer's phone may lie next to the talker's, and would feed the voice back.
+    if (microphone.track) microphone.track.enabled = !isRequested('isTalking')
+  }
+
+  async function updateViewer(viewer: HubViewer) {
+    const { peer, request } = viewer
+    const activity = getActivity(viewer)
+    peer.setIncomingAudioMuted(!activity.isTalking)
+    await peer.sendTrack('video', request?.isWatching ? camera.track : null)
+    await peer.sendTrack('audio', activity.isListening ? microphone.track : null)
+    const report: HubReport = {
+      ...activity,
+      isOtherViewerTalking: isRequested('isTalking') && !activity.isTalking,
+      facing,
+      hasCameraFailed: camera.hasFailed,
+      hasMicrophoneFailed: microphone.hasFailed,
+    }
+    peer.sendMessage(JSON.stringify(report))
+  }
+
+  const scheduleUpdate = createSerialTask(async () => {
+    await updateDevices()
+    publishActivity()
+    await Promise.all(getConnectedViewers().map(updateViewer))
+  }, reportError)
+
+  return {
+    update() {
+      // At once, so that a slow device cannot delay the volume's return.
+      publishActivity()
+      scheduleUpdate()
+    },
+    setFacing(nextFacing) {
+      facing = nextFacing
+    },
+  }
+}

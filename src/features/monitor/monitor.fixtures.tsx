@@ -1,0 +1,82 @@
+import { StyleSheet } from 'react-native'
+
+import { SoundArtwork } from '@/components/artwork/sound-artwork'
+import { defineFixtures, noop } from '@/lib/fixtures'
+import { createSampleStatus, SAMPLE_STATUSES } from '@/remote/nursery-status.samples'
+
+import type { HubReport } from './control-messages'
+import { MonitorView, type MonitorViewProps } from './MonitorView'
+import { INITIAL_MONITOR_STATE, type MonitorState } from './remote-monitor'
+import { SOUND_LEVEL_COUNT } from './watch-incoming-media'
+
+const REPORT: HubReport = {
+  isListening: false,
+  isTalking: false,
+  isOtherViewerTalking: false,
+  facing: 'environment',
+  hasCameraFailed: false,
+  hasMicrophoneFailed: false,
+}
+
+const LIVE = { report: REPORT, isVideoLive: true }
+const LISTENING = {
+  ...LIVE,
+  report: { ...REPORT, isListening: true },
+  isListenRequested: true,
+  isAudioLive: true,
+  soundLevels: Array.from({ length: SOUND_LEVEL_COUNT }, (_, index) =>
+    Math.abs(Math.sin(index * 1.7) * Math.sin(index / 6)),
+  ),
+}
+
+function createStatus(isCameraAvailable: boolean, isMicrophoneAvailable: boolean) {
+  return createSampleStatus({ hub: { isCameraAvailable, isMicrophoneAvailable } })
+}
+
+function createProps(
+  monitor: Partial<MonitorState>,
+  status = createStatus(true, true),
+): MonitorViewProps {
+  return {
+    status,
+    monitor: { ...INITIAL_MONITOR_STATE, ...monitor },
+    video: <SoundArtwork soundId="brahms-lullaby" style={StyleSheet.absoluteFill} />,
+    onListenChange: noop,
+    onTalkHoldChange: noop,
+    onSwitchCamera: noop,
+    onOpenSettings: noop,
+  }
+}
+
+export const monitor = defineFixtures(
+  MonitorView,
+  {
+    live: createProps(LIVE),
+    listening: createProps(LISTENING),
+    listenPending: createProps({ ...LIVE, isListenRequested: true, pendingFacing: 'user' }),
+    talking: createProps({
+      ...LISTENING,
+      isTalkHeld: true,
+      report: { ...LISTENING.report, isTalking: true },
+    }),
+    talkDenied: createProps({ ...LIVE, talkFailure: 'permissionDenied' }),
+    soundOnly: createProps({ ...LISTENING, isVideoLive: false }, createStatus(false, true)),
+    cameraOnly: createProps(LIVE, createStatus(true, false)),
+    captureDisabled: createProps({}, createStatus(false, false)),
+    connecting: createProps({}),
+    frozen: createProps({ report: REPORT }),
+    reconnecting: createProps({ failure: 'lost', isListenRequested: true }),
+    devicesBusy: createProps({
+      isListenRequested: true,
+      talkFailure: 'microphoneBusy',
+      report: { ...REPORT, hasCameraFailed: true, hasMicrophoneFailed: true },
+    }),
+    viewerLimit: createProps({ failure: 'viewerLimit' }),
+    noRoute: createProps({ failure: 'noRoute' }),
+    accessEnded: createProps({ failure: 'nurseryNotFound' }),
+    hubOffline: createProps({}, SAMPLE_STATUSES.hubOffline),
+    phoneOffline: createProps({}, SAMPLE_STATUSES.launchedOffline),
+    unpaired: createProps({}, SAMPLE_STATUSES.unpaired),
+  },
+  { tab: 'Monitor' },
+)

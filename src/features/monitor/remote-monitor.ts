@@ -1,0 +1,178 @@
+import { createStore, type StoreApi } from 'zustand'
+import { shallow } from 'zustand/vanilla/shallow'
+
+import type { Clock } from '@/hub/clock'
+import type { Services } from '@/services/services'
+import type { CameraFacing, Peer } from '@/services/web-rtc'
+
+import type { HubReport, ViewerRequest } from './control-messages'
+import { createMicrophoneSlot, createSerialTask, createSpeakerSlot } from './media-slots'
+import {
+  type ConnectionFailure,
+  openViewerConnection,
+  type ViewerSocket,
+} from './viewer-connection'
+import { type IncomingMedia, NO_INCOMING_MEDIA, watchIncomingMedia } from './watch-incoming-media'
+
+export interface MonitorState extends IncomingMedia {
+  isListenRequested: boolean
+  isTalkHeld: boolean
+  /** Why this phone's microphone did not open at the latest press. */
+  talkFailure: 'permissionDenied' | 'microphoneBusy' | null
+  /** The facing that was asked for and is not yet reported. */
+  pendingFacing: CameraFacing | null
+  /** Null while not connected. */
+  report: HubReport | null
+  videoTrack: MediaStreamTrack | null
+  /** The end of the latest attempt, until one succeeds. */
+  failure: ConnectionFailure | null
+}
+
+const DISCONNECTED = { ...NO_INCOMING_MEDIA, report: null, videoTrack: null, pendingFacing: null }
+
+export const INITIAL_MONITOR_STATE: MonitorState = {
+  ...DISCONNECTED,
+  isListenRequested: false,
+  isTalkHeld: false,
+  talkFailure: null,
+  failure: null,
+}
+
+export interface RemoteMonitor {
+  store: StoreApi<MonitorState>
+  /** The picture is sent only while it is visible. Listening continues without it. */
+  setVisible(isVisible: boolean): void
+  setListening(isListening: boolean): void
+  setTalkHeld(isTalkHeld: boolean): void
+  switchCamera(): void
+  /** Ends picture and sound. */
+  stop(): void
+}
+
+interface RemoteMonitorDependencies extends Pick<
+  Services,
+  'audioSession' | 'capturePermissions' | 'reportError' | 'webRtc'
+> {
+  nurseryId: string
+  clock: Clock
+  /** The server identifies a viewer by its socket, so closing that socket frees the Hub's slot. */
+  openViewerSocket(): ViewerSocket
+}
+
+/** The Remote's side of the monitor. It is connected only while visible or listening. */
+export function createRemoteMonitor(dependencies: RemoteMonitorDependencies): RemoteMonitor {
+  const { audioSession, capturePermissions, clock, reportError, webRtc } = dependencies
+  const store = createStore<MonitorState>(() => INITIAL_MONITOR_STATE)
+  const microphone = createMicrophoneSlot(webRtc, audioSession)
+  const speaker = createSpeakerSlot(audioSession)
+  let isVisible = false
+  let peer: Peer | null = null
+  let closeConnection: (() => void) | null = null
+  let stopWatching: (() => void) | null = null
+
+  function setState(changes: Partial<MonitorState>) {
+    const state = store.getState()
+    if (!shallow(state, { ...state, ...changes })) store.setState(changes)
+  }
+
+  async function updateMicrophone() {
+    if (store.getState().isTalkHeld && !microphone.track) {
+      const isGranted =
+        (await capturePermissions.isGranted('microphone')) ||
+        (await capturePermissions.request('microphone'))
+      if (!isGranted) setState({ isTalkHeld: false, talkFailure: 'permissionDenied' })
+    }
+    await microphone.update(store.getState().isTalkHeld ? 'on' : null)
+    if (microphone.hasFailed) setState({ isTalkHeld: false, talkFailure: 'microphoneBusy' })
+  }
+
+  const scheduleMediaUpdate = createSerialTask(async () => {
+    await speaker.update(store.getState().isListenRequested ? 'listening' : null)
+    await updateMicrophone()
+    await peer?.sendTrack('audio', microphone.track)
+    const { isListenRequested, isTalkHeld, pendingFacing } = store.getState()
+    const request: ViewerRequest = {
+      isWatching: isVisible,
+      isListening: isListenRequested,
+      isTalking: isTalkHeld && microphone.track !== null,
+      facing: pendingFacing ?? undefined,
+    }
+    peer?.setIncomingAudioMuted(!isListenRequested || isTalkHeld || microphone.track !== null)
+    peer?.sendMessage(JSON.stringify(request))
+  }, reportError)
+
+  function handleReport(message: string) {
+    const report: HubReport = JSON.parse(message)
+    if (report.facing === store.getState().pendingFacing) setState({ pendingFacing: null })
+    setState({ report, failure: null })
+  }
+
+  function handleFailure(failure: ConnectionFailure) {
+    peer = null
+    setState({ ...DISCONNECTED, failure })
+    update({
+      isTalkHeld: false,
+      ...(failure === 'nurseryNotFound' && { isListenRequested: false }),
+    })
+  }
+
+  function updateConnection() {
+    if (isVisible || store.getState().isListenRequested) {
+      closeConnection ??= openViewerConnection({
+        ...dependencies,
+        viewerSocket: dependencies.openViewerSocket(),
+        onOpen(openPeer) {
+          peer = openPeer
+          update({ videoTrack: peer.getIncomingVideo() })
+        },
+        onMessage: handleReport,
+        onFailure: handleFailure,
+      })
+    } else {
+      closeConnection?.()
+      closeConnection = peer = null
+      setState(INITIAL_MONITOR_STATE)
+    }
+  }
+
+  function updateWatcher() {
+    if (peer && isVisible) {
+      stopWatching ??= watchIncomingMedia(peer, clock, setState)
+    } else {
+      stopWatching?.()
+      stopWatching = null
+      setState(NO_INCOMING_MEDIA)
+    }
+  }
+
+  function update(changes: Partial<MonitorState>) {
+    setState(changes)
+    const { isListenRequested, isTalkHeld } = store.getState()
+    // At once, so that the Hub's sound is silent before this phone's microphone opens.
+    if (isTalkHeld || !isListenRequested) peer?.setIncomingAudioMuted(true)
+    updateConnection()
+    updateWatcher()
+    scheduleMediaUpdate()
+  }
+
+  return {
+    store,
+    setVisible(isNowVisible) {
+      isVisible = isNowVisible
+      update({ isTalkHeld: false })
+    },
+    setListening: (isListenRequested) => update({ isListenRequested }),
+    setTalkHeld(isTalkHeld) {
+      if (isTalkHeld && peer) update({ isTalkHeld, talkFailure: null })
+      else update({ isTalkHeld: false })
+    },
+    switchCamera() {
+      const { report } = store.getState()
+      if (report) update({ pendingFacing: report.facing === 'user' ? 'environment' : 'user' })
+    },
+    stop() {
+      isVisible = false
+      update({ isListenRequested: false })
+    },
+  }
+}
