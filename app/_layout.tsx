@@ -2,6 +2,7 @@ import { Stack } from 'expo-router'
 
 import { FIRST_ROUTE_NAMES, useAppArea } from '@/features/app-shell/app-area'
 import { AppProviders } from '@/features/app-shell/AppProviders'
+import { usePurchaseRecovery } from '@/features/billing/use-purchase-recovery'
 import { getStackOptions } from '@/theme/stack-options'
 import { useTheme } from '@/theme/use-theme'
 
@@ -21,6 +22,7 @@ export default function RootLayout() {
 function RootStack() {
   const area = useAppArea()
   const redirectTo = FIRST_ROUTE_NAMES[area]
+  usePurchaseRecovery()
 
   return (
     <Stack screenOptions={getStackOptions(useTheme())}>
@@ -36,6 +38,8 @@ function RootStack() {
       <Stack.Protected guard={area === 'remote'} redirectTo={redirectTo}>
         <Stack.Screen name="nurseries" options={FIRST_SCREEN} />
         <Stack.Screen name="add-hub" options={{ title: 'Add Hub' }} />
+        <Stack.Screen name="store/index" options={{ title: 'Tiptoe Plus' }} />
+        <Stack.Screen name="store/credits" options={{ title: 'Credit packs' }} />
         <Stack.Screen name="account/index" options={{ title: 'Account' }} />
         <Stack.Screen name="account/delete" options={{ title: 'Delete account' }} />
       </Stack.Protected>

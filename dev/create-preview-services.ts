@@ -1,14 +1,16 @@
 import { createSoundPlayer } from '@/services/native/sound-player'
 import type { Services } from '@/services/services'
 
+import { createFakePlatformSignIn } from '../test/fakes/platform-sign-in'
 import { createPreviewAudioSession } from './stand-ins/audio-session'
 import { previewBattery } from './stand-ins/battery'
+import { createPreviewBilling } from './stand-ins/billing'
 import { previewCapturePermissions } from './stand-ins/capture-permissions'
 import { dialogs } from './stand-ins/dialogs'
 import { previewFileCache } from './stand-ins/file-cache'
 import { PreviewOutputPicker } from './stand-ins/PreviewOutputPicker'
-import { shareText } from './stand-ins/share-text'
 import { PreviewVideoView } from './stand-ins/PreviewVideoView'
+import { shareText } from './stand-ins/share-text'
 import { SheetPresenter } from './stand-ins/sheet-presenter'
 import { Switch } from './stand-ins/switch'
 import { TabNavigator } from './stand-ins/tab-navigator'
@@ -36,6 +38,9 @@ export function createPreviewServices(): Services {
     audioSession: createPreviewAudioSession(),
     OutputPicker: PreviewOutputPicker,
     battery: previewBattery,
+    billing: createPreviewBilling(),
+    legalUrls: { terms: 'https://example.com/terms', privacy: 'https://example.com/privacy' },
+    platformSignIn: createFakePlatformSignIn(),
     capturePermissions: previewCapturePermissions,
     webRtc: previewWebRtc,
     VideoView: PreviewVideoView,

@@ -5,11 +5,13 @@ import type { Services } from '@/services/services'
 import { SheetPresenter } from '../dev/stand-ins/sheet-presenter'
 import { createFakeAudioSession } from './fakes/audio-session'
 import { createFakeBattery } from './fakes/battery'
+import { createFakeBilling } from './fakes/billing'
 import { createFakeCapturePermissions } from './fakes/capture-permissions'
 import { createFakeDialogs } from './fakes/dialogs'
 import { FakeOutputPicker } from './fakes/FakeOutputPicker'
 import { createFakeFileCache } from './fakes/file-cache'
 import { createMemoryStorage } from './fakes/memory-storage'
+import { createFakePlatformSignIn } from './fakes/platform-sign-in'
 import { createFakeSoundPlayers } from './fakes/sound-players'
 import { FakeTabNavigator } from './fakes/tab-navigator'
 import { createFakeWebRtc } from './fakes/web-rtc'
@@ -30,6 +32,9 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     createSoundPlayer: createFakeSoundPlayers().createSoundPlayer,
     audioSession: createFakeAudioSession(),
     battery: createFakeBattery(),
+    billing: createFakeBilling(),
+    legalUrls: { terms: 'https://example.com/terms', privacy: 'https://example.com/privacy' },
+    platformSignIn: createFakePlatformSignIn(),
     capturePermissions: createFakeCapturePermissions(),
     webRtc: createFakeWebRtc(),
     VideoView: () => null,

@@ -1,6 +1,8 @@
 import type { AudioSessionEvent } from '@/services/audio-session'
 import type { BatteryStatus } from '@/services/battery'
 
+import type { FakeBilling } from '../../test/fakes/billing'
+
 /**
  * What a test or the browser console can simulate, for example:
  * `dispatchEvent(new CustomEvent('tiptoe:audio', { detail: { type: 'interruptionBegan' } }))`
@@ -8,6 +10,8 @@ import type { BatteryStatus } from '@/services/battery'
 type DeviceEvents = {
   'tiptoe:audio': AudioSessionEvent
   'tiptoe:battery': BatteryStatus
+  /** How the following purchases end. `purchased` also approves the pending ones. */
+  'tiptoe:billing': Pick<FakeBilling, 'outcome'>
 }
 
 export function dispatchDeviceEvent<Name extends keyof DeviceEvents>(

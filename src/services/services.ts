@@ -3,11 +3,13 @@ import type { SwitchProps } from 'react-native'
 
 import type { AudioSession } from './audio-session'
 import type { Battery } from './battery'
+import type { Billing } from './billing'
 import type { CapturePermissions } from './capture-permissions'
 import type { Dialogs } from './dialogs'
 import type { FileCache } from './file-cache'
 import type { KeyValueStorage } from './key-value-storage'
 import type { OutputPicker } from './output-picker'
+import type { PlatformSignIn } from './platform-sign-in'
 import type { ShareText } from './share-text'
 import type { SheetPresenterProps } from './sheet-presenter'
 import type { CreateSoundPlayer } from './sound-player'
@@ -15,6 +17,9 @@ import type { TabNavigatorProps } from './tab-navigator'
 import type { VideoViewProps, WebRtc } from './web-rtc'
 
 export type DeviceKind = 'phone' | 'tablet'
+
+/** Addresses of the operator's terms of use and privacy policy. */
+export type LegalUrls = { terms: string | undefined; privacy: string | undefined }
 
 /** Everything the app needs from the device. An entry point hands in the implementations. */
 export type Services = {
@@ -34,6 +39,10 @@ export type Services = {
   audioSession: AudioSession
   OutputPicker: OutputPicker
   battery: Battery
+  billing: Billing
+  legalUrls: LegalUrls
+  /** Null when this build offers no platform sign-in. */
+  platformSignIn: PlatformSignIn | null
   capturePermissions: CapturePermissions
   webRtc: WebRtc
   VideoView: ComponentType<VideoViewProps>

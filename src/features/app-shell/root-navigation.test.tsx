@@ -23,6 +23,8 @@ const SCREEN_NAMES = [
   'role',
   'nurseries',
   'add-hub',
+  'store/index',
+  'store/credits',
   'account/index',
   'account/delete',
   'join',

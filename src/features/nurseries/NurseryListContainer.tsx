@@ -26,7 +26,7 @@ export function NurseryListContainer() {
       onJoin={() => router.push('/join')}
       onOpenAccount={() => router.push('/account')}
       onAdd={() => router.push('/add-hub')}
-      onLockedAdd={() => showPlanLimit('extraNursery', 'owner')}
+      onLockedAdd={() => showPlanLimit('extraNursery', 'owner', () => router.push('/add-hub'))}
     />
   )
 }

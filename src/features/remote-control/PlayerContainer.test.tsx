@@ -75,13 +75,13 @@ it('sets All Night on a paid plan', async () => {
   await expectSentAction({ type: 'setTimer', timerMin: null, allNight: true })
 })
 
-it('explains a padlock and sends nothing', async () => {
-  await renderInNursery(<PlayerContainer />)
+it('tells a caregiver to ask the owner about a padlock, and sends nothing', async () => {
+  await renderInNursery(<PlayerContainer />, { nursery: { ...SAMPLE_NURSERY, role: 'caregiver' } })
   await pressButton(/^Sleep timer/)
 
   await fireEvent.press(screen.getByRole('radio', { name: '60 min, locked' }))
 
-  expect(useToastStore.getState().toast?.message).toMatch(/Tiptoe Plus/)
+  expect(useToastStore.getState().toast?.message).toMatch(/Tiptoe Plus. Ask the Nursery’s owner/)
   expect(requests).toEqual([])
 })
 

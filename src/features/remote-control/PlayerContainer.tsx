@@ -21,9 +21,10 @@ export function PlayerContainer() {
 
   function selectTimer({ timerMin, isLocked }: TimerOption) {
     const allNight = timerMin === null
+    const setTimer = () => control.onCommand({ type: 'setTimer', timerMin, allNight })
     setIsTimerOpen(false)
-    if (isLocked) showPlanLimit(allNight ? 'allNight' : 'longTimer', nursery.role)
-    else control.onCommand({ type: 'setTimer', timerMin, allNight })
+    if (isLocked) showPlanLimit(allNight ? 'allNight' : 'longTimer', nursery.role, setTimer)
+    else setTimer()
   }
 
   function stopSound() {

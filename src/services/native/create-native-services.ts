@@ -5,10 +5,12 @@ import { Appearance, Switch } from 'react-native'
 import type { Services } from '../services'
 import { createAudioSession } from './audio-session'
 import { battery } from './battery'
+import { createBilling } from './billing'
 import { capturePermissions } from './capture-permissions'
 import { startCrashReporter } from './crash-reporter'
 import { dialogs } from './dialogs'
 import { fileCache } from './file-cache'
+import { createPlatformSignIn } from './platform-sign-in'
 import { secureStorage } from './secure-storage'
 import { shareText } from './share-text'
 import { SheetPresenter } from './sheet-presenter'
@@ -36,6 +38,12 @@ export function createNativeServices(): Services {
     audioSession: createAudioSession(),
     OutputPicker: SystemOutputPicker,
     battery,
+    billing: createBilling(),
+    legalUrls: {
+      terms: process.env.EXPO_PUBLIC_TERMS_URL,
+      privacy: process.env.EXPO_PUBLIC_PRIVACY_URL,
+    },
+    platformSignIn: createPlatformSignIn(process.env.EXPO_PUBLIC_GOOGLE_CLIENT_ID),
     capturePermissions,
     webRtc,
     VideoView,

@@ -1,0 +1,1 @@
+export { CreditPacksContainer as default } from '@/features/billing/CreditPacksContainer'
