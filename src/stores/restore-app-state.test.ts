@@ -12,6 +12,7 @@ import { HUB_SESSION, NURSERY, USER_SESSION } from '../../test/api-samples'
 import { createTestServices } from '../../test/create-test-services'
 import { createMemoryStorage } from '../../test/fakes/memory-storage'
 import { createEmptyResponse, createErrorResponse, stubApi } from '../../test/stub-api'
+import { setPendingInvite, usePendingInviteStore } from './pending-invite-store'
 import { restoreAppState } from './restore-app-state'
 import {
   chooseRemoteRole,
@@ -148,6 +149,28 @@ describe('restoreAppState', () => {
 })
 
 describe('endSession', () => {
+  it('forgets an invite link that was not opened in Join', async () => {
+    await launchApp()
+    setPendingInvite('ABCDEFGH')
+    startUserSession(USER_SESSION)
+    stubApi({})
+
+    endSession()
+
+    expect(usePendingInviteStore.getState().code).toBeNull()
+  })
+
+  it("forgets the account's Quick Timer choices", async () => {
+    await launchApp()
+    startUserSession(USER_SESSION)
+    await useSettingsStore.getState().setQuickRoutineId(NURSERY.id, 'routine-1')
+    stubApi({})
+
+    endSession()
+
+    expect(await services.storage.getItem('settings')).not.toContain(NURSERY.id)
+  })
+
   it('revokes the token on the server', async () => {
     await launchApp()
     startUserSession(USER_SESSION)

@@ -44,6 +44,7 @@ export async function restoreAppState(
   const unsubscribe = useSessionStore.subscribe(({ session }, previous) => {
     if (getOwnerId(session) === getOwnerId(previous.session)) return
     if (session?.kind !== 'user') setPendingInvite(null)
+    useSettingsStore.setState({ quickRoutineIds: {} })
     // Cleared while still subscribed, so that the empty cache overwrites the stored one.
     queryClient.clear()
     persistence.stop()

@@ -12,20 +12,23 @@ export type NameSheetProps = {
   subtitle: string
   savedName: string
   isSaving: boolean
-  /** The failure of the latest save. */
-  error: Error | null
+  /** The failure of the latest save, or null. */
+  error: unknown
   onSave: (name: string) => void
   onClose: () => void
 }
 
-/** Keeps an unsaved name while it is closed. Only the server can count emoji as one character. */
+/** The server checks the length, since it can count an emoji as one character. */
+function getNameErrorMessage(error: unknown): string {
+  const isInvalid = getErrorCode(error) === 'invalidRequest'
+  return isInvalid ? 'Use a name of 1 to 30 characters.' : getErrorMessage(error)
+}
+
+/** Keeps an unsaved name while it is closed, until `savedName` changes. */
 export function NameSheet({ savedName, isSaving, error, onSave, ...sheetProps }: NameSheetProps) {
-  const [draft, setDraft] = useState<string | null>(null)
-  const name = draft ?? savedName
-  const errorMessage =
-    getErrorCode(error) === 'invalidRequest'
-      ? 'Use a name of 1 to 30 characters.'
-      : error && getErrorMessage(error)
+  const [draft, setDraft] = useState({ savedName, name: savedName })
+  if (draft.savedName !== savedName) setDraft({ savedName, name: savedName })
+  const { name } = draft
 
   return (
     <Sheet {...sheetProps} isPadded>
@@ -34,9 +37,9 @@ export function NameSheet({ savedName, isSaving, error, onSave, ...sheetProps }:
         autoComplete="off"
         autoFocus
         enterKeyHint="done"
-        error={errorMessage}
+        error={error ? getNameErrorMessage(error) : null}
         hint="Up to 30 characters."
-        onChangeText={setDraft}
+        onChangeText={(text) => setDraft({ savedName, name: text })}
         onSubmitEditing={() => onSave(name)}
         readOnly={isSaving}
         value={name}
