@@ -2,12 +2,14 @@ import { createSoundPlayer } from '@/services/native/sound-player'
 import type { Services } from '@/services/services'
 
 import { createFakePlatformSignIn } from '../test/fakes/platform-sign-in'
+import { createPreviewAlertNotifications } from './stand-ins/alert-notifications'
 import { createPreviewAudioSession } from './stand-ins/audio-session'
 import { previewBattery } from './stand-ins/battery'
 import { createPreviewBilling } from './stand-ins/billing'
 import { previewCapturePermissions } from './stand-ins/capture-permissions'
 import { dialogs } from './stand-ins/dialogs'
 import { previewFileCache } from './stand-ins/file-cache'
+import { previewMicrophone } from './stand-ins/microphone'
 import { PreviewOutputPicker } from './stand-ins/PreviewOutputPicker'
 import { PreviewVideoView } from './stand-ins/PreviewVideoView'
 import { shareText } from './stand-ins/share-text'
@@ -42,6 +44,8 @@ export function createPreviewServices(): Services {
     legalUrls: { terms: 'https://example.com/terms', privacy: 'https://example.com/privacy' },
     platformSignIn: createFakePlatformSignIn(),
     capturePermissions: previewCapturePermissions,
+    microphone: previewMicrophone,
+    alertNotifications: createPreviewAlertNotifications(),
     webRtc: previewWebRtc,
     VideoView: PreviewVideoView,
     reportError: console.error,

@@ -23,6 +23,9 @@ export const NURSERY: NurseryDetails = {
   role: 'owner',
   fadeSec: 60,
   goToSoundId: null,
+  cryAlertsEnabled: false,
+  crySensitivity: 'med',
+  insightsEnabled: false,
   hasHub: true,
   limits: { maxTimerMin: 30, isAllNightAllowed: false, isMusicAllowed: false, maxNurseryCount: 1 },
 }

@@ -3,6 +3,7 @@ import { Switch } from 'react-native'
 import type { Services } from '@/services/services'
 
 import { SheetPresenter } from '../dev/stand-ins/sheet-presenter'
+import { createFakeAlertNotifications } from './fakes/alert-notifications'
 import { createFakeAudioSession } from './fakes/audio-session'
 import { createFakeBattery } from './fakes/battery'
 import { createFakeBilling } from './fakes/billing'
@@ -11,6 +12,7 @@ import { createFakeDialogs } from './fakes/dialogs'
 import { FakeOutputPicker } from './fakes/FakeOutputPicker'
 import { createFakeFileCache } from './fakes/file-cache'
 import { createMemoryStorage } from './fakes/memory-storage'
+import { createFakeMicrophone } from './fakes/microphone'
 import { createFakePlatformSignIn } from './fakes/platform-sign-in'
 import { createFakeSoundPlayers } from './fakes/sound-players'
 import { FakeTabNavigator } from './fakes/tab-navigator'
@@ -36,6 +38,8 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     legalUrls: { terms: 'https://example.com/terms', privacy: 'https://example.com/privacy' },
     platformSignIn: createFakePlatformSignIn(),
     capturePermissions: createFakeCapturePermissions(),
+    microphone: createFakeMicrophone(),
+    alertNotifications: createFakeAlertNotifications(),
     webRtc: createFakeWebRtc(),
     VideoView: () => null,
     reportError: jest.fn(),

@@ -19,6 +19,7 @@ import { createFakeBattery } from './fakes/battery'
 import { createFakeCapturePermissions } from './fakes/capture-permissions'
 import { createFakeClock } from './fakes/clock'
 import { createMemoryStorage } from './fakes/memory-storage'
+import { createFakeMicrophone } from './fakes/microphone'
 import { createFakeSoundPlayers } from './fakes/sound-players'
 import { createFakeWebRtc } from './fakes/web-rtc'
 
@@ -86,6 +87,7 @@ export async function startTestHub(
     audioSession,
     battery,
     capturePermissions: createFakeCapturePermissions(),
+    microphone: createFakeMicrophone(),
     webRtc: createFakeWebRtc(),
     createSoundPlayer: speaker.createSoundPlayer,
     storage: createMemoryStorage(),

@@ -1,9 +1,11 @@
 import { Stack } from 'expo-router'
 
+import { detectCries } from '@/features/cry-detection/detect-cries'
+import { recordInsights } from '@/features/insights/record-insights'
 import { startHubMonitor } from '@/features/monitor/hub-monitor'
 import { HubRuntimeProvider } from '@/hub/HubRuntimeProvider'
 
-const EXTENSIONS = [startHubMonitor]
+const EXTENSIONS = [detectCries, recordInsights, startHubMonitor]
 
 const SCREEN_OPTIONS = {
   headerShown: false,

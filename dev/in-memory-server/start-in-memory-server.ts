@@ -82,6 +82,9 @@ export async function startInMemoryServer({
     fadeSec: DEFAULT_FADE_SEC,
     goToSoundId: null,
     routines: [],
+    cryAlertsEnabled: false,
+    crySensitivity: 'med',
+    insightsEnabled: false,
   }
   let hub: HubStatus = { ...INITIAL_HUB, lastSeenAt: getServerTime() }
   let playback = virtualHub.getPlayback()
@@ -106,8 +109,8 @@ export async function startInMemoryServer({
   const io = new Server(httpServer, { transports: ['websocket'], serveClient: false })
 
   function getNurseryDetails(): NurseryDetails {
-    const { nursery, limits, fadeSec, goToSoundId } = config
-    return { ...NURSERY, role: 'owner', hasHub: nursery !== null, limits, fadeSec, goToSoundId }
+    const { nursery, routines: _routines, ...settings } = config
+    return { ...NURSERY, ...settings, role: 'owner', hasHub: nursery !== null }
   }
 
   function updateConfig(changes: Partial<HubConfig>) {

@@ -11,6 +11,7 @@ export interface HubDependencies extends Pick<
   | 'battery'
   | 'capturePermissions'
   | 'createSoundPlayer'
+  | 'microphone'
   | 'reportError'
   | 'storage'
   | 'webRtc'

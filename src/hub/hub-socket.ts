@@ -2,8 +2,12 @@ import type {
   CommandEvent,
   CommandRefusal,
   CommandSuccess,
+  CryDetection,
+  ErrorResponse,
   ErrorResponse,
   HubConfig,
+  HubHeartbeat,
+  InsightBatch,
   MonitorAnswer,
   MonitorIce,
   MonitorIceEvent,
@@ -11,7 +15,6 @@ import type {
   MonitorOfferEvent,
   MonitorRefusal,
   MonitorRevocation,
-  HubHeartbeat,
   PairRequestEvent,
   PlaybackState,
 } from '@/api/generated/types.gen'
@@ -38,6 +41,8 @@ type HubToServerEvents = {
     onAck: (ack?: MonitorLease | ErrorResponse) => void,
   ) => void
   'playback:state': (playback: PlaybackState) => void
+  'cry:detected': (detection: CryDetection) => void
+  'insights:upload': (batch: InsightBatch, acknowledge: (refusal?: ErrorResponse) => void) => void
 }
 
 export type HubSocket = SocketConnection<ServerToHubEvents, HubToServerEvents>

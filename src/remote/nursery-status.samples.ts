@@ -14,6 +14,9 @@ export const SAMPLE_NURSERY: NurseryDetails = {
   role: 'owner',
   fadeSec: 60,
   goToSoundId: null,
+  cryAlertsEnabled: false,
+  crySensitivity: 'med',
+  insightsEnabled: false,
   hasHub: true,
   limits: { maxTimerMin: 30, isAllNightAllowed: false, isMusicAllowed: false, maxNurseryCount: 1 },
 }

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react'
 import type { SwitchProps } from 'react-native'
 
+import type { AlertNotifications } from './alert-notifications'
 import type { AudioSession } from './audio-session'
 import type { Battery } from './battery'
 import type { Billing } from './billing'
@@ -8,6 +9,7 @@ import type { CapturePermissions } from './capture-permissions'
 import type { Dialogs } from './dialogs'
 import type { FileCache } from './file-cache'
 import type { KeyValueStorage } from './key-value-storage'
+import type { Microphone } from './microphone'
 import type { OutputPicker } from './output-picker'
 import type { PlatformSignIn } from './platform-sign-in'
 import type { ShareText } from './share-text'
@@ -44,6 +46,8 @@ export type Services = {
   /** Null when this build offers no platform sign-in. */
   platformSignIn: PlatformSignIn | null
   capturePermissions: CapturePermissions
+  microphone: Microphone
+  alertNotifications: AlertNotifications
   webRtc: WebRtc
   VideoView: ComponentType<VideoViewProps>
   /** Sends a caught error to crash reporting. */

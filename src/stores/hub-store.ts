@@ -1,6 +1,11 @@
 import { createStore, type StoreApi } from 'zustand'
 
-import type { CommandRefusal, HubConfig, PairRequestEvent } from '@/api/generated/types.gen'
+import type {
+  CommandRefusal,
+  CryDetectionStatus,
+  HubConfig,
+  PairRequestEvent,
+} from '@/api/generated/types.gen'
 import { INITIAL_PLAYBACK, isPlaybackActive, type PlaybackState } from '@/playback/playback-state'
 import type { AudioOutput } from '@/services/audio-session'
 import type { BatteryStatus } from '@/services/battery'
@@ -15,6 +20,7 @@ export interface HubDeviceStatus extends BatteryStatus {
   /** Enabled on the Hub and permitted by the system. Nothing may capture otherwise. */
   isCameraAvailable: boolean
   isMicrophoneAvailable: boolean
+  cryDetection: CryDetectionStatus
 }
 
 export const NO_CAPTURE_CONSENT = { camera: false, microphone: false }
@@ -47,6 +53,8 @@ export interface HubState {
   captureConsent: Record<CaptureDevice, boolean>
   monitorViewers: MonitorViewer[]
   isMonitorUsingMicrophone: boolean
+  /** Rises by one every few seconds while crying is heard, network or not. */
+  cryDetectionCount: number
 }
 
 export type HubStore = StoreApi<HubState>
@@ -64,12 +72,14 @@ export function createHubStore(initialState: Partial<HubState> = {}): HubStore {
       isMuted: false,
       isCameraAvailable: false,
       isMicrophoneAvailable: false,
+      cryDetection: 'off',
     },
     pairingRequest: null,
     commandOutcomes: [],
     captureConsent: NO_CAPTURE_CONSENT,
     monitorViewers: [],
     isMonitorUsingMicrophone: false,
+    cryDetectionCount: 0,
     ...initialState,
   }))
 }
@@ -82,4 +92,9 @@ export function selectHubScreen({ config, playback }: HubState): 'playing' | 'pa
 /** A pairing code is live only while its Hub is connected and unpaired on the server. */
 export function selectCanPair({ config, connection, isUnpairPending }: HubState): boolean {
   return config === null && connection === 'online' && !isUnpairPending
+}
+
+/** Whether anything needs the Hub to listen for crying. */
+export function selectIsCryDetectionEnabled({ config }: HubState): boolean {
+  return config?.cryAlertsEnabled === true
 }

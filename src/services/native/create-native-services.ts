@@ -3,6 +3,7 @@ import { DeviceType, deviceType } from 'expo-device'
 import { Appearance, Switch } from 'react-native'
 
 import type { Services } from '../services'
+import { createAlertNotifications } from './alert-notifications'
 import { createAudioSession } from './audio-session'
 import { battery } from './battery'
 import { createBilling } from './billing'
@@ -10,6 +11,7 @@ import { capturePermissions } from './capture-permissions'
 import { startCrashReporter } from './crash-reporter'
 import { dialogs } from './dialogs'
 import { fileCache } from './file-cache'
+import { microphone } from './microphone'
 import { createPlatformSignIn } from './platform-sign-in'
 import { secureStorage } from './secure-storage'
 import { shareText } from './share-text'
@@ -45,6 +47,8 @@ export function createNativeServices(): Services {
     },
     platformSignIn: createPlatformSignIn(process.env.EXPO_PUBLIC_GOOGLE_CLIENT_ID),
     capturePermissions,
+    microphone,
+    alertNotifications: createAlertNotifications(),
     webRtc,
     VideoView,
     setNativeColorScheme: (scheme) =>

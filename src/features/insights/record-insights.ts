@@ -1,0 +1,141 @@
+import { millisecondsInMinute } from 'date-fns/constants'
+import { randomUUID } from 'expo-crypto'
+
+import { startHeartbeat } from '@/hub/heartbeat'
+import type { HubDependencies } from '@/hub/hub-dependencies'
+import type { HubExtension, HubRuntime } from '@/hub/hub-runtime'
+import { isPlaybackActive } from '@/playback/playback-state'
+
+import {
+  createInsightLog,
+  type InsightEvent,
+  type InsightLog,
+  loadInsightLog,
+  saveInsightLog,
+} from './insight-log'
+
+const MAX_PENDING_EVENT_COUNT = 3000
+const BATCH_SIZE = 25
+const MAX_TITLE_LENGTH = 100
+const UPLOAD_TIMEOUT_MS = 8000
+const CHECKPOINT_INTERVAL_MS = millisecondsInMinute
+/** The server's limit on cry alerts. */
+const CRY_ALERT_INTERVAL_MS = 2 * millisecondsInMinute
+
+/** Records play periods and cry alerts, network or not, and uploads them until they are acked. */
+export const recordInsights: HubExtension = (runtime, dependencies) => {
+  let isStopped = false
+  let stopRecorder: (() => void) | undefined
+  void loadInsightLog(dependencies).then((log) => {
+    if (!isStopped) stopRecorder = startRecorder(runtime, dependencies, log)
+  })
+  return () => {
+    isStopped = true
+    stopRecorder?.()
+  }
+}
+
+function startRecorder(
+  { store, hubSocket }: HubRuntime,
+  dependencies: HubDependencies,
+  storedLog: InsightLog,
+): () => void {
+  const { clock, reportError } = dependencies
+  const { getServerNow } = hubSocket.clock
+  let log = storedLog
+  let lastCryAlertMs = -Infinity
+  let isUploading = false
+
+  function updateLog(changes: Partial<InsightLog>) {
+    log = { ...log, ...changes }
+    saveInsightLog(dependencies, log)
+  }
+
+  function recordEvent(event: InsightEvent, changes: Partial<InsightLog> = {}) {
+    const pendingEvents = [...log.pendingEvents, event].slice(-MAX_PENDING_EVENT_COUNT)
+    updateLog({ ...changes, pendingEvents })
+    void uploadEvents()
+  }
+
+  const createStamp = (atMs: number) => ({ id: randomUUID(), at: new Date(atMs).toISOString() })
+
+  function closePeriod(atMs: number) {
+    if (!log.openPeriod) return
+    const { startId } = log.openPeriod
+    recordEvent({ ...createStamp(atMs), type: 'playStop', startId }, { openPeriod: null })
+  }
+
+  function followNursery() {
+    const { config } = store.getState()
+    const nurseryId = (config?.insightsEnabled && config.nursery?.id) || null
+    if (nurseryId !== log.nurseryId) updateLog(createInsightLog(nurseryId))
+  }
+
+  function followPlayback() {
+    const { playback } = store.getState()
+    const isAudible = isPlaybackActive(playback) && !playback.isInterrupted
+    const soundId = log.nurseryId !== null && isAudible ? playback.soundId : undefined
+    if (soundId === log.openPeriod?.soundId) return
+    const nowMs = getServerNow()
+    closePeriod(nowMs)
+    if (soundId === undefined) return
+    const stamp = createStamp(nowMs)
+    const soundTitle = [...playback.soundTitle].slice(0, MAX_TITLE_LENGTH).join('')
+    recordEvent(
+      { ...stamp, type: 'playStart', soundId, soundTitle },
+      { openPeriod: { startId: stamp.id, soundId, lastSeenAt: nowMs } },
+    )
+  }
+
+  function recordCryAlert() {
+    const { config, connection } = store.getState()
+    if (log.nurseryId === null || !config?.cryAlertsEnabled) return
+    if (clock.getMonotonicMs() - lastCryAlertMs < CRY_ALERT_INTERVAL_MS) return
+    lastCryAlertMs = clock.getMonotonicMs()
+    const wasHubOffline = connection !== 'online'
+    recordEvent({ ...createStamp(getServerNow()), type: 'cryAlert', wasHubOffline })
+  }
+
+  /** A failed upload is repeated with the next heartbeat, and the server ignores repeated ids. */
+  async function uploadEvents() {
+    const { nurseryId } = log
+    const events = log.pendingEvents.slice(0, BATCH_SIZE)
+    if (isUploading || !nurseryId || events.length === 0 || !hubSocket.socket.connected) return
+    isUploading = true
+    const refusal = await hubSocket.socket
+      .timeout(UPLOAD_TIMEOUT_MS)
+      .emitWithAck('insights:upload', { nurseryId, events })
+      .catch(() => ({ code: 'timeout', message: '' }))
+    isUploading = false
+    if (refusal && refusal.code !== 'invalidRequest') return
+    // An invalid batch can never succeed, and would hold back every later event.
+    if (refusal) reportError(new Error(`The server refused insights:upload: ${refusal.message}`))
+    updateLog({ pendingEvents: log.pendingEvents.filter((event) => !events.includes(event)) })
+    await uploadEvents()
+  }
+
+  function handleHeartbeat() {
+    const { openPeriod } = log
+    if (openPeriod && getServerNow() - openPeriod.lastSeenAt >= CHECKPOINT_INTERVAL_MS) {
+      updateLog({ openPeriod: { ...openPeriod, lastSeenAt: getServerNow() } })
+    }
+    void uploadEvents()
+  }
+
+  followNursery()
+  if (log.openPeriod) closePeriod(log.openPeriod.lastSeenAt)
+  followPlayback()
+
+  const unsubscribe = store.subscribe((state, previous) => {
+    followNursery()
+    followPlayback()
+    if (state.cryDetectionCount !== previous.cryDetectionCount) recordCryAlert()
+    if (state.connection !== previous.connection) void uploadEvents()
+  })
+  const stopHeartbeat = startHeartbeat(hubSocket, clock, handleHeartbeat)
+
+  return () => {
+    unsubscribe()
+    stopHeartbeat()
+  }
+}
