@@ -10,6 +10,7 @@ import { previewCapturePermissions } from './stand-ins/capture-permissions'
 import { dialogs } from './stand-ins/dialogs'
 import { previewFileCache } from './stand-ins/file-cache'
 import { previewMicrophone } from './stand-ins/microphone'
+import { previewMusic } from './stand-ins/music'
 import { PreviewOutputPicker } from './stand-ins/PreviewOutputPicker'
 import { PreviewVideoView } from './stand-ins/PreviewVideoView'
 import { shareText } from './stand-ins/share-text'
@@ -38,6 +39,7 @@ export function createPreviewServices(): Services {
     // expo-audio also runs in a browser, so the preview uses the phone's player.
     createSoundPlayer,
     audioSession: createPreviewAudioSession(),
+    music: previewMusic,
     OutputPicker: PreviewOutputPicker,
     battery: previewBattery,
     billing: createPreviewBilling(),

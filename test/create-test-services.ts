@@ -14,6 +14,7 @@ import { createFakeFileCache } from './fakes/file-cache'
 import { createMemoryStorage } from './fakes/memory-storage'
 import { createFakeMicrophone } from './fakes/microphone'
 import { createFakePlatformSignIn } from './fakes/platform-sign-in'
+import { createFakeMusic } from './fakes/music'
 import { createFakeSoundPlayers } from './fakes/sound-players'
 import { FakeTabNavigator } from './fakes/tab-navigator'
 import { createFakeWebRtc } from './fakes/web-rtc'
@@ -33,6 +34,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     OutputPicker: FakeOutputPicker,
     createSoundPlayer: createFakeSoundPlayers().createSoundPlayer,
     audioSession: createFakeAudioSession(),
+    music: createFakeMusic(),
     battery: createFakeBattery(),
     billing: createFakeBilling(),
     legalUrls: { terms: 'https://example.com/terms', privacy: 'https://example.com/privacy' },

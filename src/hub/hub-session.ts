@@ -8,6 +8,7 @@ import { clearSession, useSessionStore } from '@/stores/session-store'
 
 import { systemClock } from './clock'
 import { type HubExtension, type HubRuntime, startHubRuntime } from './hub-runtime'
+import { addMusicToLibrary } from './music-sound-library'
 import { loadServerSoundLibrary } from './server-sound-library'
 
 const runtimesByToken = new Map<string, Promise<HubRuntime>>()
@@ -33,11 +34,12 @@ async function startSessionRuntime(
   extensions: readonly HubExtension[] = [],
 ): Promise<HubRuntime> {
   const { apiUrl } = services
-  const { soundLibrary, syncSounds } = await loadServerSoundLibrary({
+  const { soundLibrary: serverSoundLibrary, syncSounds } = await loadServerSoundLibrary({
     ...services,
     hubId,
     fetchSounds: async () => (await listSounds({ throwOnError: true })).data,
   })
+  const { soundLibrary, serveMusic } = addMusicToLibrary(serverSoundLibrary, services)
   const runtime = await startHubRuntime(
     {
       ...services,
@@ -47,7 +49,7 @@ async function startSessionRuntime(
       openHubSocket: (onSessionRefused) => openSocket({ apiUrl, token, onSessionRefused }),
       requestUnpair: () => unpairHub({ throwOnError: true }),
     },
-    [syncSounds, ...extensions],
+    [syncSounds, serveMusic, ...extensions],
   )
 
   const unsubscribeHub = runtime.store.subscribe(signOutIfRevoked)

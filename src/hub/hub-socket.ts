@@ -15,18 +15,23 @@ import type {
   MonitorOfferEvent,
   MonitorRefusal,
   MonitorRevocation,
+  MusicPage,
+  MusicQuery,
+  MusicRefusal,
   PairRequestEvent,
   PlaybackState,
 } from '@/api/generated/types.gen'
 import type { SocketConnection } from '@/api/socket'
 
 export type CommandAnswer = CommandSuccess | CommandRefusal
+export type MusicAnswer = MusicPage | MusicRefusal
 
 type ServerToHubEvents = {
   'hub:config': (config: HubConfig) => void
   'monitor:offer': (offer: MonitorOfferEvent) => void
   'monitor:ice': (ice: MonitorIceEvent) => void
   'monitor:revoke': (revocation: MonitorRevocation) => void
+  'music:list': (query: MusicQuery, acknowledge: (answer: MusicAnswer) => void) => void
   'pair:request': (request: PairRequestEvent) => void
   command: (command: CommandEvent, acknowledge: (answer: CommandAnswer) => void) => void
 }

@@ -26,7 +26,7 @@ export function openSoundPlayer(
   callPlayer(() => {
     const source = soundLibrary.findSource(soundId)
     if (source === null) throw new Error(`No source for soundId "${soundId}"`)
-    player = createSoundPlayer(source)
+    player = source.type === 'music' ? source.createPlayer() : createSoundPlayer(source)
   })
 
   return {

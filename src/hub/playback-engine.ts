@@ -7,13 +7,13 @@ import { type ActionOrigin, FREE_LIMITS, isPlaybackActive } from '@/playback/pla
 import { reducePlayback } from '@/playback/reduce-playback'
 import { EMPTY_ROUTINE_CONFIG } from '@/playback/resolve-routine'
 import type { NowPlaying } from '@/services/audio-session'
-import type { SoundSource } from '@/services/sound-player'
 import type { HubStore } from '@/stores/hub-store'
 
 import { createAudioMixer } from './audio-mixer'
 import { createAudioSupervisor } from './audio-supervisor'
 import type { HubDependencies } from './hub-dependencies'
 import { openSoundPlayer } from './open-sound-player'
+import type { LibrarySource } from './sound-library'
 
 const RAMP_TICK_MS = 50
 const RECOVERY_TICK_MS = 250
@@ -44,7 +44,7 @@ export function startPlaybackEngine(
 ): PlaybackEngine {
   const { audioSession, clock, soundLibrary } = dependencies
   const getPlayback = () => store.getState().playback
-  let loadedSourceType: SoundSource['type'] | undefined
+  let loadedSourceType: LibrarySource['type'] | undefined
   const mixer = createAudioMixer({
     initialSoundId: getPlayback().soundId,
     createPlayer(soundId) {

@@ -1,9 +1,11 @@
 import { BUNDLED_SOUNDS, DEFAULT_SOUND_ID, findBundledSound } from '@/lib/bundled-sounds'
-import type { SoundSource } from '@/services/sound-player'
+import type { SoundPlayer, SoundSource } from '@/services/sound-player'
+
+export type LibrarySource = SoundSource | { type: 'music'; createPlayer(): SoundPlayer }
 
 /** The sounds that a Hub can play. Only `prepareSound` uses the network. */
 export interface SoundLibrary {
-  findSource(soundId: string): SoundSource | null
+  findSource(soundId: string): LibrarySource | null
   getNextSoundId(soundId: string): string
   getTitle(soundId: string): string | null
   /** Looks up a sound that the library does not know yet, without downloading it. Never rejects. */

@@ -16,8 +16,11 @@ export interface NowPlaying {
   isPlaying: boolean
 }
 
-/** `listening` is a Remote's monitor, which has to continue while the screen is locked. */
-export type AudioUse = 'playback' | 'listening' | 'recording'
+/**
+ * `listening` is a Remote's monitor, and `music` is iOS's music player, which plays in another
+ * process. Both need the app to keep running while the screen is locked.
+ */
+export type AudioUse = 'playback' | 'listening' | 'music' | 'recording'
 
 export interface AudioSession {
   /**

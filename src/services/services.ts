@@ -10,6 +10,7 @@ import type { Dialogs } from './dialogs'
 import type { FileCache } from './file-cache'
 import type { KeyValueStorage } from './key-value-storage'
 import type { Microphone } from './microphone'
+import type { MusicService } from './music'
 import type { OutputPicker } from './output-picker'
 import type { PlatformSignIn } from './platform-sign-in'
 import type { ShareText } from './share-text'
@@ -39,6 +40,7 @@ export type Services = {
   fileCache: FileCache
   createSoundPlayer: CreateSoundPlayer
   audioSession: AudioSession
+  music: MusicService
   OutputPicker: OutputPicker
   battery: Battery
   billing: Billing

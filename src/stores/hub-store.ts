@@ -51,6 +51,8 @@ export interface HubState {
   commandOutcomes: CommandOutcome[]
   /** What a person enabled on the Hub itself since its latest pairing. */
   captureConsent: Record<CaptureDevice, boolean>
+  /** A Remote has asked for this device's music, which nobody has allowed here yet. */
+  isMusicAccessRequested: boolean
   monitorViewers: MonitorViewer[]
   isMonitorUsingMicrophone: boolean
   /** Rises by one every few seconds while crying is heard, network or not. */
@@ -77,6 +79,7 @@ export function createHubStore(initialState: Partial<HubState> = {}): HubStore {
     pairingRequest: null,
     commandOutcomes: [],
     captureConsent: NO_CAPTURE_CONSENT,
+    isMusicAccessRequested: false,
     monitorViewers: [],
     isMonitorUsingMicrophone: false,
     cryDetectionCount: 0,

@@ -48,7 +48,7 @@ export interface AudioHolds {
   applyCategory(): void
 }
 
-/** The part of the audio session that serves the microphone and the monitor. */
+/** The part of the audio session that serves the microphone, the monitor and music. */
 export function createAudioHolds(activate: () => Promise<void>): AudioHolds {
   const holds = new Set<{ use: AudioUse }>()
   let keeperPlayer: AudioPlayer | undefined
@@ -56,7 +56,10 @@ export function createAudioHolds(activate: () => Promise<void>): AudioHolds {
   const isHeld = (use: AudioUse) => [...holds].some((hold) => hold.use === use)
 
   function applyCategory() {
-    AudioManager.setAudioSessionOptions(isHeld('recording') ? RECORDING_OPTIONS : PLAYBACK_OPTIONS)
+    const options = isHeld('recording') ? RECORDING_OPTIONS : PLAYBACK_OPTIONS
+    // A session that does not mix and the system's music player interrupt each other.
+    const iosOptions = [...(options.iosOptions ?? []), 'mixWithOthers' as const]
+    AudioManager.setAudioSessionOptions(isHeld('music') ? { ...options, iosOptions } : options)
   }
 
   // expo-audio deactivates the iOS session when its last started player is released, which would
@@ -69,8 +72,9 @@ export function createAudioHolds(activate: () => Promise<void>): AudioHolds {
     keeperPlayer.volume = 0
     keeperPlayer.loop = true
     keeperPlayer.play()
-    // While it plays, iOS does not suspend a locked Remote whose monitor is reconnecting.
-    if (!isHeld('listening')) keeperPlayer.pause()
+    // While it plays, iOS does not suspend a locked Remote whose monitor is reconnecting, or a
+    // locked Hub whose timer has to stop the music.
+    if (!isHeld('listening') && !isHeld('music')) keeperPlayer.pause()
   }
 
   return {
@@ -83,7 +87,7 @@ export function createAudioHolds(activate: () => Promise<void>): AudioHolds {
       function release() {
         if (!holds.delete(hold) || isHeld(use)) return
         notification?.hide().catch(captureException)
-        if (use === 'recording') applyCategory()
+        if (use === 'recording' || use === 'music') applyCategory()
         if (holds.size > 0) return
         keeperPlayer?.pause()
         keeperPlayer?.release()

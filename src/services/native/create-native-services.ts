@@ -12,6 +12,7 @@ import { startCrashReporter } from './crash-reporter'
 import { dialogs } from './dialogs'
 import { fileCache } from './file-cache'
 import { microphone } from './microphone'
+import { createMusicService } from './music'
 import { createPlatformSignIn } from './platform-sign-in'
 import { secureStorage } from './secure-storage'
 import { shareText } from './share-text'
@@ -23,6 +24,7 @@ import { VideoView } from './VideoView'
 import { webRtc } from './web-rtc'
 
 export function createNativeServices(): Services {
+  const audioSession = createAudioSession()
   return {
     // First, so that a failure in any other service is reported.
     reportError: startCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
@@ -37,7 +39,8 @@ export function createNativeServices(): Services {
     secureStorage,
     fileCache,
     createSoundPlayer,
-    audioSession: createAudioSession(),
+    audioSession,
+    music: createMusicService(audioSession),
     OutputPicker: SystemOutputPicker,
     battery,
     billing: createBilling(),

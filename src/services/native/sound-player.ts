@@ -4,7 +4,7 @@ import type { SoundPlayer, SoundPlayerStatus, SoundSource } from '../sound-playe
 import { findBundledSoundAsset } from './bundled-sound-assets'
 
 /** These events drive ramps and the fade while JavaScript timers are suspended. */
-const STATUS_INTERVAL_MS = 100
+export const STATUS_INTERVAL_MS = 100
 const LOOP_BOUNDARY_SEC = 0.5
 
 const FAILED_PLAYER: SoundPlayer = {
