@@ -76,10 +76,26 @@ ROUTE_RULES = {
     "GET /generations/{generationId}": USERS,
 }
 
+MONITOR_SIGNAL = {
+    "nurseryId": "{nurseryId}",
+    "viewerId": "unknown",
+    "peerId": "00000000-0000-4000-8000-000000000000",
+    "sdp": "v=0",
+    "candidate": {"candidate": "", "sdpMid": "0"},
+    "reason": "viewerLimit",
+}
+
 EVENT_RULES = {
     "clock:sync": SIGNED_IN,
     "hub:status": (HUBS, HEARTBEAT),
     "cry:detected": (HUBS, {"detectedAt": "2030-01-15T20:00:00Z"}),
     "insights:upload": (HUBS, {"nurseryId": "{nurseryId}", "events": []}),
+    "monitor:join": (MEMBERS, {"nurseryId": "{nurseryId}"}),
+    "monitor:offer": (MEMBERS, MONITOR_SIGNAL),
+    "monitor:ice": (MEMBERS, MONITOR_SIGNAL),
+    # No Hub may reach a `viewerId` that is not a member's socket.
+    "monitor:answer": (set(), MONITOR_SIGNAL),
+    "monitor:refusal": (set(), MONITOR_SIGNAL),
+    "monitor:lease": (HUBS, {"viewerIds": []}),
     "playback:state": (HUBS, IDLE_PLAYBACK),
 }

@@ -1,3 +1,5 @@
+import type { Socket } from 'socket.io-client'
+
 import { waitUntil } from '../../../test/start-test-hub'
 import {
   startTestMonitor,
@@ -12,7 +14,7 @@ let viewer: TestViewer
 async function advanceSeconds(secondCount: number) {
   for (let index = 0; index < secondCount; index += 1) {
     await room.hub.advance(1000)
-    await room.hub.runtime.hubSocket.socket.emitWithAck('clock:sync' as never)
+    await (room.hub.runtime.hubSocket.socket as Socket).emitWithAck('clock:sync')
   }
 }
 

@@ -116,7 +116,7 @@ async def find_reachable_hubs(db: AsyncSession, socket_ids: list[str]) -> set[tu
         .join(Hub, Hub.nursery_id == Membership.nursery_id)
         .where(OpenSocket.socket_id == any_(literal(socket_ids, ARRAY(Text))))
     )
-    return set(rows.tuples())
+    return {(socket_id, hub_id) for socket_id, hub_id in rows}
 
 
 def require_owner(access: NurseryAccess) -> None:
