@@ -34,7 +34,7 @@ export function AccountSummary(props: AccountSummaryProps) {
           icon={CloudOff}
           tone="warning"
           title={account ? 'Your plan may be out of date' : 'Couldn’t load your account'}
-          message={errorMessage}
+          message={account ? undefined : errorMessage}
           action={{ label: 'Try again', isPending: isRetrying, onPress: onRetry }}
         />
       )}

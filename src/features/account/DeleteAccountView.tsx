@@ -3,13 +3,12 @@ import ExternalLink from 'lucide-react-native/icons/external-link'
 import House from 'lucide-react-native/icons/house'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import UserRound from 'lucide-react-native/icons/user-round'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { Button } from '@/components/ui/button'
 import { ListRow } from '@/components/ui/list-row'
 import { ListSection } from '@/components/ui/list-section'
 import { Screen } from '@/components/ui/screen'
-import { Text } from '@/components/ui/text'
 import { spacing } from '@/theme/tokens'
 
 type DeleteAccountViewProps = {
@@ -26,6 +25,7 @@ export function DeleteAccountView({
   return (
     <Screen
       hasHeader
+      contentStyle={styles.content}
       footer={
         <Button
           label="Delete my account"
@@ -35,27 +35,6 @@ export function DeleteAccountView({
         />
       }
     >
-      <View style={styles.introduction}>
-        <Text variant="heading">This can’t be undone</Text>
-        <Text color="secondaryText">Everything below is deleted right away.</Text>
-      </View>
-      <ListSection footer="A sound that’s playing carries on until its timer ends or you pause it on the Hub.">
-        <ListRow
-          title="Your Nurseries"
-          subtitle="With their routines and Insights. Their Hubs and caregivers lose access."
-          icon={House}
-        />
-        <ListRow
-          title="Your lullabies and credits"
-          subtitle="Unused credits can’t be restored."
-          icon={Sparkles}
-        />
-        <ListRow
-          title="Your name and email"
-          subtitle="You also leave the Nurseries you joined."
-          icon={UserRound}
-        />
-      </ListSection>
       <ListSection>
         <ListRow
           title="Subscribed? Cancel first"
@@ -72,11 +51,31 @@ export function DeleteAccountView({
           style={styles.subscriptionButton}
         />
       </ListSection>
+      <ListSection
+        title="Deleted right away, for good"
+        footer="A sound that’s playing carries on until its timer ends or you pause it on the Hub."
+      >
+        <ListRow
+          title="Your Nurseries"
+          subtitle="With their routines and Insights. Their Hubs and caregivers lose access."
+          icon={House}
+        />
+        <ListRow
+          title="Your lullabies and credits"
+          subtitle="Unused credits can’t be restored."
+          icon={Sparkles}
+        />
+        <ListRow
+          title="Your name and email"
+          subtitle="You also leave the Nurseries you joined."
+          icon={UserRound}
+        />
+      </ListSection>
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: spacing.xs },
+  content: { gap: spacing.lg },
   subscriptionButton: { marginBottom: spacing.md, marginHorizontal: spacing.md },
 })

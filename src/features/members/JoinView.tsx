@@ -71,6 +71,6 @@ export function JoinView(props: JoinViewProps) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.screen },
-  artwork: { borderRadius: radius.artwork, flexGrow: 1, maxHeight: 200, minHeight: 72 },
+  artwork: { borderRadius: radius.artwork, flexGrow: 1, maxHeight: 200, minHeight: 112 },
   group: { gap: spacing.sm },
 })

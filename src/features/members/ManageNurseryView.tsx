@@ -2,17 +2,16 @@ import Lock from 'lucide-react-native/icons/lock'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
 import Repeat from 'lucide-react-native/icons/repeat'
-import Speaker from 'lucide-react-native/icons/speaker'
 import Trash from 'lucide-react-native/icons/trash-2'
 import Unplug from 'lucide-react-native/icons/unplug'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import type { NurseryDetails } from '@/api/generated/types.gen'
+import { getStatusPills, StatusPills } from '@/components/common/status-pills'
 import { ListRow } from '@/components/ui/list-row'
 import { ListSection } from '@/components/ui/list-section'
 import { Screen } from '@/components/ui/screen'
 import { EmptyState } from '@/components/ui/states'
-import { describePlayback } from '@/remote/describe-playback'
 import type { NurseryStatus } from '@/remote/nursery-status'
 import { spacing } from '@/theme/tokens'
 
@@ -66,11 +65,9 @@ export function ManageNurseryView({
       <ListSection title="Hub" footer="Routines, settings and members stay when the Hub changes.">
         {nursery.hasHub ? (
           <>
-            <ListRow
-              title={status.hub?.platform === 'tablet' ? 'Tablet' : 'Phone'}
-              subtitle={describePlayback(status)}
-              icon={Speaker}
-            />
+            <View style={styles.status}>
+              <StatusPills pills={getStatusPills(status, { hasOutput: true })} />
+            </View>
             <ListRow
               title="Replace Hub"
               subtitle="Move to another phone or tablet"
@@ -101,4 +98,7 @@ export function ManageNurseryView({
   )
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.lg } })
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+  status: { padding: spacing.md, paddingBottom: spacing.xs },
+})

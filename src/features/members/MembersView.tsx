@@ -11,7 +11,6 @@ import { Button } from '@/components/ui/button'
 import { IconButton } from '@/components/ui/icon-button'
 import { ListRow } from '@/components/ui/list-row'
 import { ListSection } from '@/components/ui/list-section'
-import { Pill } from '@/components/ui/pill'
 import { Screen } from '@/components/ui/screen'
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states'
 import { radius } from '@/theme/tokens'
@@ -108,15 +107,14 @@ export function MembersView(props: MembersViewProps) {
 type MemberRowProps = { member: Member; isRemoving: boolean; onRemove: () => void }
 
 function MemberRow({ member, isRemoving, onRemove }: MemberRowProps) {
+  const isOwner = member.role === 'owner'
   return (
     <ListRow
       title={member.displayName}
-      subtitle={member.email}
+      subtitle={isOwner ? 'You, the owner' : member.email}
       leading={<Avatar userId={member.userId} name={member.displayName} />}
       trailing={
-        member.role === 'owner' ? (
-          <Pill label="Owner" />
-        ) : (
+        !isOwner && (
           <IconButton
             label={`Remove ${member.displayName}`}
             icon={UserMinus}

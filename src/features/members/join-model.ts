@@ -10,7 +10,7 @@ export const INCOMPLETE_CODE_ERRORS: JoinErrors = {
   code: `Enter all ${INVITE_CODE_LENGTH} characters of the code.`,
 }
 
-export function getJoinErrors(error: Error | null): JoinErrors {
+export function getJoinErrors(error: unknown): JoinErrors {
   if (!error) return {}
   if (getErrorCode(error) !== 'inviteInvalid') return { form: getErrorMessage(error) }
   return {
