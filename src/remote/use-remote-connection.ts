@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query'
 import { useEffect } from 'react'
 
 import {
+  getAccountQueryKey,
   listNurseriesQueryKey,
   listSoundsQueryKey,
 } from '@/api/generated/@tanstack/react-query.gen'
@@ -24,6 +25,8 @@ export function useRemoteConnection(): void {
       onSessionRefused: clearSession,
       onNurseriesChanged: () => {
         void queryClient.invalidateQueries({ queryKey: listNurseriesQueryKey() })
+        // A change of the user's plan is announced as a change of the user's Nurseries.
+        void queryClient.invalidateQueries({ queryKey: getAccountQueryKey() })
         void queryClient.invalidateQueries({ queryKey: listSoundsQueryKey() })
         void queryClient.invalidateQueries({ queryKey: [{ _id: 'listMembers' }] })
         void queryClient.invalidateQueries({ queryKey: [{ _id: 'listInvites' }] })

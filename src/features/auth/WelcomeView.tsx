@@ -9,19 +9,25 @@ import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
 import { radius, spacing } from '@/theme/tokens'
 
+import { PlatformButton } from './PlatformButton'
+
 /** In a lower window, such as a phone on its side, the artwork would push the buttons off screen. */
 const MIN_HEIGHT_FOR_ARTWORK = 480
 
 type WelcomeViewProps = {
   isHubPending: boolean
+  isPlatformPending: boolean
   error: string | null
+  onContinueWithPlatform: () => void
   onContinueWithEmail: () => void
   onUseAsHub: () => void
 }
 
 export function WelcomeView({
   isHubPending,
+  isPlatformPending,
   error,
+  onContinueWithPlatform,
   onContinueWithEmail,
   onUseAsHub,
 }: WelcomeViewProps) {
@@ -39,10 +45,15 @@ export function WelcomeView({
       </View>
       <View style={styles.group}>
         <FieldMessage error={error} />
+        <PlatformButton
+          isPending={isPlatformPending}
+          isDisabled={isHubPending}
+          onPress={onContinueWithPlatform}
+        />
         <Button
           label="Continue with email"
           icon={Mail}
-          isDisabled={isHubPending}
+          isDisabled={isHubPending || isPlatformPending}
           onPress={onContinueWithEmail}
         />
         <Button
@@ -50,6 +61,7 @@ export function WelcomeView({
           variant="secondary"
           icon={Speaker}
           isPending={isHubPending}
+          isDisabled={isPlatformPending}
           onPress={onUseAsHub}
         />
         <Text variant="secondary" isCentered style={styles.note}>

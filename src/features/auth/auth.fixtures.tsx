@@ -14,7 +14,9 @@ const OFFLINE_MESSAGE = getErrorMessage(new ApiError('network'))
 
 const welcomeProps = {
   isHubPending: false,
+  isPlatformPending: false,
   error: null,
+  onContinueWithPlatform: noop,
   onContinueWithEmail: noop,
   onUseAsHub: noop,
 }
@@ -22,6 +24,8 @@ const welcomeProps = {
 export const welcome = defineFixtures(WelcomeView, {
   default: welcomeProps,
   hubPending: { ...welcomeProps, isHubPending: true },
+  platformPending: { ...welcomeProps, isPlatformPending: true },
+  platformRefused: { ...welcomeProps, error: ERROR_MESSAGES.idTokenInvalid },
   offline: { ...welcomeProps, error: OFFLINE_MESSAGE },
 })
 

@@ -7,17 +7,23 @@ import type { PlatformSignIn } from '@/services/platform-sign-in'
 import { useServices } from '@/services/services-context'
 import { startUserSession } from '@/stores/session-store'
 
-type PlatformSignInState = { isPending: boolean; error: string | null; signIn: () => void }
+type PlatformSignInState = {
+  isPending: boolean
+  error: string | null
+  signIn: () => void
+  reset: () => void
+}
 
 export function usePlatformSignIn(): PlatformSignInState {
   const { platformSignIn } = useServices()
-  const { isPending, error, mutate } = useMutation({ mutationFn: exchangeCredential })
+  const { isPending, error, mutate, reset } = useMutation({ mutationFn: exchangeCredential })
 
   return {
     isPending,
     error:
       error && (error instanceof ApiError ? getErrorMessage(error) : ERROR_MESSAGES.idTokenInvalid),
     signIn: () => platformSignIn && mutate(platformSignIn),
+    reset,
   }
 }
 

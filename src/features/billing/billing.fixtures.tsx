@@ -11,7 +11,7 @@ const FREE_PLAN: Plan = {
   tier: 'free',
   expiresAt: null,
   credits: 0,
-  limits: { maxTimerMin: 30, isAllNightAllowed: false, maxNurseryCount: 1 },
+  limits: { maxTimerMin: 30, isAllNightAllowed: false, isMusicAllowed: false, maxNurseryCount: 1 },
 }
 
 const LONG_PRICES: Offer = {
