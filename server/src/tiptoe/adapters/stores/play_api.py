@@ -84,6 +84,7 @@ class PlayApi:
         self._http = http
         self._clock = clock
         self._key = key
+        self._signing_key = jwt.Key.load(key.private_key.get_secret_value(), "RS256")
         self._purchases_url = f"{api_url}/androidpublisher/v3/applications/{package_name}/purchases"
         self._access_token = ""
         self._access_token_expires_at = clock.now()
@@ -121,7 +122,7 @@ class PlayApi:
             }
             form = {
                 "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
-                "assertion": jwt.encode(claims, self._key.private_key.get_secret_value(), "RS256"),
+                "assertion": jwt.encode(claims, self._signing_key, "RS256"),
             }
             response = await self._send("POST", self._key.token_uri, {}, form=form)
             grant = _require_success(response).json()
