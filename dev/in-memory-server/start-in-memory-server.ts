@@ -145,7 +145,7 @@ export async function startInMemoryServer({
     const ackEvent = { nurseryId, commandId: request.id, status: 'acked', errorCode: null }
     io.to(nurseryId).emit('command:ack', ackEvent)
     if (answer.playback.revision >= playback.revision) publishPlayback(answer.playback)
-    return { status: 200, body: { playback: answer.playback, serverTime: getServerTime() } }
+    return { status: 200, body: { hub, playback: answer.playback, serverTime: getServerTime() } }
   }
 
   function refuseCommand({ id }: CommandRequest, errorCode: ErrorCode): RouteResponse {

@@ -56,3 +56,11 @@ async def test_extension_loses_nursery_that_its_user_has_left(caregiver, nursery
     await caregiver.post(f"{nursery.path}/leave")
 
     assert get_error_code(await extension.send_command(nursery, PAUSE)) == "nurseryNotFound"
+
+
+async def test_command_result_says_that_hub_is_muted(extension, hub, nursery):
+    await hub.send_heartbeat(isMuted=True)
+
+    response = await extension.send_command(nursery, {"type": "play"})
+
+    assert response.json()["hub"]["isMuted"] is True

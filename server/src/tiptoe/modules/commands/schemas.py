@@ -8,6 +8,7 @@ from typing_extensions import TypeAliasType
 
 from tiptoe.core.errors import ErrorCode
 from tiptoe.core.schemas import Schema
+from tiptoe.modules.hubs.schemas import HubStatus
 from tiptoe.modules.playback.schemas import PlaybackState, SoundId, TimerChoice, Volume
 
 
@@ -91,6 +92,9 @@ class CommandRequest(Schema):
 
 
 class CommandResult(Schema):
+    """Includes `hub`, so that a widget needs no second request to learn that the Hub is muted."""
+
+    hub: HubStatus | None
     playback: PlaybackState
     server_time: datetime
 
