@@ -13,6 +13,7 @@ import { previewMicrophone } from './stand-ins/microphone'
 import { previewMusic } from './stand-ins/music'
 import { PreviewOutputPicker } from './stand-ins/PreviewOutputPicker'
 import { PreviewVideoView } from './stand-ins/PreviewVideoView'
+import { previewQuickActionHost } from './stand-ins/quick-action-host'
 import { shareText } from './stand-ins/share-text'
 import { SheetPresenter } from './stand-ins/sheet-presenter'
 import { Switch } from './stand-ins/switch'
@@ -48,6 +49,7 @@ export function createPreviewServices(): Services {
     capturePermissions: previewCapturePermissions,
     microphone: previewMicrophone,
     alertNotifications: createPreviewAlertNotifications(),
+    quickActionHost: previewQuickActionHost,
     webRtc: previewWebRtc,
     VideoView: PreviewVideoView,
     reportError: console.error,

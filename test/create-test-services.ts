@@ -15,6 +15,7 @@ import { createMemoryStorage } from './fakes/memory-storage'
 import { createFakeMicrophone } from './fakes/microphone'
 import { createFakePlatformSignIn } from './fakes/platform-sign-in'
 import { createFakeMusic } from './fakes/music'
+import { createFakeAppleHost } from './fakes/quick-action-hosts'
 import { createFakeSoundPlayers } from './fakes/sound-players'
 import { FakeTabNavigator } from './fakes/tab-navigator'
 import { createFakeWebRtc } from './fakes/web-rtc'
@@ -42,6 +43,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     capturePermissions: createFakeCapturePermissions(),
     microphone: createFakeMicrophone(),
     alertNotifications: createFakeAlertNotifications(),
+    quickActionHost: createFakeAppleHost(),
     webRtc: createFakeWebRtc(),
     VideoView: () => null,
     reportError: jest.fn(),

@@ -25,20 +25,30 @@ function waitForFirstAttempt(attempt: Promise<CommandResult>): Promise<CommandRe
   })
 }
 
+/** A widget or shortcut, which has its own token and no socket to measure server time. */
+type ExtensionCaller = { token: string; serverNowMs: number }
+
 /** Posts `action` and retries once with the same command id, which the server applies once. */
 export async function postCommand(
   nurseryId: string,
   action: CommandAction,
+  extension?: ExtensionCaller,
 ): Promise<CommandResult> {
-  const { clock } = useLiveNurseryStore.getState()
-  const deadline = clock && new Date(clock.getServerNow() + HUB_DEADLINE_MS).toISOString()
+  const serverNowMs = extension?.serverNowMs ?? useLiveNurseryStore.getState().clock?.getServerNow()
+  const deadline =
+    serverNowMs === undefined ? null : new Date(serverNowMs + HUB_DEADLINE_MS).toISOString()
   const body = { id: randomUUID(), action, deadline }
   const controller = new AbortController()
   const timeout = setTimeout(() => controller.abort(), COMMAND_TIMEOUT_MS)
 
   async function postAttempt(): Promise<CommandResult> {
-    const { signal } = controller
-    const { data } = await requestCommand({ path: { nurseryId }, body, signal, throwOnError: true })
+    const { data } = await requestCommand({
+      path: { nurseryId },
+      body,
+      signal: controller.signal,
+      throwOnError: true,
+      ...(extension && { auth: extension.token }),
+    })
     return data
   }
 

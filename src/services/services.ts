@@ -13,6 +13,7 @@ import type { Microphone } from './microphone'
 import type { MusicService } from './music'
 import type { OutputPicker } from './output-picker'
 import type { PlatformSignIn } from './platform-sign-in'
+import type { QuickActionHost } from './quick-action-host'
 import type { ShareText } from './share-text'
 import type { SheetPresenterProps } from './sheet-presenter'
 import type { CreateSoundPlayer } from './sound-player'
@@ -50,6 +51,7 @@ export type Services = {
   capturePermissions: CapturePermissions
   microphone: Microphone
   alertNotifications: AlertNotifications
+  quickActionHost: QuickActionHost
   webRtc: WebRtc
   VideoView: ComponentType<VideoViewProps>
   /** Sends a caught error to crash reporting. */

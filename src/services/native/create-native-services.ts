@@ -14,6 +14,7 @@ import { fileCache } from './file-cache'
 import { microphone } from './microphone'
 import { createMusicService } from './music'
 import { createPlatformSignIn } from './platform-sign-in'
+import { quickActionHost } from './quick-action-host'
 import { secureStorage } from './secure-storage'
 import { shareText } from './share-text'
 import { SheetPresenter } from './sheet-presenter'
@@ -52,6 +53,7 @@ export function createNativeServices(): Services {
     capturePermissions,
     microphone,
     alertNotifications: createAlertNotifications(),
+    quickActionHost,
     webRtc,
     VideoView,
     setNativeColorScheme: (scheme) =>
