@@ -1,12 +1,12 @@
 """Finds the themes and instruments of lexicon.toml in free text."""
 
-import re
 import tomllib
 import unicodedata
 from dataclasses import dataclass
 from importlib.resources import files
 from typing import Literal, TypeAlias
 
+import regex
 from pydantic import BaseModel, ConfigDict
 
 from tiptoe.synthesis.music.modes import ModeName
@@ -16,8 +16,9 @@ BedName: TypeAlias = Literal[
 ]
 
 # Accents, Arabic vowel marks and the emoji variation selector.
-_IGNORED_MARKS = re.compile("[\u0300-\u036f\u064b-\u0655\ufe0f]")
+_IGNORED_MARKS = regex.compile("[\u0300-\u036f\u064b-\u0655\ufe0f]")
 _FIRST_UNSPACED_CHARACTER = "\u2000"
+# `re` expands this range at each use, which takes seconds for the whole lexicon; `regex` does not.
 _WORD_CHARACTER = r"[^\W\u2000-\U0010ffff]"
 
 
@@ -48,7 +49,7 @@ def _normalize_text(text: str) -> str:
 
 
 def _create_term_pattern(term: str) -> str:
-    pattern = re.escape(term.replace("_", " ")).replace(r"\*", f"{_WORD_CHARACTER}*")
+    pattern = regex.escape(term.replace("_", " ")).replace(r"\*", f"{_WORD_CHARACTER}*")
     if term[0] >= _FIRST_UNSPACED_CHARACTER or not term[0].isalpha():
         return pattern
     end = "" if term.endswith("'") else f"(?!{_WORD_CHARACTER})"
@@ -71,15 +72,15 @@ THEMES = (
 )
 
 # Group number n + 1 matches THEMES[n].
-_THEME_PATTERN = re.compile("|".join(f"({_create_terms_pattern(t.terms)})" for t in THEMES))
+_THEME_PATTERN = regex.compile("|".join(f"({_create_terms_pattern(t.terms)})" for t in THEMES))
 _NEGATION = {name: _create_terms_pattern(terms) for name, terms in _LEXICON["negation"].items()}
 _FILLERS = f"(?: ?{_NEGATION['fillers']})* ?"
-_NEGATION_BEFORE = re.compile(f"{_NEGATION['before']}{_FILLERS}$")
-_NEGATION_AFTER = re.compile(f"{_FILLERS}{_NEGATION['after']}")
-_CONNECTIVE = re.compile(
+_NEGATION_BEFORE = regex.compile(f"{_NEGATION['before']}{_FILLERS}$")
+_NEGATION_AFTER = regex.compile(f"{_FILLERS}{_NEGATION['after']}")
+_CONNECTIVE = regex.compile(
     f",?{_FILLERS}(?:{_NEGATION['conjunctions']}|{_NEGATION['disjunctions']}){_FILLERS}"
 )
-_DISJUNCTION = re.compile(f",? ?{_NEGATION['disjunctions']}")
+_DISJUNCTION = regex.compile(f",? ?{_NEGATION['disjunctions']}")
 
 
 def _continues_list(preceding: str, following: str) -> bool:
