@@ -38,7 +38,7 @@ export function SoundGrid({
       data={buildGridRows(sounds, hasHeadings)}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={WINDOW_SIZE}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : undefined}
       ListEmptyComponent={<>{emptyState}</>}
       renderItem={({ item: row }) => (
         <View style={styles.section}>

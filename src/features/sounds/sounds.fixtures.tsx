@@ -6,7 +6,7 @@ import { createSampleLullaby, SAMPLE_CATALOG, SAMPLE_LULLABIES } from '@/remote/
 import { EditLullabyView, type EditLullabyViewProps } from './EditLullabyView'
 import { SoundsView, type SoundsViewProps } from './SoundsView'
 
-const LONGEST_TITLE = 'Wilhelmina’s Moonbeam Nocturne'
+const LONGEST_TITLE = 'Wintertime Moonbeam Wonderland'
 
 const goTo = { soundId: 'ocean-waves', pendingSoundId: null, onToggle: noop }
 

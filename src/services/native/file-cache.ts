@@ -23,7 +23,12 @@ export const fileCache: FileCache = {
   async downloadFile(url, name, signal) {
     // Android streams into the destination, so a failed download would leave part of a file there.
     const temporaryFile = new File(Paths.cache, `${name}.partial`)
-    await File.downloadFileAsync(url, temporaryFile, { idempotent: true, signal })
+    try {
+      await File.downloadFileAsync(url, temporaryFile, { idempotent: true, signal })
+    } catch (error) {
+      if (temporaryFile.exists) temporaryFile.delete()
+      throw error
+    }
     const file = new File(openSoundsDirectory(), name)
     await temporaryFile.move(file, { overwrite: true })
     return describeFile(file)

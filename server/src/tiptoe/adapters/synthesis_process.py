@@ -34,7 +34,8 @@ async def run_synthesis_task(
         # The decoder reads uploads, so it gets none of the server's secrets.
         env={"OPENBLAS_NUM_THREADS": "1", "PYTHONPATH": os.pathsep.join(sys.path)},
     )
-    assert process.stdin is not None and process.stdout is not None
+    assert process.stdin is not None
+    assert process.stdout is not None
     try:
         server_niceness = os.getpriority(os.PRIO_PROCESS, 0)
         os.setpriority(os.PRIO_PROCESS, process.pid, server_niceness + NICENESS)
