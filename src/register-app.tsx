@@ -5,6 +5,9 @@ import { preventAutoHideAsync } from 'expo-splash-screen'
 import { type PropsWithChildren, Suspense, use } from 'react'
 
 import { createQueryClient } from '@/api/query-client'
+import { maintainAlertReach } from '@/features/alerts/maintain-alert-reach'
+import { presentAlerts } from '@/features/alerts/present-alerts'
+import { watchRemoteSession } from '@/remote/remote-session'
 import type { Services } from '@/services/services'
 import { ServicesContext } from '@/services/services-context'
 import { restoreAppState } from '@/stores/restore-app-state'
@@ -14,7 +17,9 @@ const routes = require.context('../app')
 export function registerApp(services: Services): void {
   void preventAutoHideAsync()
   const queryClient = createQueryClient()
-  const restoration = restoreAppState(services, queryClient)
+  const restoration = restoreAppState(services, queryClient).then(() =>
+    watchRemoteSession(services, queryClient, [presentAlerts, maintainAlertReach]),
+  )
 
   registerRootComponent(() => (
     <ServicesContext value={services}>

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router'
 
+import { useOpenTappedAlert } from '@/features/alerts/use-open-tapped-alert'
 import { useOpenPendingInvite } from '@/features/members/use-open-pending-invite'
-import { useRemoteConnection } from '@/remote/use-remote-connection'
 import { getStackOptions } from '@/theme/stack-options'
 import { useTheme } from '@/theme/use-theme'
 
@@ -9,7 +9,7 @@ import { useTheme } from '@/theme/use-theme'
 export const unstable_settings = { anchor: 'index' }
 
 export default function NurseriesLayout() {
-  useRemoteConnection()
+  useOpenTappedAlert()
   useOpenPendingInvite()
   return <Stack screenOptions={{ ...getStackOptions(useTheme()), headerShown: false }} />
 }

@@ -4,7 +4,6 @@ import type {
   CommandSuccess,
   CryDetection,
   ErrorResponse,
-  ErrorResponse,
   HubConfig,
   HubHeartbeat,
   InsightBatch,

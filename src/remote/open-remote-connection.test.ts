@@ -46,7 +46,7 @@ beforeEach(async () => {
     reconnectDelayMs: 20,
     onSessionRefused: jest.fn(),
     onNurseriesChanged,
-  })
+  }).close
   await waitForStatus({ reachability: 'online' })
   onNurseriesChanged.mockClear()
 })

@@ -2,8 +2,9 @@ import type {
   HubStatusEvent,
   NurseryChangedEvent,
   PlaybackStateEvent,
+  PushMessage,
 } from '@/api/generated/types.gen'
-import { openSocket } from '@/api/socket'
+import { openSocket, type SocketConnection } from '@/api/socket'
 import {
   applyHubStatus,
   applyPlaybackState,
@@ -16,19 +17,24 @@ type ServerEvents = {
   'hub:status': (event: HubStatusEvent) => void
   'playback:state': (event: PlaybackStateEvent) => void
   'nursery:changed': (event: NurseryChangedEvent) => void
+  /** `acknowledge` is passed only when the server would otherwise push a copy. */
+  'cry:alert': (message: PushMessage, acknowledge?: () => void) => void
+  'status:alert': (message: PushMessage, acknowledge?: () => void) => void
 }
+
+export type RemoteSocket = SocketConnection<ServerEvents, Record<never, never>>
 
 type RemoteConnectionOptions = Parameters<typeof openSocket>[0] & {
   /** The fetched Nursery list may be out of date. */
   onNurseriesChanged: () => void
 }
 
-/** Feeds the live Nursery store from the user's socket. Returns the function that closes it. */
+/** Feeds the live Nursery store from the user's socket. */
 export function openRemoteConnection({
   onNurseriesChanged,
   ...socketOptions
-}: RemoteConnectionOptions): () => void {
-  const connection = openSocket<ServerEvents, Record<never, never>>(socketOptions)
+}: RemoteConnectionOptions): RemoteSocket {
+  const connection: RemoteSocket = openSocket(socketOptions)
   const { socket } = connection
 
   socket.on('connect', async () => {
@@ -43,8 +49,11 @@ export function openRemoteConnection({
   socket.on('playback:state', ({ nurseryId, playback }) => applyPlaybackState(nurseryId, playback))
   socket.on('nursery:changed', onNurseriesChanged)
 
-  return () => {
-    connection.close()
-    resetLiveNurseries()
+  return {
+    ...connection,
+    close() {
+      connection.close()
+      resetLiveNurseries()
+    },
   }
 }

@@ -15,6 +15,7 @@ export default function NurseryLayout() {
       <Stack screenOptions={getStackOptions(theme)}>
         <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Nursery' }} />
         <Stack.Screen name="generate" options={{ title: 'New lullaby' }} />
+        <Stack.Screen name="insights" options={{ title: 'Insights' }} />
         <Stack.Screen name="members" options={{ title: 'Members' }} />
         <Stack.Screen name="manage" options={{ title: 'Manage Nursery' }} />
         <Stack.Screen name="settings" options={{ title: 'Settings' }} />

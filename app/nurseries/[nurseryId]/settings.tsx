@@ -1,5 +1,10 @@
+import { AlertSettingsContainer } from '@/features/alerts/AlertSettingsContainer'
 import { SettingsContainer } from '@/features/settings/SettingsContainer'
 
 export default function SettingsRoute() {
-  return <SettingsContainer />
+  return (
+    <SettingsContainer>
+      <AlertSettingsContainer />
+    </SettingsContainer>
+  )
 }

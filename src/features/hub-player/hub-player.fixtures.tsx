@@ -31,6 +31,7 @@ const playing: HubPlayerViewProps = {
     isMuted: false,
     isCameraAvailable: true,
     isMicrophoneAvailable: false,
+    cryDetection: 'off',
   },
   viewers: [],
   captureSheet: {

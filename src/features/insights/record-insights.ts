@@ -1,6 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants'
 import { randomUUID } from 'expo-crypto'
 
+import { isErrorResponse } from '@/api/api-error'
 import { startHeartbeat } from '@/hub/heartbeat'
 import type { HubDependencies } from '@/hub/hub-dependencies'
 import type { HubExtension, HubRuntime } from '@/hub/hub-runtime'
@@ -102,14 +103,15 @@ function startRecorder(
     const events = log.pendingEvents.slice(0, BATCH_SIZE)
     if (isUploading || !nurseryId || events.length === 0 || !hubSocket.socket.connected) return
     isUploading = true
-    const refusal = await hubSocket.socket
+    const reply: unknown = await hubSocket.socket
       .timeout(UPLOAD_TIMEOUT_MS)
       .emitWithAck('insights:upload', { nurseryId, events })
-      .catch(() => ({ code: 'timeout', message: '' }))
+      .catch((error: Error) => error)
     isUploading = false
-    if (refusal && refusal.code !== 'invalidRequest') return
+    const isInvalid = isErrorResponse(reply) && reply.code === 'invalidRequest'
+    if (reply && !isInvalid) return
     // An invalid batch can never succeed, and would hold back every later event.
-    if (refusal) reportError(new Error(`The server refused insights:upload: ${refusal.message}`))
+    if (isInvalid) reportError(new Error(`The server refused insights:upload: ${reply.message}`))
     updateLog({ pendingEvents: log.pendingEvents.filter((event) => !events.includes(event)) })
     await uploadEvents()
   }

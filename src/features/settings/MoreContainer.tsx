@@ -1,4 +1,5 @@
 import { router } from 'expo-router'
+import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt'
 import House from 'lucide-react-native/icons/house'
 import Settings from 'lucide-react-native/icons/settings'
 import Users from 'lucide-react-native/icons/users'
@@ -22,12 +23,18 @@ export function MoreContainer() {
     },
     {
       title: 'Settings',
-      subtitle: 'Add-time step and fade length',
+      subtitle: 'Cry alerts, timers and fade length',
       icon: Settings,
       onPress: () => router.push(`/nurseries/${nursery.id}/settings`),
     },
   ]
   if (isOwner) {
+    rows.splice(1, 0, {
+      title: 'Insights',
+      subtitle: 'Sounds and cry alerts, night by night',
+      icon: ChartNoAxesGantt,
+      onPress: () => router.push(`/nurseries/${nursery.id}/insights`),
+    })
     rows.push({
       title: 'Manage Nursery',
       subtitle: 'Rename it, replace its Hub or delete it',

@@ -1,3 +1,4 @@
+import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt'
 import House from 'lucide-react-native/icons/house'
 import Settings from 'lucide-react-native/icons/settings'
 import Users from 'lucide-react-native/icons/users'
@@ -17,7 +18,18 @@ const online = {
   status: SAMPLE_STATUSES.playing,
   rows: [
     { title: 'Members', subtitle: 'Invite a partner or caregiver', icon: Users, onPress: noop },
-    { title: 'Settings', subtitle: 'Add-time step and fade length', icon: Settings, onPress: noop },
+    {
+      title: 'Insights',
+      subtitle: 'Sounds and cry alerts, night by night',
+      icon: ChartNoAxesGantt,
+      onPress: noop,
+    },
+    {
+      title: 'Settings',
+      subtitle: 'Cry alerts, timers and fade length',
+      icon: Settings,
+      onPress: noop,
+    },
     {
       title: 'Manage Nursery',
       subtitle: 'Rename it, replace its Hub or delete it',

@@ -1,0 +1,5 @@
+import { InsightsContainer } from '@/features/insights/InsightsContainer'
+
+export default function InsightsRoute() {
+  return <InsightsContainer />
+}

@@ -1,0 +1,31 @@
+import { randomUUID } from 'expo-crypto'
+import { AppState } from 'react-native'
+
+import type { PushMessage } from '@/api/generated/types.gen'
+import { showToast } from '@/lib/toast'
+import type { RemoteExtension } from '@/remote/remote-session'
+
+/** Turns the socket's alerts into notifications. The ack tells the server not to push a copy. */
+export const presentAlerts: RemoteExtension = (connection, services) => {
+  const { alertNotifications, reportError } = services
+
+  async function presentAlert({ title, body, data }: PushMessage, acknowledge?: () => void) {
+    await connection.refreshClock()
+    // A suspended app or a stalled connection delivers its messages when it recovers.
+    if (data && connection.clock.getServerNow() > Date.parse(data.expiresAt)) return
+    if ((await alertNotifications.getPermission()) === 'granted') {
+      const target = data && { nurseryId: data.nurseryId, kind: data.kind }
+      await alertNotifications.present({ id: data?.id ?? randomUUID(), title, body, target })
+    } else if (AppState.currentState === 'active') {
+      showToast(title)
+    }
+    acknowledge?.()
+  }
+
+  function handleAlert(message: PushMessage, acknowledge?: () => void) {
+    presentAlert(message, acknowledge).catch(reportError)
+  }
+
+  connection.socket.on('cry:alert', handleAlert).on('status:alert', handleAlert)
+  return () => connection.socket.off('cry:alert', handleAlert).off('status:alert', handleAlert)
+}

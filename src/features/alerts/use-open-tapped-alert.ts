@@ -1,0 +1,20 @@
+import { router } from 'expo-router'
+import { useEffect } from 'react'
+
+import { useServices } from '@/services/services-context'
+
+/** A cry opens the monitor. Other alerts open the Player, which shows the Hub's state. */
+export function useOpenTappedAlert(): void {
+  const { alertNotifications } = useServices()
+
+  useEffect(
+    () =>
+      alertNotifications.subscribeToTaps(({ nurseryId, kind }) =>
+        router.navigate(
+          kind === 'cry' ? `/nurseries/${nurseryId}/monitor` : `/nurseries/${nurseryId}`,
+          { withAnchor: true },
+        ),
+      ),
+    [alertNotifications],
+  )
+}

@@ -1,0 +1,57 @@
+import type { CryDetectionStatus } from '@/api/generated/types.gen'
+
+import type { NurseryStatus, Reachability } from './nursery-status'
+
+export interface CryDetectionText {
+  title: string
+  message: string
+  tone: 'neutral' | 'success' | 'warning'
+}
+
+const STARTING: CryDetectionText = {
+  title: 'The Hub is starting to listen',
+  message: 'This takes a few seconds.',
+  tone: 'neutral',
+}
+
+const TEXTS: Record<CryDetectionStatus | Exclude<Reachability, 'online'>, CryDetectionText> = {
+  off: STARTING,
+  starting: STARTING,
+  listening: {
+    title: 'The Hub is listening',
+    message: 'It checks for crying by itself. No audio leaves it.',
+    tone: 'success',
+  },
+  unavailable: {
+    title: 'Enable the mic on the Hub',
+    message: 'Hold the Hub’s screen for 3 seconds, then choose Camera and mic.',
+    tone: 'warning',
+  },
+  paused: {
+    title: 'Cry alerts are paused',
+    message: 'The monitor is using the microphone. Alerts resume when nobody is listening.',
+    tone: 'warning',
+  },
+  lost: {
+    title: 'The Hub can’t listen',
+    message: 'Open Tiptoe on the Hub, and check that it may use the microphone.',
+    tone: 'warning',
+  },
+  hubOffline: {
+    title: 'The Hub is offline',
+    message: 'It can’t alert you. Check its power and Wi-Fi.',
+    tone: 'warning',
+  },
+  phoneOffline: {
+    title: 'This phone is offline',
+    message: 'Alerts can’t reach it until it reconnects.',
+    tone: 'warning',
+  },
+  connecting: { title: 'Checking the Hub', message: 'This takes a moment.', tone: 'neutral' },
+  unpaired: { title: 'No Hub is paired', message: 'Pair a Hub to get alerts.', tone: 'warning' },
+}
+
+/** What to say about a Nursery whose cry alerts are on. */
+export function describeCryDetection({ reachability, hub }: NurseryStatus): CryDetectionText {
+  return TEXTS[reachability === 'online' ? (hub?.cryDetection ?? 'off') : reachability]
+}
