@@ -6,6 +6,7 @@ import { createRemoteMonitor, type RemoteMonitor } from '@/features/monitor/remo
 
 import { createErrorBody } from '../dev/in-memory-server/http-routes'
 import { HUB_TOKEN, NURSERY } from '../dev/in-memory-server/start-in-memory-server'
+import { createFakeAlertNotifications } from './fakes/alert-notifications'
 import { createFakeAudioSession } from './fakes/audio-session'
 import { createFakeCapturePermissions } from './fakes/capture-permissions'
 import { createFakeMediaNetwork, createFakeWebRtc } from './fakes/web-rtc'
@@ -67,6 +68,7 @@ export async function startTestMonitor() {
   function createViewer(name = 'Parent') {
     const devices = {
       webRtc: createFakeWebRtc(network),
+      alertNotifications: createFakeAlertNotifications(),
       audioSession: createFakeAudioSession(),
       capturePermissions: createFakeCapturePermissions(),
     }

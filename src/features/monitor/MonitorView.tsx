@@ -1,12 +1,14 @@
+import BellOff from 'lucide-react-native/icons/bell-off'
 import Ear from 'lucide-react-native/icons/ear'
 import MicOff from 'lucide-react-native/icons/mic-off'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
 import { Banner } from '@/components/ui/banner'
 import { useCardStyle } from '@/components/ui/card'
 import { Screen } from '@/components/ui/screen'
 import { SwitchRow } from '@/components/ui/switch-row'
+import { describeCryDetection } from '@/remote/describe-cry-detection'
 import type { NurseryStatus } from '@/remote/nursery-status'
 
 import { getListenControl, getPictureState, getTalkState } from './monitor-model'
@@ -25,8 +27,13 @@ export type MonitorViewProps = {
   onOpenSettings: () => void
 }
 
+/** Below this height the talk button would not fit above the tab bar. */
+const COMPACT_HEIGHT = 660
+
 export function MonitorView({ status, monitor, video, ...callbacks }: MonitorViewProps) {
   const cardStyle = useCardStyle()
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT
+  const areAlertsPaused = status.reachability === 'online' && status.hub?.cryDetection === 'paused'
 
   return (
     <Screen title="Monitor">
@@ -34,8 +41,10 @@ export function MonitorView({ status, monitor, video, ...callbacks }: MonitorVie
         picture={getPictureState(status, monitor)}
         monitor={monitor}
         video={video}
+        isCompact={isCompact}
         onSwitchCamera={callbacks.onSwitchCamera}
       />
+      {areAlertsPaused && <Banner icon={BellOff} {...describeCryDetection(status)} />}
       {monitor.talkFailure === 'permissionDenied' && (
         <Banner
           icon={MicOff}
@@ -60,7 +69,11 @@ export function MonitorView({ status, monitor, video, ...callbacks }: MonitorVie
           onChange={callbacks.onListenChange}
         />
       </View>
-      <TalkButton state={getTalkState(monitor)} onHoldChange={callbacks.onTalkHoldChange} />
+      <TalkButton
+        isCompact={isCompact}
+        state={getTalkState(monitor)}
+        onHoldChange={callbacks.onTalkHoldChange}
+      />
     </Screen>
   )
 }

@@ -59,14 +59,14 @@ const NOTICES: Record<NoticeState, { title: string; message?: string; icon?: Luc
   unpaired: { title: 'No Hub yet', message: 'Pair one from the Player tab.', icon: Smartphone },
 }
 
-export function PictureNotice({ state }: { state: NoticeState }) {
+export function PictureNotice({ state, isCompact }: { state: NoticeState; isCompact: boolean }) {
   const { colors } = useTheme()
   const { title, message, icon: Icon } = NOTICES[state]
   useAnnouncement(title)
 
   return (
     <View role="status" style={styles.notice}>
-      <View style={[styles.icon, { backgroundColor: colors.fill }]}>
+      <View style={!isCompact && [styles.icon, { backgroundColor: colors.fill }]}>
         {Icon ? <Icon color={colors.secondaryText} size={24} /> : <Spinner />}
       </View>
       <Text variant="cardTitle" isCentered>

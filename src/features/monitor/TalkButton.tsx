@@ -15,24 +15,30 @@ const CAPTIONS: Record<TalkState, string> = {
   talking: 'Talking',
 }
 
+const COMPACT_SIZE = 60
+
 /** A thumb may wander while it holds the button in the dark. */
 const PRESS_RETENTION_OFFSET = 80
 
-type TalkButtonProps = { state: TalkState; onHoldChange: (isHeld: boolean) => void }
+type TalkButtonProps = {
+  state: TalkState
+  isCompact: boolean
+  onHoldChange: (isHeld: boolean) => void
+}
 
-export function TalkButton({ state, onHoldChange }: TalkButtonProps) {
+export function TalkButton({ state, isCompact, onHoldChange }: TalkButtonProps) {
   const { colors } = useTheme()
   const isHeld = state === 'starting' || state === 'talking'
 
   return (
-    <View style={styles.talk}>
+    <View style={[styles.talk, isCompact && styles.compact]}>
       <IconButton
         label="Hold to talk"
         aria-busy={state === 'starting'}
         icon={Mic}
         variant="solid"
         color={state === 'talking' ? colors.success : undefined}
-        size={sizes.playButton}
+        size={isCompact ? COMPACT_SIZE : sizes.playButton}
         isDisabled={state === 'unavailable'}
         cancelable={false}
         pressRetentionOffset={PRESS_RETENTION_OFFSET}
@@ -42,11 +48,16 @@ export function TalkButton({ state, onHoldChange }: TalkButtonProps) {
         accessibilityActions={[{ name: 'activate', label: isHeld ? 'Stop talking' : 'Talk' }]}
         onAccessibilityAction={() => onHoldChange(!isHeld)}
       />
-      <Text variant="secondary" aria-live="polite">
+      <Text variant="secondary" aria-live="polite" style={isCompact && styles.compactCaption}>
         {CAPTIONS[state]}
       </Text>
     </View>
   )
 }
 
-const styles = StyleSheet.create({ talk: { alignItems: 'center', gap: spacing.sm } })
+const styles = StyleSheet.create({
+  talk: { alignItems: 'center', gap: spacing.sm },
+  compact: { flexDirection: 'row', gap: spacing.row, justifyContent: 'center' },
+  // Fixed, so that the button does not move under the thumb when the caption changes.
+  compactCaption: { minWidth: 84 },
+})

@@ -17,10 +17,11 @@ type VideoTileProps = {
   picture: PictureState
   monitor: MonitorState
   video: ReactNode
+  isCompact: boolean
   onSwitchCamera: () => void
 }
 
-export function VideoTile({ picture, monitor, video, onSwitchCamera }: VideoTileProps) {
+export function VideoTile({ picture, monitor, video, isCompact, onSwitchCamera }: VideoTileProps) {
   const { colors, scheme } = useTheme()
   const cardStyle = useCardStyle()
   const isLive = picture === 'live'
@@ -33,13 +34,13 @@ export function VideoTile({ picture, monitor, video, onSwitchCamera }: VideoTile
         aria-hidden={!isLive}
         role="img"
         aria-label="Hub camera picture"
-        style={styles.picture}
+        style={[styles.picture, !isLive && styles.hidden]}
       >
         {video}
       </View>
       {/* Covers the last frame, which the video keeps showing when no more arrive. */}
       <View style={[styles.cover, !isLive && { backgroundColor: colors.card }]}>
-        {picture !== 'live' && <PictureNotice state={picture} />}
+        {picture !== 'live' && <PictureNotice state={picture} isCompact={isCompact} />}
       </View>
       {pill && (
         <View style={[styles.pill, isLive && styles.pillBacking]}>
@@ -74,7 +75,8 @@ export function VideoTile({ picture, monitor, video, onSwitchCamera }: VideoTile
 const styles = StyleSheet.create({
   tile: { borderRadius: radius.artwork, flexGrow: 1, overflow: 'hidden' },
   picture: { ...StyleSheet.absoluteFill, backgroundColor: '#000000' },
-  cover: { flexGrow: 1, justifyContent: 'center', minHeight: 240, paddingVertical: 52 },
+  cover: { flexGrow: 1, justifyContent: 'center', minHeight: 200, paddingVertical: 44 },
+  hidden: { opacity: 0 },
   pill: { borderRadius: radius.full, left: spacing.row, position: 'absolute', top: spacing.row },
   pillBacking: { backgroundColor: '#000000d9' },
   switchCamera: { position: 'absolute', right: spacing.sm, top: spacing.sm },

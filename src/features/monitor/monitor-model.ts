@@ -57,10 +57,10 @@ export function getLivePill(
   return isHearingHub(monitor) ? { label: 'Sound only', tone: 'success' } : null
 }
 
-function getListenSubtitle({ hub }: NurseryStatus, monitor: MonitorState): string {
+function getListenSubtitle({ hub, reachability }: NurseryStatus, monitor: MonitorState): string {
   const { report, isListenRequested, isTalkHeld } = monitor
-  if (hub && !hub.isMicrophoneAvailable) return 'Enable the mic on the Hub'
-  if (!isListenRequested) return 'Hear the room, even with your phone locked'
+  if (reachability === 'online' && !hub?.isMicrophoneAvailable) return 'Enable the mic on the Hub'
+  if (!isListenRequested) return 'Works with your phone locked'
   if (report?.hasMicrophoneFailed) return 'No sound. The Hub’s mic is busy'
   if (!report) return 'No sound. Reconnecting'
   if (isTalkHeld) return 'Muted while you talk'

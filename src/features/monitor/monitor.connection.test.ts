@@ -125,6 +125,23 @@ it('resumes picture and Listen after the router restarts', async () => {
   expect(room.getHubCapture()).toEqual(['audio', 'video'])
 })
 
+it('notifies a listener once when the sound stays away', async () => {
+  await room.hub.setNetwork('offline')
+  await waitUntil(() => viewer.getState().report === null)
+
+  await room.hub.advance(60_000)
+
+  expect(viewer.alertNotifications.presented).toMatchObject([
+    { title: 'You can’t hear the nursery' },
+  ])
+})
+
+it('does not notify a listener whose sound continues', async () => {
+  await advanceSeconds(30)
+
+  expect(viewer.alertNotifications.presented).toEqual([])
+})
+
 describe('a third viewer', () => {
   let thirdViewer: TestViewer
 

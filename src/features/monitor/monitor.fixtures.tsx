@@ -59,6 +59,12 @@ export const monitor = defineFixtures(
       isTalkHeld: true,
       report: { ...LISTENING.report, isTalking: true },
     }),
+    alertsPaused: createProps(
+      LISTENING,
+      createSampleStatus({
+        hub: { isCameraAvailable: true, isMicrophoneAvailable: true, cryDetection: 'paused' },
+      }),
+    ),
     talkDenied: createProps({ ...LIVE, talkFailure: 'permissionDenied' }),
     soundOnly: createProps({ ...LISTENING, isVideoLive: false }, createStatus(false, true)),
     cameraOnly: createProps(LIVE, createStatus(true, false)),

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto'
 import { createStore, type StoreApi } from 'zustand'
 import { shallow } from 'zustand/vanilla/shallow'
 
@@ -13,6 +14,7 @@ import {
   type ViewerSocket,
 } from './viewer-connection'
 import { type IncomingMedia, NO_INCOMING_MEDIA, watchIncomingMedia } from './watch-incoming-media'
+import { watchListeningOutage } from './watch-listening-outage'
 
 export interface MonitorState extends IncomingMedia {
   isListenRequested: boolean
@@ -51,7 +53,7 @@ export interface RemoteMonitor {
 
 interface RemoteMonitorDependencies extends Pick<
   Services,
-  'audioSession' | 'capturePermissions' | 'reportError' | 'webRtc'
+  'alertNotifications' | 'audioSession' | 'capturePermissions' | 'reportError' | 'webRtc'
 > {
   nurseryId: string
   clock: Clock
@@ -69,6 +71,17 @@ export function createRemoteMonitor(dependencies: RemoteMonitorDependencies): Re
   let peer: Peer | null = null
   let closeConnection: (() => void) | null = null
   let stopWatching: (() => void) | null = null
+
+  // A parent who sleeps beside the phone would take the silence for a quiet room.
+  watchListeningOutage(store, clock, () => {
+    const notification = {
+      id: randomUUID(),
+      title: 'You can’t hear the nursery',
+      body: 'Listen has lost the Hub’s sound. Tiptoe keeps trying.',
+      target: { nurseryId: dependencies.nurseryId, kind: 'monitor' },
+    }
+    dependencies.alertNotifications.present(notification).catch(reportError)
+  })
 
   function setState(changes: Partial<MonitorState>) {
     const state = store.getState()

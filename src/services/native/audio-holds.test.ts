@@ -5,6 +5,9 @@ import { AudioManager, PlaybackNotificationManager } from 'react-native-audio-ap
 import { createAudioHolds } from './audio-holds'
 
 jest.mock('@sentry/react-native', () => ({ captureException: jest.fn() }))
+jest.mock('../../../modules/monitor-audio', () => ({
+  monitorAudioModule: { startHeadlessTask: jest.fn() },
+}))
 jest.mock('./bundled-sound-assets', () => ({ findBundledSoundAsset: () => 1 }))
 jest.mock('expo-audio', () => ({
   createAudioPlayer: jest.fn(() => ({ play: jest.fn(), pause: jest.fn(), release: jest.fn() })),

@@ -8,6 +8,7 @@ import {
 } from 'react-native-audio-api'
 
 import type { AudioSession, AudioUse } from '../audio-session'
+import { startBackgroundTimers, stopBackgroundTimers } from './background-timers'
 import { findBundledSoundAsset } from './bundled-sound-assets'
 
 type SessionOptions = Parameters<typeof AudioManager.setAudioSessionOptions>[0]
@@ -32,13 +33,19 @@ const NOTIFICATIONS: Partial<Record<AudioUse, Record<'show' | 'hide', () => Prom
     hide: () => RecordingNotificationManager.hide(),
   },
   listening: {
-    show: () =>
-      PlaybackNotificationManager.show({
-        title: 'Listening to the nursery',
+    async show() {
+      await PlaybackNotificationManager.show({
+        title: 'Listen is on',
         artist: 'Tiptoe',
         state: 'playing',
-      }),
-    hide: () => PlaybackNotificationManager.hide(),
+      })
+      // Reconnecting depends on timers.
+      await startBackgroundTimers()
+    },
+    hide() {
+      stopBackgroundTimers()
+      return PlaybackNotificationManager.hide()
+    },
   },
 }
 

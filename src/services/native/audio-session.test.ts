@@ -16,6 +16,9 @@ function mockAddListener(name: string, listener: () => void) {
 }
 
 jest.mock('@sentry/react-native', () => ({ captureException: jest.fn() }))
+jest.mock('../../../modules/monitor-audio', () => ({
+  monitorAudioModule: { startHeadlessTask: jest.fn() },
+}))
 jest.mock('./bundled-sound-assets', () => ({}))
 jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn() }))
 jest.mock('react-native-audio-api', () => ({

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native'
 import {
   mediaDevices,
   type MediaStreamTrack as NativeTrack,
@@ -19,7 +20,7 @@ export const webRtc = createWebRtc({
   },
   playAudio() {
     // An enabled track plays by itself, unless an inactive iOS session has stopped the output.
-    monitorAudioModule?.resumeAudio()
+    if (Platform.OS === 'ios') monitorAudioModule.resumeAudio()
     return () => {}
   },
 })
