@@ -1,9 +1,14 @@
 import { HubPlayerContainer } from '@/features/hub-player/HubPlayerContainer'
+import { MusicAccessContainer } from '@/features/music/MusicAccessContainer'
 import { HubPairingContainer } from '@/features/pairing/HubPairingContainer'
 import { useHubState } from '@/hub/hub-runtime-context'
 import { selectHubScreen } from '@/stores/hub-store'
 
 export default function HubRoute() {
   const screen = useHubState(selectHubScreen)
-  return screen === 'playing' ? <HubPlayerContainer /> : <HubPairingContainer />
+  return screen === 'playing' ? (
+    <HubPlayerContainer prompt={<MusicAccessContainer />} />
+  ) : (
+    <HubPairingContainer />
+  )
 }

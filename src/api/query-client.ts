@@ -11,7 +11,12 @@ import type * as sdk from './generated/sdk.gen'
 const CACHE_VERSION = 1
 
 /** Responses that are kept for opening the app offline. Live state is never among them. */
-const STORED_OPERATIONS: (keyof typeof sdk)[] = ['getAccount', 'listNurseries', 'listSounds']
+const STORED_OPERATIONS: (keyof typeof sdk)[] = [
+  'getAccount',
+  'listNurseries',
+  'listRoutines',
+  'listSounds',
+]
 
 focusManager.setEventListener((setFocused) => {
   const subscription = AppState.addEventListener('change', (state) =>

@@ -12,6 +12,7 @@ const NURSERY_OPERATIONS: (keyof typeof sdk)[] = [
   'listInvites',
   'listMembers',
   'listNurseries',
+  'listRoutines',
   'listSounds',
 ]
 

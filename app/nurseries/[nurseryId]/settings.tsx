@@ -1,9 +1,11 @@
 import { AlertSettingsContainer } from '@/features/alerts/AlertSettingsContainer'
+import { QuickTimerSettingContainer } from '@/features/routines/QuickTimerSettingContainer'
 import { SettingsContainer } from '@/features/settings/SettingsContainer'
 
 export default function SettingsRoute() {
   return (
     <SettingsContainer>
+      <QuickTimerSettingContainer />
       <AlertSettingsContainer />
     </SettingsContainer>
   )

@@ -2,6 +2,7 @@ import Eye from 'lucide-react-native/icons/eye'
 import Hourglass from 'lucide-react-native/icons/hourglass'
 import Plug from 'lucide-react-native/icons/plug'
 import VolumeX from 'lucide-react-native/icons/volume-x'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Text } from '@/components/ui/text'
@@ -11,9 +12,14 @@ import { useTheme } from '@/theme/use-theme'
 
 import { describeViewers } from './hub-player-model'
 
-type HubNoticesProps = { device: HubDeviceStatus; viewers: MonitorViewer[]; isInterrupted: boolean }
+type HubNoticesProps = {
+  device: HubDeviceStatus
+  viewers: MonitorViewer[]
+  isInterrupted: boolean
+  children: ReactNode
+}
 
-export function HubNotices({ device, viewers, isInterrupted }: HubNoticesProps) {
+export function HubNotices({ device, viewers, isInterrupted, children }: HubNoticesProps) {
   const { colors } = useTheme()
   const notices = [
     { isShown: viewers.length > 0, Icon: Eye, text: describeViewers(viewers) },
@@ -32,6 +38,7 @@ export function HubNotices({ device, viewers, isInterrupted }: HubNoticesProps) 
           </Text>
         </View>
       ))}
+      {children}
     </View>
   )
 }

@@ -1,6 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake'
 import { StatusBar } from 'expo-status-bar'
-import { useEffect } from 'react'
+import { type ReactNode, useEffect } from 'react'
 import { BackHandler, Platform } from 'react-native'
 
 import { useHubRuntime, useHubState } from '@/hub/hub-runtime-context'
@@ -19,7 +19,7 @@ function useBlockedBackButton(): void {
   }, [])
 }
 
-export function HubPlayerContainer() {
+export function HubPlayerContainer({ prompt }: { prompt?: ReactNode }) {
   const { OutputPicker } = useServices()
   const runtime = useHubRuntime()
   const playback = useHubState((state) => state.playback)
@@ -44,6 +44,7 @@ export function HubPlayerContainer() {
         device={device}
         viewers={viewers}
         captureSheet={sheet}
+        prompt={prompt}
         mode={mode}
         OutputPicker={OutputPicker}
         onTransport={(type) => runtime.dispatch({ type })}

@@ -1,12 +1,14 @@
 import Pause from 'lucide-react-native/icons/pause'
 import Play from 'lucide-react-native/icons/play'
 import Video from 'lucide-react-native/icons/video'
+import type { ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Button } from '@/components/ui/button'
 import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
 import { clamp } from '@/lib/clamp'
+import { hasVolumeControl } from '@/playback/music-sound'
 import type { PlaybackState } from '@/playback/playback-state'
 import type { OutputPicker } from '@/services/output-picker'
 import type { HubDeviceStatus, HubState, MonitorViewer } from '@/stores/hub-store'
@@ -35,6 +37,8 @@ export type HubPlayerViewProps = {
   device: HubDeviceStatus
   viewers: MonitorViewer[]
   captureSheet: CaptureSheetProps
+  /** A question from another feature, shown below the notices. */
+  prompt?: ReactNode
   mode: ScreenMode
   OutputPicker: OutputPicker
   onTransport: (command: TransportCommand) => void
@@ -77,7 +81,9 @@ export function HubPlayerView(props: HubPlayerViewProps) {
         onPress={props.onOpenCaptureSheet}
       />
     ) : (
-      <HubNotices device={device} viewers={props.viewers} isInterrupted={playback.isInterrupted} />
+      <HubNotices device={device} viewers={props.viewers} isInterrupted={playback.isInterrupted}>
+        {props.prompt}
+      </HubNotices>
     )
   const ring = (
     <TimerRing
@@ -103,7 +109,7 @@ export function HubPlayerView(props: HubPlayerViewProps) {
         <>
           <HubSoundControls
             isShown={mode === 'controls'}
-            volume={playback.volume}
+            volume={hasVolumeControl(playback.soundId) ? playback.volume : null}
             output={device.output}
             OutputPicker={props.OutputPicker}
             onVolumeChange={props.onVolumeChange}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { AUDIO_OUTPUTS } from '@/components/common/audio-outputs'
 import { useCardStyle } from '@/components/ui/card'
+import { Text } from '@/components/ui/text'
 import { VolumeSlider } from '@/components/ui/volume-slider'
 import type { AudioOutput } from '@/services/audio-session'
 import type { OutputPicker } from '@/services/output-picker'
@@ -10,7 +11,8 @@ import { useTheme } from '@/theme/use-theme'
 
 type HubSoundControlsProps = {
   isShown: boolean
-  volume: number
+  /** Null for music whose volume only the system sets. */
+  volume: number | null
   output: AudioOutput
   OutputPicker: OutputPicker
   onVolumeChange: (volume: number) => void
@@ -33,7 +35,12 @@ export function HubSoundControls({
   return (
     <View aria-hidden={!isShown} style={[styles.row, !isShown && styles.hidden]}>
       <View style={styles.slider}>
-        {isShown && (
+        {volume === null && (
+          <Text variant="secondary">
+            Use this phone’s volume buttons. The timer stops Apple Music without a fade.
+          </Text>
+        )}
+        {isShown && volume !== null && (
           <VolumeSlider value={volume} onDrag={onVolumeChange} onChange={onVolumeChange} />
         )}
       </View>

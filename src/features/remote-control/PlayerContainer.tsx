@@ -1,21 +1,27 @@
 import { router } from 'expo-router'
 import { useState } from 'react'
 
+import { hasVolumeControl } from '@/playback/music-sound'
 import { useNursery } from '@/remote/nursery-context'
 import { showPlanLimit } from '@/remote/plan-limit'
 import { sendAddTime } from '@/remote/send-add-time'
 import { sendVolume } from '@/remote/send-volume'
+import { getTimerOptions, type TimerOption } from '@/remote/timer-model'
+import { useGoToSound } from '@/remote/use-go-to-sound'
 import { useNurseryControl } from '@/remote/use-nursery-control'
 import { useSettingsStore } from '@/stores/settings-store'
 
 import { hasStarted } from './player-model'
 import { PlayerView } from './PlayerView'
-import { getTimerOptions, type TimerOption } from './timer-model'
 import { TimerSheet } from './TimerSheet'
 
 export function PlayerContainer() {
   const nursery = useNursery()
   const control = useNurseryControl(nursery)
+  const { playback, soundId } = control.status
+  // A routine's run keeps the routine's fade length.
+  const fadeSec = playback?.routineId ? playback.fadeSec : nursery.fadeSec
+  const goTo = useGoToSound()
   const addStepMin = useSettingsStore((state) => state.addStepMin)
   const [isTimerOpen, setIsTimerOpen] = useState(false)
 
@@ -37,6 +43,7 @@ export function PlayerContainer() {
       <PlayerView
         {...control}
         nursery={nursery}
+        goTo={goTo}
         addStepMin={addStepMin}
         onAddTime={() => void sendAddTime(nursery, addStepMin)}
         onVolumeChange={(volume) => void sendVolume(nursery.id, volume)}
@@ -46,8 +53,8 @@ export function PlayerContainer() {
       />
       <TimerSheet
         isOpen={isTimerOpen}
-        options={getTimerOptions(control.status.playback, nursery.limits)}
-        fadeSec={nursery.fadeSec}
+        options={getTimerOptions(playback, nursery.limits)}
+        fadeSec={hasVolumeControl(soundId) ? fadeSec : null}
         canStop={hasStarted(control.status)}
         onSelect={selectTimer}
         onStop={stopSound}

@@ -1,5 +1,6 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
+import Lock from 'lucide-react-native/icons/lock'
 import PhoneCall from 'lucide-react-native/icons/phone-call'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import VolumeX from 'lucide-react-native/icons/volume-x'
@@ -15,6 +16,7 @@ const APPEARANCES = {
   pausedOnHub: { icon: CirclePause, tone: 'warning' },
   interrupted: { icon: PhoneCall, tone: 'warning' },
   soundFailed: { icon: TriangleAlert, tone: 'warning' },
+  timerShortened: { icon: Lock, tone: 'neutral' },
   muted: { icon: VolumeX, tone: 'warning' },
 } as const
 

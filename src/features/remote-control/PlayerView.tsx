@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import type { NurseryDetails } from '@/api/generated/types.gen'
 import { SoundArtwork } from '@/components/artwork/sound-artwork'
+import { FixedVolumeNote } from '@/components/common/fixed-volume-note'
 import { NurseryHeader } from '@/components/common/nursery-header'
 import { getStatusPills, StatusPills } from '@/components/common/status-pills'
 import { useStatusColor } from '@/components/common/use-status-color'
@@ -10,11 +11,14 @@ import { Screen } from '@/components/ui/screen'
 import { EmptyState, LoadingState } from '@/components/ui/states'
 import { Text } from '@/components/ui/text'
 import { VolumeSlider } from '@/components/ui/volume-slider'
+import { hasVolumeControl, isMusicSound } from '@/playback/music-sound'
 import { isConfirmedPlaying } from '@/remote/nursery-status'
 import { getSoundTitle } from '@/remote/sound-title'
+import type { GoToControl } from '@/remote/use-go-to-sound'
 import type { NurseryControl } from '@/remote/use-nursery-control'
 import { radius, spacing } from '@/theme/tokens'
 
+import { GoToButton } from './GoToButton'
 import {
   getPlayerNotices,
   getPlayerSubtitle,
@@ -31,6 +35,7 @@ const COMPACT_HEIGHT = 700
 
 export type PlayerViewProps = NurseryControl & {
   nursery: NurseryDetails
+  goTo: GoToControl
   addStepMin: number
   onAddTime: () => void
   onVolumeChange: (volume: number) => void
@@ -78,7 +83,11 @@ function PlayerContent(props: PlayerViewProps & { isCompact: boolean }) {
           isAnimated={isConfirmedPlaying(status)}
           isDimmed={status.reachability !== 'online'}
           style={styles.artwork}
-        />
+        >
+          {status.playback && !isMusicSound(status.soundId) && (
+            <GoToButton soundId={status.soundId} goTo={props.goTo} />
+          )}
+        </SoundArtwork>
       )}
       <View style={!isCompact && styles.details}>
         <View style={styles.row}>
@@ -117,7 +126,8 @@ function PlayerContent(props: PlayerViewProps & { isCompact: boolean }) {
         onCommand={onCommand}
         onAddTime={props.onAddTime}
       />
-      {status.playback && (
+      {!hasVolumeControl(status.soundId) && <FixedVolumeNote />}
+      {status.playback && hasVolumeControl(status.soundId) && (
         <VolumeSlider
           value={status.playback.volume}
           color={color}
@@ -151,7 +161,7 @@ const styles = StyleSheet.create({
   compactContent: { gap: spacing.sm, paddingTop: 0 },
   header: { gap: spacing.xs },
   pills: { justifyContent: 'center' },
-  artwork: { borderRadius: radius.artwork, flex: 1, minHeight: 64 },
+  artwork: { borderRadius: radius.artwork, flex: 1, minHeight: 68 },
   illustration: { borderRadius: radius.full, height: 132, width: 132 },
   details: { gap: spacing.sm, paddingTop: spacing.xs },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.row },

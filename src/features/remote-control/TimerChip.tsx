@@ -8,10 +8,9 @@ import { useCardStyle } from '@/components/ui/card'
 import { Pressable } from '@/components/ui/pressable'
 import { Spinner } from '@/components/ui/spinner'
 import { Text } from '@/components/ui/text'
+import { formatTimerLabel } from '@/remote/timer-model'
 import { radius, sizes } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
-
-import { formatTimerLabel } from './timer-model'
 
 type TimerChipProps = { playback: PlaybackState | null; isPending: boolean; onPress: () => void }
 

@@ -6,14 +6,13 @@ import Timer from 'lucide-react-native/icons/timer'
 
 import { ListRow } from '@/components/ui/list-row'
 import { Sheet } from '@/components/ui/sheet'
+import { describeFade, type TimerOption } from '@/remote/timer-model'
 import { useTheme } from '@/theme/use-theme'
-
-import { describeFade, type TimerOption } from './timer-model'
 
 type TimerSheetProps = {
   isOpen: boolean
   options: TimerOption[]
-  fadeSec: number
+  fadeSec: number | null
   canStop: boolean
   onSelect: (option: TimerOption) => void
   onStop: () => void

@@ -1,9 +1,17 @@
 import type { CommandAction } from '@/api/generated/types.gen'
 import { formatClockTime, formatCountdown, formatPastTime } from '@/lib/format-time'
+import { hasVolumeControl } from '@/playback/music-sound'
 import type { NurseryStatus } from '@/remote/nursery-status'
 
 export interface PlayerNotice {
-  kind: 'phoneOffline' | 'hubOffline' | 'pausedOnHub' | 'interrupted' | 'soundFailed' | 'muted'
+  kind:
+    | 'phoneOffline'
+    | 'hubOffline'
+    | 'pausedOnHub'
+    | 'interrupted'
+    | 'soundFailed'
+    | 'timerShortened'
+    | 'muted'
   title: string
   message?: string
 }
@@ -44,6 +52,10 @@ export function getPlayerNotices(status: NurseryStatus): PlayerNotice[] {
     const message = 'The Hub switched to white noise. Choose the sound again to retry.'
     notices.push({ kind: 'soundFailed', title, message })
   }
+  if (playback?.isTimerShortened) {
+    const title = `This routine plays for ${playback.timerMin} min`
+    notices.push({ kind: 'timerShortened', title, message: 'Its full timer needs Tiptoe Plus.' })
+  }
   if (hub?.isMuted) {
     const message = 'Turn it up with its volume buttons.'
     notices.push({ kind: 'muted', title: 'The Hub is muted', message })
@@ -69,7 +81,8 @@ export function getPlayerSubtitle(status: NurseryStatus): string {
   }
   if (playback.isInterrupted) return 'Interrupted'
   if (playback.status === 'fading') return 'Fading out'
-  return endsAtMs === null ? 'Plays until you stop it' : `Fades out at ${formatClockTime(endsAtMs)}`
+  if (endsAtMs === null) return 'Plays until you stop it'
+  return `${hasVolumeControl(status.soundId) ? 'Fades out' : 'Stops'} at ${formatClockTime(endsAtMs)}`
 }
 
 export function getTimeLeftText({ playback, remainingMs }: NurseryStatus): string {

@@ -1,20 +1,22 @@
 import { defineFixtures, noop } from '@/lib/fixtures'
 import {
+  createSampleStatus,
   LONGEST_NURSERY_NAME,
   SAMPLE_NURSERY,
   SAMPLE_PAID_NURSERY,
   SAMPLE_PLAYBACK,
   SAMPLE_STATUSES,
 } from '@/remote/nursery-status.samples'
+import { getTimerOptions } from '@/remote/timer-model'
 
 import { PlayerView, type PlayerViewProps } from './PlayerView'
-import { getTimerOptions } from './timer-model'
 import { TimerSheet } from './TimerSheet'
 
 const playing: PlayerViewProps = {
   nursery: SAMPLE_NURSERY,
   status: SAMPLE_STATUSES.playing,
   pendingActions: [],
+  goTo: { soundId: 'ocean-waves', pendingSoundId: null, onToggle: noop },
   addStepMin: 15,
   onCommand: noop,
   onAddTime: noop,
@@ -31,6 +33,16 @@ export const player = defineFixtures(
       Object.entries(SAMPLE_STATUSES).map(([name, status]) => [name, { ...playing, status }]),
     ),
     pending: { ...playing, pendingActions: [{ type: 'pause' }, { type: 'addTime', minutes: 15 }] },
+    timerShortened: {
+      ...playing,
+      status: createSampleStatus({ playback: { isTimerShortened: true } }),
+    },
+    appleMusic: {
+      ...playing,
+      status: createSampleStatus({
+        playback: { soundId: 'music:apple:album:1', soundTitle: 'Cradle songs' },
+      }),
+    },
     unpairedCaregiver: {
       ...playing,
       nursery: { ...SAMPLE_NURSERY, role: 'caregiver' },

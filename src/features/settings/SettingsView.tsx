@@ -1,18 +1,16 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
-import type { ComponentProps, ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 
 import { Banner } from '@/components/ui/banner'
 import { ListSection } from '@/components/ui/list-section'
 import { Screen } from '@/components/ui/screen'
-import { Spinner } from '@/components/ui/spinner'
-import { Stepper } from '@/components/ui/stepper'
-import { Text } from '@/components/ui/text'
+import { StepperRow } from '@/components/ui/stepper-row'
 import { formatSeconds } from '@/lib/format-time'
+import { FADE_RANGE_SEC } from '@/remote/timer-model'
 import { MAX_ADD_STEP_MIN, MIN_ADD_STEP_MIN } from '@/stores/settings-store'
 import { spacing } from '@/theme/tokens'
 
-const FADE_RANGE_SEC = { minimum: 10, maximum: 300, step: 10 }
 const ADD_STEP_RANGE_MIN = { minimum: MIN_ADD_STEP_MIN, maximum: MAX_ADD_STEP_MIN, step: 5 }
 
 export type SettingsViewProps = {
@@ -70,34 +68,6 @@ export function SettingsView(props: SettingsViewProps) {
   )
 }
 
-type StepperRowProps = ComponentProps<typeof Stepper> & { isSaving?: boolean }
-
-function StepperRow({ isSaving = false, ...stepperProps }: StepperRowProps) {
-  return (
-    <View aria-busy={isSaving} style={styles.row}>
-      <View style={styles.title}>
-        <Text style={styles.titleText}>{stepperProps.label}</Text>
-        {isSaving && <Spinner />}
-      </View>
-      <View style={styles.stepper}>
-        <Stepper {...stepperProps} />
-      </View>
-    </View>
-  )
-}
-
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingTop: spacing.md },
-  row: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.row,
-  },
-  title: { alignItems: 'center', flexBasis: 110, flexDirection: 'row', flexGrow: 1, gap: 6 },
-  titleText: { flexShrink: 1 },
-  // Wide enough for the longest value, so that the buttons stay under the thumb as it changes.
-  stepper: { flexGrow: 1, minWidth: 176 },
 })

@@ -1,4 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import ListMusic from 'lucide-react-native/icons/list-music'
 import Moon from 'lucide-react-native/icons/moon'
 import Music from 'lucide-react-native/icons/music'
 import Video from 'lucide-react-native/icons/video'
@@ -14,6 +15,13 @@ const TABS: Tab[] = [
     icon: Music,
     sfSymbol: 'music.note',
     materialSymbol: 'music_note',
+  },
+  {
+    name: 'routines',
+    title: 'Routines',
+    icon: ListMusic,
+    sfSymbol: 'music.note.list',
+    materialSymbol: 'queue_music',
   },
   { name: 'monitor', title: 'Monitor', icon: Video, sfSymbol: 'video', materialSymbol: 'videocam' },
   {

@@ -1,0 +1,5 @@
+import { RoutinesContainer } from '@/features/routines/RoutinesContainer'
+
+export default function RoutinesRoute() {
+  return <RoutinesContainer />
+}

@@ -1,0 +1,117 @@
+import Lock from 'lucide-react-native/icons/lock'
+import Play from 'lucide-react-native/icons/play'
+import { StyleSheet, View } from 'react-native'
+
+import { getSoundAccent } from '@/components/artwork/sound-accent'
+import { SoundArtwork } from '@/components/artwork/sound-artwork'
+import { useCardStyle } from '@/components/ui/card'
+import { IconButton } from '@/components/ui/icon-button'
+import { Pill } from '@/components/ui/pill'
+import { Pressable } from '@/components/ui/pressable'
+import { Text } from '@/components/ui/text'
+import { radius, spacing } from '@/theme/tokens'
+import { useTheme } from '@/theme/use-theme'
+
+type CardProps = {
+  name: string
+  soundId: string
+  description: string
+  /** Says what the plan does to the timer. */
+  limitNote: string | null
+  isPending: boolean
+  onStart: () => void
+}
+
+type RoutineCardProps = CardProps & {
+  /** "Playing" or "Paused" during a run that this routine started. */
+  activity: string | null
+  onEdit: () => void
+}
+
+export function QuickTimerCard(props: CardProps) {
+  const accent = useTheme().accents[getSoundAccent(props.soundId)]
+  return (
+    <View style={[useCardStyle(), styles.quickCard]}>
+      <SoundArtwork soundId={props.soundId} style={styles.banner} />
+      <View style={[styles.row, styles.quickRow]}>
+        <CardText {...props} activity={null} />
+        <StartButton {...props} variant="solid" color={accent} size={56} />
+      </View>
+    </View>
+  )
+}
+
+/** Only the round button starts the sound, so that a tap meant to edit never does. */
+export function RoutineCard(props: RoutineCardProps) {
+  const { name, description, activity, limitNote } = props
+  return (
+    <View style={[useCardStyle(), styles.row, styles.card]}>
+      <Pressable
+        label={[`Edit ${name}`, activity, description, limitNote].filter(Boolean).join(', ')}
+        pressedScale={0.98}
+        onPress={props.onEdit}
+        style={[styles.row, styles.fill]}
+      >
+        <SoundArtwork soundId={props.soundId} style={styles.thumbnail} />
+        <CardText {...props} />
+      </Pressable>
+      <StartButton {...props} variant="fill" size={48} />
+    </View>
+  )
+}
+
+function CardText(props: CardProps & Pick<RoutineCardProps, 'activity'>) {
+  const { colors } = useTheme()
+  return (
+    <View style={[styles.fill, styles.text]}>
+      <View style={styles.titleRow}>
+        <Text variant="cardTitle" numberOfLines={2} style={styles.shrink}>
+          {props.name}
+        </Text>
+        {props.activity && (
+          <Pill
+            label={props.activity}
+            tone={props.activity === 'Playing' ? 'success' : 'neutral'}
+          />
+        )}
+      </View>
+      <Text variant="secondary">{props.description}</Text>
+      {props.limitNote && (
+        <View style={styles.note}>
+          <Lock color={colors.warning} size={12} />
+          <Text variant="secondary" color="warning" style={styles.shrink}>
+            {props.limitNote}
+          </Text>
+        </View>
+      )}
+    </View>
+  )
+}
+
+type StartButtonProps = CardProps & { variant: 'solid' | 'fill'; color?: string; size: number }
+
+function StartButton({ name, isPending, onStart, variant, color, size }: StartButtonProps) {
+  return (
+    <IconButton
+      {...{ variant, color, size, isPending }}
+      label={`Start ${name}`}
+      icon={Play}
+      isIconFilled
+      onPress={onStart}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  quickCard: { padding: 6 },
+  banner: { aspectRatio: 2.6, borderRadius: radius.card - 4 },
+  quickRow: { paddingBottom: 6, paddingHorizontal: 10, paddingTop: spacing.row },
+  card: { paddingLeft: 10, paddingRight: spacing.row, paddingVertical: 10 },
+  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.row },
+  thumbnail: { borderRadius: radius.thumbnail, height: 56, width: 56 },
+  text: { gap: 2 },
+  titleRow: { alignItems: 'center', columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  note: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+})

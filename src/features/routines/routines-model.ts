@@ -1,0 +1,76 @@
+import { ApiError } from '@/api/api-error'
+import { getErrorMessage } from '@/api/error-messages'
+import type {
+  CommandAction,
+  NurseryDetails,
+  RoutineDetails,
+  RoutineFields,
+} from '@/api/generated/types.gen'
+import { INITIAL_PLAYBACK } from '@/playback/playback-state'
+import { GO_TO, type ResolvedRoutine, type RoutineCommand } from '@/playback/resolve-routine'
+import { isTimerAllowed } from '@/playback/sleep-timer'
+import { formatTimerLabel } from '@/remote/timer-model'
+
+export type GetSoundTitle = (soundId: string) => string
+
+/** `form` holds an error that belongs to no field. */
+export type RoutineErrors = { name?: string; form?: string }
+
+export const NAME_MESSAGE = 'Use a name of 1 to 30 characters.'
+
+/** For example "Night rain · 60 min · 30% volume". A line breaks only between its parts. */
+export function describeRoutine(
+  { routine, soundId, timerMin }: ResolvedRoutine,
+  getSoundTitle: GetSoundTitle,
+): string {
+  const volume = routine ? [`${Math.round(routine.volume * 100)}% volume`] : []
+  const settings = [formatTimerLabel(timerMin), ...volume].map((text) =>
+    text.replace(' ', '\u00a0'),
+  )
+  return [getSoundTitle(soundId), ...settings].join(' · ')
+}
+
+/** Null when the plan allows `timerMin`. */
+export function describeTimerLimit(
+  timerMin: number | null,
+  { limits }: NurseryDetails,
+): string | null {
+  if (isTimerAllowed({ timerMin }, limits)) return null
+  return `Plays ${formatTimerLabel(limits.maxTimerMin)} on the free plan`
+}
+
+export function isStartPending(actions: CommandAction[], command: RoutineCommand): boolean {
+  return actions.some(
+    (action) => action.type === command.type && action.routineId === command.routineId,
+  )
+}
+
+/** A new routine starts at the Hub's present volume, which the parent has already heard. */
+export function createDraft(
+  nursery: NurseryDetails,
+  volume = INITIAL_PLAYBACK.volume,
+): RoutineFields {
+  return {
+    name: '',
+    soundId: GO_TO,
+    volume,
+    timerMin: INITIAL_PLAYBACK.timerMin,
+    allNight: false,
+    fadeSec: nursery.fadeSec,
+    isQuick: false,
+  }
+}
+
+/** The server checks the name's length, since it can count an emoji as one character. */
+export function getSaveErrors(error: unknown): RoutineErrors {
+  const isNameInvalid = error instanceof ApiError && 'body.name' in error.details
+  return isNameInvalid ? { name: NAME_MESSAGE } : { form: getErrorMessage(error) }
+}
+
+/** Replaces or appends `saved`, as the server does: at most one routine is `isQuick`. */
+export function upsertRoutine(routines: RoutineDetails[], saved: RoutineDetails): RoutineDetails[] {
+  const updated = routines.map((routine) =>
+    routine.id === saved.id ? saved : { ...routine, isQuick: routine.isQuick && !saved.isQuick },
+  )
+  return updated.includes(saved) ? updated : [...updated, saved]
+}
