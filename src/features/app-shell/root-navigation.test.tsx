@@ -1,3 +1,4 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import { act } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { renderRouter, screen } from 'expo-router/testing-library'
@@ -35,6 +36,7 @@ const SCREEN_NAMES = [
 /** Renders the real root layout over screens that only show their names. */
 async function renderApp(initialUrl = '/') {
   const services = createTestServices()
+  const queryClient = new QueryClient()
   await renderRouter(
     {
       _layout: RootLayout,
@@ -43,7 +45,11 @@ async function renderApp(initialUrl = '/') {
     },
     {
       initialUrl,
-      wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+      wrapper: ({ children }) => (
+        <ServicesContext value={services}>
+          <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+        </ServicesContext>
+      ),
     },
   )
 }

@@ -22,7 +22,7 @@ export function StoreFooter({ monthlyPrice, legalUrls, onOpenUrl }: StoreFooterP
     <View>
       <Text variant="secondary" isCentered>
         {monthlyPrice
-          ? `Monthly renews automatically at ${monthlyPrice} a month until you cancel it in your store account. `
+          ? `Monthly renews automatically at ${monthlyPrice} a month until you cancel it in your store account, and includes 5 credits a month. Lifetime includes 20. `
           : ''}
         No ads, ever.
       </Text>

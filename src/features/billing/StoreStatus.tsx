@@ -40,5 +40,5 @@ export function NoticeBanner({ kind, store }: { kind: NoticeKind; store: StoreSt
 }
 
 const styles = StyleSheet.create({
-  loading: { minHeight: 168 },
+  loading: { minHeight: 160 },
 })

@@ -30,7 +30,7 @@ const BENEFITS = [
   'Timers up to 3 hours, and All Night',
   'Up to 5 Nurseries',
   'Your own music on the Hub',
-  'Lullaby credits: 5 a month, or 20 once',
+  'Lullaby credits included',
 ]
 
 /** In a lower window, the artwork would push the prices off screen. */
@@ -125,7 +125,7 @@ export function StoreView({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.row },
-  artwork: { borderRadius: radius.artwork, flexGrow: 1, maxHeight: 200, minHeight: 112 },
+  artwork: { borderRadius: radius.artwork, aspectRatio: 2.6 },
   pitch: { gap: 6, paddingVertical: spacing.xs },
   benefit: { alignItems: 'center', flexDirection: 'row', gap: 10 },
   benefitText: { flex: 1 },

@@ -35,7 +35,7 @@ const STORE_NOTICES = {
   },
   unconfirmed: {
     title: 'Your purchase is safe',
-    message: 'We couldn’t add it yet. Try again, or it’s added the next time you open Tiptoe.',
+    message: 'We couldn’t add it yet. Trying again costs nothing.',
     icon: CloudOff,
     tone: 'warning',
     actionLabel: 'Try again',
