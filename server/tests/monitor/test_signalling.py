@@ -48,6 +48,7 @@ async def test_offer_reaches_the_hub_with_the_viewers_name(nursery, hub, caregiv
 
     assert await hub.socket.receive("monitor:offer") == describe_peer(viewer) | {
         "viewerName": name,
+        "isWatching": False,
         "sdp": "offer",
         "iceServers": [],
     }

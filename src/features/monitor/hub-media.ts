@@ -18,8 +18,7 @@ export interface HubViewer {
   peerId: string
   name: string
   peer: Peer
-  /** Null until the connection is open. */
-  request: ViewerRequest | null
+  request: ViewerRequest
   leaseEndMs: number
 }
 
@@ -29,7 +28,7 @@ export interface HubMedia {
   setFacing(facing: CameraFacing): void
 }
 
-/** Camera and microphone are open only while a connected viewer asks for them. */
+/** Camera and microphone are open only while a viewer asks for them. */
 export function createHubMedia(
   viewers: ReadonlyMap<string, HubViewer>,
   { store, setDuckingGain }: HubRuntime,
@@ -41,19 +40,19 @@ export function createHubMedia(
   let facing: CameraFacing = 'environment'
   let isDucking = false
 
-  const getConnectedViewers = () => [...viewers.values()].filter(({ request }) => request)
+  const listViewers = () => [...viewers.values()]
   const isRequested = (key: Exclude<keyof ViewerRequest, 'facing'>) =>
-    getConnectedViewers().some(({ request }) => request?.[key])
+    listViewers().some(({ request }) => request[key])
 
   function getActivity({ request }: HubViewer) {
     return {
-      isListening: request?.isListening === true && microphone.track !== null,
-      isTalking: request?.isTalking === true,
+      isListening: request.isListening && microphone.track !== null,
+      isTalking: request.isTalking,
     }
   }
 
   function publishActivity() {
-    const monitorViewers = getConnectedViewers().map((viewer) => ({
+    const monitorViewers = listViewers().map((viewer) => ({
       name: viewer.name,
       ...getActivity(viewer),
     }))
@@ -93,7 +92,7 @@ export function createHubMedia(
     const { peer, request } = viewer
     const activity = getActivity(viewer)
     peer.setIncomingAudioMuted(!activity.isTalking)
-    await peer.sendTrack('video', request?.isWatching ? camera.track : null)
+    await peer.sendTrack('video', request.isWatching ? camera.track : null)
     await peer.sendTrack('audio', activity.isListening ? microphone.track : null)
     const report: HubReport = {
       ...activity,
@@ -108,7 +107,7 @@ export function createHubMedia(
   const scheduleUpdate = createSerialTask(async () => {
     await updateDevices()
     publishActivity()
-    await Promise.all(getConnectedViewers().map(updateViewer))
+    await Promise.all(listViewers().map(updateViewer))
   }, reportError)
 
   return {

@@ -63,7 +63,8 @@ export const startHubMonitor: HubExtension = (runtime, dependencies) => {
     return viewers.size >= MAX_VIEWER_COUNT ? 'viewerLimit' : null
   }
 
-  async function handleOffer({ viewerId, peerId, viewerName, sdp, iceServers }: MonitorOfferEvent) {
+  async function handleOffer(offer: MonitorOfferEvent) {
+    const { viewerId, peerId, viewerName, isWatching, sdp, iceServers } = offer
     removeViewer(viewerId)
     const reason = getRefusalReason()
     if (reason) return hubSocket.emitIfConnected('monitor:refusal', { viewerId, peerId, reason })
@@ -74,22 +75,22 @@ export const startHubMonitor: HubExtension = (runtime, dependencies) => {
         hubSocket.emitIfConnected('monitor:ice', { viewerId, peerId, candidate }),
       onOpen: media.update,
       onMessage(message) {
-        const request = parseViewerRequest(message)
-        if (!request) return
-        viewer.request = request
-        if (request.facing) media.setFacing(request.facing)
+        viewer.request = parseViewerRequest(message) ?? viewer.request
+        if (viewer.request.facing) media.setFacing(viewer.request.facing)
         media.update()
       },
       onLost: () => removeViewer(viewerId),
     })
     const leaseEndMs = clock.getMonotonicMs() + LEASE_MS
-    const viewer: HubViewer = { peerId, name: viewerName, peer, request: null, leaseEndMs }
+    const request = { isWatching, isListening: false, isTalking: false }
+    const viewer: HubViewer = { peerId, name: viewerName, peer, request, leaseEndMs }
     viewers.set(viewerId, viewer)
     cancelRenewal ??= clock.schedule(renewLeases, LEASE_RENEWAL_INTERVAL_MS)
 
     try {
       const answer = await peer.acceptOffer(sdp)
       hubSocket.emitIfConnected('monitor:answer', { viewerId, peerId, sdp: answer })
+      media.update()
     } catch (error) {
       if (viewers.get(viewerId) !== viewer) return
       removeViewer(viewerId)

@@ -1,4 +1,5 @@
 import type { Tone } from '@/components/ui/pill'
+import { hasVolumeControl } from '@/playback/music-sound'
 import type { NurseryStatus } from '@/remote/nursery-status'
 
 import type { MonitorState } from './remote-monitor'
@@ -57,7 +58,8 @@ export function getLivePill(
   return isHearingHub(monitor) ? { label: 'Sound only', tone: 'success' } : null
 }
 
-function getListenSubtitle({ hub, reachability }: NurseryStatus, monitor: MonitorState): string {
+function getListenSubtitle(status: NurseryStatus, monitor: MonitorState): string {
+  const { hub, reachability } = status
   const { report, isListenRequested, isTalkHeld } = monitor
   if (reachability === 'online' && !hub?.isMicrophoneAvailable) return 'Enable the mic on the Hub'
   if (!isListenRequested) return 'Works with your phone locked'
@@ -65,7 +67,11 @@ function getListenSubtitle({ hub, reachability }: NurseryStatus, monitor: Monito
   if (!report) return 'No sound. Reconnecting'
   if (isTalkHeld) return 'Muted while you talk'
   if (report.isOtherViewerTalking) return 'Muted while someone else talks'
-  return isHearingHub(monitor) ? 'The sound is lowered while you listen' : 'Waiting for sound'
+  if (!isHearingHub(monitor)) return 'Waiting for sound'
+  if (!status.isPlaying) return 'You’re hearing the room'
+  return hasVolumeControl(status.soundId)
+    ? 'The sound is lowered while you listen'
+    : 'Music stays at its volume'
 }
 
 /** Listen stays on through an outage, so that it resumes by itself and can still be turned off. */

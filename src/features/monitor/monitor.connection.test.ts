@@ -136,7 +136,18 @@ it('notifies a listener once when the sound stays away', async () => {
   ])
 })
 
-it('does not notify a listener whose sound continues', async () => {
+it('notifies a locked listener whose connection carries no sound', async () => {
+  viewer.setVisible(false)
+  room.network.isStalled = true
+
+  await advanceSeconds(25)
+
+  expect(viewer.alertNotifications.presented).toHaveLength(1)
+})
+
+it('does not notify a locked listener whose sound continues', async () => {
+  viewer.setVisible(false)
+
   await advanceSeconds(30)
 
   expect(viewer.alertNotifications.presented).toEqual([])

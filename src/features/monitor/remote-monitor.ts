@@ -122,6 +122,7 @@ export function createRemoteMonitor(dependencies: RemoteMonitorDependencies): Re
 
   function handleFailure(failure: ConnectionFailure) {
     peer = null
+    restartWatcher()
     setState({ ...DISCONNECTED, failure })
     update({
       isTalkHeld: false,
@@ -134,8 +135,10 @@ export function createRemoteMonitor(dependencies: RemoteMonitorDependencies): Re
       closeConnection ??= openViewerConnection({
         ...dependencies,
         viewerSocket: dependencies.openViewerSocket(),
+        isWatching: () => isVisible,
         onOpen(openPeer) {
           peer = openPeer
+          restartWatcher()
           update({ videoTrack: peer.getIncomingVideo() })
         },
         onMessage: handleReport,
@@ -144,18 +147,15 @@ export function createRemoteMonitor(dependencies: RemoteMonitorDependencies): Re
     } else {
       closeConnection?.()
       closeConnection = peer = null
+      restartWatcher()
       setState(INITIAL_MONITOR_STATE)
     }
   }
 
-  function updateWatcher() {
-    if (peer && isVisible) {
-      stopWatching ??= watchIncomingMedia(peer, clock, setState)
-    } else {
-      stopWatching?.()
-      stopWatching = null
-      setState(NO_INCOMING_MEDIA)
-    }
+  function restartWatcher() {
+    stopWatching?.()
+    setState(NO_INCOMING_MEDIA)
+    stopWatching = peer && watchIncomingMedia(peer, clock, isVisible, setState)
   }
 
   function update(changes: Partial<MonitorState>) {
@@ -164,7 +164,6 @@ export function createRemoteMonitor(dependencies: RemoteMonitorDependencies): Re
     // At once, so that the Hub's sound is silent before this phone's microphone opens.
     if (isTalkHeld || !isListenRequested) peer?.setIncomingAudioMuted(true)
     updateConnection()
-    updateWatcher()
     scheduleMediaUpdate()
   }
 
@@ -172,6 +171,7 @@ export function createRemoteMonitor(dependencies: RemoteMonitorDependencies): Re
     store,
     setVisible(isNowVisible) {
       isVisible = isNowVisible
+      restartWatcher()
       update({ isTalkHeld: false })
     },
     setListening: (isListenRequested) => update({ isListenRequested }),

@@ -45,6 +45,7 @@ export interface ViewerConnectionOptions {
   clock: Clock
   webRtc: WebRtc
   reportError(error: unknown): void
+  isWatching(): boolean
   onOpen(peer: Peer): void
   onMessage(message: string): void
   onFailure(failure: ConnectionFailure): void
@@ -110,7 +111,8 @@ export function openViewerConnection(options: ViewerConnectionOptions): () => vo
     current.peer = peer
     const sdp = await peer.createOffer()
     if (current !== attempt) return
-    viewerSocket.emitIfConnected('monitor:offer', { nurseryId, peerId, sdp }, (error) => {
+    const offer = { nurseryId, peerId, sdp, isWatching: options.isWatching() }
+    viewerSocket.emitIfConnected('monitor:offer', offer, (error) => {
       if (error) failAttempt(current, error.code)
     })
   }

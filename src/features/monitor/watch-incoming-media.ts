@@ -2,7 +2,7 @@ import type { Clock } from '@/hub/clock'
 import { clamp } from '@/lib/clamp'
 import type { Peer } from '@/services/web-rtc'
 
-const POLL_INTERVAL_MS = 200
+const POLL_INTERVAL_MS = { starting: 50, visible: 200, hidden: 1000 }
 const STALL_TIMEOUT_MS = 2000
 const METER_RANGE_DB = 60
 
@@ -28,10 +28,12 @@ function convertToMeterLevel(amplitude: number): number {
 export function watchIncomingMedia(
   peer: Peer,
   clock: Clock,
+  isVisible: boolean,
   onChange: (media: IncomingMedia) => void,
 ): () => void {
   // Frames that arrived before this call say nothing about the present.
   let previous: { frameCount: number; audioPacketCount: number } | null = null
+  const startMs = clock.getMonotonicMs()
   let frameMs = -Infinity
   let audioPacketMs = -Infinity
   let soundLevels = NO_INCOMING_MEDIA.soundLevels
@@ -58,11 +60,21 @@ export function watchIncomingMedia(
     const nowMs = clock.getMonotonicMs()
     const isAudioLive = nowMs - audioPacketMs < STALL_TIMEOUT_MS
     if (!isAudioLive) soundLevels = NO_INCOMING_MEDIA.soundLevels
-    onChange({ isVideoLive: nowMs - frameMs < STALL_TIMEOUT_MS, isAudioLive, soundLevels })
+    onChange({
+      isVideoLive: isVisible && nowMs - frameMs < STALL_TIMEOUT_MS,
+      isAudioLive,
+      soundLevels,
+    })
+  }
+
+  function getPollIntervalMs() {
+    if (!isVisible) return POLL_INTERVAL_MS.hidden
+    const isStarting = frameMs < startMs && clock.getMonotonicMs() - startMs < STALL_TIMEOUT_MS
+    return isStarting ? POLL_INTERVAL_MS.starting : POLL_INTERVAL_MS.visible
   }
 
   function poll() {
-    cancelPoll = clock.schedule(poll, POLL_INTERVAL_MS)
+    cancelPoll = clock.schedule(poll, getPollIntervalMs())
     // Also before the read, so that a read that never returns cannot keep a picture live.
     publish()
     void readStats()

@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand'
 
 import type { Clock } from '@/hub/clock'
 
+import { isHearingHub } from './monitor-model'
 import type { MonitorState } from './remote-monitor'
 
 const OUTAGE_TIMEOUT_MS = 20_000
@@ -14,8 +15,8 @@ export function watchListeningOutage(
 ): void {
   let cancelTimeout: (() => void) | undefined
 
-  store.subscribe(({ isListenRequested, report }) => {
-    if (isListenRequested && !report?.isListening) {
+  store.subscribe((state) => {
+    if (state.isListenRequested && !isHearingHub(state)) {
       cancelTimeout ??= clock.schedule(onOutage, OUTAGE_TIMEOUT_MS)
     } else {
       cancelTimeout?.()

@@ -75,6 +75,7 @@ async def relay_offer(context: AppContext, remote: Connection, offer: MonitorOff
         viewer_id=remote.socket_id,
         peer_id=offer.peer_id,
         viewer_name=user.display_name,
+        is_watching=offer.is_watching,
         sdp=offer.sdp,
         ice_servers=build_ice_servers(context.settings, offer.nursery_id, context.now()),
     )

@@ -39,6 +39,7 @@ class MonitorOffer(MonitorJoin):
 
     peer_id: UUID
     sdp: SessionDescription
+    is_watching: bool = Field(default=False, description="Starts the camera while connecting.")
 
 
 class MonitorPeer(Schema):
@@ -50,6 +51,7 @@ class MonitorOfferEvent(MonitorPeer, MonitorGrant):
     """`monitor:offer`, server to Hub."""
 
     viewer_name: str
+    is_watching: bool
     sdp: SessionDescription
 
 
