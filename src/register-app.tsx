@@ -7,6 +7,7 @@ import { type PropsWithChildren, Suspense, use } from 'react'
 import { createQueryClient } from '@/api/query-client'
 import { maintainAlertReach } from '@/features/alerts/maintain-alert-reach'
 import { presentAlerts } from '@/features/alerts/present-alerts'
+import { startQuickActions } from '@/features/quick-actions/start-quick-actions'
 import { watchRemoteSession } from '@/remote/remote-session'
 import type { Services } from '@/services/services'
 import { ServicesContext } from '@/services/services-context'
@@ -20,6 +21,7 @@ export function registerApp(services: Services): void {
   const restoration = restoreAppState(services, queryClient).then(() =>
     watchRemoteSession(services, queryClient, [presentAlerts, maintainAlertReach]),
   )
+  startQuickActions(services, queryClient, restoration).catch(services.reportError)
 
   registerRootComponent(() => (
     <ServicesContext value={services}>

@@ -1,5 +1,6 @@
 import { AlertSettingsContainer } from '@/features/alerts/AlertSettingsContainer'
 import { QuickTimerSettingContainer } from '@/features/routines/QuickTimerSettingContainer'
+import { QuickActionSettingsContainer } from '@/features/quick-actions/QuickActionSettingsContainer'
 import { SettingsContainer } from '@/features/settings/SettingsContainer'
 
 export default function SettingsRoute() {
@@ -7,6 +8,7 @@ export default function SettingsRoute() {
     <SettingsContainer>
       <QuickTimerSettingContainer />
       <AlertSettingsContainer />
+      <QuickActionSettingsContainer />
     </SettingsContainer>
   )
 }
