@@ -10,9 +10,10 @@ const WIDGET = {
   label: 'Nursery',
   description: 'Play, pause or add time without opening Tiptoe.',
   minWidth: '250dp',
-  minHeight: '110dp',
+  minHeight: '140dp',
   targetCellWidth: 4,
   targetCellHeight: 2,
+  previewImage: './assets/images/widget-preview.png',
   resizeMode: 'horizontal|vertical',
 }
 

@@ -3,7 +3,7 @@
 
 import { FlexWidget, type HexColor, SvgWidget, TextWidget } from 'react-native-android-widget'
 
-import { formatPastTime } from '@/lib/format-time'
+import { formatClockTime } from '@/lib/format-time'
 
 import type { QuickAction, QuickActionButton, SurfaceContent } from '../quick-action-host'
 
@@ -17,6 +17,8 @@ const ICON_SHAPES: Record<Exclude<QuickAction, 'addTime'>, string> = {
     '<g fill="none"><circle cx="12" cy="14" r="8"/><path d="M10 2h4M12 14l3-3"/></g>',
 }
 
+const MOON_SHAPE = '<path d="M11 3a7.2 7.2 0 0 0 10 10A9.06 9.06 0 1 1 11 3z"/>'
+
 type NurseryWidgetProps = { content: SurfaceContent }
 
 /** The Android home-screen widget. A tap on its text checks the Hub again. */
@@ -24,7 +26,7 @@ export function NurseryWidget({ content }: NurseryWidgetProps) {
   const { title, headline, status, checkedAtMs, buttons } = content
   const colors = getColors(content)
   const caption =
-    checkedAtMs === null ? title : `Checked ${formatPastTime(checkedAtMs, checkedAtMs)} · ${title}`
+    checkedAtMs === null ? title : `Checked at ${formatClockTime(checkedAtMs)} · ${title}`
 
   return (
     <FlexWidget
@@ -42,6 +44,12 @@ export function NurseryWidget({ content }: NurseryWidgetProps) {
         clickAction={buttons.length > 0 ? 'refresh' : 'OPEN_APP'}
         style={{ flex: 1, justifyContent: 'center', width: 'match_parent' }}
       >
+        {buttons.length === 0 && (
+          <SvgWidget
+            style={{ height: 28, marginBottom: 8, width: 28 }}
+            svg={createIcon(MOON_SHAPE, colors.accent)}
+          />
+        )}
         <TextWidget
           maxLines={1}
           style={{ color: colors.secondaryText, fontFamily: MEDIUM_FONT, fontSize: 12 }}
@@ -77,6 +85,8 @@ function WidgetButton({ button, content }: NurseryWidgetProps & { button: QuickA
   const colors = getColors(content)
   const isMain = button === content.buttons[0]
   const color = isMain ? colors.background : colors.text
+  const hasRoomForLabel = action === 'startQuickTimer' && content.buttons.length === 2
+  const text = action === 'addTime' ? `+${content.addStepMin}` : hasRoomForLabel ? label : null
 
   return (
     <FlexWidget
@@ -86,20 +96,23 @@ function WidgetButton({ button, content }: NurseryWidgetProps & { button: QuickA
         alignItems: 'center',
         backgroundColor: isMain ? colors.accent : colors.fill,
         borderRadius: 24,
-        flex: 1,
+        flex: hasRoomForLabel ? 2 : 1,
+        flexDirection: 'row',
+        flexGap: 6,
         height: 48,
         justifyContent: 'center',
         width: 0,
       }}
     >
-      {action === 'addTime' ? (
+      {action !== 'addTime' && (
+        <SvgWidget style={{ height: 22, width: 22 }} svg={createIcon(ICON_SHAPES[action], color)} />
+      )}
+      {text !== null && (
         <TextWidget
           maxLines={1}
-          style={{ color, fontFamily: SEMIBOLD_FONT, fontSize: 15 }}
-          text={`+${content.addStepMin} min`}
+          style={{ color, fontFamily: SEMIBOLD_FONT, fontSize: 14 }}
+          text={text}
         />
-      ) : (
-        <SvgWidget style={{ height: 22, width: 22 }} svg={createIcon(ICON_SHAPES[action], color)} />
       )}
     </FlexWidget>
   )
