@@ -1,15 +1,19 @@
 import { expect, type Page } from '@playwright/test'
 
+import { createEmailAddress } from './support/dev-api'
 import type { Device } from './support/device'
 import { test } from './support/fixtures'
 import {
   DEFAULT_VOLUME,
   getButton,
+  getNurseryCard,
   getVisibleText,
   openTab,
+  signInAsRemote,
   startPlayback,
   waitForVolume,
 } from './support/flows'
+import { confirmDialog, createInvite, joinNursery, pressRow } from './support/members'
 import {
   enableCapture,
   getIncomingCounter,
@@ -126,4 +130,55 @@ test('the Hub restores the volume and stops capturing when the listener’s phon
 
   await expect.poll(() => getOpenCapture(hub.page), { timeout: 30_000 }).toEqual([])
   await waitForVolume(hub.page, DEFAULT_VOLUME)
+})
+
+/** Takes a new phone to the Nursery's Player as a caregiver. The owner ends on Members. */
+async function addCaregiver(owner: Page, caregiver: Page): Promise<void> {
+  const [code] = await Promise.all([
+    createInvite(owner),
+    signInAsRemote(caregiver, createEmailAddress()),
+  ])
+  await joinNursery(caregiver, code)
+  await getNurseryCard(caregiver).click()
+}
+
+test('picture and sound end for a caregiver who is removed while listening', async ({
+  nursery: { hub, remote },
+  createDevice,
+}) => {
+  const caregiver = await createDevice()
+  await addCaregiver(remote.page, caregiver.page)
+  await openMonitor(hub.page, caregiver.page)
+  await setListening(caregiver.page, true)
+  // The caregiver's app hears nothing of the removal, so only the Hub can end the connection.
+  caregiver.network.stall()
+
+  await pressRow(remote.page, 'Remove')
+  await confirmDialog(remote.page, 'Remove')
+
+  await expect.poll(() => getOpenCapture(hub.page)).toEqual([])
+  await expect(getLivePill(caregiver.page)).toBeHidden()
+})
+
+test('two viewers share a camera that one of them switches', async ({
+  nursery: { hub, remote },
+  createDevice,
+}) => {
+  const caregiver = await createDevice()
+  await addCaregiver(remote.page, caregiver.page)
+  await remote.page.goBack()
+  await openMonitor(hub.page, remote.page)
+  await installMediaProbe(caregiver.page)
+  await openTab(caregiver.page, 'Monitor')
+  await expect(getLivePill(caregiver.page)).toBeVisible()
+
+  await getButton(remote.page, 'Switch camera').click()
+
+  await expect(getButton(remote.page, 'Switch camera')).toBeEnabled()
+  const frameCount = await getIncomingCounter(caregiver.page, 'video', 'framesDecoded')
+  await expect
+    .poll(() => getIncomingCounter(caregiver.page, 'video', 'framesDecoded'))
+    .toBeGreaterThan(frameCount + 10)
+  await expect(getLivePill(remote.page)).toBeVisible()
+  expect(await getOpenCapture(hub.page)).toEqual(['video'])
 })

@@ -11,7 +11,9 @@ export function useOpenTappedAlert(): void {
     () =>
       alertNotifications.subscribeToTaps(({ nurseryId, kind }) =>
         router.navigate(
-          kind === 'cry' ? `/nurseries/${nurseryId}/monitor` : `/nurseries/${nurseryId}`,
+          kind === 'cry' || kind === 'monitor'
+            ? `/nurseries/${nurseryId}/monitor`
+            : `/nurseries/${nurseryId}`,
           { withAnchor: true },
         ),
       ),

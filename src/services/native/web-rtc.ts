@@ -1,22 +1,32 @@
 import { Platform } from 'react-native'
 import {
   mediaDevices,
-  type MediaStreamTrack as NativeTrack,
+  type MediaStream as NativeStream,
   RTCPeerConnection as NativeConnection,
 } from 'react-native-webrtc'
 
 import { monitorAudioModule } from '../../../modules/monitor-audio'
 import { createWebRtc } from '../create-web-rtc'
 
+/** Android passes these names to libwebrtc, in place of the standard ones. iOS ignores both. */
+const UNFILTERED_AUDIO = { googEchoCancellation: false, googNoiseSuppression: false }
+
+const streamsByTrack = new WeakMap<object, NativeStream>()
+
 // react-native-webrtc follows the standard API, but declares types of its own.
 export const webRtc = createWebRtc({
   createConnection: (configuration) =>
     new NativeConnection(configuration as never) as unknown as RTCPeerConnection,
-  getUserMedia: (constraints) => mediaDevices.getUserMedia(constraints as never) as never,
+  async getUserMedia({ audio, video }) {
+    const constraints = { audio: audio && UNFILTERED_AUDIO, video }
+    const stream = await mediaDevices.getUserMedia(constraints as never)
+    stream.getTracks().forEach((track) => streamsByTrack.set(track, stream))
+    return stream as unknown as MediaStream
+  },
   releaseTrack(track) {
+    // `stop` only disables the track. The capturer and the native stream are freed by `release`.
     track.stop()
-    // `stop` only disables the track. The capturer is freed by `release`.
-    ;(track as unknown as NativeTrack).release()
+    streamsByTrack.get(track)?.release()
   },
   playAudio() {
     // An enabled track plays by itself, unless an inactive iOS session has stopped the output.
