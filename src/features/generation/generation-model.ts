@@ -6,7 +6,7 @@ const MIN_MOOD_LENGTH = 5
 
 export const MOOD_SUGGESTIONS = [
   'Soft rain on the window',
-  'A music box under the stars',
+  'A music box by starlight',
   'Slow harp by the ocean',
   'Warm piano, very sleepy',
 ]
