@@ -3,7 +3,9 @@ import { useEffect } from 'react'
 
 import { useServices } from '@/services/services-context'
 
-/** A cry opens the monitor. Other alerts open the Player, which shows the Hub's state. */
+const MONITOR_KINDS = ['cry', 'monitor']
+
+/** Alerts about the Hub itself open the Player, which shows the Hub's state. */
 export function useOpenTappedAlert(): void {
   const { alertNotifications } = useServices()
 

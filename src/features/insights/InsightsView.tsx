@@ -62,7 +62,7 @@ export function InsightsView(props: InsightsViewProps) {
         contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + spacing.md }]}
         ListHeaderComponent={<Header {...props} />}
         ListEmptyComponent={<EmptyContent {...props} />}
-        ListFooterComponent={nights.length > 0 ? <Footer {...props} /> : null}
+        ListFooterComponent={nights.length > 0 ? <Footer {...props} /> : undefined}
       />
     </Screen>
   )

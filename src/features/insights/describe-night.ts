@@ -5,11 +5,15 @@ import { formatClockTime, formatMinutes } from '@/lib/format-time'
 import type { Night, NightEntry } from './insights-model'
 
 /** "4 h 30 min of sound · 1 alert". */
-export function describeNight({ playedMs, cryCount }: Night): string {
+export function describeNight({ playedMs, entries }: Night): string {
   const minutes = Math.max(1, Math.round(playedMs / millisecondsInMinute))
+  const cries = entries.filter((entry) => entry.type === 'cry')
+  const missedCount = cries.filter((cry) => cry.wasHubOffline).length
+  const alertCount = cries.length - missedCount
   return [
     playedMs > 0 && `${formatMinutes(minutes)} of sound`,
-    cryCount > 0 && `${cryCount} ${cryCount === 1 ? 'alert' : 'alerts'}`,
+    alertCount > 0 && `${alertCount} ${alertCount === 1 ? 'alert' : 'alerts'}`,
+    missedCount > 0 && `${missedCount} missed`,
   ]
     .filter(Boolean)
     .join(' · ')
@@ -26,7 +30,7 @@ function formatTimeRange(startMs: number, endMs: number): string {
 
 export function describeEntry(entry: NightEntry): { title: string; time: string } {
   if (entry.type === 'cry') {
-    const title = entry.wasHubOffline ? 'Crying, no alert (Hub offline)' : 'Cry alert'
+    const title = entry.wasHubOffline ? 'Missed alert (Hub offline)' : 'Cry alert'
     return { title, time: formatClockTime(entry.startMs) }
   }
   const title = entry.soundTitle

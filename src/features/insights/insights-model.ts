@@ -39,7 +39,6 @@ export interface Night {
   /** Oldest first. */
   entries: NightEntry[]
   playedMs: number
-  cryCount: number
   /** Four marks on the local clock, from 6 PM to 6 AM unless the entries need more. */
   axisMs: number[]
 }
@@ -116,7 +115,6 @@ export function groupNights({ playPeriods, cries }: Insights, now: Date): Night[
       title: getTitle(day, now),
       entries,
       playedMs: plays.reduce((sumMs, { startMs, endMs }) => sumMs + endMs - startMs, 0),
-      cryCount: entries.length - plays.length,
       axisMs: getAxis(day, entries),
     }
   })

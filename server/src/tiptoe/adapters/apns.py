@@ -41,7 +41,7 @@ def _build_payload(message: PushMessage) -> dict[str, object]:
 class ApnsClient:
     def __init__(self, settings: Settings, private_key: str, clock: Clock) -> None:
         self._settings = settings
-        self._private_key = private_key
+        self._private_key = jwt.Key.load(private_key, "ES256")
         self._clock = clock
         self._provider_token: tuple[str, datetime] | None = None
         self._http = httpx.AsyncClient(
