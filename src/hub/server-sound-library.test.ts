@@ -1,6 +1,7 @@
 import type { SoundDetails } from '@/api/generated/types.gen'
 import { createSampleLullaby, SAMPLE_CATALOG, SAMPLE_LULLABIES } from '@/remote/sound.samples'
 
+import { ROUTINE } from '../../test/api-samples'
 import { createFakeFileCache, FAKE_FILE_SIZE_BYTES } from '../../test/fakes/file-cache'
 import { createMemoryStorage } from '../../test/fakes/memory-storage'
 import { getLargestStep, startTestHub, type TestHub, waitUntil } from '../../test/start-test-hub'
@@ -33,6 +34,18 @@ async function publishSounds(sounds: SoundDetails[]) {
   await waitUntil(() => hub.getState().config !== config)
   await hub.advance(100)
 }
+
+it('downloads the Go-To Sound and the routines’ sounds before they are played', async () => {
+  const [{ id: lullabyId }] = SAMPLE_LULLABIES as [SoundDetails]
+
+  hub.server.updateConfig({ goToSoundId: 'fan', routines: [{ ...ROUTINE, soundId: lullabyId }] })
+
+  await waitUntil(() => getCachedNames().length === 2)
+  expect(getCachedNames()).toEqual([
+    expect.stringContaining('fan'),
+    expect.stringContaining(lullabyId),
+  ])
+})
 
 describe('streaming', () => {
   it('acks a sound whose download has not finished', async () => {

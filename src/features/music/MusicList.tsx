@@ -117,7 +117,7 @@ function ListStatus({ kind, search, items, isLoading, errorMessage, onReload }: 
     <EmptyState
       icon={Music}
       title={`No ${kind}s on the Hub`}
-      message="Add some to the music library of the Hub’s phone."
+      message="Add music to that phone’s library."
       action={{ label: 'Check again', onPress: onReload }}
     />
   )

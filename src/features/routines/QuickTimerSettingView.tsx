@@ -53,7 +53,10 @@ export function QuickTimerSettingView(props: QuickTimerSettingViewProps) {
             role="radio"
             aria-checked={choice === selected}
             title={choice.name}
-            subtitle={describeRoutine(resolveQuickTimer(choice.id, config), props.getSoundTitle)}
+            subtitle={describeRoutine(
+              resolveQuickTimer(choice.id, config),
+              props.getSoundTitle,
+            ).join(' · ')}
             trailing={<SelectionMark isSelected={choice === selected} />}
             onPress={() => props.onSelect(choice.id)}
           />

@@ -1,5 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock'
 import Play from 'lucide-react-native/icons/play'
+import Star from 'lucide-react-native/icons/star'
 import { StyleSheet, View } from 'react-native'
 
 import { getSoundAccent } from '@/components/artwork/sound-accent'
@@ -15,7 +16,8 @@ import { useTheme } from '@/theme/use-theme'
 type CardProps = {
   name: string
   soundId: string
-  description: string
+  description: [sound: string, settings: string]
+  isGoTo: boolean
   /** Says what the plan does to the timer. */
   limitNote: string | null
   isPending: boolean
@@ -47,7 +49,7 @@ export function RoutineCard(props: RoutineCardProps) {
   return (
     <View style={[useCardStyle(), styles.row, styles.card]}>
       <Pressable
-        label={[`Edit ${name}`, activity, description, limitNote].filter(Boolean).join(', ')}
+        label={[`Edit ${name}`, activity, ...description, limitNote].filter(Boolean).join(', ')}
         pressedScale={0.98}
         onPress={props.onEdit}
         style={[styles.row, styles.fill]}
@@ -62,6 +64,7 @@ export function RoutineCard(props: RoutineCardProps) {
 
 function CardText(props: CardProps & Pick<RoutineCardProps, 'activity'>) {
   const { colors } = useTheme()
+  const [soundTitle, settings] = props.description
   return (
     <View style={[styles.fill, styles.text]}>
       <View style={styles.titleRow}>
@@ -75,7 +78,15 @@ function CardText(props: CardProps & Pick<RoutineCardProps, 'activity'>) {
           />
         )}
       </View>
-      <Text variant="secondary">{props.description}</Text>
+      <View style={styles.note}>
+        {props.isGoTo && (
+          <Star color={colors.secondaryText} fill={colors.secondaryText} size={12} />
+        )}
+        <Text variant="secondary" style={styles.shrink}>
+          {soundTitle}
+        </Text>
+      </View>
+      <Text variant="secondary">{settings}</Text>
       {props.limitNote && (
         <View style={styles.note}>
           <Lock color={colors.warning} size={12} />
@@ -108,8 +119,8 @@ const styles = StyleSheet.create({
   quickRow: { paddingBottom: 6, paddingHorizontal: 10, paddingTop: spacing.row },
   card: { paddingLeft: 10, paddingRight: spacing.row, paddingVertical: 10 },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.row },
-  thumbnail: { borderRadius: radius.thumbnail, height: 56, width: 56 },
-  text: { gap: 2 },
+  thumbnail: { borderRadius: radius.thumbnail, height: 64, width: 64 },
+  text: { gap: 1 },
   titleRow: { alignItems: 'center', columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
   note: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
   fill: { flex: 1 },

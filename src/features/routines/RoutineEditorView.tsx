@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Trash from 'lucide-react-native/icons/trash'
 import Zap from 'lucide-react-native/icons/zap'
-import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react'
+import { StyleSheet, type TextInput, View } from 'react-native'
 
 import type { NurseryDetails, RoutineFields } from '@/api/generated/types.gen'
 import { getSoundAccent } from '@/components/artwork/sound-accent'
@@ -44,6 +44,13 @@ export function RoutineEditorView(props: RoutineEditorViewProps) {
   const { nursery, draft, sound, errors, pendingRequest, onChange } = props
   const accent = useTheme().accents[getSoundAccent(sound.id)]
   const limitNote = describeTimerLimit(draft.timerMin, nursery)
+  const nameInput = useRef<ComponentRef<typeof TextInput>>(null)
+
+  // Focus scrolls the field, and its error, into view.
+  useEffect(() => {
+    if (errors.name) nameInput.current?.focus()
+  }, [errors])
+
   const footer = (
     <>
       {errors.form && (
@@ -61,6 +68,7 @@ export function RoutineEditorView(props: RoutineEditorViewProps) {
   return (
     <Screen hasHeader footer={footer} contentStyle={styles.content}>
       <TextField
+        ref={nameInput}
         label="Name"
         placeholder="For example, Bedtime"
         value={draft.name}

@@ -35,11 +35,7 @@ export function RoutinesView(props: RoutinesViewProps) {
   return (
     <Screen
       title="Routines"
-      action={
-        routines?.length ? (
-          <IconButton label="New routine" icon={Plus} onPress={props.onCreate} />
-        ) : null
-      }
+      action={<IconButton label="New routine" icon={Plus} onPress={props.onCreate} />}
       isScrollable={false}
       contentStyle={styles.screen}
       footer={<MiniPlayer {...{ status, pendingActions, onCommand, onOpenPlayer }} />}
@@ -63,6 +59,7 @@ function RoutineCards(props: RoutinesViewProps & { routines: RoutineDetails[] })
     return {
       soundId: resolved.soundId,
       description: describeRoutine(resolved, props.getSoundTitle),
+      isGoTo: resolved.soundId === goToSoundId,
       limitNote: describeTimerLimit(resolved.timerMin, nursery),
       isPending: isStartPending(props.pendingActions, command),
       onStart: () => props.onCommand(command),
@@ -108,7 +105,7 @@ function RoutineCards(props: RoutinesViewProps & { routines: RoutineDetails[] })
           icon={ListMusic}
           title="No routines yet"
           message="Save a sound, volume and timer for bedtime or naps, and start it in one tap."
-          action={{ label: 'New routine', icon: Plus, onPress: props.onCreate }}
+          action={{ label: 'Create a routine', icon: Plus, onPress: props.onCreate }}
         />
       }
       contentContainerStyle={styles.content}

@@ -18,16 +18,13 @@ export type RoutineErrors = { name?: string; form?: string }
 
 export const NAME_MESSAGE = 'Use a name of 1 to 30 characters.'
 
-/** For example "Night rain · 60 min · 30% volume". A line breaks only between its parts. */
+/** The sound, then the settings: for example "Night rain" and "60 min · 30% volume". */
 export function describeRoutine(
   { routine, soundId, timerMin }: ResolvedRoutine,
   getSoundTitle: GetSoundTitle,
-): string {
-  const volume = routine ? [`${Math.round(routine.volume * 100)}% volume`] : []
-  const settings = [formatTimerLabel(timerMin), ...volume].map((text) =>
-    text.replace(' ', '\u00a0'),
-  )
-  return [getSoundTitle(soundId), ...settings].join(' · ')
+): [string, string] {
+  const volume = routine ? ` · ${Math.round(routine.volume * 100)}% volume` : ''
+  return [getSoundTitle(soundId), formatTimerLabel(timerMin) + volume]
 }
 
 /** Null when the plan allows `timerMin`. */

@@ -1,4 +1,4 @@
-import { router, usePreventRemove } from 'expo-router'
+import { router, useNavigation, usePreventRemove } from 'expo-router'
 import { useState } from 'react'
 
 import { useServices } from '@/services/services-context'
@@ -6,6 +6,7 @@ import { useServices } from '@/services/services-context'
 /** Asks before the screen closes with unsaved changes. The result closes it without asking. */
 export function useDiscardGuard(hasChanges: boolean): () => void {
   const { dialogs } = useServices()
+  const navigation = useNavigation()
   const [isClosing, setIsClosing] = useState(false)
 
   const disablePrevention = usePreventRemove(hasChanges && !isClosing, async ({ repeat }) => {
@@ -22,6 +23,8 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
   })
 
   return () => {
+    // The user may have left while a request was running.
+    if (!navigation.isFocused()) return
     setIsClosing(true)
     disablePrevention()
     router.back()

@@ -10,6 +10,14 @@ const POLL_INTERVAL_MS = 250
 
 /** MusicKit has one player and one queue for the whole app. */
 let queueOwner: SoundPlayer | null = null
+let latestLoad: Promise<unknown> = Promise.resolve()
+
+/** Loads run in order, so that a slow one cannot replace the queue of a later choice. */
+function loadQueue(kind: MusicKind, itemId: string): Promise<void> {
+  const load = latestLoad.then(() => hubMusicModule.loadQueue(kind, itemId))
+  latestLoad = Promise.allSettled([load])
+  return load
+}
 
 /** The `music` hold keeps a locked Hub running, so that the polls and its timer continue. */
 export function createAppleMusicPlayer(
@@ -37,7 +45,7 @@ export function createAppleMusicPlayer(
     releaseHold ??= await audioSession.hold('music')
     if (queueOwner !== player) {
       queueOwner = player
-      await hubMusicModule.loadQueue(kind, itemId)
+      await loadQueue(kind, itemId)
     }
     if (isPlayRequested && queueOwner === player) await hubMusicModule.play()
   }

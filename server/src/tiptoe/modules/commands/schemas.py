@@ -121,7 +121,6 @@ class CommandRefusal(Schema):
         ErrorCode.TIMER_LOCKED,
         ErrorCode.SOUND_NOT_FOUND,
         ErrorCode.ROUTINE_NOT_FOUND,
-        ErrorCode.MUSIC_NOT_AUTHORIZED,
         ErrorCode.PLAYBACK_FAILED,
     ]
 

@@ -1,0 +1,113 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { router } from 'expo-router'
+
+import { SAMPLE_NURSERY, SAMPLE_PAID_NURSERY } from '@/remote/nursery-status.samples'
+
+import { ROUTINE } from '../../../test/api-samples'
+import { renderInNursery } from '../../../test/render-in-nursery'
+import { createEmptyResponse, createErrorResponse, stubApi } from '../../../test/stub-api'
+import { RoutineForm } from './RoutineForm'
+
+jest.mock('expo-router', () => ({
+  router: { back: jest.fn(), push: jest.fn() },
+  useNavigation: () => ({ isFocused: () => true }),
+  usePreventRemove: () => () => {},
+}))
+
+const PATH = `/nurseries/${SAMPLE_NURSERY.id}/routines`
+
+const press = (role: 'button' | 'radio', name: string | RegExp) =>
+  fireEvent.press(screen.getByRole(role, { name }))
+const typeName = (name: string) => fireEvent.changeText(screen.getByLabelText('Name'), name)
+const waitForClose = () => waitFor(() => expect(router.back).toHaveBeenCalledTimes(1))
+
+function stubServer(handlers: Parameters<typeof stubApi>[0] = {}) {
+  const requests = stubApi({ 'GET /sounds': () => Response.json([]), ...handlers })
+  return () => requests.filter(({ route }) => route.includes(PATH))
+}
+
+afterEach(() => {
+  jest.restoreAllMocks()
+  jest.clearAllMocks()
+})
+
+it('creates a routine from the chosen fields and the Hub’s volume', async () => {
+  const getRequests = stubServer({ [`POST ${PATH}`]: () => Response.json(ROUTINE) })
+  await renderInNursery(<RoutineForm routine={undefined} />, { nursery: SAMPLE_PAID_NURSERY })
+  await typeName('Nap')
+  await press('button', 'Sound, Go-To Sound')
+  await press('radio', 'Heartbeat')
+  await press('radio', '90 min')
+  await press('button', 'Increase Fade length')
+
+  await press('button', 'Save routine')
+
+  await waitForClose()
+  const body = { name: 'Nap', soundId: 'heartbeat', volume: 0.45, timerMin: 90, fadeSec: 70 }
+  expect(getRequests()).toMatchObject([{ body }])
+})
+
+it('updates an existing routine', async () => {
+  const route = `PUT ${PATH}/${ROUTINE.id}`
+  const getRequests = stubServer({ [route]: () => Response.json(ROUTINE) })
+  await renderInNursery(<RoutineForm routine={ROUTINE} />, { nursery: SAMPLE_PAID_NURSERY })
+  await press('radio', 'All Night')
+
+  await press('button', 'Save routine')
+
+  await waitForClose()
+  expect(getRequests()).toMatchObject([{ route, body: { timerMin: null, allNight: true } }])
+})
+
+it('asks for a name before saving', async () => {
+  const getRequests = stubServer()
+  await renderInNursery(<RoutineForm routine={undefined} />)
+
+  await press('button', 'Save routine')
+
+  expect(screen.getByText('Use a name of 1 to 30 characters.')).toBeOnTheScreen()
+  expect(getRequests()).toEqual([])
+})
+
+it('keeps the typed name when the save fails', async () => {
+  stubServer({ [`POST ${PATH}`]: () => createErrorResponse(409, 'routineLimitReached') })
+  await renderInNursery(<RoutineForm routine={undefined} />)
+  await typeName('Nap')
+
+  await press('button', 'Save routine')
+
+  expect(await screen.findByText(/Delete one to make room/)).toBeOnTheScreen()
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Nap')
+})
+
+it('opens the Store from a padlock and keeps the timer', async () => {
+  stubServer()
+  await renderInNursery(<RoutineForm routine={undefined} />)
+
+  await press('radio', 'All Night, locked')
+
+  expect(router.push).toHaveBeenCalledWith({ pathname: '/store', params: { feature: 'allNight' } })
+  expect(screen.getByRole('radio', { name: '30 min' })).toBeChecked()
+})
+
+it('deletes a routine after a confirmation', async () => {
+  const route = `DELETE ${PATH}/${ROUTINE.id}`
+  const getRequests = stubServer({ [route]: createEmptyResponse })
+  const { services } = await renderInNursery(<RoutineForm routine={ROUTINE} />)
+  jest.spyOn(services.dialogs, 'confirm').mockResolvedValue(true)
+
+  await press('button', 'Delete routine')
+
+  await waitForClose()
+  expect(getRequests()).toMatchObject([{ route }])
+})
+
+it('keeps a routine when the deletion is declined', async () => {
+  const getRequests = stubServer()
+  const { services } = await renderInNursery(<RoutineForm routine={ROUTINE} />)
+  jest.spyOn(services.dialogs, 'confirm').mockResolvedValue(false)
+
+  await press('button', 'Delete routine')
+
+  expect(getRequests()).toEqual([])
+})
