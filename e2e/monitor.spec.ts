@@ -19,6 +19,7 @@ import {
   getIncomingCounter,
   getLivePill,
   getOpenCapture,
+  getSwitch,
   installMediaProbe,
   isIncomingAudioEnabled,
   setListening,
@@ -181,4 +182,18 @@ test('two viewers share a camera that one of them switches', async ({
     .toBeGreaterThan(frameCount + 10)
   await expect(getLivePill(remote.page)).toBeVisible()
   expect(await getOpenCapture(hub.page)).toEqual(['video'])
+})
+
+test('cry detection listens while the monitor has the microphone too', async ({
+  nursery: { hub, remote },
+}) => {
+  await openMonitor(hub.page, remote.page)
+  await setListening(remote.page, true)
+
+  await openTab(remote.page, 'More')
+  await pressRow(remote.page, 'Settings')
+  await getSwitch(remote.page, 'Cry alerts').click()
+
+  await expect(getVisibleText(remote.page, 'The Hub is listening')).toBeVisible()
+  expect(await getOpenCapture(hub.page)).toEqual(['audio', 'audio'])
 })
