@@ -61,6 +61,10 @@ export const hubPlayer = defineFixtures(HubPlayerView, {
   playing,
   onBattery: { ...playing, device: { ...playing.device, charging: false } },
   controls: { ...playing, mode: 'controls', device: { ...playing.device, output: 'bluetooth' } },
+  appleMusicControls: {
+    ...withPlayback({ soundId: 'music:apple:album:1', soundTitle: 'Cradle songs' }),
+    mode: 'controls',
+  },
   unpair: { ...playing, mode: 'unpair' },
   captureSheet: { ...playing, captureSheet: { ...playing.captureSheet, isOpen: true } },
   captureDenied: {

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native'
 import { SoundArtwork } from '@/components/artwork/sound-artwork'
 import { EmptyState, LoadingState } from '@/components/ui/states'
 import { radius } from '@/theme/tokens'
+import { useIsCompact } from '@/theme/use-is-compact'
 
 import type { MusicBlocker } from './music-model'
 
@@ -42,12 +43,15 @@ const STATES = {
 type MusicBlockerStateProps = { blocker: MusicBlocker; isOwner: boolean; onUnlock: () => void }
 
 export function MusicBlockerState({ blocker, isOwner, onUnlock }: MusicBlockerStateProps) {
+  const isCompact = useIsCompact()
   if (blocker === 'connecting') return <LoadingState label="Checking the Hub" />
   if (blocker !== 'locked') return <EmptyState {...STATES[blocker]} />
   const nextStep = isOwner ? '' : ' Ask the Nursery’s owner.'
   return (
     <EmptyState
-      illustration={<SoundArtwork soundId="au-clair-de-la-lune" style={styles.illustration} />}
+      illustration={
+        !isCompact && <SoundArtwork soundId="au-clair-de-la-lune" style={styles.illustration} />
+      }
       title="Play your own music"
       message={`With Tiptoe Plus, the Hub plays its playlists, albums and songs under the sleep timer.${nextStep}`}
       action={isOwner ? { label: 'See Tiptoe Plus', icon: Lock, onPress: onUnlock } : undefined}

@@ -14,6 +14,7 @@ import { hasProviderVolumeControl } from '@/playback/music-sound'
 import { getSoundActivity } from '@/remote/sound-activity'
 import type { NurseryControl } from '@/remote/use-nursery-control'
 import { spacing } from '@/theme/tokens'
+import { useIsCompact } from '@/theme/use-is-compact'
 import { useTheme } from '@/theme/use-theme'
 
 const MAX_SEARCH_LENGTH = 100
@@ -102,6 +103,7 @@ export function MusicList(props: MusicListProps) {
 }
 
 function ListStatus({ kind, search, items, isLoading, errorMessage, onReload }: MusicListProps) {
+  const isCompact = useIsCompact()
   if (errorMessage !== null) {
     const title = 'Couldn’t load the music'
     return (
@@ -111,11 +113,17 @@ function ListStatus({ kind, search, items, isLoading, errorMessage, onReload }: 
   if (items === null || isLoading) return <LoadingState label="Loading music" />
   if (items.length > 0) return null
   if (search.trim() !== '') {
-    return <EmptyState icon={SearchX} title={`No ${kind}s match`} message="Try fewer words." />
+    return (
+      <EmptyState
+        icon={isCompact ? undefined : SearchX}
+        title={`No ${kind}s match`}
+        message="Try fewer words."
+      />
+    )
   }
   return (
     <EmptyState
-      icon={Music}
+      icon={isCompact ? undefined : Music}
       title={`No ${kind}s on the Hub`}
       message="Add music to that phone’s library."
       action={{ label: 'Check again', onPress: onReload }}

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import type { NurseryDetails } from '@/api/generated/types.gen'
 import { SoundArtwork } from '@/components/artwork/sound-artwork'
@@ -17,6 +17,7 @@ import { getSoundTitle } from '@/remote/sound-title'
 import type { GoToControl } from '@/remote/use-go-to-sound'
 import type { NurseryControl } from '@/remote/use-nursery-control'
 import { radius, spacing } from '@/theme/tokens'
+import { useIsCompact } from '@/theme/use-is-compact'
 
 import { GoToButton } from './GoToButton'
 import {
@@ -29,9 +30,6 @@ import {
 import { PlayerNotices } from './PlayerNotices'
 import { TimerChip } from './TimerChip'
 import { TransportControls } from './TransportControls'
-
-/** Below this window height, a notice takes the artwork's space so that the controls stay put. */
-const COMPACT_HEIGHT = 700
 
 export type PlayerViewProps = NurseryControl & {
   nursery: NurseryDetails
@@ -46,7 +44,7 @@ export type PlayerViewProps = NurseryControl & {
 
 export function PlayerView(props: PlayerViewProps) {
   const { nursery, status, onBack } = props
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT
+  const isCompact = useIsCompact()
 
   return (
     <Screen contentStyle={isCompact ? styles.compactContent : styles.content}>

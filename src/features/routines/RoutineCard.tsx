@@ -11,6 +11,7 @@ import { Pill } from '@/components/ui/pill'
 import { Pressable } from '@/components/ui/pressable'
 import { Text } from '@/components/ui/text'
 import { radius, spacing } from '@/theme/tokens'
+import { useIsCompact } from '@/theme/use-is-compact'
 import { useTheme } from '@/theme/use-theme'
 
 type CardProps = {
@@ -32,9 +33,10 @@ type RoutineCardProps = CardProps & {
 
 export function QuickTimerCard(props: CardProps) {
   const accent = useTheme().accents[getSoundAccent(props.soundId)]
+  const isCompact = useIsCompact()
   return (
     <View style={[useCardStyle(), styles.quickCard]}>
-      <SoundArtwork soundId={props.soundId} style={styles.banner} />
+      {!isCompact && <SoundArtwork soundId={props.soundId} style={styles.banner} />}
       <View style={[styles.row, styles.quickRow]}>
         <CardText {...props} activity={null} />
         <StartButton {...props} variant="solid" color={accent} size={56} />
@@ -46,6 +48,7 @@ export function QuickTimerCard(props: CardProps) {
 /** Only the round button starts the sound, so that a tap meant to edit never does. */
 export function RoutineCard(props: RoutineCardProps) {
   const { name, description, activity, limitNote } = props
+  const isCompact = useIsCompact()
   return (
     <View style={[useCardStyle(), styles.row, styles.card]}>
       <Pressable
@@ -54,7 +57,10 @@ export function RoutineCard(props: RoutineCardProps) {
         onPress={props.onEdit}
         style={[styles.row, styles.fill]}
       >
-        <SoundArtwork soundId={props.soundId} style={styles.thumbnail} />
+        <SoundArtwork
+          soundId={props.soundId}
+          style={[styles.thumbnail, isCompact && styles.smallThumbnail]}
+        />
         <CardText {...props} />
       </Pressable>
       <StartButton {...props} variant="fill" size={48} />
@@ -114,12 +120,13 @@ function StartButton({ name, isPending, onStart, variant, color, size }: StartBu
 }
 
 const styles = StyleSheet.create({
-  quickCard: { padding: 6 },
+  quickCard: { gap: 6, padding: 6 },
   banner: { aspectRatio: 2.6, borderRadius: radius.card - 4 },
-  quickRow: { paddingBottom: 6, paddingHorizontal: 10, paddingTop: spacing.row },
+  quickRow: { paddingHorizontal: 10, paddingVertical: 6 },
   card: { paddingLeft: 10, paddingRight: spacing.row, paddingVertical: 10 },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.row },
   thumbnail: { borderRadius: radius.thumbnail, height: 64, width: 64 },
+  smallThumbnail: { height: 44, width: 44 },
   text: { gap: 1 },
   titleRow: { alignItems: 'center', columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
   note: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },

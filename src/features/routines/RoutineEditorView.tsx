@@ -100,7 +100,7 @@ export function RoutineEditorView(props: RoutineEditorViewProps) {
         />
         {limitNote && (
           <Text variant="secondary" color="warning">
-            {limitNote}.
+            {limitNote}
           </Text>
         )}
       </Field>

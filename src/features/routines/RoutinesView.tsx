@@ -16,6 +16,7 @@ import {
 } from '@/playback/resolve-routine'
 import { getSoundActivity } from '@/remote/sound-activity'
 import { spacing } from '@/theme/tokens'
+import { useIsCompact } from '@/theme/use-is-compact'
 
 import { QuickTimerCard, RoutineCard } from './RoutineCard'
 import { describeRoutine, describeTimerLimit, isStartPending } from './routines-model'
@@ -54,6 +55,7 @@ export function RoutinesView(props: RoutinesViewProps) {
 function RoutineCards(props: RoutinesViewProps & { routines: RoutineDetails[] }) {
   const { nursery, routines, quickRoutineId, status } = props
   const { goToSoundId } = nursery
+  const isCompact = useIsCompact()
 
   function getCardProps(command: RoutineCommand, resolved: ResolvedRoutine) {
     return {
@@ -102,7 +104,7 @@ function RoutineCards(props: RoutinesViewProps & { routines: RoutineDetails[] })
       }
       ListEmptyComponent={
         <EmptyState
-          icon={ListMusic}
+          icon={isCompact ? undefined : ListMusic}
           title="No routines yet"
           message="Save a sound, volume and timer for bedtime or naps, and start it in one tap."
           action={{ label: 'Create a routine', icon: Plus, onPress: props.onCreate }}

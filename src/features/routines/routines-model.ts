@@ -33,7 +33,7 @@ export function describeTimerLimit(
   { limits }: NurseryDetails,
 ): string | null {
   if (isTimerAllowed({ timerMin }, limits)) return null
-  return `Plays ${formatTimerLabel(limits.maxTimerMin)} on the free plan`
+  return `Free plan: plays ${formatTimerLabel(limits.maxTimerMin)}`
 }
 
 export function isStartPending(actions: CommandAction[], command: RoutineCommand): boolean {

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 
 import { Text } from '@/components/ui/text'
+import { getSoundActivity } from '@/remote/sound-activity'
 import type { NurseryControl } from '@/remote/use-nursery-control'
 import type { SoundSummary } from '@/remote/use-sounds'
 import { spacing } from '@/theme/tokens'
 
-import { buildGridRows, getSoundActivity } from './sounds-model'
+import { buildGridRows } from './sounds-model'
 import { type SoundActions, SoundTile, TILE_INSET } from './SoundTile'
 
 const INITIAL_ROW_COUNT = 4

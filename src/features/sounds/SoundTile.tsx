@@ -9,12 +9,12 @@ import { SoundArtwork } from '@/components/artwork/sound-artwork'
 import { Pressable } from '@/components/ui/pressable'
 import { Spinner } from '@/components/ui/spinner'
 import { Text } from '@/components/ui/text'
+import type { GoToControl } from '@/remote/use-go-to-sound'
 import type { SoundPreview } from '@/remote/use-sound-preview'
 import type { SoundSummary } from '@/remote/use-sounds'
 import { overlayColors, radius, spacing } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
-import type { GoToControl } from './sounds-model'
 import { TileButton } from './TileButton'
 
 const RING_WIDTH = 2

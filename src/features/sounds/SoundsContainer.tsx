@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { useState } from 'react'
 
-import { getErrorMessage } from '@/api/error-messages'
+import { getLoadError } from '@/api/load-error'
 import { useNursery } from '@/remote/nursery-context'
 import { useNurseryControl } from '@/remote/use-nursery-control'
 import { useSoundPreview } from '@/remote/use-sound-preview'
@@ -29,15 +29,7 @@ export function SoundsContainer(props: SoundsContainerProps) {
         {...control}
         tab={tab}
         sounds={tab === 'bundled' ? bundled : serverSounds}
-        loadError={
-          query.isError
-            ? {
-                message: getErrorMessage(query.error),
-                isRetrying: query.isFetching,
-                onRetry: () => void query.refetch(),
-              }
-            : null
-        }
+        loadError={getLoadError(query)}
         preview={preview}
         onTabChange={(nextTab) => {
           stopPreview()

@@ -2,6 +2,7 @@ import Library from 'lucide-react-native/icons/library'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
+import type { LoadError } from '@/api/load-error'
 import { SoundArtwork } from '@/components/artwork/sound-artwork'
 import { MiniPlayer, type MiniPlayerProps } from '@/components/common/mini-player'
 import { Screen } from '@/components/ui/screen'
@@ -26,7 +27,7 @@ export type SoundsViewProps = MiniPlayerProps &
     tab: SoundTab
     /** The sounds of `tab`, or null while they have not been loaded. */
     sounds: readonly SoundSummary[] | null
-    loadError: { message: string; isRetrying: boolean; onRetry: () => void } | null
+    loadError: LoadError | null
     /** Shown above the lullabies of the Generated tab. */
     generatedHeader: ReactNode
     /** Renders the whole screen while Music is selected. */

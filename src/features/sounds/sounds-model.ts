@@ -1,14 +1,7 @@
 import type { SoundCategory } from '@/api/generated/types.gen'
-import { isConfirmedPlaying, type NurseryStatus } from '@/remote/nursery-status'
 import type { SoundSummary } from '@/remote/use-sounds'
 
 export type SoundTab = 'bundled' | 'catalog' | 'music' | 'generated'
-
-export type GoToControl = {
-  soundId: string | null
-  pendingSoundId: string | null
-  onToggle: (soundId: string) => void
-}
 
 export type GridRow = { key: string; heading: string | null; sounds: SoundSummary[] }
 
@@ -38,11 +31,4 @@ export function buildGridRows(sounds: readonly SoundSummary[], hasHeadings: bool
     }
   }
   return rows
-}
-
-/** "Playing" or "Paused" for the sound that a reachable Hub has started, and otherwise null. */
-export function getSoundActivity(soundId: string, status: NurseryStatus): string | null {
-  if (status.reachability !== 'online' || status.soundId !== soundId) return null
-  if (isConfirmedPlaying(status)) return 'Playing'
-  return status.playback?.status === 'paused' ? 'Paused' : null
 }
