@@ -35,6 +35,7 @@ describe('device status', () => {
       isMuted: false,
       isCameraAvailable: false,
       isMicrophoneAvailable: false,
+      cryDetection: 'off',
     })
   })
 
