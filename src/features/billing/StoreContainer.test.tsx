@@ -52,7 +52,7 @@ describe('the offer', () => {
   })
 
   it('opens the configured privacy policy', async () => {
-    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true)
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue()
     await renderStore()
 
     await fireEvent.press(screen.getByRole('link', { name: 'Privacy' }))
