@@ -62,6 +62,8 @@ def upgrade() -> None:
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("fade_sec", sa.Integer(), nullable=False),
+        sa.Column("volume_limit", sa.Double(), nullable=False),
+        sa.Column("auto_soothe_enabled", sa.Boolean(), nullable=False),
         sa.Column("go_to_sound_id", sa.Text(), nullable=True),
         sa.Column("cry_alerts_enabled", sa.Boolean(), nullable=False),
         sa.Column(
@@ -418,6 +420,10 @@ def upgrade() -> None:
         sa.Column("all_night", sa.Boolean(), nullable=False),
         sa.Column("fade_sec", sa.Integer(), nullable=False),
         sa.Column("is_quick", sa.Boolean(), nullable=False),
+        sa.Column("light_brightness", sa.Double(), nullable=True),
+        sa.Column(
+            "schedule", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["nursery_id"],
