@@ -3,7 +3,6 @@ import { FlatList, StyleSheet, View } from 'react-native'
 
 import { Text } from '@/components/ui/text'
 import { getSoundActivity } from '@/remote/sound-activity'
-import { getSoundActivity } from '@/remote/sound-activity'
 import type { NurseryControl } from '@/remote/use-nursery-control'
 import type { SoundSummary } from '@/remote/use-sounds'
 import { spacing } from '@/theme/tokens'

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
 import type { LoadError } from '@/api/load-error'
-import type { LoadError } from '@/api/load-error'
 import { SoundArtwork } from '@/components/artwork/sound-artwork'
 import { MiniPlayer, type MiniPlayerProps } from '@/components/common/mini-player'
 import { Screen } from '@/components/ui/screen'
