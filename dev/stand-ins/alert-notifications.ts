@@ -1,5 +1,7 @@
 import type { AlertNotifications, AlertTarget } from '@/services/alert-notifications'
 
+/** An `AlertTarget` stored under this key acts as the tap that launched the app. */
+const LAUNCH_TAP_KEY = 'tiptoe.launchTap'
 const VISIBLE_MS = 8000
 const BANNER_STYLE = `position: fixed; z-index: 1000; top: 8px; left: 8px; right: 8px;
   max-width: 400px; margin: auto; padding: 12px 16px; border: 0; border-radius: 18px;
@@ -27,6 +29,9 @@ export function createPreviewAlertNotifications(): AlertNotifications {
     },
     subscribeToTaps(listener) {
       tapListeners.add(listener)
+      const launchTap = sessionStorage.getItem(LAUNCH_TAP_KEY)
+      sessionStorage.removeItem(LAUNCH_TAP_KEY)
+      if (launchTap) listener(JSON.parse(launchTap))
       return () => tapListeners.delete(listener)
     },
   }

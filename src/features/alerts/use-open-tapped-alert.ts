@@ -13,7 +13,7 @@ export function useOpenTappedAlert(): void {
     () =>
       alertNotifications.subscribeToTaps(({ nurseryId, kind }) =>
         router.navigate(
-          kind === 'cry' || kind === 'monitor'
+          MONITOR_KINDS.includes(kind)
             ? `/nurseries/${nurseryId}/monitor`
             : `/nurseries/${nurseryId}`,
           { withAnchor: true },
