@@ -30,13 +30,13 @@ export function createFakeAndroidHost() {
   const host = {
     platform: 'android',
     registerHandler: (handler) => void (handleRequest = handler),
-    hasWidget: jest.fn(async () => true),
+    hasWidget: jest.fn(async (): Promise<boolean> => true),
     showWidget: async (content) => void (surfaces.widget = content),
     showNotification: async (content) => void (surfaces.notification = content),
     setShortcuts: async (buttons) => void (surfaces.shortcuts = buttons),
     scheduleRefresh: async (delayMs) => void (surfaces.refreshDelayMs = delayMs),
     showToast: (message) => void surfaces.toasts.push(message),
-    requestNotificationPermission: jest.fn(async () => true),
+    requestNotificationPermission: jest.fn(async (): Promise<boolean> => true),
   } satisfies AndroidHost
   const sendRequest = (action: SurfaceRequest['action'], fields: Partial<SurfaceRequest> = {}) =>
     handleRequest({ action, isShortcut: false, requestedAtMs: Date.now(), ...fields })

@@ -58,8 +58,9 @@ async def test_extension_loses_nursery_that_its_user_has_left(caregiver, nursery
     assert get_error_code(await extension.send_command(nursery, PAUSE)) == "nurseryNotFound"
 
 
-async def test_command_result_says_that_hub_is_muted(extension, hub, nursery):
+async def test_command_result_says_that_hub_is_muted(extension, hub, nursery, remote):
     await hub.send_heartbeat(isMuted=True)
+    await remote.receive("hub:status", lambda event: event["hub"]["isMuted"])
 
     response = await extension.send_command(nursery, {"type": "play"})
 
