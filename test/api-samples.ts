@@ -22,6 +22,8 @@ export const NURSERY: NurseryDetails = {
   name: 'Nursery A',
   role: 'owner',
   fadeSec: 60,
+  volumeLimit: 1,
+  autoSootheEnabled: false,
   goToSoundId: null,
   cryAlertsEnabled: false,
   crySensitivity: 'med',

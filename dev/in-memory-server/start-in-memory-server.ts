@@ -80,6 +80,8 @@ export async function startInMemoryServer({
     nursery: NURSERY,
     limits: { ...FREE_LIMITS, maxNurseryCount: 1 },
     fadeSec: DEFAULT_FADE_SEC,
+    volumeLimit: 1,
+    autoSootheEnabled: false,
     goToSoundId: null,
     routines: [],
     cryAlertsEnabled: false,

@@ -24,13 +24,14 @@ export function createVirtualHub(getConfig: () => HubConfig, getNow: () => numbe
   let playback = INITIAL_PLAYBACK
 
   function applyAction(action: CommandAction, origin: ActionOrigin): CommandAnswer {
-    const { limits, fadeSec } = getConfig()
+    const { limits, fadeSec, volumeLimit } = getConfig()
     const { getNextSoundId, getTitle: getSoundTitle } = bundledSoundLibrary
     const context = {
       nowMs: getNow(),
       origin,
       limits,
       fadeSec,
+      volumeLimit,
       routineConfig: getConfig(),
       getNextSoundId,
       getSoundTitle,

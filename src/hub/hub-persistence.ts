@@ -8,10 +8,18 @@ const STORAGE_KEY = 'hub'
 /** Raise it, and convert older records in `loadHubState`, when `StoredState` changes shape. */
 const STORAGE_VERSION = 1
 
-type StoredState = Pick<
-  HubState,
-  'captureConsent' | 'commandOutcomes' | 'config' | 'isUnpairPending' | 'playback'
->
+const STORED_KEYS = [
+  'captureConsent',
+  'commandOutcomes',
+  'config',
+  'handledStartIds',
+  'isUnpairPending',
+  'originalBrightness',
+  'playback',
+  'sootheStreak',
+] as const
+
+type StoredState = Pick<HubState, (typeof STORED_KEYS)[number]>
 
 interface StoredRecord {
   version: number
@@ -20,8 +28,7 @@ interface StoredRecord {
 }
 
 function selectStoredState(state: HubState): StoredState {
-  const { captureConsent, commandOutcomes, config, isUnpairPending, playback } = state
-  return { captureConsent, commandOutcomes, config, isUnpairPending, playback }
+  return Object.fromEntries(STORED_KEYS.map((key) => [key, state[key]])) as StoredState
 }
 
 /** Resolves to undefined when the record is missing, unreadable or from another device session. */

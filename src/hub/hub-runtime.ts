@@ -1,4 +1,4 @@
-import type { PlaybackCommand } from '@/playback/playback-action'
+import type { AutomaticStart, PlaybackCommand } from '@/playback/playback-action'
 import { createHubStore, type HubStore } from '@/stores/hub-store'
 
 import { type CaptureConsentWatcher, watchCaptureConsent } from './capture-consent'
@@ -15,7 +15,7 @@ export interface HubRuntime {
   store: HubStore
   hubSocket: HubSocket
   /** Applies a command given on the Hub itself. */
-  dispatch(command: PlaybackCommand): void
+  dispatch(command: PlaybackCommand | AutomaticStart): void
   /** Ramps the sound to `duckingGain` times its volume. A gain of 1 restores it. */
   setDuckingGain(duckingGain: number): void
   setCaptureConsent: CaptureConsentWatcher['setCaptureConsent']

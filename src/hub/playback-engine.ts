@@ -2,7 +2,12 @@ import { shallow } from 'zustand/vanilla/shallow'
 
 import { DEFAULT_SOUND_ID } from '@/lib/bundled-sounds'
 import { getCommandRefusal, type PlaybackRefusal } from '@/playback/get-command-refusal'
-import type { PlaybackAction, PlaybackCommand, PlaybackContext } from '@/playback/playback-action'
+import type {
+  AutomaticStart,
+  PlaybackAction,
+  PlaybackCommand,
+  PlaybackContext,
+} from '@/playback/playback-action'
 import { type ActionOrigin, FREE_LIMITS, isPlaybackActive } from '@/playback/playback-state'
 import { reducePlayback } from '@/playback/reduce-playback'
 import { EMPTY_ROUTINE_CONFIG } from '@/playback/resolve-routine'
@@ -21,7 +26,7 @@ const STEADY_TICK_MS = 1000
 
 /** Runs the state machine, and keeps the audio in step with it. */
 export interface PlaybackEngine {
-  dispatch(command: PlaybackCommand, origin: ActionOrigin): PlaybackRefusal | null
+  dispatch(command: PlaybackCommand | AutomaticStart, origin: ActionOrigin): PlaybackRefusal | null
   /** Brings the state and the audio up to date. Safe to call at any time. */
   tick(): void
   setDuckingGain(duckingGain: number): void
@@ -67,6 +72,7 @@ export function startPlaybackEngine(
       nowMs: clock.getNow(),
       limits: config?.limits ?? FREE_LIMITS,
       fadeSec: config?.fadeSec ?? playback.fadeSec,
+      volumeLimit: config?.volumeLimit ?? playback.volumeLimit,
       routineConfig: config ?? EMPTY_ROUTINE_CONFIG,
       getNextSoundId: soundLibrary.getNextSoundId,
       getSoundTitle: soundLibrary.getTitle,
@@ -116,7 +122,8 @@ export function startPlaybackEngine(
 
   function getTickDelayMs() {
     const playback = getPlayback()
-    if (mixer.isRamping() || playback.status === 'fading') return RAMP_TICK_MS
+    if (mixer.isRamping() || playback.status === 'fading' || playback.isFadingIn)
+      return RAMP_TICK_MS
     if (!isPlaybackActive(playback)) return null
     return supervisor.getHealth() === 'playing' ? STEADY_TICK_MS : RECOVERY_TICK_MS
   }

@@ -4,8 +4,15 @@ import type { PlaybackState } from '@/playback/playback-state'
 /** Converts the Hub's times to server time. `serverOffsetMs` is server time minus Hub time. */
 export function serializePlayback(state: PlaybackState, serverOffsetMs: number): WirePlaybackState {
   const formatServerTime = (timeMs: number) => new Date(timeMs + serverOffsetMs).toISOString()
+  const {
+    isFadingIn: _isFadingIn,
+    silencedAt: _silencedAt,
+    skippedStartIds: _ids,
+    ...shared
+  } = state
   return {
-    ...state,
+    ...shared,
+    startedAt: state.startedAt === null ? null : formatServerTime(state.startedAt),
     endsAt: state.endsAt === null ? null : formatServerTime(state.endsAt),
     updatedAt: formatServerTime(state.updatedAt),
   }

@@ -1,5 +1,6 @@
 import { millisecondsInSecond } from 'date-fns/constants'
 
+import { getFadeInGain } from './automatic-start'
 import { getRemainingMs } from './get-remaining-ms'
 import { isPlaybackActive, type PlaybackState } from './playback-state'
 
@@ -26,11 +27,12 @@ export function getEffectiveVolume(
   { nowMs, duckingGain, ramp }: VolumeInputs,
 ): number {
   const baseVolume = isPlaybackActive(state) ? state.volume : 0
-  const targetVolume = baseVolume * getFadeGain(state, nowMs) * duckingGain
+  const fadeGain = getFadeInGain(state, nowMs) * getFadeGain(state, nowMs)
+  const targetVolume = baseVolume * fadeGain * duckingGain
   return targetVolume * ramp.progress + ramp.fromVolume * (1 - ramp.progress)
 }
 
-function getFadeGain(state: PlaybackState, nowMs: number): number {
+export function getFadeGain(state: PlaybackState, nowMs: number): number {
   const remainingMs = getRemainingMs(state, nowMs) ?? Infinity
   return Math.min(1, remainingMs / (state.fadeSec * millisecondsInSecond))
 }

@@ -1,3 +1,5 @@
+import type { SetNightLightAction, SkipStartAction } from '@/api/generated/types.gen'
+
 import type { ActionOrigin, PlaybackLimits } from './playback-state'
 import type { RoutineCommand, RoutineConfig } from './resolve-routine'
 
@@ -12,12 +14,18 @@ export type PlaybackCommand =
   | { type: 'setVolume'; volume: number }
   | { type: 'setTimer'; timerMin: number | null; allNight: boolean }
   | RoutineCommand
+  | SetNightLightAction
+  | SkipStartAction
+
+/** What the Hub starts by itself. It yields to whatever a person has done. */
+export type AutomaticStart =
+  { type: 'startScheduled'; routineId: string } | { type: 'startSoothing' }
 
 /** What the Hub observes. */
 type PlaybackEvent =
   { type: 'tick' } | { type: 'setInterrupted'; isInterrupted: boolean } | { type: 'soundFailed' }
 
-export type PlaybackAction = PlaybackCommand | PlaybackEvent
+export type PlaybackAction = PlaybackCommand | AutomaticStart | PlaybackEvent
 
 export interface PlaybackContext {
   nowMs: number
@@ -25,6 +33,7 @@ export interface PlaybackContext {
   limits: PlaybackLimits
   /** The configured fade length. */
   fadeSec: number
+  volumeLimit: number
   routineConfig: RoutineConfig
   getNextSoundId(soundId: string): string
   /** Null for an unknown sound, such as one that was deleted while it plays. */

@@ -1,3 +1,4 @@
+import type { StartReason } from '@/api/generated/types.gen'
 import { BUNDLED_SOUNDS, DEFAULT_SOUND_ID } from '@/lib/bundled-sounds'
 
 export type PlaybackStatus = 'idle' | 'playing' | 'fading' | 'paused'
@@ -13,7 +14,9 @@ export interface PlaybackState {
   soundTitle: string
   /** Set while white noise replaces a sound that would not play. */
   failedSoundTitle: string | null
+  /** Never above `volumeLimit`. */
   volume: number
+  volumeLimit: number
   /** The chosen timer. Null when `allNight` is chosen. */
   timerMin: number | null
   allNight: boolean
@@ -28,6 +31,18 @@ export interface PlaybackState {
   routineId: string | null
   /** True when that routine's timer was above the plan's limit. */
   isTimerShortened: boolean
+  /** Null while idle. It becomes `person` when someone changes the run's sound or timer. */
+  startReason: StartReason | null
+  startedAt: number | null
+  /** True while a sound that the Hub started itself rises from silence. */
+  isFadingIn: boolean
+  /** When a person last paused or stopped the sound. */
+  silencedAt: number | null
+  skippedStartIds: readonly string[]
+  isLightOn: boolean
+  lightBrightness: number
+  /** True when the light fades and ends with the timer. */
+  isLightTimed: boolean
   pausedBy: ActionOrigin | null
   /** True while the sound should be audible but the system withholds the audio. */
   isInterrupted: boolean
@@ -44,6 +59,7 @@ export const UNKNOWN_SOUND_TITLE = 'Sleep sound'
 
 const DEFAULT_TIMER_MIN = 30
 export const DEFAULT_FADE_SEC = 60
+export const NO_VOLUME_LIMIT = 1
 
 export const FREE_LIMITS: PlaybackLimits = {
   maxTimerMin: 30,
@@ -58,6 +74,7 @@ export const INITIAL_PLAYBACK: PlaybackState = {
   soundTitle: BUNDLED_SOUNDS[0].title,
   failedSoundTitle: null,
   volume: 0.5,
+  volumeLimit: NO_VOLUME_LIMIT,
   timerMin: DEFAULT_TIMER_MIN,
   allNight: false,
   endsAt: null,
@@ -66,6 +83,14 @@ export const INITIAL_PLAYBACK: PlaybackState = {
   fadeSec: DEFAULT_FADE_SEC,
   routineId: null,
   isTimerShortened: false,
+  startReason: null,
+  startedAt: null,
+  isFadingIn: false,
+  silencedAt: null,
+  skippedStartIds: [],
+  isLightOn: false,
+  lightBrightness: 0.3,
+  isLightTimed: true,
   pausedBy: null,
   isInterrupted: false,
   updatedAt: 0,

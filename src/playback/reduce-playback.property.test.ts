@@ -47,6 +47,7 @@ const scenarioArbitrary = fc
       return {
         ...settings,
         nowMs,
+        volumeLimit: 1,
         routineConfig: EMPTY_ROUTINE_CONFIG,
         getNextSoundId: (soundId: string) => `after-${soundId}`,
         getSoundTitle: () => null,

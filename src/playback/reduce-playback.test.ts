@@ -17,6 +17,7 @@ function createContext(minute: number, overrides: Partial<PlaybackContext> = {})
     nowMs: minute * MINUTE_MS,
     origin: 'remote',
     limits: { maxTimerMin: 180, isAllNightAllowed: true, isMusicAllowed: true },
+    volumeLimit: 1,
     routineConfig: EMPTY_ROUTINE_CONFIG,
     fadeSec: 60,
     getNextSoundId: (soundId) => `after-${soundId}`,

@@ -3,9 +3,11 @@ import { shallow } from 'zustand/vanilla/shallow'
 import { DEFAULT_SOUND_ID } from '@/lib/bundled-sounds'
 import { clamp } from '@/lib/clamp'
 
+import { advanceFadeIn, canStartScheduled, canStartSoothing } from './automatic-start'
 import { getCommandRefusal } from './get-command-refusal'
 import { getRemainingMs } from './get-remaining-ms'
-import { isMusicSound } from './music-sound'
+import { hasVolumeControl, isMusicSound } from './music-sound'
+import { setNightLight } from './night-light'
 import type { PlaybackAction, PlaybackContext } from './playback-action'
 import {
   isPlaybackActive,
@@ -13,7 +15,8 @@ import {
   type PlaybackState,
   UNKNOWN_SOUND_TITLE,
 } from './playback-state'
-import { resolveRoutine, type RoutineCommand } from './resolve-routine'
+import { type ResolvedRoutine, resolveQuickTimer, resolveRoutine } from './resolve-routine'
+import { skipStart } from './schedule'
 import {
   adoptFade,
   advanceTimer,
@@ -24,6 +27,7 @@ import {
   setRemainingMs,
   stopPlayback,
 } from './sleep-timer'
+import { applyVolumeLimit } from './volume-limit'
 
 /** Returns `state` itself when nothing changes, and otherwise a state with the next revision. */
 export function reducePlayback(
@@ -42,7 +46,8 @@ function applyContext(state: PlaybackState, context: PlaybackContext): PlaybackS
   const { nowMs, fadeSec, limits } = context
   const advanced = advanceTimer(adoptFade(advanceTimer(state, nowMs), fadeSec, nowMs), nowMs)
   const limited = deselectLockedMusic(applyLimits(advanced, limits), limits)
-  return { ...limited, soundTitle: context.getSoundTitle(limited.soundId) ?? limited.soundTitle }
+  const soundTitle = context.getSoundTitle(limited.soundId) ?? limited.soundTitle
+  return { ...applyVolumeLimit(advanceFadeIn(limited, nowMs), context.volumeLimit), soundTitle }
 }
 
 /** Music that is playing or paused when the plan lapses continues, but cannot start again. */
@@ -58,24 +63,35 @@ function applyAction(
 ): PlaybackState {
   switch (action.type) {
     case 'play':
-      return startPlayback(action.soundId ? selectSound(state, action.soundId) : state, context)
+      return startPlayback(
+        action.soundId ? claimRun(selectSound(state, action.soundId)) : state,
+        context,
+      )
     case 'resume':
       return startPlayback(state, context)
     case 'pause':
       return pausePlayback(state, context)
     case 'stop':
-      return stopPlayback(state)
+      return state.status === 'idle' ? state : { ...stopPlayback(state), silencedAt: context.nowMs }
     case 'next':
-      return selectSound(state, context.getNextSoundId(state.soundId))
+      return claimRun(selectSound(state, context.getNextSoundId(state.soundId)))
     case 'addTime':
-      return addTime(state, action.minutes, context)
+      return claimRun(addTime(state, action.minutes, context))
     case 'setVolume':
       return { ...state, volume: clamp(action.volume, 0, 1) }
     case 'setTimer':
-      return setTimer(state, action.timerMin, context)
+      return claimRun(setTimer(state, action.timerMin, context))
     case 'startRoutine':
     case 'startQuickTimer':
-      return startRoutine(state, action, context)
+      return startRoutine(state, resolveRoutine(action, context.routineConfig), context)
+    case 'startScheduled':
+      return startScheduled(state, action.routineId, context)
+    case 'startSoothing':
+      return startSoothing(state, context)
+    case 'setNightLight':
+      return setNightLight(state, action)
+    case 'skipStart':
+      return skipStart(state, action)
     case 'setInterrupted':
       return { ...state, isInterrupted: action.isInterrupted && isPlaybackActive(state) }
     case 'soundFailed':
@@ -83,6 +99,11 @@ function applyAction(
     case 'tick':
       return state
   }
+}
+
+/** Makes the run a person's, which no schedule replaces. */
+function claimRun(state: PlaybackState): PlaybackState {
+  return state.status === 'idle' ? state : { ...state, startReason: 'person' }
 }
 
 function selectSound(state: PlaybackState, soundId: string): PlaybackState {
@@ -98,18 +119,17 @@ function fallBackToDefaultSound(state: PlaybackState): PlaybackState {
 /** Starts the chosen timer from idle, continues a paused one and leaves a running one alone. */
 function startPlayback(state: PlaybackState, { nowMs }: PlaybackContext): PlaybackState {
   if (isPlaybackActive(state)) return state
-  const playing: PlaybackState = { ...state, status: 'playing', pausedBy: null }
-  if (state.status === 'idle') return restartTimer({ ...playing, failedSoundTitle: null }, nowMs)
-  return setRemainingMs(playing, state.remainingMs, nowMs)
+  const playing = claimRun({ ...state, status: 'playing', pausedBy: null, silencedAt: null })
+  if (state.status === 'paused') return setRemainingMs(playing, state.remainingMs, nowMs)
+  return restartTimer({ ...playing, failedSoundTitle: null, startedAt: nowMs }, nowMs)
 }
 
 /** Replaces whatever is playing or paused, with a full timer. */
 function startRoutine(
   state: PlaybackState,
-  command: RoutineCommand,
+  resolved: ResolvedRoutine | null,
   context: PlaybackContext,
 ): PlaybackState {
-  const resolved = resolveRoutine(command, context.routineConfig)
   if (resolved === null) return state
   const { routine, soundId } = resolved
   const timerMin = limitTimer(resolved.timerMin, context.limits)
@@ -123,8 +143,37 @@ function startRoutine(
     fadeSec: routine?.fadeSec ?? context.fadeSec,
     routineId: routine?.id ?? null,
     isTimerShortened: timerMin !== resolved.timerMin,
+    startReason: 'person',
+    startedAt: context.nowMs,
+    isFadingIn: false,
+    silencedAt: null,
   }
-  return restartTimer(started, context.nowMs)
+  const brightness = routine?.lightBrightness
+  const light = brightness ? { isOn: true, isTimed: true, brightness } : {}
+  return restartTimer(setNightLight(started, light), context.nowMs)
+}
+
+function startScheduled(
+  state: PlaybackState,
+  routineId: string,
+  context: PlaybackContext,
+): PlaybackState {
+  const resolved = resolveRoutine({ type: 'startRoutine', routineId }, context.routineConfig)
+  if (resolved === null || !canStartScheduled(state, context.nowMs)) return state
+  const started = startRoutine(state, resolved, context)
+  return { ...started, startReason: 'schedule', isFadingIn: !isPlaybackActive(state) }
+}
+
+/** The Quick Timer without its light, and with a sound that can rise from silence. */
+function startSoothing(state: PlaybackState, context: PlaybackContext): PlaybackState {
+  if (!canStartSoothing(state, context.nowMs)) return state
+  const { routine, soundId, timerMin } = resolveQuickTimer(null, context.routineConfig)
+  const resolved = {
+    routine: routine && { ...routine, lightBrightness: null },
+    soundId: hasVolumeControl(soundId) ? soundId : DEFAULT_SOUND_ID,
+    timerMin,
+  }
+  return { ...startRoutine(state, resolved, context), startReason: 'autoSoothe', isFadingIn: true }
 }
 
 function pausePlayback(state: PlaybackState, { nowMs, origin }: PlaybackContext): PlaybackState {
@@ -133,6 +182,7 @@ function pausePlayback(state: PlaybackState, { nowMs, origin }: PlaybackContext)
     ...state,
     status: 'paused',
     pausedBy: origin,
+    silencedAt: nowMs,
     isInterrupted: false,
   }
   return setRemainingMs(paused, getRemainingMs(state, nowMs), nowMs)

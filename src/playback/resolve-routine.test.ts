@@ -16,6 +16,7 @@ function createContext(overrides: Partial<PlaybackContext> = {}): PlaybackContex
     origin: 'remote',
     limits: { maxTimerMin: 180, isAllNightAllowed: true, isMusicAllowed: true },
     fadeSec: 60,
+    volumeLimit: 1,
     routineConfig: CONFIG,
     getNextSoundId: (soundId) => soundId,
     getSoundTitle: () => null,

@@ -2,6 +2,7 @@ import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants'
 
 import { getRemainingMs } from './get-remaining-ms'
 import { hasVolumeControl } from './music-sound'
+import { isLightFollowingTimer } from './night-light'
 import { isPlaybackActive, type PlaybackLimits, type PlaybackState } from './playback-state'
 
 export function stopPlayback(state: PlaybackState): PlaybackState {
@@ -13,6 +14,9 @@ export function stopPlayback(state: PlaybackState): PlaybackState {
     durationMs: null,
     routineId: null,
     isTimerShortened: false,
+    startReason: null,
+    startedAt: null,
+    isLightOn: state.isLightOn && !isLightFollowingTimer(state),
     pausedBy: null,
     isInterrupted: false,
   }

@@ -13,6 +13,8 @@ export const SAMPLE_NURSERY: NurseryDetails = {
   name: 'Mila’s room',
   role: 'owner',
   fadeSec: 60,
+  volumeLimit: 1,
+  autoSootheEnabled: false,
   goToSoundId: null,
   cryAlertsEnabled: false,
   crySensitivity: 'med',

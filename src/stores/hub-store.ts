@@ -1,11 +1,14 @@
 import { createStore, type StoreApi } from 'zustand'
 
 import type {
+  AutoSootheStatus,
   CommandRefusal,
   CryDetectionStatus,
   HubConfig,
   PairRequestEvent,
+  UpcomingStart,
 } from '@/api/generated/types.gen'
+import { NO_SOOTHE_STREAK, type SootheStreak } from '@/playback/auto-soothe'
 import { INITIAL_PLAYBACK, isPlaybackActive, type PlaybackState } from '@/playback/playback-state'
 import type { AudioOutput } from '@/services/audio-session'
 import type { BatteryStatus } from '@/services/battery'
@@ -21,6 +24,8 @@ export interface HubDeviceStatus extends BatteryStatus {
   isCameraAvailable: boolean
   isMicrophoneAvailable: boolean
   cryDetection: CryDetectionStatus
+  autoSoothe?: AutoSootheStatus
+  upcomingStarts?: UpcomingStart[]
 }
 
 export const NO_CAPTURE_CONSENT = { camera: false, microphone: false }
@@ -57,6 +62,11 @@ export interface HubState {
   isMonitorUsingMicrophone: boolean
   /** Rises by one every few seconds while crying is heard, network or not. */
   cryDetectionCount: number
+  sootheStreak: SootheStreak
+  /** The most recent scheduled starts that fell due, kept so that none runs twice. */
+  handledStartIds: string[]
+  /** The screen's brightness from before the night light took it over. */
+  originalBrightness: number | null
 }
 
 export type HubStore = StoreApi<HubState>
@@ -83,6 +93,9 @@ export function createHubStore(initialState: Partial<HubState> = {}): HubStore {
     monitorViewers: [],
     isMonitorUsingMicrophone: false,
     cryDetectionCount: 0,
+    sootheStreak: NO_SOOTHE_STREAK,
+    handledStartIds: [],
+    originalBrightness: null,
     ...initialState,
   }))
 }

@@ -8,6 +8,7 @@ from tiptoe.modules.alerts import jobs as alert_jobs
 from tiptoe.modules.alerts import router as alert_router
 from tiptoe.modules.auth import jobs as auth_jobs
 from tiptoe.modules.auth import router as auth_router
+from tiptoe.modules.bedtime_check import router as bedtime_check_router
 from tiptoe.modules.billing import router as billing_router
 from tiptoe.modules.commands import jobs as command_jobs
 from tiptoe.modules.commands import router as command_router
@@ -46,6 +47,7 @@ ROUTERS = [
     account_router.router,
     alert_router.router,
     auth_router.router,
+    bedtime_check_router.router,
     billing_router.router,
     generation_router.router,
     health_router.router,

@@ -63,6 +63,7 @@ ROUTE_RULES = {
     "PUT /nurseries/{nurseryId}/routines/{routineId}": MEMBERS,
     "DELETE /nurseries/{nurseryId}/routines/{routineId}": MEMBERS,
     "PUT /nurseries/{nurseryId}/go-to-sound": MEMBERS,
+    "POST /nurseries/{nurseryId}/bedtime-check": MEMBERS,
     "GET /nurseries/{nurseryId}/music": MEMBERS,
     "GET /sounds": SIGNED_IN,
     "GET /sounds/{soundId}": SIGNED_IN,

@@ -9,7 +9,8 @@ from typing_extensions import TypeAliasType
 from tiptoe.core.errors import ErrorCode
 from tiptoe.core.schemas import Schema
 from tiptoe.modules.hubs.schemas import HubStatus
-from tiptoe.modules.playback.schemas import PlaybackState, SoundId, TimerChoice, Volume
+from tiptoe.modules.playback.schemas import Brightness, PlaybackState, SoundId, TimerChoice, Volume
+from tiptoe.modules.schedules.schemas import StartId
 
 
 class PlayAction(Schema):
@@ -59,6 +60,23 @@ class StartQuickTimerAction(Schema):
     )
 
 
+class SetNightLightAction(Schema):
+    """Omitted and null fields keep their value."""
+
+    type: Literal["setNightLight"]
+    is_on: bool | None = None
+    brightness: Brightness | None = None
+    is_timed: bool | None = None
+
+
+class SkipStartAction(Schema):
+    """Skips one scheduled start, or restores it."""
+
+    type: Literal["skipStart"]
+    start_id: StartId
+    is_skipped: bool
+
+
 CommandAction = TypeAliasType(
     "CommandAction",
     Annotated[
@@ -71,7 +89,9 @@ CommandAction = TypeAliasType(
         | SetVolumeAction
         | SetTimerAction
         | StartRoutineAction
-        | StartQuickTimerAction,
+        | StartQuickTimerAction
+        | SetNightLightAction
+        | SkipStartAction,
         Field(discriminator="type"),
     ],
 )

@@ -9,6 +9,7 @@ from tiptoe.core.schemas import Schema
 from tiptoe.modules.alerts.schemas import CryDetectionStatus, CrySensitivity
 from tiptoe.modules.entitlements.schemas import PlanLimits
 from tiptoe.modules.routines.schemas import RoutineDetails
+from tiptoe.modules.schedules.schemas import MAX_UPCOMING_START_COUNT, UpcomingStart
 
 
 class HubPlatform(StrEnum):
@@ -22,6 +23,15 @@ class AudioOutput(StrEnum):
     STREAMING = "streaming"
 
 
+class AutoSootheStatus(StrEnum):
+    OFF = "off"
+    READY = "ready"
+    PLAYING = "playing"
+    PAUSED = "paused"
+    RECENTLY_STOPPED = "recentlyStopped"
+    EXHAUSTED = "exhausted"
+
+
 class HubHeartbeat(Schema):
     """`hub:status`, Hub to server: on connect, every 10 s and on every change."""
 
@@ -33,6 +43,12 @@ class HubHeartbeat(Schema):
     is_camera_available: bool = False
     is_microphone_available: bool = False
     cry_detection: CryDetectionStatus = CryDetectionStatus.OFF
+    auto_soothe: AutoSootheStatus = AutoSootheStatus.OFF
+    upcoming_starts: list[UpcomingStart] = Field(
+        default=[],
+        max_length=MAX_UPCOMING_START_COUNT,
+        description="The next scheduled start, preceded by the skipped ones before it.",
+    )
 
 
 class HubStatus(HubHeartbeat):
@@ -60,6 +76,8 @@ class HubConfig(Schema):
     nursery: HubNursery | None
     limits: PlanLimits
     fade_sec: int
+    volume_limit: float
+    auto_soothe_enabled: bool
     cry_alerts_enabled: bool
     cry_sensitivity: CrySensitivity
     insights_enabled: bool

@@ -17,7 +17,7 @@ from tiptoe.modules.hubs.schemas import (
     HubPlatform,
 )
 from tiptoe.modules.nurseries.models import Nursery
-from tiptoe.modules.playback.schemas import DEFAULT_FADE_SEC
+from tiptoe.modules.playback.schemas import DEFAULT_FADE_SEC, NO_VOLUME_LIMIT
 from tiptoe.modules.routines.queries import load_routines_by_nursery
 from tiptoe.modules.routines.schemas import RoutineDetails
 
@@ -81,6 +81,8 @@ def _build_config(
             nursery=None,
             limits=FREE_LIMITS,
             fade_sec=DEFAULT_FADE_SEC,
+            volume_limit=NO_VOLUME_LIMIT,
+            auto_soothe_enabled=False,
             cry_alerts_enabled=False,
             cry_sensitivity=CrySensitivity.MEDIUM,
             insights_enabled=False,
@@ -91,6 +93,8 @@ def _build_config(
         nursery=HubNursery.model_validate(nursery),
         limits=get_limits(entitlement, now),
         fade_sec=nursery.fade_sec,
+        volume_limit=nursery.volume_limit,
+        auto_soothe_enabled=nursery.auto_soothe_enabled,
         cry_alerts_enabled=nursery.cry_alerts_enabled,
         cry_sensitivity=nursery.cry_sensitivity,
         insights_enabled=nursery.insights_enabled,

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from tiptoe.core.database import Model
 from tiptoe.modules.alerts.schemas import CrySensitivity
 from tiptoe.modules.nurseries.schemas import Role
-from tiptoe.modules.playback.schemas import DEFAULT_FADE_SEC
+from tiptoe.modules.playback.schemas import DEFAULT_FADE_SEC, NO_VOLUME_LIMIT
 
 
 class Nursery(Model):
@@ -17,6 +17,8 @@ class Nursery(Model):
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     name: Mapped[str]
     fade_sec: Mapped[int] = mapped_column(default=DEFAULT_FADE_SEC)
+    volume_limit: Mapped[float] = mapped_column(default=NO_VOLUME_LIMIT)
+    auto_soothe_enabled: Mapped[bool] = mapped_column(default=False)
     go_to_sound_id: Mapped[str | None] = mapped_column(index=True)
     cry_alerts_enabled: Mapped[bool] = mapped_column(default=False)
     cry_sensitivity: Mapped[CrySensitivity] = mapped_column(default=CrySensitivity.MEDIUM)

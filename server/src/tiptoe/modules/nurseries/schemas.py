@@ -7,7 +7,7 @@ from tiptoe.core.text import Name
 from tiptoe.modules.alerts.schemas import CrySensitivity
 from tiptoe.modules.entitlements.schemas import PlanLimits
 from tiptoe.modules.hubs.schemas import HubStatus
-from tiptoe.modules.playback.schemas import FadeSec, PlaybackState
+from tiptoe.modules.playback.schemas import FadeSec, PlaybackState, VolumeLimit
 
 
 class Role(StrEnum):
@@ -22,6 +22,8 @@ class NurseryDetails(Schema):
     name: str
     role: Role
     fade_sec: int
+    volume_limit: float
+    auto_soothe_enabled: bool
     go_to_sound_id: str | None
     cry_alerts_enabled: bool
     cry_sensitivity: CrySensitivity
@@ -31,10 +33,15 @@ class NurseryDetails(Schema):
 
 
 class NurseryUpdate(Schema):
-    """Omitted and null fields keep their value. `name` and `insightsEnabled` need the owner."""
+    """Omitted and null fields keep their value.
+
+    `name`, `volumeLimit` and `insightsEnabled` need the owner.
+    """
 
     name: Name | None = None
     fade_sec: FadeSec | None = None
+    volume_limit: VolumeLimit | None = None
+    auto_soothe_enabled: bool | None = None
     cry_alerts_enabled: bool | None = None
     cry_sensitivity: CrySensitivity | None = None
     insights_enabled: bool | None = None

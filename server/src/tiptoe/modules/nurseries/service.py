@@ -16,7 +16,7 @@ from tiptoe.modules.nurseries.models import Membership, Nursery
 from tiptoe.modules.nurseries.schemas import NurseryDetails, NurseryState, NurseryUpdate, Role
 from tiptoe.modules.playback.service import get_playback_state
 
-OWNER_ONLY_FIELDS = {"insights_enabled", "name"}
+OWNER_ONLY_FIELDS = {"insights_enabled", "name", "volume_limit"}
 
 
 def build_details(access: NurseryAccess) -> NurseryDetails:
@@ -25,6 +25,8 @@ def build_details(access: NurseryAccess) -> NurseryDetails:
         name=access.nursery.name,
         role=access.role,
         fade_sec=access.nursery.fade_sec,
+        volume_limit=access.nursery.volume_limit,
+        auto_soothe_enabled=access.nursery.auto_soothe_enabled,
         go_to_sound_id=access.nursery.go_to_sound_id,
         cry_alerts_enabled=access.nursery.cry_alerts_enabled,
         cry_sensitivity=access.nursery.cry_sensitivity,

@@ -10,11 +10,14 @@ from tiptoe.core.text import MAX_INPUT_LENGTH
 
 DEFAULT_FADE_SEC = 60
 MAX_TIMER_MIN = 180
+NO_VOLUME_LIMIT = 1.0
 _MAX_SAFE_INTEGER = 2**53 - 1
 
 SoundId = Annotated[str, Field(min_length=1, max_length=200, pattern=r"^[\w.:/-]+$")]
 SoundTitle = Annotated[str, Field(max_length=MAX_INPUT_LENGTH, pattern=r"^[^\x00]*$")]
 Volume = Annotated[float, Field(ge=0, le=1)]
+VolumeLimit = Annotated[float, Field(ge=0.1, le=1)]
+Brightness = Annotated[float, Field(ge=0.05, le=1)]
 FadeSec = Annotated[int, Field(ge=10, le=300)]
 TimerMin = Annotated[int, Field(ge=1, le=MAX_TIMER_MIN)]
 Milliseconds = Annotated[float, Field(ge=0)]
@@ -43,6 +46,12 @@ class PausedBy(StrEnum):
     HUB = "hub"
 
 
+class StartReason(StrEnum):
+    PERSON = "person"
+    SCHEDULE = "schedule"
+    AUTO_SOOTHE = "autoSoothe"
+
+
 class PlaybackState(Schema):
     """The state that a Hub reports, also as its `playback:state` event. Times are server time."""
 
@@ -58,6 +67,9 @@ class PlaybackState(Schema):
         default=None, description="Set while white noise replaces a sound that would not play."
     )
     volume: Volume
+    volume_limit: VolumeLimit = Field(
+        default=NO_VOLUME_LIMIT, description="The limit that the Hub is applying."
+    )
     timer_min: TimerMin | None
     all_night: bool
     ends_at: AwareDatetime | None
@@ -68,6 +80,11 @@ class PlaybackState(Schema):
     is_timer_shortened: bool = Field(
         default=False, description="The routine's timer was above the plan's limit."
     )
+    start_reason: StartReason | None = None
+    started_at: AwareDatetime | None = None
+    is_light_on: bool = False
+    light_brightness: Brightness | None = None
+    is_light_timed: bool = Field(default=True, description="The light ends with the timer.")
     paused_by: PausedBy | None
     is_interrupted: bool
     updated_at: AwareDatetime

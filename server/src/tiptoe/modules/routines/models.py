@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, Index, text
@@ -27,4 +28,6 @@ class Routine(Model):
     all_night: Mapped[bool]
     fade_sec: Mapped[int]
     is_quick: Mapped[bool]
+    light_brightness: Mapped[float | None]
+    schedule: Mapped[dict[str, Any] | None]
     created_at: Mapped[datetime]

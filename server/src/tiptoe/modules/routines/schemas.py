@@ -4,7 +4,8 @@ from pydantic import Field
 
 from tiptoe.core.schemas import Schema
 from tiptoe.core.text import Name
-from tiptoe.modules.playback.schemas import FadeSec, SoundId, TimerChoice, Volume
+from tiptoe.modules.playback.schemas import Brightness, FadeSec, SoundId, TimerChoice, Volume
+from tiptoe.modules.schedules.schemas import Schedule
 
 GO_TO = "goTo"
 
@@ -17,6 +18,10 @@ class RoutineFields(TimerChoice):
     volume: Volume
     fade_sec: FadeSec
     is_quick: bool = Field(description="Setting it clears it on the Nursery's other routines.")
+    light_brightness: Brightness | None = Field(
+        default=None, description="Turns the night light on. Null leaves it as it is."
+    )
+    schedule: Schedule | None = None
 
 
 class RoutineDetails(RoutineFields):

@@ -1,0 +1,8 @@
+import type { PlaybackState } from './playback-state'
+
+export const MIN_VOLUME_LIMIT = 0.1
+
+/** The volume itself is lowered, so that raising the limit later never makes the sound louder. */
+export function applyVolumeLimit(state: PlaybackState, volumeLimit: number): PlaybackState {
+  return { ...state, volumeLimit, volume: Math.min(state.volume, volumeLimit) }
+}
