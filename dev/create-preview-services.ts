@@ -12,8 +12,10 @@ import { previewFileCache } from './stand-ins/file-cache'
 import { previewMicrophone } from './stand-ins/microphone'
 import { previewMusic } from './stand-ins/music'
 import { PreviewOutputPicker } from './stand-ins/PreviewOutputPicker'
+import { PreviewTimePicker } from './stand-ins/PreviewTimePicker'
 import { PreviewVideoView } from './stand-ins/PreviewVideoView'
 import { previewQuickActionHost } from './stand-ins/quick-action-host'
+import { previewScreenBrightness } from './stand-ins/screen-brightness'
 import { shareText } from './stand-ins/share-text'
 import { SheetPresenter } from './stand-ins/sheet-presenter'
 import { Switch } from './stand-ins/switch'
@@ -43,6 +45,8 @@ export function createPreviewServices(): Services {
     music: previewMusic,
     OutputPicker: PreviewOutputPicker,
     battery: previewBattery,
+    screenBrightness: previewScreenBrightness,
+    TimePicker: PreviewTimePicker,
     billing: createPreviewBilling(),
     legalUrls: { terms: 'https://example.com/terms', privacy: 'https://example.com/privacy' },
     platformSignIn: createFakePlatformSignIn(),

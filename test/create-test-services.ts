@@ -10,12 +10,14 @@ import { createFakeBilling } from './fakes/billing'
 import { createFakeCapturePermissions } from './fakes/capture-permissions'
 import { createFakeDialogs } from './fakes/dialogs'
 import { FakeOutputPicker } from './fakes/FakeOutputPicker'
+import { FakeTimePicker } from './fakes/FakeTimePicker'
 import { createFakeFileCache } from './fakes/file-cache'
 import { createMemoryStorage } from './fakes/memory-storage'
 import { createFakeMicrophone } from './fakes/microphone'
-import { createFakePlatformSignIn } from './fakes/platform-sign-in'
 import { createFakeMusic } from './fakes/music'
+import { createFakePlatformSignIn } from './fakes/platform-sign-in'
 import { createFakeAppleHost } from './fakes/quick-action-hosts'
+import { createFakeScreenBrightness } from './fakes/screen-brightness'
 import { createFakeSoundPlayers } from './fakes/sound-players'
 import { FakeTabNavigator } from './fakes/tab-navigator'
 import { createFakeWebRtc } from './fakes/web-rtc'
@@ -37,6 +39,8 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     audioSession: createFakeAudioSession(),
     music: createFakeMusic(),
     battery: createFakeBattery(),
+    screenBrightness: createFakeScreenBrightness(),
+    TimePicker: FakeTimePicker,
     billing: createFakeBilling(),
     legalUrls: { terms: 'https://example.com/terms', privacy: 'https://example.com/privacy' },
     platformSignIn: createFakePlatformSignIn(),

@@ -20,6 +20,7 @@ import { createFakeCapturePermissions } from './fakes/capture-permissions'
 import { createFakeClock } from './fakes/clock'
 import { createMemoryStorage } from './fakes/memory-storage'
 import { createFakeMicrophone } from './fakes/microphone'
+import { createFakeScreenBrightness } from './fakes/screen-brightness'
 import { createFakeSoundPlayers } from './fakes/sound-players'
 import { createFakeWebRtc } from './fakes/web-rtc'
 
@@ -88,6 +89,7 @@ export async function startTestHub(
     battery,
     capturePermissions: createFakeCapturePermissions(),
     microphone: createFakeMicrophone(),
+    screenBrightness: createFakeScreenBrightness(),
     webRtc: createFakeWebRtc(),
     createSoundPlayer: speaker.createSoundPlayer,
     storage: createMemoryStorage(),

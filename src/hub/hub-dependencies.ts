@@ -13,6 +13,7 @@ export interface HubDependencies extends Pick<
   | 'createSoundPlayer'
   | 'microphone'
   | 'reportError'
+  | 'screenBrightness'
   | 'storage'
   | 'webRtc'
 > {

@@ -1,4 +1,5 @@
 import type {
+  BedtimeReport,
   CommandEvent,
   CommandRefusal,
   CommandSuccess,
@@ -26,6 +27,7 @@ export type CommandAnswer = CommandSuccess | CommandRefusal
 export type MusicAnswer = MusicPage | MusicRefusal
 
 type ServerToHubEvents = {
+  'bedtime:check': (request: object, acknowledge: (report: BedtimeReport) => void) => void
   'hub:config': (config: HubConfig) => void
   'monitor:offer': (offer: MonitorOfferEvent) => void
   'monitor:ice': (ice: MonitorIceEvent) => void

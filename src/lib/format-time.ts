@@ -49,3 +49,8 @@ export function formatPastTime(timeMs: number, nowMs: number): string {
   if (isSameDay(timeMs, nowMs)) return clockTime
   return `on ${new Date(timeMs).toLocaleDateString(undefined, DATE_FORMAT)} ${clockTime}`
 }
+
+/** `time` is HH:mm. The date is a fixed one on which no time zone changes its clocks. */
+export function parseTimeOfDay(time: string): Date {
+  return new Date(`2024-01-10T${time}:00`)
+}

@@ -6,7 +6,7 @@ export interface WebRtcPlatform {
   getUserMedia(constraints: MediaStreamConstraints): Promise<MediaStream>
   releaseTrack(track: MediaStreamTrack): void
   /** Makes an incoming track audible until the returned function is called. */
-  playAudio(track: MediaStreamTrack): () => void
+  playAudio(track: MediaStreamTrack, volume: number): () => void
 }
 
 /** Low enough for an old phone to encode for two viewers all night. */
@@ -22,6 +22,7 @@ function createPeer(platform: WebRtcPlatform, options: PeerOptions): Peer {
   })
   const channel = connection.createDataChannel('control', { negotiated: true, id: 0 })
   let isClosed = false
+  let incomingVolume = 1
   let stopAudio: (() => void) | undefined
 
   connection.onicecandidate = ({ candidate }) => {
@@ -48,7 +49,7 @@ function createPeer(platform: WebRtcPlatform, options: PeerOptions): Peer {
       stopAudio?.()
       stopAudio = undefined
     } else {
-      stopAudio ??= platform.playAudio(track)
+      stopAudio ??= platform.playAudio(track, incomingVolume)
     }
   }
 
@@ -85,6 +86,13 @@ function createPeer(platform: WebRtcPlatform, options: PeerOptions): Peer {
       if (!isClosed && channel.readyState === 'open') channel.send(message)
     },
     setIncomingAudioMuted,
+    setIncomingVolume(volume) {
+      if (volume === incomingVolume) return
+      incomingVolume = volume
+      if (!stopAudio) return
+      setIncomingAudioMuted(true)
+      setIncomingAudioMuted(false)
+    },
     getIncomingVideo: () => findTransceiver('video')?.receiver.track ?? null,
     async getIncomingStats() {
       const stats = { frameCount: 0, audioPacketCount: 0, audioLevel: 0 }

@@ -14,10 +14,12 @@ import type { MusicService } from './music'
 import type { OutputPicker } from './output-picker'
 import type { PlatformSignIn } from './platform-sign-in'
 import type { QuickActionHost } from './quick-action-host'
+import type { ScreenBrightness } from './screen-brightness'
 import type { ShareText } from './share-text'
 import type { SheetPresenterProps } from './sheet-presenter'
 import type { CreateSoundPlayer } from './sound-player'
 import type { TabNavigatorProps } from './tab-navigator'
+import type { TimePickerProps } from './time-picker'
 import type { VideoViewProps, WebRtc } from './web-rtc'
 
 export type DeviceKind = 'phone' | 'tablet'
@@ -44,6 +46,8 @@ export type Services = {
   music: MusicService
   OutputPicker: OutputPicker
   battery: Battery
+  screenBrightness: ScreenBrightness
+  TimePicker: ComponentType<TimePickerProps>
   billing: Billing
   legalUrls: LegalUrls
   /** Null when this build offers no platform sign-in. */

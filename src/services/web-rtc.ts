@@ -31,6 +31,8 @@ export interface Peer {
   /** Drops the message unless the data channel is open. */
   sendMessage(message: string): void
   setIncomingAudioMuted(isMuted: boolean): void
+  /** A gain from 0 to 1. */
+  setIncomingVolume(volume: number): void
   getIncomingVideo(): MediaStreamTrack | null
   getIncomingStats(): Promise<IncomingStats>
   /** No callback is called afterwards. */

@@ -5,6 +5,7 @@ export interface FakePeer extends Peer {
   other: FakePeer | null
   sentTracks: Record<'audio' | 'video', MediaStreamTrack | null>
   isIncomingAudioMuted: boolean
+  incomingVolume: number
   isClosed: boolean
 }
 
@@ -46,6 +47,7 @@ function createFakePeer(network: FakeMediaNetwork, options: PeerOptions): FakePe
     other: null,
     sentTracks: { audio: null, video: null },
     isIncomingAudioMuted: true,
+    incomingVolume: 1,
     isClosed: false,
     createOffer: async () => sdp,
     acceptOffer: async () => sdp,
@@ -62,6 +64,9 @@ function createFakePeer(network: FakeMediaNetwork, options: PeerOptions): FakePe
     sendMessage: (message) => notify(peer.other, ({ onMessage }) => onMessage(message)),
     setIncomingAudioMuted(isMuted) {
       peer.isIncomingAudioMuted = isMuted
+    },
+    setIncomingVolume(volume) {
+      peer.incomingVolume = volume
     },
     getIncomingVideo: () => incomingVideo,
     async getIncomingStats() {

@@ -1,10 +1,10 @@
 import { createCryDetector } from '@/cry/cry-detector'
 import { startHeartbeat } from '@/hub/heartbeat'
 import type { HubExtension } from '@/hub/hub-runtime'
+import { type MicrophoneStream, openMicrophoneStream } from '@/hub/microphone-stream'
 import { type HubState, selectIsCryDetectionEnabled } from '@/stores/hub-store'
 
 import { getCryDetectionStatus, SIGNAL_TIMEOUT_MS } from './cry-detection-status'
-import { type MicrophoneStream, openMicrophoneStream } from './microphone-stream'
 
 const DETECTION_INTERVAL_MS = 5000
 

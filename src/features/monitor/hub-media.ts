@@ -91,6 +91,7 @@ export function createHubMedia(
   async function updateViewer(viewer: HubViewer) {
     const { peer, request } = viewer
     const activity = getActivity(viewer)
+    peer.setIncomingVolume(store.getState().playback.volumeLimit)
     peer.setIncomingAudioMuted(!activity.isTalking)
     await peer.sendTrack('video', request.isWatching ? camera.track : null)
     await peer.sendTrack('audio', activity.isListening ? microphone.track : null)

@@ -15,11 +15,13 @@ import { microphone } from './microphone'
 import { createMusicService } from './music'
 import { createPlatformSignIn } from './platform-sign-in'
 import { quickActionHost } from './quick-action-host'
+import { screenBrightness } from './screen-brightness'
 import { secureStorage } from './secure-storage'
 import { shareText } from './share-text'
 import { SheetPresenter } from './sheet-presenter'
 import { createSoundPlayer } from './sound-player'
 import { SystemOutputPicker } from './SystemOutputPicker'
+import { SystemTimePicker } from './SystemTimePicker'
 import { TabNavigator } from './tab-navigator'
 import { VideoView } from './VideoView'
 import { webRtc } from './web-rtc'
@@ -44,6 +46,8 @@ export function createNativeServices(): Services {
     music: createMusicService(audioSession),
     OutputPicker: SystemOutputPicker,
     battery,
+    screenBrightness,
+    TimePicker: SystemTimePicker,
     billing: createBilling(),
     legalUrls: {
       terms: process.env.EXPO_PUBLIC_TERMS_URL,

@@ -2,6 +2,7 @@ import { Platform } from 'react-native'
 import {
   mediaDevices,
   type MediaStream as NativeStream,
+  type MediaStreamTrack as NativeTrack,
   RTCPeerConnection as NativeConnection,
 } from 'react-native-webrtc'
 
@@ -28,7 +29,10 @@ export const webRtc = createWebRtc({
     track.stop()
     streamsByTrack.get(track)?.release()
   },
-  playAudio() {
+  playAudio(track, volume) {
+    const nativeTrack = track as unknown as NativeTrack
+    // The library's documented extension. The standard API has no volume on a track.
+    nativeTrack._setVolume(volume)
     // An enabled track plays by itself, unless an inactive iOS session has stopped the output.
     if (Platform.OS === 'ios') monitorAudioModule.resumeAudio()
     return () => {}

@@ -1,4 +1,4 @@
-import type { HubDependencies } from '@/hub/hub-dependencies'
+import type { HubDependencies } from './hub-dependencies'
 
 export interface MicrophoneStream {
   /** Replaces the recorder. Does nothing while an earlier call is in progress. */
