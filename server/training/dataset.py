@@ -26,8 +26,8 @@ _EQUALIZER_BASIS = np.cos(np.outer(np.arange(1, 7), np.linspace(0, np.pi, BAND_C
 _EQUALIZER_SPREAD_DB = np.array([5, 3.5, 2.5, 2, 1.5, 1.5])
 
 # Probability that an example comes from each pool.
-CRY_SHARES = {"cry": 0.38, "synthesized_cry": 0.02}
-OTHER_SHARES = {"home": 0.15, "voiced": 0.15, "ambient": 0.03, "calls": 0.19, "product": 0.08}
+CRY_SHARES = {"cry": 0.37, "synthesized_cry": 0.02}
+OTHER_SHARES = {"home": 0.16, "voiced": 0.18, "ambient": 0.03, "calls": 0.15, "product": 0.09}
 
 
 @dataclass
@@ -47,8 +47,6 @@ class Pool:
 class Batch:
     features: Samples
     labels: NDArray[np.float32]
-    # From 0 for a clean example to 1 for one under a loud masker.
-    masking: NDArray[np.float32]
     sources: list[tuple[Pool, int]]
 
 
@@ -80,7 +78,7 @@ def create_pools(
     recordings: dict[str, list[Samples]] = {"cry": [], "home": [], "voiced": [], "ambient": []}
     for clip in clips:
         recordings[_get_pool_name(clip)].append(clip.load_samples(TRAINING_RATE))
-    voices = [*OTHER_VOICES.values(), *2 * [OTHER_VOICES["cat_meow"]]]
+    voices = [*OTHER_VOICES.values(), *(OTHER_VOICES[name] for name in ("cat", "cat", "crow"))]
     calls = (synthesize_calls(rng, voice, _CLIP_SEC) for voice in voices for _ in range(60))
     cries = (synthesize_calls(rng, CRY, _CLIP_SEC) for _ in range(120))
     pools = {
@@ -106,10 +104,9 @@ def _get_pool_name(clip: Clip) -> str:
 
 
 def _crop_and_equalize(rng: Generator, power: Samples) -> Samples:
-    """Return an excerpt around the loudest frame, through a random filter, at unit mean."""
-    offsets = np.arange(_CLIP_FRAME_COUNT) - rng.integers(10, _CLIP_FRAME_COUNT - 20)
-    indices = power.argmax() // BAND_COUNT + np.floor(offsets * rng.uniform(0.8, 1.25)).astype(int)
-    cropped = power.take(indices, axis=0, mode="wrap")
+    """Return an excerpt of power at a random tempo, through a random filter, at unit mean."""
+    steps = np.arange(_CLIP_FRAME_COUNT) * rng.uniform(0.8, 1.25)
+    cropped = power.take(rng.integers(len(power)) + steps.astype(int), axis=0, mode="wrap")
     gains_db = rng.normal(0, _EQUALIZER_SPREAD_DB) @ _EQUALIZER_BASIS
     cropped *= (10 ** (gains_db / 10)).astype(np.float32)
     normalized: Samples = cropped / (cropped.mean() + np.float32(1e-14))
@@ -125,16 +122,14 @@ def _add_background(rng: Generator, power: Samples, pool: Pool, snr_db: float) -
     return mixed
 
 
-def _create_example(
-    rng: Generator, pools: dict[str, Pool], source: Samples, snr_db: float
-) -> Samples:
+def _create_example(rng: Generator, pools: dict[str, Pool], source: Samples) -> Samples:
     power = _crop_and_equalize(rng, source)
-    if rng.random() < 0.25:
-        name = ("voiced", "ambient", "home")[rng.integers(3)]
-        power = _add_background(rng, power, pools[name], rng.uniform(10, 28))
-    if np.isfinite(snr_db):
-        name = ("loops", "lullabies", "ambient")[rng.choice(3, p=(0.5, 0.42, 0.08))]
-        power = _add_background(rng, power, pools[name], snr_db)
+    if rng.random() < 0.2:
+        name = ("voiced", "ambient")[rng.integers(2)]
+        power = _add_background(rng, power, pools[name], rng.uniform(8, 25))
+    if rng.random() < 0.65:
+        name = ("loops", "loops", "lullabies", "lullabies", "ambient")[rng.integers(5)]
+        power = _add_background(rng, power, pools[name], rng.triangular(-9, 2, 25))
     return power * 10 ** rng.uniform(-7, -3)
 
 
@@ -142,17 +137,10 @@ def create_batch(rng: Generator, pools: dict[str, Pool], size: int) -> Batch:
     shares = CRY_SHARES | OTHER_SHARES
     names = rng.choice(list(shares), size, p=list(shares.values()))
     sources = [(pools[name], pools[name].choose_index(rng)) for name in names]
-    snrs_db = np.where(rng.random(size) < 0.68, rng.triangular(-9, 3, 20, size), np.inf)
-    power = np.stack(
-        [
-            _create_example(rng, pools, pool.clips[index], snr_db)
-            for (pool, index), snr_db in zip(sources, snrs_db.tolist(), strict=True)
-        ]
-    )
+    power = np.stack([_create_example(rng, pools, pool.clips[index]) for pool, index in sources])
     features = compute_features(power, is_warm=rng.random() < 0.4)
     for example in features[: size // 2]:
         band_index = rng.integers(BAND_COUNT)
         example[:, :, band_index : band_index + rng.integers(7)] = 0
     labels = np.isin(names, list(CRY_SHARES)).astype(np.float32)
-    masking = np.clip((18 - snrs_db) / 12, 0, 1) * (names != "product")
-    return Batch(features, labels, masking.astype(np.float32), sources)
+    return Batch(features, labels, sources)

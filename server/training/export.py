@@ -12,7 +12,7 @@ from torch.nn.utils import fuse_conv_bn_eval
 from training.audio import DETECTOR_RATE, TRAINING_RATE, read_wav, resample, write_wav
 from training.calls import synthesize_calls
 from training.features import BAND_COUNT
-from training.network import LOGIT_BOUND, SCORE_WINDOW_SIZE, CryNetwork
+from training.network import CONTRAST_PENALTY, LOGIT_BOUND, SCORE_WINDOW_SIZE, CryNetwork
 from training.validation import extract_features, score_features
 from training.voices import CRY
 
@@ -50,6 +50,7 @@ def export_model(network: CryNetwork, thresholds: dict[str, float]) -> None:
         "thresholds": thresholds,
         "logitBound": LOGIT_BOUND,
         "scoreWindowSize": SCORE_WINDOW_SIZE,
+        "contrastPenalty": CONTRAST_PENALTY,
         "layers": layers,
         "head": {"weights": _list_values(network.head.weight), "bias": network.head.bias.item()},
     }

@@ -13,7 +13,7 @@ from training.audio import DETECTOR_RATE, TRAINING_RATE
 from training.corpus import list_clips
 from training.dataset import Pool, create_batch, create_pools
 from training.export import export_model, export_reference
-from training.network import CryNetwork, compute_scores
+from training.network import CryNetwork, average_logits
 from training.product_sounds import load_sounds
 from training.validation import choose_thresholds, print_rates, score_conditions
 
@@ -21,9 +21,9 @@ _BATCH_SIZE = 32
 _LEARNING_RATE = 6e-3
 _WEIGHT_DECAY = 0.05
 _STEP_LOSS_WEIGHT = 0.15
-# A masker lowers the scores of cries and other sounds alike. The loss discounts masked
-# examples by this much, so the network compensates and one threshold fits every condition.
-_MASKED_LOGIT_OFFSET = 0.8
+_LOSS_WINDOW_SIZE = 30
+# At 10,000 steps the network memorized its negatives and took unseen animals for cries.
+_DEFAULT_STEP_COUNT = 2_500
 
 
 def _compute_loss(logits: Tensor, labels: Tensor) -> tuple[Tensor, Tensor]:
@@ -32,7 +32,7 @@ def _compute_loss(logits: Tensor, labels: Tensor) -> tuple[Tensor, Tensor]:
     A cry's label says nothing about when it occurs, so only the clip's highest score is
     trained. A non-cry label holds for every step.
     """
-    clip_scores = compute_scores(logits).amax(dim=1)
+    clip_scores = average_logits(logits, _LOSS_WINDOW_SIZE).amax(dim=1)
     clip_loss = functional.binary_cross_entropy_with_logits(clip_scores, labels)
     step_loss = (functional.softplus(logits).mean(dim=1) * (1 - labels)).mean()
     return clip_loss + _STEP_LOSS_WEIGHT * step_loss, clip_scores.detach().sigmoid()
@@ -48,7 +48,6 @@ def train_network(rng: Generator, pools: dict[str, Pool], step_count: int) -> Cr
     for step in range(1, step_count + 1):
         batch = create_batch(rng, pools, _BATCH_SIZE)
         logits = network(torch.from_numpy(batch.features))
-        logits = logits - _MASKED_LOGIT_OFFSET * torch.from_numpy(batch.masking).unsqueeze(1)
         loss, probabilities = _compute_loss(logits, torch.from_numpy(batch.labels))
         optimizer.zero_grad()
         loss.backward()
@@ -67,7 +66,7 @@ def main() -> None:
     parser = argparse.ArgumentParser(description="Train the cry detector and write its weights.")
     parser.add_argument("corpus_directory", type=Path)
     parser.add_argument("sounds_directory", type=Path, help="output of training.product_sounds")
-    parser.add_argument("--step-count", type=int, default=10_000)
+    parser.add_argument("--step-count", type=int, default=_DEFAULT_STEP_COUNT)
     arguments = parser.parse_args()
     torch.set_num_threads(1)
     torch.set_flush_denormal(True)

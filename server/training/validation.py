@@ -30,7 +30,8 @@ def extract_features(samples: Samples) -> Samples:
 
 def score_features(network: CryNetwork, features: Samples) -> Samples:
     with torch.no_grad():
-        scores: Samples = compute_scores(network.eval()(torch.from_numpy(features)))[0].numpy()
+        inputs = torch.from_numpy(features)
+        scores: Samples = compute_scores(network.eval()(inputs), inputs)[0].numpy()
     return scores
 
 
