@@ -1,5 +1,10 @@
 import { NurseryListContainer } from '@/features/nurseries/NurseryListContainer'
+import { SetupAdviceContainer } from '@/features/volume-limit/SetupAdviceContainer'
 
 export default function NurseryListRoute() {
-  return <NurseryListContainer />
+  return (
+    <NurseryListContainer
+      renderAdvice={(nurseries) => <SetupAdviceContainer nurseries={nurseries} />}
+    />
+  )
 }

@@ -2,8 +2,8 @@ import type { TimePickerProps } from '@/services/time-picker'
 import { radius, sizes, spacing } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
-export function PreviewTimePicker({ label, value, onChange }: TimePickerProps) {
-  const { colors, isDark } = useTheme()
+export function PreviewTimePicker({ label, value, isDark, onChange }: TimePickerProps) {
+  const { colors } = useTheme()
   return (
     <input
       type="time"

@@ -6,12 +6,13 @@ export function serializePlayback(state: PlaybackState, serverOffsetMs: number):
   const formatServerTime = (timeMs: number) => new Date(timeMs + serverOffsetMs).toISOString()
   const {
     isFadingIn: _isFadingIn,
-    silencedAt: _silencedAt,
+
     skippedStartIds: _ids,
     ...shared
   } = state
   return {
     ...shared,
+    silencedAt: state.silencedAt === null ? null : formatServerTime(state.silencedAt),
     startedAt: state.startedAt === null ? null : formatServerTime(state.startedAt),
     endsAt: state.endsAt === null ? null : formatServerTime(state.endsAt),
     updatedAt: formatServerTime(state.updatedAt),

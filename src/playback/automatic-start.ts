@@ -9,13 +9,19 @@ export const FADE_IN_MS = 15_000
 export const SILENCE_HOLD_MIN = 30
 
 /** The distance counts both ways, so that a clock set back cannot prolong the hold by hours. */
-export function isRecentlySilenced({ silencedAt }: PlaybackState, nowMs: number): boolean {
+export function isRecentlySilenced(
+  { silencedAt }: Pick<PlaybackState, 'silencedAt'>,
+  nowMs: number,
+): boolean {
   if (silencedAt === null) return false
   return Math.abs(nowMs - silencedAt) < SILENCE_HOLD_MIN * millisecondsInMinute
 }
 
 /** A pause has no end, so one left from the morning must not cancel the evening's start. */
-export function canStartScheduled(state: PlaybackState, nowMs: number): boolean {
+export function canStartScheduled(
+  state: Pick<PlaybackState, 'silencedAt' | 'startReason' | 'status'>,
+  nowMs: number,
+): boolean {
   if (state.status === 'paused') return !isRecentlySilenced(state, nowMs)
   return state.startReason !== 'person'
 }

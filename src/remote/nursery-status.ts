@@ -25,6 +25,8 @@ export interface NurseryStatus {
   endsAtMs: number | null
   lastSeenAtMs: number | null
   nowMs: number
+  /** Server time minus this phone's time. */
+  clockOffsetMs: number
 }
 
 export interface NurseryStatusInput {
@@ -72,6 +74,7 @@ export function getNurseryStatus(input: NurseryStatusInput): NurseryStatus {
     endsAtMs: convertToPhoneTime(playback?.endsAt),
     lastSeenAtMs,
     nowMs,
+    clockOffsetMs,
   }
 }
 

@@ -15,6 +15,8 @@ type SettingsState = {
   appearance: Appearance
   /** This device's Quick Timer routine, by Nursery id. It may name a deleted routine. */
   quickRoutineIds: Record<string, string | null>
+  hasSeenSetupAdvice: boolean
+  dismissSetupAdvice: () => void
   /** Applies at once, and rejects if the value could not be written to storage. */
   setAddStepMin: (minutes: number) => Promise<void>
   setAppearance: (appearance: Appearance) => void
@@ -28,6 +30,8 @@ export const useSettingsStore = create<SettingsState>()(
       addStepMin: 15,
       appearance: 'dark',
       quickRoutineIds: {},
+      hasSeenSetupAdvice: false,
+      dismissSetupAdvice: () => set({ hasSeenSetupAdvice: true }),
       setAddStepMin: async (minutes) => {
         await set({ addStepMin: clamp(minutes, MIN_ADD_STEP_MIN, MAX_ADD_STEP_MIN) })
       },

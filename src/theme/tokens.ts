@@ -109,6 +109,8 @@ export const themes: Record<Scheme, Theme> = {
 /** Controls that lie on artwork, which is dark in every scheme. */
 export const overlayColors = { fill: '#00000073', icon: '#f0f0f0', highlight: '#f6dfa8' } as const
 
+export const nightLightColor = '#f08a2c'
+
 export const spacing = { xs: 4, sm: 8, row: 12, md: 16, screen: 20, lg: 24, xl: 32 } as const
 
 export const radius = { thumbnail: 10, button: 14, card: 16, artwork: 24, full: 999 } as const

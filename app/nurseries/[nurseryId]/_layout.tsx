@@ -19,6 +19,11 @@ export default function NurseryLayout() {
         <Stack.Screen name="members" options={{ title: 'Members' }} />
         <Stack.Screen name="manage" options={{ title: 'Manage Nursery' }} />
         <Stack.Screen name="settings" options={{ title: 'Settings' }} />
+        <Stack.Screen name="auto-soothe" options={{ title: 'Auto-soothe' }} />
+        <Stack.Screen name="bedtime-check" options={{ title: 'Bedtime check' }} />
+        <Stack.Screen name="night-light" options={{ title: 'Night light' }} />
+        <Stack.Screen name="schedule" options={{ title: 'Schedule' }} />
+        <Stack.Screen name="volume-limit" options={{ title: 'Volume limit' }} />
       </Stack>
     </NurseryProvider>
   )

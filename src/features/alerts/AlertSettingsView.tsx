@@ -1,21 +1,17 @@
-import type { LucideIcon } from 'lucide-react-native'
 import Bell from 'lucide-react-native/icons/bell'
-import CircleCheck from 'lucide-react-native/icons/circle-check'
-import CircleEllipsis from 'lucide-react-native/icons/circle-ellipsis'
 import Send from 'lucide-react-native/icons/send'
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { StyleSheet, View } from 'react-native'
 
 import type { CrySensitivity } from '@/api/generated/types.gen'
+import { StatusRow } from '@/components/common/status-row'
 import { Button } from '@/components/ui/button'
 import { ListRow } from '@/components/ui/list-row'
 import { ListSection } from '@/components/ui/list-section'
-import { useToneColor } from '@/components/ui/pill'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { SwitchRow } from '@/components/ui/switch-row'
 import { Text } from '@/components/ui/text'
 import { ALERT_REACH_TEXTS, type AlertReach } from '@/remote/alert-reach'
-import { type CryDetectionText, describeCryDetection } from '@/remote/describe-cry-detection'
+import { describeCryDetection } from '@/remote/describe-cry-detection'
 import type { NurseryStatus } from '@/remote/nursery-status'
 import { spacing } from '@/theme/tokens'
 
@@ -29,12 +25,6 @@ const SENSITIVITY_HINTS: Record<CrySensitivity, string> = {
   low: 'Only clear, lasting crying. Fewest false alerts.',
   med: 'Right for most rooms.',
   high: 'Catches more over a loud sound, with more false alerts.',
-}
-
-const TONE_ICONS: Record<CryDetectionText['tone'], LucideIcon> = {
-  neutral: CircleEllipsis,
-  success: CircleCheck,
-  warning: TriangleAlert,
 }
 
 export type AlertSettingsViewProps = {
@@ -98,16 +88,6 @@ export function AlertSettingsView(props: AlertSettingsViewProps) {
           onPress={props.onSendTest}
         />
       </ListSection>
-    </View>
-  )
-}
-
-function StatusRow({ title, message, tone }: CryDetectionText) {
-  const Icon = TONE_ICONS[tone]
-  const color = useToneColor(tone)
-  return (
-    <View role="status">
-      <ListRow leading={<Icon color={color} size={20} />} title={title} subtitle={message} />
     </View>
   )
 }

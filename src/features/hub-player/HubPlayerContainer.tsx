@@ -1,13 +1,13 @@
 import { useKeepAwake } from 'expo-keep-awake'
 import { StatusBar } from 'expo-status-bar'
-import { type ReactNode, useEffect } from 'react'
+import { useEffect } from 'react'
 import { BackHandler, Platform } from 'react-native'
 
 import { useHubRuntime, useHubState } from '@/hub/hub-runtime-context'
 import { useNow } from '@/lib/use-now'
 import { useServices } from '@/services/services-context'
 
-import { HubPlayerView } from './HubPlayerView'
+import { HubPlayerView, type HubPlayerViewProps } from './HubPlayerView'
 import { useCaptureSheet } from './use-capture-sheet'
 import { useScreenMode } from './use-screen-mode'
 
@@ -19,7 +19,10 @@ function useBlockedBackButton(): void {
   }, [])
 }
 
-export function HubPlayerContainer({ prompt }: { prompt?: ReactNode }) {
+export function HubPlayerContainer({
+  prompt,
+  renderCover,
+}: Pick<HubPlayerViewProps, 'prompt' | 'renderCover'>) {
   const { OutputPicker } = useServices()
   const runtime = useHubRuntime()
   const playback = useHubState((state) => state.playback)
@@ -45,6 +48,7 @@ export function HubPlayerContainer({ prompt }: { prompt?: ReactNode }) {
         viewers={viewers}
         captureSheet={sheet}
         prompt={prompt}
+        renderCover={renderCover}
         mode={mode}
         OutputPicker={OutputPicker}
         onTransport={(type) => runtime.dispatch({ type })}

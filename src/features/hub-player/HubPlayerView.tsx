@@ -39,6 +39,8 @@ export type HubPlayerViewProps = {
   captureSheet: CaptureSheetProps
   /** A question from another feature, shown below the notices. */
   prompt?: ReactNode
+  /** Draws over the whole screen. It must show `notices` for as long as it hides the rest. */
+  renderCover?: (cover: { areControlsShown: boolean; notices: ReactNode }) => ReactNode
   mode: ScreenMode
   OutputPicker: OutputPicker
   onTransport: (command: TransportCommand) => void
@@ -110,6 +112,7 @@ export function HubPlayerView(props: HubPlayerViewProps) {
           <HubSoundControls
             isShown={mode === 'controls'}
             volume={hasVolumeControl(playback.soundId) ? playback.volume : null}
+            volumeLimit={playback.volumeLimit}
             output={device.output}
             OutputPicker={props.OutputPicker}
             onVolumeChange={props.onVolumeChange}
@@ -144,6 +147,10 @@ export function HubPlayerView(props: HubPlayerViewProps) {
   return (
     <HubSurface
       isDimmed={mode === 'dimmed'}
+      cover={props.renderCover?.({
+        areControlsShown: mode === 'controls' || mode === 'unpair',
+        notices,
+      })}
       onTouch={props.onTouch}
       onLongPress={isPaired ? props.onUnpairRequest : props.onTouch}
     >

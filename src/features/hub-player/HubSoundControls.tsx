@@ -13,6 +13,7 @@ type HubSoundControlsProps = {
   isShown: boolean
   /** Null for music whose volume only the system sets. */
   volume: number | null
+  volumeLimit: number
   output: AudioOutput
   OutputPicker: OutputPicker
   onVolumeChange: (volume: number) => void
@@ -24,6 +25,7 @@ const CONTROL_HEIGHT = 50
 export function HubSoundControls({
   isShown,
   volume,
+  volumeLimit,
   output,
   OutputPicker,
   onVolumeChange,
@@ -41,7 +43,12 @@ export function HubSoundControls({
           </Text>
         )}
         {isShown && volume !== null && (
-          <VolumeSlider value={volume} onDrag={onVolumeChange} onChange={onVolumeChange} />
+          <VolumeSlider
+            value={volume}
+            limit={volumeLimit}
+            onDrag={onVolumeChange}
+            onChange={onVolumeChange}
+          />
         )}
       </View>
       <OutputPicker label={`Change output, now ${label}`} isDisabled={!isShown}>

@@ -10,6 +10,8 @@ type HubSurfaceProps = {
   isDimmed: boolean
   onTouch: () => void
   onLongPress: () => void
+  /** Fills the screen above `children`. A touch on it is reported like any other. */
+  cover?: ReactNode
   children: ReactNode
 }
 
@@ -19,7 +21,7 @@ const DIMMED = { toValue: 0.5, duration: 2_000, useNativeDriver: true }
 const UNDIMMED = { toValue: 1, duration: 200, useNativeDriver: true }
 
 /** The black, full-screen background, which dims its content and reports touches anywhere on it. */
-export function HubSurface({ isDimmed, onTouch, onLongPress, children }: HubSurfaceProps) {
+export function HubSurface({ isDimmed, onTouch, onLongPress, cover, children }: HubSurfaceProps) {
   const insets = useSafeAreaInsets()
   const [opacity] = useState(() => new Animated.Value((isDimmed ? DIMMED : UNDIMMED).toValue))
 
@@ -51,6 +53,7 @@ export function HubSurface({ isDimmed, onTouch, onLongPress, children }: HubSurf
         <GestureDetector gesture={longPress} touchAction="pan-y">
           <View collapsable={false} style={[styles.grow, padding]}>
             <Animated.View style={[styles.grow, { opacity }]}>{children}</Animated.View>
+            {cover}
           </View>
         </GestureDetector>
       </ScrollView>

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query'
 import { router, useIsFocused } from 'expo-router'
-import { useEffect, useRef } from 'react'
+import { type ReactNode, useEffect, useRef } from 'react'
 
 import { getErrorMessage } from '@/api/error-messages'
 import { listNurseriesOptions } from '@/api/generated/@tanstack/react-query.gen'
@@ -12,7 +12,9 @@ import { findLaunchNursery } from './nursery-list-model'
 import { NurseryCard } from './NurseryCard'
 import { NurseryListView } from './NurseryListView'
 
-export function NurseryListContainer() {
+type NurseryListContainerProps = { renderAdvice?: (nurseries: NurseryDetails[]) => ReactNode }
+
+export function NurseryListContainer({ renderAdvice }: NurseryListContainerProps) {
   const query = useQuery(listNurseriesOptions())
   useOpenLaunchNursery(query.data)
 
@@ -27,7 +29,9 @@ export function NurseryListContainer() {
       onOpenAccount={() => router.push('/account')}
       onAdd={() => router.push('/add-hub')}
       onLockedAdd={() => showPlanLimit('extraNursery', 'owner', () => router.push('/add-hub'))}
-    />
+    >
+      {query.data && renderAdvice?.(query.data)}
+    </NurseryListView>
   )
 }
 

@@ -21,6 +21,8 @@ export type NurseryListViewProps = {
   errorMessage: string | null
   isRetrying: boolean
   renderCard: (nursery: NurseryDetails) => ReactNode
+  /** Shown below the cards. */
+  children?: ReactNode
   onRetry: () => void
   onAdd: () => void
   onLockedAdd: () => void
@@ -45,6 +47,7 @@ export function NurseryListView(props: NurseryListViewProps) {
       }
     >
       <NurseryListContent {...props} />
+      {props.children}
     </Screen>
   )
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router'
-import { useState } from 'react'
+import { type ReactNode, useState } from 'react'
 
 import { hasVolumeControl } from '@/playback/music-sound'
 import { useNursery } from '@/remote/nursery-context'
@@ -15,7 +15,7 @@ import { hasStarted } from './player-model'
 import { PlayerView } from './PlayerView'
 import { TimerSheet } from './TimerSheet'
 
-export function PlayerContainer() {
+export function PlayerContainer({ overlay }: { overlay?: ReactNode }) {
   const nursery = useNursery()
   const control = useNurseryControl(nursery)
   const { playback, soundId } = control.status
@@ -44,6 +44,7 @@ export function PlayerContainer() {
         {...control}
         nursery={nursery}
         goTo={goTo}
+        overlay={overlay}
         addStepMin={addStepMin}
         onAddTime={() => void sendAddTime(nursery, addStepMin)}
         onVolumeChange={(volume) => void sendVolume(nursery.id, volume)}

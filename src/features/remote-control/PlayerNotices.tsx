@@ -1,3 +1,4 @@
+import Baby from 'lucide-react-native/icons/baby'
 import CirclePause from 'lucide-react-native/icons/circle-pause'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import Lock from 'lucide-react-native/icons/lock'
@@ -17,6 +18,8 @@ const APPEARANCES = {
   interrupted: { icon: PhoneCall, tone: 'warning' },
   soundFailed: { icon: TriangleAlert, tone: 'warning' },
   timerShortened: { icon: Lock, tone: 'neutral' },
+  autoSoothe: { icon: Baby, tone: 'neutral' },
+  autoSootheExhausted: { icon: Baby, tone: 'warning' },
   muted: { icon: VolumeX, tone: 'warning' },
 } as const
 

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import type { NurseryDetails } from '@/api/generated/types.gen'
@@ -35,6 +36,8 @@ export type PlayerViewProps = NurseryControl & {
   nursery: NurseryDetails
   goTo: GoToControl
   addStepMin: number
+  /** Drawn over the artwork, so that it moves no control. */
+  overlay?: ReactNode
   onAddTime: () => void
   onVolumeChange: (volume: number) => void
   onOpenTimer: () => void
@@ -85,6 +88,7 @@ function PlayerContent(props: PlayerViewProps & { isCompact: boolean }) {
           {status.playback && !isMusicSound(status.soundId) && (
             <GoToButton soundId={status.soundId} goTo={props.goTo} />
           )}
+          {props.overlay}
         </SoundArtwork>
       )}
       <View style={!isCompact && styles.details}>
@@ -124,10 +128,13 @@ function PlayerContent(props: PlayerViewProps & { isCompact: boolean }) {
         onCommand={onCommand}
         onAddTime={props.onAddTime}
       />
-      {!hasVolumeControl(status.soundId) && <FixedVolumeNote />}
+      {!hasVolumeControl(status.soundId) && (
+        <FixedVolumeNote hasVolumeLimit={props.nursery.volumeLimit < 1} />
+      )}
       {status.playback && hasVolumeControl(status.soundId) && (
         <VolumeSlider
           value={status.playback.volume}
+          limit={status.playback.volumeLimit}
           color={color}
           isPending={isActionPending(pendingActions, 'setVolume')}
           onDrag={onVolumeChange}

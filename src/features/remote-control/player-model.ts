@@ -1,5 +1,6 @@
 import type { CommandAction } from '@/api/generated/types.gen'
 import { formatClockTime, formatCountdown, formatPastTime } from '@/lib/format-time'
+import { MAX_SOOTHE_TRY_COUNT } from '@/playback/auto-soothe'
 import { hasVolumeControl } from '@/playback/music-sound'
 import type { NurseryStatus } from '@/remote/nursery-status'
 
@@ -11,6 +12,8 @@ export interface PlayerNotice {
     | 'interrupted'
     | 'soundFailed'
     | 'timerShortened'
+    | 'autoSoothe'
+    | 'autoSootheExhausted'
     | 'muted'
   title: string
   message?: string
@@ -56,6 +59,18 @@ export function getPlayerNotices(status: NurseryStatus): PlayerNotice[] {
     const title = `This routine plays for ${playback.timerMin} min`
     notices.push({ kind: 'timerShortened', title, message: 'Its full timer needs Tiptoe Plus.' })
   }
+  if (status.isPlaying && playback?.startReason === 'autoSoothe' && playback.startedAt) {
+    const cryTime = formatPastTime(
+      Date.parse(playback.startedAt) - status.clockOffsetMs,
+      status.nowMs,
+    )
+    const message = `The Hub heard crying ${cryTime}.`
+    notices.push({ kind: 'autoSoothe', title: 'Auto-soothe started this sound', message })
+  }
+  if (hub?.autoSoothe === 'exhausted') {
+    const message = `The crying came back after ${MAX_SOOTHE_TRY_COUNT} tries. Please check the room.`
+    notices.push({ kind: 'autoSootheExhausted', title: 'Auto-soothe has stopped trying', message })
+  }
   if (hub?.isMuted) {
     const message = 'Turn it up with its volume buttons.'
     notices.push({ kind: 'muted', title: 'The Hub is muted', message })
@@ -82,7 +97,8 @@ export function getPlayerSubtitle(status: NurseryStatus): string {
   if (playback.isInterrupted) return 'Interrupted'
   if (playback.status === 'fading') return 'Fading out'
   if (endsAtMs === null) return 'Plays until you stop it'
-  return `${hasVolumeControl(status.soundId) ? 'Fades out' : 'Stops'} at ${formatClockTime(endsAtMs)}`
+  const ending = `${hasVolumeControl(status.soundId) ? 'Fades out' : 'Stops'} at ${formatClockTime(endsAtMs)}`
+  return playback.startReason === 'schedule' ? `Scheduled · ${ending}` : ending
 }
 
 export function getTimeLeftText({ playback, remainingMs }: NurseryStatus): string {

@@ -33,6 +33,24 @@ export const player = defineFixtures(
       Object.entries(SAMPLE_STATUSES).map(([name, status]) => [name, { ...playing, status }]),
     ),
     pending: { ...playing, pendingActions: [{ type: 'pause' }, { type: 'addTime', minutes: 15 }] },
+    volumeLimit: { ...playing, status: createSampleStatus({ playback: { volumeLimit: 0.6 } }) },
+    scheduled: {
+      ...playing,
+      status: createSampleStatus({ playback: { startReason: 'schedule' } }),
+    },
+    autoSoothe: {
+      ...playing,
+      status: createSampleStatus({
+        playback: { startReason: 'autoSoothe', startedAt: SAMPLE_PLAYBACK.updatedAt },
+      }),
+    },
+    autoSootheExhausted: {
+      ...playing,
+      status: createSampleStatus({
+        hub: { autoSoothe: 'exhausted' },
+        playback: { status: 'idle', endsAt: null },
+      }),
+    },
     timerShortened: {
       ...playing,
       status: createSampleStatus({ playback: { isTimerShortened: true } }),

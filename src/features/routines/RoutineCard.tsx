@@ -1,3 +1,4 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import Lock from 'lucide-react-native/icons/lock'
 import Play from 'lucide-react-native/icons/play'
 import Star from 'lucide-react-native/icons/star'
@@ -21,6 +22,7 @@ type CardProps = {
   isGoTo: boolean
   /** Says what the plan does to the timer. */
   limitNote: string | null
+  scheduleText?: string | null
   isPending: boolean
   onStart: () => void
 }
@@ -52,7 +54,9 @@ export function RoutineCard(props: RoutineCardProps) {
   return (
     <View style={[useCardStyle(), styles.row, styles.card]}>
       <Pressable
-        label={[`Edit ${name}`, activity, ...description, limitNote].filter(Boolean).join(', ')}
+        label={[`Edit ${name}`, activity, ...description, props.scheduleText, limitNote]
+          .filter(Boolean)
+          .join(', ')}
         pressedScale={0.98}
         onPress={props.onEdit}
         style={[styles.row, styles.fill]}
@@ -93,6 +97,14 @@ function CardText(props: CardProps & Pick<RoutineCardProps, 'activity'>) {
         </Text>
       </View>
       <Text variant="secondary">{settings}</Text>
+      {props.scheduleText && (
+        <View style={styles.note}>
+          <CalendarClock color={colors.secondaryText} size={12} />
+          <Text variant="secondary" style={styles.shrink}>
+            {props.scheduleText}
+          </Text>
+        </View>
+      )}
       {props.limitNote && (
         <View style={styles.note}>
           <Lock color={colors.warning} size={12} />

@@ -23,7 +23,9 @@ import type { SoundSummary } from '@/remote/use-sounds'
 import { spacing } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
+import { NightLightFields } from './NightLightFields'
 import { describeTimerLimit, type RoutineErrors } from './routines-model'
+import { ScheduleFields } from './ScheduleFields'
 
 export type RoutineEditorViewProps = {
   nursery: NurseryDetails
@@ -88,6 +90,7 @@ export function RoutineEditorView(props: RoutineEditorViewProps) {
         </ListSection>
         <VolumeSlider
           value={draft.volume}
+          limit={nursery.volumeLimit}
           color={accent}
           onChange={(volume) => onChange({ volume })}
         />
@@ -122,6 +125,14 @@ export function RoutineEditorView(props: RoutineEditorViewProps) {
           onChange={(isQuick) => onChange({ isQuick })}
         />
       </ListSection>
+      <NightLightFields
+        brightness={draft.lightBrightness ?? null}
+        onChange={(lightBrightness) => onChange({ lightBrightness })}
+      />
+      <ScheduleFields
+        schedule={draft.schedule ?? null}
+        onChange={(schedule) => onChange({ schedule })}
+      />
       {props.onDelete && (
         <Button
           label="Delete routine"

@@ -14,6 +14,7 @@ import {
   resolveSoundId,
   type RoutineCommand,
 } from '@/playback/resolve-routine'
+import { describeSchedule } from '@/remote/describe-schedule'
 import { getSoundActivity } from '@/remote/sound-activity'
 import { spacing } from '@/theme/tokens'
 import { useIsCompact } from '@/theme/use-is-compact'
@@ -60,7 +61,7 @@ function RoutineCards(props: RoutinesViewProps & { routines: RoutineDetails[] })
   function getCardProps(command: RoutineCommand, resolved: ResolvedRoutine) {
     return {
       soundId: resolved.soundId,
-      description: describeRoutine(resolved, props.getSoundTitle),
+      description: describeRoutine(resolved, props.getSoundTitle, nursery.volumeLimit),
       isGoTo: resolved.soundId === goToSoundId,
       limitNote: describeTimerLimit(resolved.timerMin, nursery),
       isPending: isStartPending(props.pendingActions, command),
@@ -75,6 +76,7 @@ function RoutineCards(props: RoutinesViewProps & { routines: RoutineDetails[] })
       <RoutineCard
         {...getCardProps({ type: 'startRoutine', routineId }, { routine, soundId, timerMin })}
         name={name}
+        scheduleText={routine.schedule && describeSchedule(routine.schedule)}
         activity={
           status.playback?.routineId === routineId ? getSoundActivity(soundId, status) : null
         }

@@ -6,7 +6,8 @@ import type {
   RoutineDetails,
   RoutineFields,
 } from '@/api/generated/types.gen'
-import { INITIAL_PLAYBACK } from '@/playback/playback-state'
+import { formatPercent } from '@/lib/format-percent'
+import { INITIAL_PLAYBACK, NO_VOLUME_LIMIT } from '@/playback/playback-state'
 import { GO_TO, type ResolvedRoutine, type RoutineCommand } from '@/playback/resolve-routine'
 import { isTimerAllowed } from '@/playback/sleep-timer'
 import { formatTimerLabel } from '@/remote/timer-model'
@@ -22,9 +23,11 @@ export const NAME_MESSAGE = 'Use a name of 1 to 30 characters.'
 export function describeRoutine(
   { routine, soundId, timerMin }: ResolvedRoutine,
   getSoundTitle: GetSoundTitle,
+  volumeLimit = NO_VOLUME_LIMIT,
 ): [string, string] {
-  const volume = routine ? ` · ${Math.round(routine.volume * 100)}% volume` : ''
-  return [getSoundTitle(soundId), formatTimerLabel(timerMin) + volume]
+  const volume = routine ? ` · ${formatPercent(Math.min(routine.volume, volumeLimit))} volume` : ''
+  const light = routine?.lightBrightness ? ' · Light' : ''
+  return [getSoundTitle(soundId), formatTimerLabel(timerMin) + volume + light]
 }
 
 /** Null when the plan allows `timerMin`. */

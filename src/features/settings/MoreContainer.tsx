@@ -7,6 +7,7 @@ import Users from 'lucide-react-native/icons/users'
 import { useNursery } from '@/remote/nursery-context'
 import { useNurseryStatus } from '@/remote/use-nursery-control'
 
+import { listBedtimeRows } from './bedtime-rows'
 import { type MoreRow, MoreView } from './MoreView'
 
 export function MoreContainer() {
@@ -43,5 +44,11 @@ export function MoreContainer() {
     })
   }
 
-  return <MoreView nurseryName={nursery.name} status={status} rows={rows} />
+  const bedtimeRows = listBedtimeRows(nursery, status, (screen) =>
+    router.push(`/nurseries/${nursery.id}/${screen}`),
+  )
+
+  return (
+    <MoreView nurseryName={nursery.name} status={status} bedtimeRows={bedtimeRows} rows={rows} />
+  )
 }

@@ -12,11 +12,22 @@ import { describePlayback } from '@/remote/describe-playback'
 import type { NurseryStatus } from '@/remote/nursery-status'
 import { radius, spacing } from '@/theme/tokens'
 
-export type MoreRow = { title: string; subtitle: string; icon: LucideIcon; onPress: () => void }
+export type MoreRow = {
+  title: string
+  subtitle?: string
+  value?: string
+  icon: LucideIcon
+  onPress: () => void
+}
 
-type MoreViewProps = { nurseryName: string; status: NurseryStatus; rows: MoreRow[] }
+type MoreViewProps = {
+  nurseryName: string
+  status: NurseryStatus
+  bedtimeRows: MoreRow[]
+  rows: MoreRow[]
+}
 
-export function MoreView({ nurseryName, status, rows }: MoreViewProps) {
+export function MoreView({ nurseryName, status, bedtimeRows, rows }: MoreViewProps) {
   return (
     <Screen title="More">
       <Card style={styles.card}>
@@ -33,6 +44,11 @@ export function MoreView({ nurseryName, status, rows }: MoreViewProps) {
         </View>
         <StatusPills pills={getStatusPills(status, { hasOutput: true })} />
       </Card>
+      <ListSection>
+        {bedtimeRows.map((row) => (
+          <ListRow key={row.title} {...row} />
+        ))}
+      </ListSection>
       <ListSection footer="For all-night use, keep Tiptoe open on the Hub and leave it plugged in.">
         {rows.map((row) => (
           <ListRow key={row.title} {...row} />

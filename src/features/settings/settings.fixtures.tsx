@@ -10,12 +10,14 @@ import {
   SAMPLE_STATUSES,
 } from '@/remote/nursery-status.samples'
 
+import { listBedtimeRows } from './bedtime-rows'
 import { MoreView } from './MoreView'
 import { SettingsView, type SettingsViewProps } from './SettingsView'
 
 const online = {
   nurseryName: SAMPLE_NURSERY.name,
   status: SAMPLE_STATUSES.playing,
+  bedtimeRows: listBedtimeRows(SAMPLE_NURSERY, SAMPLE_STATUSES.playing, noop),
   rows: [
     { title: 'Members', subtitle: 'Invite a partner or caregiver', icon: Users, onPress: noop },
     {

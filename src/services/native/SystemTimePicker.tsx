@@ -1,46 +1,34 @@
 import { DateTimePicker } from '@expo/ui/community/datetime-picker'
 import { lightFormat } from 'date-fns/lightFormat'
 import { useState } from 'react'
-import { Platform, StyleSheet, View } from 'react-native'
+import { Platform, View } from 'react-native'
 
-import { Button } from '@/components/ui/button'
-import { formatClockTime, parseTimeOfDay } from '@/lib/format-time'
-import { useTheme } from '@/theme/use-theme'
+import { parseTimeOfDay } from '@/lib/format-time'
 
 import type { TimePickerProps } from '../time-picker'
 
 /** iOS draws its own button. Android's picker is a dialog that opens when it mounts. */
-export function SystemTimePicker({ label, value, onChange }: TimePickerProps) {
+export function SystemTimePicker({ value, isDark, onChange, renderButton }: TimePickerProps) {
   const [isOpen, setIsOpen] = useState(false)
-  const date = parseTimeOfDay(value)
-  const timeText = formatClockTime(date.getTime())
   const picker = (
     <DateTimePicker
       mode="time"
       display="compact"
-      value={date}
-      themeVariant={useTheme().isDark ? 'dark' : 'light'}
-      onValueChange={(_event, selectedDate) => {
+      value={parseTimeOfDay(value)}
+      themeVariant={isDark ? 'dark' : 'light'}
+      onValueChange={(_event, date) => {
         setIsOpen(false)
-        onChange(lightFormat(selectedDate, 'HH:mm'))
+        onChange(lightFormat(date, 'HH:mm'))
       }}
       onDismiss={() => setIsOpen(false)}
     />
   )
 
-  if (Platform.OS === 'ios') return <View style={styles.compactPicker}>{picker}</View>
+  if (Platform.OS === 'ios') return picker
   return (
     <View>
-      <Button
-        label={timeText}
-        aria-label={`${label}, ${timeText}`}
-        variant="secondary"
-        isCompact
-        onPress={() => setIsOpen(true)}
-      />
+      {renderButton(() => setIsOpen(true))}
       {isOpen && picker}
     </View>
   )
 }
-
-const styles = StyleSheet.create({ compactPicker: { minWidth: 120 } })

@@ -1,5 +1,6 @@
 import { PlayerContainer } from '@/features/remote-control/PlayerContainer'
+import { NextStartContainer } from '@/features/schedule/NextStartContainer'
 
 export default function PlayerRoute() {
-  return <PlayerContainer />
+  return <PlayerContainer overlay={<NextStartContainer />} />
 }

@@ -82,6 +82,9 @@ class PlaybackState(Schema):
     )
     start_reason: StartReason | None = None
     started_at: AwareDatetime | None = None
+    silenced_at: AwareDatetime | None = Field(
+        default=None, description="When a person last paused or stopped the sound."
+    )
     is_light_on: bool = False
     light_brightness: Brightness | None = None
     is_light_timed: bool = Field(default=True, description="The light ends with the timer.")

@@ -1,0 +1,5 @@
+import { AutoSootheContainer } from '@/features/auto-soothe/AutoSootheContainer'
+
+export default function AutoSootheRoute() {
+  return <AutoSootheContainer />
+}

@@ -1,0 +1,5 @@
+import { BedtimeCheckContainer } from '@/features/bedtime-check/BedtimeCheckContainer'
+
+export default function BedtimeCheckRoute() {
+  return <BedtimeCheckContainer />
+}

@@ -1,0 +1,5 @@
+import { NightLightContainer } from '@/features/night-light/NightLightContainer'
+
+export default function NightLightRoute() {
+  return <NightLightContainer />
+}

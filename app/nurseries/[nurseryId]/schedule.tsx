@@ -1,0 +1,5 @@
+import { ScheduleContainer } from '@/features/schedule/ScheduleContainer'
+
+export default function ScheduleRoute() {
+  return <ScheduleContainer />
+}

@@ -1,0 +1,107 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check'
+import CircleMinus from 'lucide-react-native/icons/circle-minus'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import { StyleSheet, View } from 'react-native'
+
+import { SoundArtwork } from '@/components/artwork/sound-artwork'
+import { Button } from '@/components/ui/button'
+import { ListRow } from '@/components/ui/list-row'
+import { ListSection } from '@/components/ui/list-section'
+import { Screen } from '@/components/ui/screen'
+import { Spinner } from '@/components/ui/spinner'
+import { Text } from '@/components/ui/text'
+import { useAnnouncement } from '@/components/ui/use-announcement'
+import { formatPastTime } from '@/lib/format-time'
+import { radius, spacing } from '@/theme/tokens'
+import { useTheme } from '@/theme/use-theme'
+
+import { type CheckLine, summarizeCheck } from './bedtime-check-model'
+
+const APPEARANCES = {
+  passed: { icon: CircleCheck, color: 'success', label: 'OK' },
+  failed: { icon: TriangleAlert, color: 'warning', label: 'Needs fixing' },
+  skipped: { icon: CircleMinus, color: 'secondaryText', label: 'Skipped' },
+} as const
+
+export type BedtimeCheckViewProps = {
+  lines: CheckLine[]
+  checkedAtMs: number
+  nowMs: number
+  onCheck: () => void
+  onFixAlerts: () => void
+}
+
+export function BedtimeCheckView(props: BedtimeCheckViewProps) {
+  const { status, title } = summarizeCheck(props.lines)
+  const isPending = status === 'pending'
+  useAnnouncement(title)
+
+  return (
+    <Screen
+      hasHeader
+      footer={
+        <Button
+          label="Check again"
+          variant={status === 'failed' ? 'primary' : 'secondary'}
+          isPending={isPending}
+          onPress={props.onCheck}
+        />
+      }
+    >
+      <View role="status" style={styles.summary}>
+        <SoundArtwork
+          soundId="brahms-lullaby"
+          isDimmed={status !== 'passed'}
+          style={styles.artwork}
+        />
+        <View style={styles.summaryText}>
+          <Text variant="heading">{title}</Text>
+          <Text variant="secondary">
+            {isPending
+              ? 'It makes no sound in the room'
+              : `Checked ${formatPastTime(props.checkedAtMs, props.nowMs)}`}
+          </Text>
+        </View>
+      </View>
+      <ListSection>
+        {props.lines.map((line) => (
+          <LineRow key={line.title} line={line} onFix={props.onFixAlerts} />
+        ))}
+      </ListSection>
+    </Screen>
+  )
+}
+
+function LineRow({ line, onFix }: { line: CheckLine; onFix: () => void }) {
+  const { colors } = useTheme()
+  const appearance = line.status === 'pending' ? null : APPEARANCES[line.status]
+  const mark = (
+    <View style={styles.mark}>
+      {appearance ? <appearance.icon color={colors[appearance.color]} size={20} /> : <Spinner />}
+    </View>
+  )
+  return (
+    <>
+      <View
+        accessible
+        role="group"
+        aria-label={[line.title, appearance?.label, line.detail].filter(Boolean).join(', ')}
+      >
+        <ListRow leading={mark} title={line.title} subtitle={line.detail} />
+      </View>
+      {line.fixLabel && (
+        <View style={styles.fix}>
+          <Button label={line.fixLabel} variant="secondary" isCompact onPress={onFix} />
+        </View>
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
+  artwork: { borderRadius: radius.full, height: 72, width: 72 },
+  summaryText: { flex: 1, gap: 2 },
+  mark: { alignItems: 'center', width: 20 },
+  fix: { padding: spacing.md, paddingTop: spacing.xs },
+})

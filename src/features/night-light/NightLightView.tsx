@@ -1,0 +1,96 @@
+import Lamp from 'lucide-react-native/icons/lamp'
+import Sun from 'lucide-react-native/icons/sun'
+import Timer from 'lucide-react-native/icons/timer'
+import { StyleSheet, View } from 'react-native'
+
+import type { SetNightLightAction } from '@/api/generated/types.gen'
+import { ReachabilityNotice } from '@/components/common/reachability-notice'
+import { ListSection } from '@/components/ui/list-section'
+import { Screen } from '@/components/ui/screen'
+import { SwitchRow } from '@/components/ui/switch-row'
+import { Text } from '@/components/ui/text'
+import { VolumeSlider } from '@/components/ui/volume-slider'
+import { MIN_LIGHT_BRIGHTNESS } from '@/playback/night-light'
+import { INITIAL_PLAYBACK } from '@/playback/playback-state'
+import type { NurseryControl } from '@/remote/use-nursery-control'
+import { nightLightColor, radius, spacing, themes } from '@/theme/tokens'
+
+import { Glow } from './Glow'
+import { describeNightLight, getGlowOpacity } from './night-light-model'
+
+const UNLIT_OPACITY = 0.1
+
+type LightChange = Omit<SetNightLightAction, 'type'>
+
+export function NightLightView({ status, pendingActions, onCommand }: NurseryControl) {
+  const isOn = status.playback?.isLightOn ?? false
+  const brightness = status.playback?.lightBrightness ?? INITIAL_PLAYBACK.lightBrightness
+  const isDisabled = status.reachability !== 'online'
+  const changeLight = (change: LightChange) => onCommand({ type: 'setNightLight', ...change })
+  const isPending = (field: keyof LightChange) =>
+    pendingActions.some((action) => action.type === 'setNightLight' && field in action)
+
+  return (
+    <Screen hasHeader contentStyle={styles.content}>
+      <ReachabilityNotice
+        reachability={status.reachability}
+        offlineMessage="You can change the light once it’s connected again."
+      />
+      <View aria-hidden style={styles.preview}>
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            { opacity: isOn && !isDisabled ? getGlowOpacity(brightness) : UNLIT_OPACITY },
+          ]}
+        >
+          <Glow />
+        </View>
+      </View>
+      <ListSection>
+        <SwitchRow
+          icon={Lamp}
+          title="Night light"
+          subtitle={describeNightLight(status)}
+          value={isOn}
+          isDisabled={isDisabled}
+          isPending={isPending('isOn')}
+          onChange={(value) => changeLight({ isOn: value })}
+        />
+        <SwitchRow
+          icon={Timer}
+          title="Fade with the timer"
+          subtitle="It goes out when the sound ends"
+          value={status.playback?.isLightTimed ?? true}
+          isDisabled={isDisabled}
+          isPending={isPending('isTimed')}
+          onChange={(isTimed) => changeLight({ isTimed })}
+        />
+      </ListSection>
+      <VolumeSlider
+        label="Brightness"
+        icon={Sun}
+        color={nightLightColor}
+        minimum={MIN_LIGHT_BRIGHTNESS}
+        value={brightness}
+        isDisabled={isDisabled}
+        isPending={isPending('brightness')}
+        onChange={(value) => changeLight({ brightness: value })}
+      />
+      <Text variant="secondary" style={styles.note}>
+        The Hub’s screen glows while Tiptoe is open on it. A routine can turn it on too.
+      </Text>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.row },
+  preview: {
+    backgroundColor: themes.hub.colors.background,
+    borderRadius: radius.artwork,
+    flex: 1,
+    minHeight: 140,
+    overflow: 'hidden',
+  },
+  note: { paddingHorizontal: spacing.xs },
+})
