@@ -15,6 +15,16 @@ const CAMERA_FORMAT = { width: 640, height: 480, frameRate: 15 }
 /** Speech filters would remove breathing and rustling. Talk-back is half duplex, so has no echo. */
 const MICROPHONE_CONSTRAINTS = { echoCancellation: false, noiseSuppression: false }
 
+/**
+ * On a phone, libwebrtc opens the microphone and feeds it to every active audio sender, with or
+ * without a track. Only an inactive encoding keeps the microphone closed.
+ */
+async function setSenderActive(sender: RTCRtpSender, isActive: boolean): Promise<void> {
+  const parameters = sender.getParameters()
+  parameters.encodings.forEach((encoding) => (encoding.active = isActive))
+  await sender.setParameters(parameters)
+}
+
 function createPeer(platform: WebRtcPlatform, options: PeerOptions): Peer {
   const connection = platform.createConnection({
     iceServers: options.iceServers,
@@ -55,6 +65,9 @@ function createPeer(platform: WebRtcPlatform, options: PeerOptions): Peer {
 
   async function applyLocalDescription(description: RTCSessionDescriptionInit) {
     await connection.setLocalDescription(description)
+    // No media flows before the other side has this description.
+    const sender = findTransceiver('audio')?.sender
+    if (sender && !sender.track) await setSenderActive(sender, false)
     return description.sdp ?? ''
   }
 
@@ -80,7 +93,9 @@ function createPeer(platform: WebRtcPlatform, options: PeerOptions): Peer {
     addCandidate: (candidate) => connection.addIceCandidate(candidate),
     async sendTrack(kind, track) {
       const sender = findTransceiver(kind)?.sender
-      if (!isClosed && sender && sender.track !== track) await sender.replaceTrack(track)
+      if (isClosed || !sender || sender.track === track) return
+      await sender.replaceTrack(track)
+      if (kind === 'audio' && !isClosed) await setSenderActive(sender, track !== null)
     },
     sendMessage(message) {
       if (!isClosed && channel.readyState === 'open') channel.send(message)
