@@ -1,7 +1,12 @@
 const { writeFileSync } = require('node:fs')
 const path = require('node:path')
 
-const { withDangerousMod, withPlugins } = require('expo/config-plugins')
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  withPlugins,
+} = require('expo/config-plugins')
 
 const FONT_PATHS = require('./font-paths')
 
@@ -45,6 +50,28 @@ public class ${WIDGET.name} extends RNWidgetProvider {
 `
 }
 
+/**
+ * The library lets every app read the widget's picture. These attributes merge into its provider,
+ * and leave it to preinstalled widget hosts and to the launcher in `grantWidgetImageAccess`.
+ */
+const IMAGE_PROVIDER = {
+  'android:name': 'com.reactnativeandroidwidget.RNWidgetImageProvider',
+  'android:authorities': '${applicationId}.rnwidget.imageprovider',
+  'android:permission': 'android.permission.BIND_APPWIDGET',
+  'android:grantUriPermissions': 'true',
+}
+
+function withProtectedImageProvider(config) {
+  return withAndroidManifest(config, (modConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults)
+    const otherProviders = (application.provider ?? []).filter(
+      ({ $ }) => $['android:name'] !== IMAGE_PROVIDER['android:name'],
+    )
+    application.provider = [...otherProviders, { $: IMAGE_PROVIDER }]
+    return modConfig
+  })
+}
+
 module.exports = function withAndroidWidget(config) {
   const packageName = `${config.android.package}.widget`
   // Mods run last to first, so this one replaces the empty provider that the library writes.
@@ -61,6 +88,7 @@ module.exports = function withAndroidWidget(config) {
     },
   ])
   return withPlugins(withProvider, [
+    withProtectedImageProvider,
     ['react-native-android-widget', { fonts: FONT_PATHS, widgets: [{ ...WIDGET, packageName }] }],
   ])
 }

@@ -102,6 +102,10 @@ function checkAndroidSurfaces(): void {
     `${mainDirectory}/AndroidManifest.xml`,
     '<receiver android:name=".widget.NurseryWidget" android:exported="false"',
   )
+  assertContains(
+    `${mainDirectory}/AndroidManifest.xml`,
+    'imageprovider" android:permission="android.permission.BIND_APPWIDGET"',
+  )
   const moduleManifest = readText('modules/quick-actions/android/src/main/AndroidManifest.xml')
   assert.doesNotMatch(moduleManifest, /android:exported="true"/)
 }

@@ -30,11 +30,13 @@ const androidHost: AndroidHost = {
     )
   },
   hasWidget: async () => (await getWidgetInfo(WIDGET_NAME)).length > 0,
-  showWidget: (content) =>
-    requestWidgetUpdate({
+  async showWidget(content) {
+    await quickActionsModule.grantWidgetImageAccess()
+    await requestWidgetUpdate({
       widgetName: WIDGET_NAME,
       renderWidget: () => createElement(NurseryWidget, { content }),
-    }),
+    })
+  },
   showNotification: (content) =>
     quickActionsModule.showNotification(
       content && {
