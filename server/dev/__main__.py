@@ -26,8 +26,11 @@ from tiptoe.adapters.stores.interface import Store
 from tiptoe.app import create_app
 from tiptoe.context import Adapters
 from tiptoe.core.clock import SystemClock
+from tiptoe.core.logs import configure_logging
 from tiptoe.core.settings import Settings
-from tiptoe.server import configure_logging, create_server
+from tiptoe.server import create_server
+
+LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s %(message)s"
 
 
 class StartupError(Exception):
@@ -95,8 +98,7 @@ def main() -> None:
     )
     arguments = parser.parse_args()
     database_url = os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
-    configure_logging()
-    logging.getLogger().setLevel(logging.WARNING)
+    configure_logging(logging.Formatter(LOG_FORMAT), logging.WARNING)
     try:
         if arguments.drop_database:
             with explain_database_errors():

@@ -14,8 +14,9 @@ from tiptoe.app import create_app
 from tiptoe.context import Adapters
 from tiptoe.core.clock import SystemClock
 from tiptoe.core.crash_reports import start_crash_reports
+from tiptoe.core.logs import JsonFormatter, configure_logging
 from tiptoe.core.settings import Settings
-from tiptoe.server import configure_logging, create_server
+from tiptoe.server import create_server
 
 GC_THRESHOLDS = (50_000, 20, 100)
 
@@ -24,13 +25,17 @@ def load_settings() -> Settings:
     try:
         return Settings()
     except ValidationError as error:
-        reasons = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
+        # The error of a rule over several settings has no location.
+        reasons = (
+            f"{str(item['loc'][0]).upper()}: {item['msg']}" if item["loc"] else item["msg"]
+            for item in error.errors()
+        )
         sys.exit(f"Invalid environment. {'; '.join(reasons)}")
 
 
 def main() -> None:
     settings = load_settings()
-    configure_logging()
+    configure_logging(JsonFormatter())
     start_crash_reports(settings.sentry_dsn)
     clock = SystemClock()
     adapters = Adapters(

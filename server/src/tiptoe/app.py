@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from tiptoe.context import Adapters, AppContext
+from tiptoe.core.body_limit import BodyLimitMiddleware
 from tiptoe.core.database import Database
 from tiptoe.core.error_responses import register_error_handlers
 from tiptoe.core.media import MediaStorage
@@ -15,21 +16,16 @@ from tiptoe.modules.connections.events import register_connection_handlers
 from tiptoe.modules.push.sender import DevicePushSender
 from tiptoe.realtime.gateway import Gateway
 from tiptoe.registry import JOBS, ROUTERS, SOCKET_EVENTS
-from tiptoe.scheduler import create_scheduler
+from tiptoe.scheduler import schedule_jobs
 from tiptoe.socket_events import register_socket_event
-
-# A route that takes more declares its own `max_body_size`.
-MAX_BODY_BYTES = 64 * 1024
 
 
 @asynccontextmanager
 async def _run_background_work(api: FastAPI) -> AsyncIterator[None]:
     context: AppContext = api.state.context
-    scheduler = create_scheduler(context, JOBS)
     context.gateway.start()
-    scheduler.start()
-    yield
-    scheduler.shutdown()
+    async with schedule_jobs(context, JOBS):
+        yield
     await context.gateway.stop()
     await context.database.close()
     if context.adapters.apns:
@@ -42,7 +38,6 @@ def create_api() -> FastAPI:
         title="Tiptoe",
         openapi_url=None,
         lifespan=_run_background_work,
-        max_body_size=MAX_BODY_BYTES,
         separate_input_output_schemas=False,
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
@@ -72,6 +67,9 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
 
     api = create_api()
     api.state.context = context
+    # A request passes the middleware in the reverse order.
+    api.add_middleware(lambda app: socketio.ASGIApp(context.gateway.server, app))
+    api.add_middleware(BodyLimitMiddleware)
     if settings.allowed_origin_regex:
         api.add_middleware(
             CORSMiddleware,
@@ -79,5 +77,4 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
             allow_methods=["*"],
             allow_headers=["*"],
         )
-    api.add_middleware(lambda app: socketio.ASGIApp(context.gateway.server, app))
     return api

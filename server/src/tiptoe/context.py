@@ -1,4 +1,5 @@
 import asyncio
+from collections import Counter
 from collections.abc import Callable, Mapping
 from dataclasses import dataclass, field
 from datetime import datetime
@@ -51,6 +52,8 @@ class AppContext:
     # Lets one catalog sound or upload be rendered at a time.
     render_lock: asyncio.Lock = field(default_factory=asyncio.Lock)
     uptime: UptimeTracker = field(default_factory=UptimeTracker)
+    # HTTP requests by session id, in the current minute.
+    request_counts: Counter[UUID] = field(default_factory=Counter)
     pending_heartbeats: dict[UUID, tuple[datetime, HubHeartbeat]] = field(default_factory=dict)
     # The viewer's and the Hub's socket id for each monitor that this process's Hubs answered.
     monitor_viewers: set[tuple[str, str]] = field(default_factory=set)

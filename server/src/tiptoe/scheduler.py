@@ -1,11 +1,22 @@
-from collections.abc import Awaitable, Callable, Iterable
+import asyncio
+import logging
+import random
+from collections.abc import AsyncIterator, Awaitable, Callable, Iterable
+from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
-from datetime import UTC
+from datetime import UTC, datetime, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import func, select
 
 from tiptoe.context import AppContext
+from tiptoe.core.database import UNAVAILABLE_ERRORS
+
+# An hourly job then runs between frequent restarts too, and apart from the other hourly jobs:
+# an exclusive job takes two pooled connections.
+FIRST_RUN_DELAY_RANGE_SEC = (120, 300)
+
+logger = logging.getLogger(__name__)
 
 
 @dataclass(frozen=True)
@@ -33,10 +44,40 @@ async def run_job(context: AppContext, job: Job) -> None:
             await job.run(context)
 
 
-def create_scheduler(context: AppContext, jobs: Iterable[Job]) -> AsyncIOScheduler:
+async def _run_and_log_errors(context: AppContext, job: Job) -> None:
+    try:
+        await run_job(context, job)
+    except UNAVAILABLE_ERRORS as error:
+        logger.warning("Job %s found a dependency unavailable: %r", job.name, error)
+    except Exception:
+        logger.exception("Job %s failed", job.name)
+
+
+@asynccontextmanager
+async def schedule_jobs(context: AppContext, jobs: Iterable[Job]) -> AsyncIterator[None]:
+    """Runs `jobs` during the block. On leaving it, cancels the runs under way and awaits them."""
+    runs: set[asyncio.Task[None]] = set()
+
+    async def start_run(job: Job) -> None:
+        run = asyncio.create_task(_run_and_log_errors(context, job))
+        runs.add(run)
+        run.add_done_callback(runs.discard)
+        # APScheduler cancels its tasks at shutdown, awaits none, and logs each as a failure.
+        with suppress(asyncio.CancelledError):
+            await run
+
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for job in jobs:
+        first_delay_sec = min(job.interval_sec, random.uniform(*FIRST_RUN_DELAY_RANGE_SEC))
         scheduler.add_job(
-            run_job, "interval", args=(context, job), seconds=job.interval_sec, name=job.name
+            start_run,
+            "interval",
+            args=(job,),
+            seconds=job.interval_sec,
+            name=job.name,
+            next_run_time=datetime.now(UTC) + timedelta(seconds=first_delay_sec),
         )
-    return scheduler
+    scheduler.start()
+    yield
+    scheduler.shutdown()
+    await asyncio.gather(*runs, return_exceptions=True)

@@ -1,21 +1,29 @@
-import logging
+import socket
 
 import uvicorn
 from fastapi import FastAPI
 
+from tiptoe.context import AppContext
 from tiptoe.core.settings import Settings
 from tiptoe.realtime.gateway import MAX_MESSAGE_BYTES
 
-# Long enough for a command in flight to get its answer.
 SHUTDOWN_TIMEOUT_SEC = 5
+# Above the idle timeout of common proxies, so that none reuses a connection that is being closed.
+KEEP_ALIVE_TIMEOUT_SEC = 130
 
 
-def configure_logging() -> None:
-    logging.basicConfig(level=logging.INFO, format="%(asctime)s %(levelname)s %(name)s %(message)s")
-    # It logs every run of every job, and every run skipped because the last is still going.
-    logging.getLogger("apscheduler").setLevel(logging.ERROR)
-    # It logs every request's URL, which can hold a purchase token.
-    logging.getLogger("httpx").setLevel(logging.WARNING)
+class DrainingServer(uvicorn.Server):
+    """Lets commands in flight get their acks; uvicorn alone closes every WebSocket first."""
+
+    def __init__(self, config: uvicorn.Config, context: AppContext) -> None:
+        super().__init__(config)
+        self._context = context
+
+    async def shutdown(self, sockets: list[socket.socket] | None = None) -> None:
+        for listener in self.servers:
+            listener.close()
+        await self._context.gateway.wait_for_acks(self._context.settings.command_timeout_sec)
+        await super().shutdown(sockets)
 
 
 def create_server(app: FastAPI, settings: Settings) -> uvicorn.Server:
@@ -32,6 +40,7 @@ def create_server(app: FastAPI, settings: Settings) -> uvicorn.Server:
         log_config=None,
         access_log=False,
         server_header=False,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SEC,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SEC,
     )
-    return uvicorn.Server(config)
+    return DrainingServer(config, app.state.context)

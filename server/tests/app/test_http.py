@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.clients import Client, get_error_code
-from tiptoe.app import MAX_BODY_BYTES
+from tiptoe.core.body_limit import MAX_BODY_BYTES
 from tiptoe.modules.auth.router import DEVICES_PER_ADDRESS
 
 JSON_HEADERS = {"Content-Type": "application/json"}

@@ -21,6 +21,9 @@ async def test_heartbeat_is_relayed_to_remotes(hub, remote):
         "isMuted": True,
         "isCameraAvailable": False,
         "isMicrophoneAvailable": False,
+        "cryDetection": "off",
+        "autoSoothe": "off",
+        "upcomingStarts": [],
     }
 
 

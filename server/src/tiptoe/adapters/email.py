@@ -1,3 +1,4 @@
+import asyncio
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
 from typing import Protocol
@@ -33,18 +34,19 @@ class SmtpEmailSender:
         message["Message-ID"] = make_msgid(domain=sender_address.rpartition("@")[2])
         message.set_content(body)
         try:
-            await aiosmtplib.send(
-                message,
-                hostname=settings.smtp_host,
-                port=settings.smtp_port,
-                username=settings.smtp_username,
-                password=settings.smtp_password.get_secret_value()
-                if settings.smtp_password
-                else None,
-                use_tls=settings.smtp_security == "tls",
-                start_tls=settings.smtp_security == "starttls",
-                timeout=SMTP_TIMEOUT_SEC,
-            )
+            # The library's own timeout applies to each step of the exchange, not to the whole.
+            async with asyncio.timeout(SMTP_TIMEOUT_SEC):
+                await aiosmtplib.send(
+                    message,
+                    hostname=settings.smtp_host,
+                    port=settings.smtp_port,
+                    username=settings.smtp_username,
+                    password=settings.smtp_password.get_secret_value()
+                    if settings.smtp_password
+                    else None,
+                    use_tls=settings.smtp_security == "tls",
+                    start_tls=settings.smtp_security == "starttls",
+                )
         except (aiosmtplib.SMTPException, OSError) as error:
             # The SMTP server's reply may quote the recipient, so only the error type is kept.
             raise EmailDeliveryError(type(error).__name__) from None

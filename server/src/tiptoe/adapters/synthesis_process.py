@@ -15,8 +15,8 @@ TIMEOUT_SEC = 300
 NICENESS = 10
 
 
-class SynthesisError(Exception):
-    """The child process ended without a result."""
+class SynthesisError(ChildProcessError):
+    """The child process ended without a result, as it does when the disk or memory is full."""
 
 
 async def run_synthesis_task(

@@ -1,6 +1,15 @@
 import sentry_sdk
 from sentry_sdk.integrations.fastapi import FastApiIntegration
 from sentry_sdk.integrations.starlette import StarletteIntegration
+from sentry_sdk.types import Event, Hint
+
+from tiptoe.core.logs import redact_database_values
+
+
+def _redact_event(event: Event, _: Hint) -> Event:
+    for exception in event.get("exception", {}).get("values", []):
+        exception["value"] = redact_database_values(exception["value"])
+    return event
 
 
 def start_crash_reports(dsn: str | None) -> None:
@@ -16,6 +25,7 @@ def start_crash_reports(dsn: str | None) -> None:
             FastApiIntegration(failed_request_status_codes=set()),
         ],
         max_breadcrumbs=0,
+        before_send=_redact_event,
         data_collection={
             "user_info": False,
             "cookies": {"mode": "off"},

@@ -5,7 +5,7 @@ from functools import partial
 from typing import Any
 
 import asyncpg
-from sqlalchemy import DateTime, Enum, MetaData, Text, event, exc
+from sqlalchemy import DateTime, Enum, MetaData, Text, event, exc, select
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -17,6 +17,8 @@ from sqlalchemy.orm import DeclarativeBase
 from sqlalchemy.pool import ConnectionPoolEntry
 
 CONNECT_TIMEOUT_SEC = 5
+# Without it, a query to a host that has stopped answering waits until TCP gives up.
+QUERY_TIMEOUT_SEC = 10
 
 # What a query raises while PostgreSQL is down, restarting or saturated.
 UNAVAILABLE_ERRORS: tuple[type[Exception], ...] = (
@@ -53,11 +55,18 @@ class Model(DeclarativeBase):
     }
 
 
-def create_engine(database_url: str, pool_size: int = 5) -> AsyncEngine:
+def create_engine(
+    database_url: str, pool_size: int = 5, query_timeout_sec: float | None = None
+) -> AsyncEngine:
     """`database_url` goes to asyncpg unchanged, so libpq parameters such as `sslmode` apply."""
     engine = create_async_engine(
         "postgresql+asyncpg://",
-        async_creator=partial(asyncpg.connect, database_url, timeout=CONNECT_TIMEOUT_SEC),
+        async_creator=partial(
+            asyncpg.connect,
+            database_url,
+            timeout=CONNECT_TIMEOUT_SEC,
+            command_timeout=query_timeout_sec,
+        ),
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=CONNECT_TIMEOUT_SEC,
@@ -75,7 +84,7 @@ def _reject_closed_connection(_: object, entry: ConnectionPoolEntry, __: object)
 
 class Database:
     def __init__(self, database_url: str, pool_size: int) -> None:
-        self._engine = create_engine(database_url, pool_size)
+        self._engine = create_engine(database_url, pool_size, QUERY_TIMEOUT_SEC)
         self._create_session = async_sessionmaker(self._engine, expire_on_commit=False)
         self._create_autocommit_session = async_sessionmaker(
             self._engine.execution_options(isolation_level="AUTOCOMMIT"), expire_on_commit=False
@@ -88,6 +97,11 @@ class Database:
     def connect(self) -> AbstractAsyncContextManager[AsyncSession]:
         """An autocommit session, for reads and single statements: no BEGIN or COMMIT is sent."""
         return self._create_autocommit_session()
+
+    async def check_connection(self) -> None:
+        """Raises one of `UNAVAILABLE_ERRORS` unless PostgreSQL answers."""
+        async with self.connect() as db:
+            await db.execute(select(1))
 
     async def close(self) -> None:
         await self._engine.dispose()

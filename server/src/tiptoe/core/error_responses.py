@@ -6,6 +6,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import ValidationError
+from sqlalchemy.exc import IntegrityError
 from starlette.exceptions import HTTPException
 
 from tiptoe.core.database import UNAVAILABLE_ERRORS
@@ -16,6 +17,7 @@ logger = logging.getLogger(__name__)
 
 _MAX_REPORTED_FIELDS = 10
 _MAX_REASON_LENGTH = 200
+_FOREIGN_KEY_VIOLATION = "23503"
 _CODES_BY_HTTP_STATUS = {
     404: ErrorCode.NOT_FOUND,
     405: ErrorCode.METHOD_NOT_ALLOWED,
@@ -32,6 +34,10 @@ def describe_validation_error(error: RequestValidationError | ValidationError) -
     return ErrorResponse(code=ErrorCode.INVALID_REQUEST, message=message, details=details)
 
 
+def _get_sqlstate(error: IntegrityError) -> object:
+    return getattr(error.orig, "sqlstate", None)
+
+
 def describe_error(error: Exception) -> ErrorResponse:
     """Logs `error` unless it is a deliberate refusal."""
     if isinstance(error, ApiError):
@@ -41,6 +47,9 @@ def describe_error(error: Exception) -> ErrorResponse:
     if isinstance(error, HTTPException):
         code = _CODES_BY_HTTP_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
         return ErrorResponse(code=code, message=error.detail, details={})
+    if isinstance(error, IntegrityError) and _get_sqlstate(error) == _FOREIGN_KEY_VIOLATION:
+        message = "The account, Nursery or Hub was deleted during the request."
+        return ErrorResponse(code=ErrorCode.NOT_FOUND, message=message, details={})
     if isinstance(error, UNAVAILABLE_ERRORS):
         logger.error("A dependency is unavailable: %r", error)
         message = "A dependency of the server is unavailable. Retry later."
@@ -58,6 +67,6 @@ async def _handle_error(_: Request, error: Exception) -> JSONResponse:
 
 
 def register_error_handlers(api: FastAPI) -> None:
-    expected_errors = (ApiError, RequestValidationError, HTTPException, *UNAVAILABLE_ERRORS)
-    for error_type in (*expected_errors, Exception):
+    refusals = (ApiError, RequestValidationError, HTTPException, IntegrityError)
+    for error_type in (*refusals, *UNAVAILABLE_ERRORS, Exception):
         api.add_exception_handler(error_type, _handle_error)

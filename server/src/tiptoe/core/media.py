@@ -1,4 +1,5 @@
 import asyncio
+import logging
 import os
 from collections.abc import AsyncIterator, Iterable
 from contextlib import asynccontextmanager
@@ -7,9 +8,12 @@ from pathlib import Path
 from uuid import uuid4
 
 import aiofiles.os
+from starlette.exceptions import HTTPException
 from starlette.responses import Response
 from starlette.staticfiles import StaticFiles
 from starlette.types import Scope
+
+logger = logging.getLogger(__name__)
 
 
 def _publish_file(partial_path: Path, path: Path) -> None:
@@ -34,6 +38,8 @@ class MediaStorage:
         """Yields a path to write, which atomically becomes `file_name` unless the block raises."""
         partial_name = f"{uuid4()}.partial"
         partial_path = self._directory / partial_name
+        # An unwritable directory fails here, before anything is rendered.
+        await asyncio.to_thread(partial_path.touch)
         try:
             yield partial_path
             await asyncio.to_thread(_publish_file, partial_path, self._directory / file_name)
@@ -41,8 +47,12 @@ class MediaStorage:
             await self.delete_files([partial_name])
 
     async def delete_files(self, file_names: Iterable[str]) -> None:
+        """Leaves a file that cannot be deleted to the sweep of orphaned files."""
         for file_name in file_names:
-            await asyncio.to_thread((self._directory / file_name).unlink, missing_ok=True)
+            try:
+                await asyncio.to_thread((self._directory / file_name).unlink, missing_ok=True)
+            except OSError as error:
+                logger.error("Cannot delete a media file: %r", error)
 
     async def list_files(self, modified_before: datetime) -> list[str]:
         def scan_directory() -> list[str]:
@@ -56,5 +66,9 @@ class MediaStorage:
         return await asyncio.to_thread(scan_directory)
 
     async def create_response(self, file_name: str, scope: Scope) -> Response:
-        """Answers range and conditional requests; raises a 404 error for a missing file."""
-        return await self._static_files.get_response(file_name, scope)
+        """Answers range and conditional requests. Raises `OSError` if the file is unreadable."""
+        try:
+            return await self._static_files.get_response(file_name, scope)
+        except HTTPException as error:
+            # Starlette's 404 or 401 would tell the client that the sound or its session is gone.
+            raise OSError(f"Cannot read media file {file_name}: {error.detail}") from None

@@ -1,9 +1,24 @@
-from typing import Any
+from datetime import UTC, datetime
+from typing import Annotated, Any
 
-from pydantic import BaseModel, ConfigDict, Field
+from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 
 from tiptoe.core.errors import ErrorCode, ErrorDetails
+
+MIN_YEAR = 1900
+MAX_YEAR = 9000
+
+
+def _normalize_timestamp(value: datetime) -> datetime:
+    if not MIN_YEAR <= value.year <= MAX_YEAR:
+        raise ValueError(f"year must be from {MIN_YEAR} to {MAX_YEAR}, got {value.year}")
+    return value.astimezone(UTC)
+
+
+# A time from a client. PostgreSQL rejects offsets above 16 hours, and arithmetic near the ends
+# of Python's range overflows.
+Timestamp = Annotated[AwareDatetime, AfterValidator(_normalize_timestamp)]
 
 
 class Schema(BaseModel):
@@ -15,6 +30,7 @@ class Schema(BaseModel):
         serialize_by_alias=True,
         from_attributes=True,
         allow_inf_nan=False,
+        hide_input_in_errors=True,
     )
 
     def to_payload(self) -> dict[str, Any]:

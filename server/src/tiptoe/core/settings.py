@@ -50,7 +50,7 @@ class Settings(DatabaseSettings):
     port: int = Field(default=8000, ge=0, le=65535)
     database_pool_size: int = Field(default=20, ge=5)
     # Required when more than one server process runs.
-    redis_url: str | None = Field(default=None, repr=False)
+    redis_url: str | None = Field(default=None, pattern=r"^(rediss?|unix)://", repr=False)
 
     # Signs session tokens and keys the hashes of email codes. Changing it signs everyone out.
     session_secret: RandomSecret
@@ -68,6 +68,8 @@ class Settings(DatabaseSettings):
     allowed_origin_regex: str | None = None
     # Scales every per-address rate limit, for clients that share one address.
     address_rate_limit_multiplier: int = Field(default=1, ge=1)
+    # HTTP requests that one session may make to one process in a minute.
+    session_requests_per_minute: int = Field(default=1200, ge=1)
     command_timeout_sec: float = Field(default=4, gt=0)
 
     # Holds catalog and generated audio. Every server process needs the same, persistent one.

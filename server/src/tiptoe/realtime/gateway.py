@@ -1,18 +1,22 @@
-"""The one place that talks to python-socketio."""
+"""The application's interface to python-socketio."""
 
+import asyncio
 import re
 from collections import defaultdict
 from collections.abc import Iterable
+from contextlib import suppress
 from dataclasses import dataclass
 from typing import Any
 from urllib.parse import urlsplit
 from uuid import UUID
 
 import socketio
+from starlette.status import WS_1008_POLICY_VIOLATION
 
 from tiptoe.core.principal import Principal
 from tiptoe.core.schemas import Schema
 from tiptoe.core.settings import Settings
+from tiptoe.realtime.redis_manager import RedisManager
 
 MAX_MESSAGE_BYTES = 64 * 1024
 PING_INTERVAL_SEC = 10
@@ -22,6 +26,7 @@ _NAMESPACE = "/"
 _NURSERY_ROOM_PREFIX = "nursery:"
 # python-socketio keeps a socket's ack id counter under this key, among its callbacks.
 _ACK_COUNTER_KEY = 0
+_ACK_POLL_INTERVAL_SEC = 0.02
 
 
 @dataclass(slots=True)
@@ -42,14 +47,18 @@ class Gateway:
 
     def __init__(self, settings: Settings) -> None:
         self._allowed_origin_regex = settings.allowed_origin_regex
-        self._has_redis = settings.redis_url is not None
+        self._redis_manager = (
+            RedisManager(settings.redis_url, self._resynchronize_clients)
+            if settings.redis_url
+            else None
+        )
+        self._resynchronization: asyncio.Task[None] | None = None
+        self._unauthenticated_transport_ids: set[str] = set()
         self._pending_acks: list[tuple[str, int]] = []
         self.connections: dict[str, Connection] = {}
         self.server = socketio.AsyncServer(
             async_mode="asgi",
-            client_manager=socketio.AsyncRedisManager(settings.redis_url)
-            if self._has_redis
-            else None,
+            client_manager=self._redis_manager,
             transports=["websocket"],
             ping_interval=PING_INTERVAL_SEC,
             ping_timeout=PING_TIMEOUT_SEC,
@@ -65,8 +74,23 @@ class Gateway:
 
     async def stop(self) -> None:
         await self.server.shutdown()
-        if self._has_redis:
-            self.server.manager.thread.cancel()
+        if self._redis_manager:
+            await self._redis_manager.close()
+
+    async def is_available(self) -> bool:
+        """Returns False while this process cannot exchange events with the others."""
+        return self._redis_manager is None or await self._redis_manager.is_available()
+
+    def _resynchronize_clients(self) -> None:
+        """Redis drops an absent subscriber's events. A client that reconnects gets a snapshot."""
+        self._resynchronization = asyncio.create_task(self.disconnect(list(self.connections)))
+
+    async def wait_for_acks(self, timeout_sec: float) -> None:
+        """Returns when no socket of this process owes an ack, or after `timeout_sec`."""
+        with suppress(TimeoutError):
+            async with asyncio.timeout(timeout_sec):
+                while any(id_ in self.connections for id_, _ in self._list_pending_acks()):  # noqa: ASYNC110
+                    await asyncio.sleep(_ACK_POLL_INTERVAL_SEC)
 
     def _is_origin_allowed(self, origin: str | None, environ: dict[str, Any]) -> bool:
         if origin is None:
@@ -97,7 +121,7 @@ class Gateway:
 
     async def enter_room(self, socket_id: str, nursery_id: UUID) -> None:
         # Without Redis, the library raises for a socket that has gone.
-        if socket_id in self.connections or self._has_redis:
+        if socket_id in self.connections or self._redis_manager:
             await self.server.enter_room(socket_id, _get_room(nursery_id))
 
     async def disconnect(self, socket_ids: Iterable[str]) -> None:
@@ -121,6 +145,24 @@ class Gateway:
                     nursery_ids[socket_id].add(UUID(room.removeprefix(_NURSERY_ROOM_PREFIX)))
         return nursery_ids
 
+    async def close_unauthenticated_transports(self) -> None:
+        """Closes the WebSockets that have no authenticated socket now and had none in the last run.
+
+        The library keeps one open after a refusal or a disconnect, for as long as it answers pings.
+        """
+        transport_ids = {
+            transport_id
+            for transport_id in self.server.environ
+            if self.server.manager.sid_from_eio_sid(transport_id, _NAMESPACE)
+            not in self.connections
+        }
+        expired_ids = transport_ids & self._unauthenticated_transport_ids
+        self._unauthenticated_transport_ids = transport_ids - expired_ids
+        for send in [self.server.environ[each]["asgi.send"] for each in expired_ids]:
+            # uvicorn raises these when the WebSocket has closed meanwhile.
+            with suppress(OSError, RuntimeError):
+                await send({"type": "websocket.close", "code": WS_1008_POLICY_VIOLATION})
+
     def prune_callbacks(self) -> None:
         """Drops the acks pending since the previous run, which the library would keep forever."""
         callbacks = self.server.manager.callbacks
@@ -129,9 +171,12 @@ class Gateway:
                 del callbacks[socket_id]
         for socket_id, ack_id in self._pending_acks:
             callbacks.get(socket_id, {}).pop(ack_id, None)
-        self._pending_acks = [
+        self._pending_acks = self._list_pending_acks()
+
+    def _list_pending_acks(self) -> list[tuple[str, int]]:
+        return [
             (socket_id, ack_id)
-            for socket_id, acks in callbacks.items()
+            for socket_id, acks in self.server.manager.callbacks.items()
             for ack_id in acks
             if ack_id != _ACK_COUNTER_KEY
         ]

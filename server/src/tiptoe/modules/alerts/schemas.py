@@ -1,8 +1,8 @@
 from enum import StrEnum
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
-from tiptoe.core.schemas import Schema
+from tiptoe.core.schemas import Schema, Timestamp
 
 
 class CrySensitivity(StrEnum):
@@ -25,7 +25,7 @@ class CryDetectionStatus(StrEnum):
 class CryDetection(Schema):
     """`cry:detected`, Hub to server, repeated while the crying lasts. It carries no audio."""
 
-    detected_at: AwareDatetime = Field(description="Server time.")
+    detected_at: Timestamp = Field(description="Server time.")
 
 
 class AlertTestRequest(Schema):

@@ -8,6 +8,7 @@ MAX_CHECK_GAP = timedelta(seconds=15)
 class UptimeTracker:
     """Measures how long this process has reached the database without a gap."""
 
+    last_failure_at: datetime | None = None
     _up_since: datetime | None = None
     _last_success_at: datetime | None = None
 

@@ -16,4 +16,11 @@ async def delete_expired_email_codes(context: AppContext) -> None:
         await db.execute(delete(EmailCode).where(EmailCode.expires_at <= cutoff))
 
 
-JOBS = [Job(delete_expired_email_codes, interval_sec=3600)]
+async def reset_request_counts(context: AppContext) -> None:
+    context.request_counts.clear()
+
+
+JOBS = [
+    Job(delete_expired_email_codes, interval_sec=3600),
+    Job(reset_request_counts, interval_sec=60, is_exclusive=False),
+]

@@ -3,11 +3,11 @@ from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 from typing_extensions import TypeAliasType
 
 from tiptoe.core.errors import ErrorCode
-from tiptoe.core.schemas import Schema
+from tiptoe.core.schemas import Schema, Timestamp
 from tiptoe.modules.hubs.schemas import HubStatus
 from tiptoe.modules.playback.schemas import Brightness, PlaybackState, SoundId, TimerChoice, Volume
 from tiptoe.modules.schedules.schemas import StartId
@@ -106,7 +106,7 @@ class CommandStatus(StrEnum):
 class CommandRequest(Schema):
     id: UUID = Field(description="Chosen by the client. A retry repeats it and is applied once.")
     action: CommandAction
-    deadline: AwareDatetime | None = Field(
+    deadline: Timestamp | None = Field(
         default=None, description="Server time after which the command must not take effect."
     )
 

@@ -45,7 +45,12 @@ async def prune_ack_callbacks(context: AppContext) -> None:
     context.gateway.prune_callbacks()
 
 
+async def close_unauthenticated_sockets(context: AppContext) -> None:
+    await context.gateway.close_unauthenticated_transports()
+
+
 JOBS = [
+    Job(close_unauthenticated_sockets, interval_sec=10, is_exclusive=False),
     Job(recheck_connections, interval_sec=15, is_exclusive=False),
     Job(reset_message_counts, interval_sec=MESSAGE_WINDOW_SEC, is_exclusive=False),
     Job(prune_ack_callbacks, interval_sec=60, is_exclusive=False),

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
-from sqlalchemy import select
 
 from tiptoe.context import ContextDep
+from tiptoe.core.errors import ApiError, ErrorCode
 from tiptoe.modules.health.schemas import Health
 
 router = APIRouter(prefix="/health", tags=["health"])
@@ -14,7 +14,8 @@ async def check_liveness() -> Health:
 
 @router.get("/ready")
 async def check_readiness(context: ContextDep) -> Health:
-    """Answers 503 while PostgreSQL is unreachable."""
-    async with context.database.connect() as db:
-        await db.execute(select(1))
+    """Answers 503 while PostgreSQL, or a configured Redis, is unreachable."""
+    await context.database.check_connection()
+    if not await context.gateway.is_available():
+        raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "Redis is unavailable.")
     return Health(status="ok")

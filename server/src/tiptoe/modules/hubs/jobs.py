@@ -1,7 +1,13 @@
+from datetime import timedelta
+
 from tiptoe.context import AppContext
+from tiptoe.core.database import UNAVAILABLE_ERRORS
 from tiptoe.modules.hubs import presence
 from tiptoe.modules.hubs.publisher import publish_hub_statuses
+from tiptoe.modules.hubs.service import delete_unpaired_hubs
 from tiptoe.scheduler import Job
+
+UNPAIRED_HUB_RETENTION = timedelta(days=7)
 
 
 async def flush_heartbeats(context: AppContext) -> None:
@@ -10,22 +16,39 @@ async def flush_heartbeats(context: AppContext) -> None:
         return
     heartbeats = context.pending_heartbeats.copy()
     context.pending_heartbeats.clear()
-    async with context.database.connect() as db:
-        hubs = await presence.store_heartbeats(db, heartbeats)
+    try:
+        async with context.database.connect() as db:
+            hubs = await presence.store_heartbeats(db, heartbeats)
+    except UNAVAILABLE_ERRORS:
+        # Kept, so that the Hubs are online from the moment that the database returns.
+        context.pending_heartbeats.update(heartbeats | context.pending_heartbeats)
+        raise
     await publish_hub_statuses(context, hubs)
 
 
 async def announce_offline_hubs(context: AppContext) -> None:
+    """Runs in every process, since each sees its own outages. A Hub is claimed by one."""
+    try:
+        await context.database.check_connection()
+    except UNAVAILABLE_ERRORS:
+        context.uptime.last_failure_at = context.now()
+        raise
     now = context.now()
-    # After a server restart, Hubs get the whole timeout to reconnect.
-    if now - context.started_at <= presence.OFFLINE_TIMEOUT:
+    # After a server restart or a database outage, Hubs get the whole timeout to report again.
+    if now - (context.uptime.last_failure_at or context.started_at) <= presence.OFFLINE_TIMEOUT:
         return
     async with context.database.connect() as db:
         hubs = await presence.mark_silent_hubs_offline(db, now)
     await publish_hub_statuses(context, hubs)
 
 
+async def delete_abandoned_hubs(context: AppContext) -> None:
+    async with context.database.connect() as db:
+        await delete_unpaired_hubs(db, seen_before=context.now() - UNPAIRED_HUB_RETENTION)
+
+
 JOBS = [
     Job(flush_heartbeats, interval_sec=0.25, is_exclusive=False),
-    Job(announce_offline_hubs, interval_sec=2),
+    Job(announce_offline_hubs, interval_sec=2, is_exclusive=False),
+    Job(delete_abandoned_hubs, interval_sec=3600),
 ]

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tiptoe.modules.alerts.schemas import CrySensitivity
@@ -48,6 +48,12 @@ async def find_nursery_hub(db: AsyncSession, nursery_id: UUID) -> Hub | None:
 async def delete_hub(db: AsyncSession, hub_id: UUID) -> UUID | None:
     """Returns the id of the Nursery that the Hub was paired with."""
     return await db.scalar(delete(Hub).where(Hub.id == hub_id).returning(Hub.nursery_id))
+
+
+async def delete_unpaired_hubs(db: AsyncSession, seen_before: datetime) -> None:
+    """Their sessions go by cascade."""
+    seen_at = func.coalesce(Hub.last_seen_at, Hub.created_at)
+    await db.execute(delete(Hub).where(Hub.nursery_id.is_(None), seen_at < seen_before))
 
 
 async def load_configs_by_socket(

@@ -3,9 +3,9 @@ from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
-from tiptoe.core.schemas import Schema
+from tiptoe.core.schemas import Schema, Timestamp
 from tiptoe.modules.playback.schemas import SoundId, SoundTitle
 
 MAX_BATCH_SIZE = 25
@@ -19,7 +19,7 @@ class InsightEventType(StrEnum):
 
 class _RecordedEvent(Schema):
     id: UUID = Field(description="Chosen by the Hub. An id that is already stored is ignored.")
-    at: AwareDatetime = Field(description="Server time.")
+    at: Timestamp = Field(description="Server time.")
 
 
 class PlayStartEvent(_RecordedEvent):

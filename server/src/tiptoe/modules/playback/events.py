@@ -1,4 +1,5 @@
 from tiptoe.context import AppContext
+from tiptoe.core.database import UNAVAILABLE_ERRORS
 from tiptoe.core.principal import SessionKind
 from tiptoe.modules.playback.publisher import publish_playback_state
 from tiptoe.modules.playback.schemas import PlaybackState
@@ -13,8 +14,13 @@ async def receive_playback_state(
     report = PlaybackReport(
         connection.principal.subject_id, connection.socket_id, state, context.now()
     )
-    async with context.database.connect() as db:
-        event = await store_report(db, report)
+    try:
+        async with context.database.connect() as db:
+            event = await store_report(db, report)
+    except UNAVAILABLE_ERRORS:
+        # The Hub repeats its state only when it connects.
+        await context.gateway.disconnect([connection.socket_id])
+        raise
     if event:
         await publish_playback_state(context, event)
 

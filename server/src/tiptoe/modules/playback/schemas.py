@@ -3,9 +3,9 @@ from enum import StrEnum
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, model_validator
+from pydantic import Field, model_validator
 
-from tiptoe.core.schemas import Schema
+from tiptoe.core.schemas import Schema, Timestamp
 from tiptoe.core.text import MAX_INPUT_LENGTH
 
 DEFAULT_FADE_SEC = 60
@@ -72,7 +72,7 @@ class PlaybackState(Schema):
     )
     timer_min: TimerMin | None
     all_night: bool
-    ends_at: AwareDatetime | None
+    ends_at: Timestamp | None
     remaining_ms: Milliseconds | None
     duration_ms: Milliseconds | None
     fade_sec: FadeSec
@@ -81,8 +81,8 @@ class PlaybackState(Schema):
         default=False, description="The routine's timer was above the plan's limit."
     )
     start_reason: StartReason | None = None
-    started_at: AwareDatetime | None = None
-    silenced_at: AwareDatetime | None = Field(
+    started_at: Timestamp | None = None
+    silenced_at: Timestamp | None = Field(
         default=None, description="When a person last paused or stopped the sound."
     )
     is_light_on: bool = False
@@ -90,7 +90,7 @@ class PlaybackState(Schema):
     is_light_timed: bool = Field(default=True, description="The light ends with the timer.")
     paused_by: PausedBy | None
     is_interrupted: bool
-    updated_at: AwareDatetime
+    updated_at: Timestamp
 
 
 class PlaybackStateEvent(Schema):

@@ -2,9 +2,9 @@
 
 from typing import Annotated
 
-from pydantic import AwareDatetime, Field, field_validator
+from pydantic import Field, field_validator
 
-from tiptoe.core.schemas import Schema
+from tiptoe.core.schemas import Schema, Timestamp
 from tiptoe.core.text import Name
 
 MAX_UPCOMING_START_COUNT = 8
@@ -32,5 +32,5 @@ class UpcomingStart(Schema):
         pattern=r"^[0-9]{4}-[0-9]{2}-[0-9]{2}T[0-9]{2}:[0-9]{2}$",
         description="What the Hub's clock will show.",
     )
-    starts_at: AwareDatetime = Field(description="Server time.")
+    starts_at: Timestamp = Field(description="Server time.")
     is_skipped: bool
