@@ -19,7 +19,7 @@ export class CryScorer {
       const sample = samples[index]!
       // One NaN would stay in the noise floor and silence the detector until a reset.
       window[this.sampleCount++] = sample > -Infinity && sample < Infinity ? sample : 0
-      if (this.sampleCount === WINDOW_SIZE) {
+      if (this.sampleCount === window.length) {
         maxScore = Math.max(maxScore, this.scoreWindow())
         window.copyWithin(0, HOP_SIZE)
         this.sampleCount -= HOP_SIZE

@@ -4,12 +4,12 @@ const REFLECTION_COUNT = 5
 const MAX_REFLECTION_SEC = 0.06
 const MICROPHONE_NOISE = 0.0005
 
-/** Returns a seeded generator of values in [0, 1), by the Park-Miller method. */
+/** Returns a seeded generator of values in [0, 1), by a linear congruential method. */
 export function createRandom(seed: number): () => number {
   let state = seed
   return () => {
-    state = (state * 48_271) % 2_147_483_647
-    return state / 2_147_483_647
+    state = (Math.imul(state, 1_664_525) + 1_013_904_223) | 0
+    return state / 2 ** 32 + 0.5
   }
 }
 
@@ -24,10 +24,12 @@ export function simulateRoom(loop: Float32Array, random: () => number): Float32A
   const heard = new Float32Array(length)
   for (let index = 0; index < length; index++) heard[index] = MICROPHONE_NOISE * (random() - 0.5)
   for (let path = 0; path <= REFLECTION_COUNT; path++) {
-    const offset = start + length - Math.floor(random() * MAX_REFLECTION_SEC * CRY_SAMPLE_RATE)
+    const delay = Math.floor(random() * MAX_REFLECTION_SEC * CRY_SAMPLE_RATE)
+    let source = (start + length - delay) % length
     const gain = path === 0 ? volume : volume * (random() - 0.5)
     for (let index = 0; index < length; index++) {
-      heard[index]! += gain * loop[(index + offset) % length]!
+      heard[index]! += gain * loop[source++]!
+      if (source === length) source = 0
     }
   }
   return heard
