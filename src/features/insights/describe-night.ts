@@ -13,7 +13,7 @@ export function describeNight({ playedMs, entries }: Night): string {
   return [
     playedMs > 0 && `${formatMinutes(minutes)} of sound`,
     alertCount > 0 && `${alertCount} ${alertCount === 1 ? 'alert' : 'alerts'}`,
-    missedCount > 0 && `${missedCount} missed`,
+    missedCount > 0 && `${missedCount}\u00a0missed`,
   ]
     .filter(Boolean)
     .join(' · ')

@@ -98,5 +98,5 @@ it('counts a cry that an offline Hub heard as missed, not as an alert', () => {
 
   const [night] = groupAt('2027-01-10T08:00-05:00', { cries })
 
-  expect(describeNight(night!)).toBe('1 alert · 1 missed')
+  expect(describeNight(night!)).toBe('1 alert · 1\u00a0missed')
 })
