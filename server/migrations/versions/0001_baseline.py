@@ -41,6 +41,17 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("users_email_key")),
     )
     op.create_table(
+        "apple_grants",
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("refresh_token", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("apple_grants_user_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("subject", name=op.f("apple_grants_pkey")),
+    )
+    op.create_index(op.f("apple_grants_user_id_idx"), "apple_grants", ["user_id"], unique=False)
+    op.create_table(
         "entitlements",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -160,6 +171,7 @@ def upgrade() -> None:
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("is_revoked", sa.Boolean(), nullable=False),
         sa.Column("reported_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_poll_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"],
             ["users.id"],
@@ -167,6 +179,12 @@ def upgrade() -> None:
             ondelete="SET NULL",
         ),
         sa.PrimaryKeyConstraint("store", "transaction_id", name=op.f("store_transactions_pkey")),
+    )
+    op.create_index(
+        op.f("store_transactions_next_poll_at_idx"),
+        "store_transactions",
+        ["next_poll_at"],
+        unique=False,
     )
     op.create_index(
         op.f("store_transactions_purchase_id_idx"),
@@ -624,6 +642,7 @@ def downgrade() -> None:
     op.drop_table("commands")
     op.drop_index(op.f("store_transactions_user_id_idx"), table_name="store_transactions")
     op.drop_index(op.f("store_transactions_purchase_id_idx"), table_name="store_transactions")
+    op.drop_index(op.f("store_transactions_next_poll_at_idx"), table_name="store_transactions")
     op.drop_table("store_transactions")
     op.drop_index(op.f("sounds_owner_id_idx"), table_name="sounds")
     op.drop_table("sounds")
@@ -633,6 +652,8 @@ def downgrade() -> None:
     op.drop_index(op.f("nurseries_go_to_sound_id_idx"), table_name="nurseries")
     op.drop_table("nurseries")
     op.drop_table("entitlements")
+    op.drop_index(op.f("apple_grants_user_id_idx"), table_name="apple_grants")
+    op.drop_table("apple_grants")
     op.drop_table("users")
     op.drop_table("rate_limit_counters")
     op.drop_table("platform_nonces")
