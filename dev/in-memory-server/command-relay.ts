@@ -22,6 +22,7 @@ interface CommandRelayOptions {
 }
 
 const COMMAND_LIFETIME_MS = 3500
+const SENDER_ID = 'user-1'
 
 export function createCommandRelay(options: CommandRelayOptions): CommandRelay {
   const modeEvents = new EventEmitter()
@@ -44,7 +45,7 @@ export function createCommandRelay(options: CommandRelayOptions): CommandRelay {
         options.getNow() + COMMAND_LIFETIME_MS,
         requestDeadline ? Date.parse(requestDeadline) : Infinity,
       )
-      const event = { id, action, deadline: new Date(deadlineMs).toISOString() }
+      const event = { id, userId: SENDER_ID, action, deadline: new Date(deadlineMs).toISOString() }
       return new Promise((resolve) => {
         const timeout = setTimeout(() => resolve(null), options.ackTimeoutMs).unref()
         void deliverInMode(event, currentMode).then((answer) => {

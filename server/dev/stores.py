@@ -40,5 +40,8 @@ class FakeStoreClient:
     async def verify_notification(self, body: bytes, bearer_token: str | None) -> None:
         """The fake store sends none; `PUT /dev/entitlements` changes a plan."""
 
+    async def fetch_subscription(self, purchase_id: str) -> None:
+        """No fake subscription renews."""
+
     async def acknowledge(self, transaction: VerifiedTransaction) -> None:
         """No fake transaction needs it."""

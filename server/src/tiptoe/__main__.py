@@ -6,6 +6,7 @@ import sys
 from pydantic import ValidationError
 
 from tiptoe.adapters.apns import create_apns_client
+from tiptoe.adapters.apple_tokens import create_apple_token_client
 from tiptoe.adapters.composer import SynthesisComposer
 from tiptoe.adapters.email import SmtpEmailSender
 from tiptoe.adapters.identity import create_identity_verifiers
@@ -41,6 +42,7 @@ def main() -> None:
     adapters = Adapters(
         clock=clock,
         apns=create_apns_client(settings, clock),
+        apple_tokens=create_apple_token_client(settings, clock),
         composer=SynthesisComposer(),
         email_sender=SmtpEmailSender(settings),
         identity_verifiers=create_identity_verifiers(settings),

@@ -9,6 +9,7 @@ from uuid import UUID
 from fastapi import Depends, Request
 
 from tiptoe.adapters.apns import ApnsClient
+from tiptoe.adapters.apple_tokens import AppleTokenClient
 from tiptoe.adapters.composer import Composer
 from tiptoe.adapters.email import EmailSender
 from tiptoe.adapters.identity import IdentityProvider, IdentityVerifier
@@ -31,6 +32,7 @@ class Adapters:
     composer: Composer
     email_sender: EmailSender
     apns: ApnsClient | None = None
+    apple_tokens: AppleTokenClient | None = None
     # Receives the sender that reaches the devices, and returns the one that alerts go through.
     decorate_push_sender: Callable[[PushSender], PushSender] = lambda sender: sender
     # Requests for a provider or a store that is absent here are refused.

@@ -9,6 +9,7 @@ from tiptoe.modules.alerts import router as alert_router
 from tiptoe.modules.auth import jobs as auth_jobs
 from tiptoe.modules.auth import router as auth_router
 from tiptoe.modules.bedtime_check import router as bedtime_check_router
+from tiptoe.modules.billing import jobs as billing_jobs
 from tiptoe.modules.billing import router as billing_router
 from tiptoe.modules.commands import jobs as command_jobs
 from tiptoe.modules.commands import router as command_router
@@ -25,6 +26,7 @@ from tiptoe.modules.insights import jobs as insight_jobs
 from tiptoe.modules.insights import router as insight_router
 from tiptoe.modules.invites import jobs as invite_jobs
 from tiptoe.modules.invites import router as invite_router
+from tiptoe.modules.legal import router as legal_router
 from tiptoe.modules.members import router as member_router
 from tiptoe.modules.monitor import events as monitor_events
 from tiptoe.modules.monitor import jobs as monitor_jobs
@@ -53,6 +55,7 @@ ROUTERS = [
     health_router.router,
     insight_router.router,
     invite_router.router,
+    legal_router.router,
     member_router.router,
     music_router.router,
     nursery_router.router,
@@ -76,6 +79,7 @@ SOCKET_EVENTS: list[SocketEvent[Any]] = [
 JOBS = [
     *alert_jobs.JOBS,
     *auth_jobs.JOBS,
+    *billing_jobs.JOBS,
     *command_jobs.JOBS,
     *connection_jobs.JOBS,
     *entitlement_jobs.JOBS,

@@ -65,6 +65,8 @@ ROUTE_RULES = {
     "PUT /nurseries/{nurseryId}/go-to-sound": MEMBERS,
     "POST /nurseries/{nurseryId}/bedtime-check": MEMBERS,
     "GET /nurseries/{nurseryId}/music": MEMBERS,
+    "GET /terms": PUBLIC,
+    "GET /privacy": PUBLIC,
     "GET /sounds": SIGNED_IN,
     "GET /sounds/{soundId}": SIGNED_IN,
     "GET /sounds/{soundId}/audio": PUBLIC,

@@ -55,6 +55,7 @@ def adapters(adapters, app_store, play, http, clock, is_sandbox_allowed):
         is_sandbox_allowed=is_sandbox_allowed,
     )
     app_store_client = AppStoreClient(
+        create_api=app_store.create_api,
         root_certificate=app_store.root_certificate,
         bundle_id=BUNDLE_ID,
         app_id=APP_ID,

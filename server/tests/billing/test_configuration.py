@@ -4,7 +4,7 @@ from dataclasses import replace
 import pytest
 
 from tests.support import google_play
-from tests.support.app_store import APP_ID
+from tests.support.app_store import API_KEY_PEM, APP_ID
 from tests.support.clients import get_error_code
 from tests.support.stores import buy_from_app_store, get_tier_and_credits, verify_receipt
 from tiptoe.adapters.stores.factory import create_store_clients
@@ -27,7 +27,12 @@ def adapters(adapters, settings, clock, app_store, play, tmp_path, has_store_set
         "token_uri": f"{play.url}/token",
     }
     key_file.write_text(json.dumps(key))
+    api_key_file = tmp_path / "key.p8"
+    api_key_file.write_bytes(API_KEY_PEM)
     store_settings = {
+        "app_store_key_file": api_key_file,
+        "app_store_key_id": "key",
+        "app_store_issuer_id": "issuer",
         "app_store_app_id": APP_ID,
         "app_store_root_certificate_file": certificate_file,
         "play_key_file": key_file,

@@ -19,6 +19,12 @@ async def test_command_reaches_hub_and_returns_its_state(user, hub, nursery):
     assert response.json()["playback"]["status"] == "playing"
 
 
+async def test_command_names_its_sender(caregiver, hub, nursery):
+    await caregiver.send_command(nursery, {"type": "next"})
+
+    assert hub.commands[0]["userId"] == caregiver.id
+
+
 async def test_acked_state_is_stored(user, nursery):
     response = await user.send_command(nursery, PLAY)
 

@@ -1,4 +1,5 @@
 import asyncio
+from uuid import uuid4
 
 import pytest
 
@@ -38,6 +39,21 @@ async def test_simultaneous_creations_stop_at_the_limit(routines):
 
     refusals = [get_error_code(response) for response in responses if response.is_error]
     assert refusals == ["routineLimitReached"] * 2
+
+
+async def test_repeated_creation_saves_one_routine_with_the_latest_fields(routines):
+    routine_id = str(uuid4())
+    await routines.create(id=routine_id, name="Nap")
+
+    routine = await routines.create(id=routine_id, name="Long nap")
+
+    assert (await routines.list(), routine["name"]) == ([routine], "Long nap")
+
+
+async def test_create_routine_rejects_the_id_of_another_nurserys_routine(routines, other_routines):
+    routine = await other_routines.create()
+
+    assert get_error_code(await routines.post(id=routine["id"])) == "routineNotFound"
 
 
 async def test_update_routine_replaces_its_fields(routines):

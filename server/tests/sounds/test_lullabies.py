@@ -48,6 +48,12 @@ async def test_caregiver_reads_the_title_of_a_lullaby_by_id(caregiver, lullaby):
     assert (await caregiver.get(get_path(lullaby))).json()["title"] == lullaby["title"]
 
 
+async def test_caregiver_cannot_download_a_lullaby(server, caregiver, lullaby):
+    audio_url = (await caregiver.get(get_path(lullaby))).json()["audioUrl"]
+
+    assert get_error_code(await server.anonymous.get(audio_url)) == "soundNotFound"
+
+
 async def test_owner_of_another_nursery_cannot_read_a_lullaby(server, nursery, lullaby, stranger):
     await stranger.pair(await server.connect_hub())
 

@@ -5,18 +5,23 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
+import httpx
 import jwt
 from aiohttp import web
+from appstoreserverlibrary.api_client import AsyncAppStoreServerAPIClient
 from cryptography import x509
 from cryptography.hazmat.primitives import hashes
 from cryptography.hazmat.primitives.asymmetric import ec
-from cryptography.hazmat.primitives.serialization import Encoding
+from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 from cryptography.x509 import ocsp
 
 BUNDLE_ID = "app.tiptoe.mobile"
 APP_ID = 1234567890
 INTERMEDIATE_OID = "1.2.840.113635.100.6.2.1"
 LEAF_OID = "1.2.840.113635.100.6.11.1"
+API_KEY = ec.generate_private_key(ec.SECP256R1())
+API_KEY_PEM = API_KEY.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption())
+TRANSACTION_NOT_FOUND = 4040010
 
 
 @dataclass
@@ -76,6 +81,36 @@ class MockAppStore:
         self._clock = clock
         self.is_responder_available = True
         self.is_leaf_revoked = False
+        self.is_api_available = True
+        self.status_request_count = 0
+        self._statuses = {}
+
+    def create_api(self, environment):
+        """Returns Apple's own client, whose requests this mock answers without a socket."""
+        api = AsyncAppStoreServerAPIClient(API_KEY_PEM, "key", "issuer", BUNDLE_ID, environment)
+        api.http_client = httpx.AsyncClient(transport=httpx.MockTransport(self._get_statuses))
+        return api
+
+    def set_status(self, transaction, status=1, **fields):
+        """Makes `transaction` the latest one that the App Store Server API reports."""
+        purchase_id = transaction["originalTransactionId"]
+        self._statuses[transaction["environment"], purchase_id] = {
+            "originalTransactionId": purchase_id,
+            "status": status,
+            "signedTransactionInfo": self.sign(transaction),
+        } | fields
+
+    def _get_statuses(self, request):
+        self.status_request_count += 1
+        if not self.is_api_available:
+            return httpx.Response(503)
+        environment = "Sandbox" if "sandbox" in request.url.host else "Production"
+        purchase_id = request.url.path.removeprefix("/inApps/v1/subscriptions/")
+        item = self._statuses.get((environment, purchase_id))
+        if item is None:
+            error = {"errorCode": TRANSACTION_NOT_FOUND, "errorMessage": "Not found."}
+            return httpx.Response(404, json=error)
+        return httpx.Response(200, json={"data": [{"lastTransactions": [item]}]})
 
     def create_chain(self, ocsp_url):
         self.root = create_signer("Root")

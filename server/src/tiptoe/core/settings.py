@@ -83,9 +83,16 @@ class Settings(DatabaseSettings):
     android_package_name: str = "app.tiptoe.mobile"
     # The OAuth client of type "Web application" that Google issues ID tokens for.
     google_client_id: str | None = None
-    # A store is on when both of its settings are given.
+    # Deleting an account revokes its Sign in with Apple grant only when all three are given.
+    apple_sign_in_key_file: FilePath | None = None
+    apple_sign_in_key_id: str | None = None
+    apple_team_id: str | None = None
+    # A store is on when all of its settings are given.
     app_store_app_id: int | None = None
     app_store_root_certificate_file: FilePath | None = None
+    app_store_key_file: FilePath | None = None
+    app_store_key_id: str | None = None
+    app_store_issuer_id: str | None = None
     play_key_file: FilePath | None = None
     play_notification_url: str | None = None
     # Sandbox and licence-tester purchases cost nothing.

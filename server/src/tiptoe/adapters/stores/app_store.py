@@ -1,12 +1,17 @@
-"""Verifies StoreKit 2 transactions and App Store Server Notifications V2."""
+"""Verifies StoreKit 2 transactions, Server Notifications V2 and subscription statuses."""
 
 import asyncio
 from collections.abc import Callable
 from dataclasses import replace
 from datetime import UTC, datetime
+from functools import partial
 
+import httpx
+from appstoreserverlibrary.api_client import APIException, AsyncAppStoreServerAPIClient
+from appstoreserverlibrary.models.Data import Data
 from appstoreserverlibrary.models.Environment import Environment
 from appstoreserverlibrary.models.JWSTransactionDecodedPayload import JWSTransactionDecodedPayload
+from appstoreserverlibrary.models.LastTransactionsItem import LastTransactionsItem
 from appstoreserverlibrary.models.Status import Status
 from appstoreserverlibrary.signed_data_verifier import (
     SignedDataVerifier,
@@ -38,7 +43,13 @@ class _Notification(Schema):
 
 class AppStoreClient:
     def __init__(
-        self, *, root_certificate: bytes, bundle_id: str, app_id: int, is_sandbox_allowed: bool
+        self,
+        *,
+        create_api: Callable[[Environment], AsyncAppStoreServerAPIClient],
+        root_certificate: bytes,
+        bundle_id: str,
+        app_id: int,
+        is_sandbox_allowed: bool,
     ) -> None:
         def create_verifier(environment: Environment) -> SignedDataVerifier:
             return SignedDataVerifier(
@@ -51,9 +62,12 @@ class AppStoreClient:
 
         self._production = create_verifier(Environment.PRODUCTION)
         self._sandbox = create_verifier(Environment.SANDBOX) if is_sandbox_allowed else None
+        self._apis = [create_api(Environment.PRODUCTION)]
+        if is_sandbox_allowed:
+            self._apis.append(create_api(Environment.SANDBOX))
 
     async def verify_receipt(self, product_id: ProductId, receipt: str) -> VerifiedTransaction:
-        transaction = await self._run_verifier(_decode_receipt, receipt)
+        transaction = await self._run_verifier(partial(_decode_receipt, receipt))
         if transaction is None:
             raise ApiError(ErrorCode.RECEIPT_INVALID, "The transaction has an unknown product id.")
         return transaction
@@ -65,21 +79,28 @@ class AppStoreClient:
             notification = _Notification.model_validate_json(body)
         except ValidationError:
             raise ApiError(ErrorCode.INVALID_REQUEST, "The body has no signedPayload.") from None
-        return await self._run_verifier(_decode_notification, notification.signed_payload)
+        return await self._run_verifier(partial(_decode_notification, notification.signed_payload))
+
+    async def fetch_subscription(self, purchase_id: str) -> VerifiedTransaction | None:
+        for api in self._apis:
+            for item in await _fetch_statuses(api, purchase_id):
+                if item.originalTransactionId == purchase_id:
+                    return await self._run_verifier(partial(_decode_status, item))
+        return None
 
     async def acknowledge(self, transaction: VerifiedTransaction) -> None:
         """The App Store has no acknowledgement: the app finishes the transaction."""
 
     async def _run_verifier(
-        self, decode: Callable[[SignedDataVerifier, str], VerifiedTransaction | None], jws: str
+        self, decode: Callable[[SignedDataVerifier], VerifiedTransaction | None]
     ) -> VerifiedTransaction | None:
         def decode_in_allowed_environment() -> VerifiedTransaction | None:
             try:
-                return decode(self._production, jws)
+                return decode(self._production)
             except VerificationException as error:
                 if self._sandbox is None or error.status not in _OTHER_ENVIRONMENT_STATUSES:
                     raise
-                return decode(self._sandbox, jws)
+                return decode(self._sandbox)
 
         try:
             # The library checks certificate revocation with blocking requests.
@@ -95,7 +116,24 @@ class AppStoreClient:
         return ApiError(ErrorCode.RECEIPT_INVALID, f"The signed data was refused: {status.name}.")
 
 
-def _decode_receipt(verifier: SignedDataVerifier, jws: str) -> VerifiedTransaction | None:
+async def _fetch_statuses(
+    api: AsyncAppStoreServerAPIClient, purchase_id: str
+) -> list[LastTransactionsItem]:
+    """Returns none for a `purchase_id` of another environment."""
+    try:
+        response = await api.get_all_subscription_statuses(purchase_id)
+    except APIException as error:
+        if error.http_status_code == httpx.codes.NOT_FOUND:
+            return []
+        message = f"The App Store Server API answered with HTTP {error.http_status_code}."
+        raise ApiError(ErrorCode.STORE_UNAVAILABLE, message) from None
+    except httpx.HTTPError as error:
+        message = f"The App Store Server API did not answer: {type(error).__name__}."
+        raise ApiError(ErrorCode.STORE_UNAVAILABLE, message) from None
+    return [item for group in response.data or [] for item in group.lastTransactions or []]
+
+
+def _decode_receipt(jws: str, verifier: SignedDataVerifier) -> VerifiedTransaction | None:
     transaction = _convert_transaction(verifier.verify_and_decode_signed_transaction(jws))
     if transaction is None or transaction.is_revoked:
         return transaction
@@ -103,8 +141,13 @@ def _decode_receipt(verifier: SignedDataVerifier, jws: str) -> VerifiedTransacti
     return replace(transaction, reported_at=None)
 
 
-def _decode_notification(verifier: SignedDataVerifier, jws: str) -> VerifiedTransaction | None:
-    data = verifier.verify_and_decode_notification(jws).data
+def _decode_notification(jws: str, verifier: SignedDataVerifier) -> VerifiedTransaction | None:
+    return _decode_status(verifier.verify_and_decode_notification(jws).data, verifier)
+
+
+def _decode_status(
+    data: Data | LastTransactionsItem | None, verifier: SignedDataVerifier
+) -> VerifiedTransaction | None:
     if data is None or data.signedTransactionInfo is None:
         return None
     payload = verifier.verify_and_decode_signed_transaction(data.signedTransactionInfo)

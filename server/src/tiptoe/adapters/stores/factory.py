@@ -1,4 +1,7 @@
+from functools import partial
+
 import httpx
+from appstoreserverlibrary.api_client import AsyncAppStoreServerAPIClient
 
 from tiptoe.adapters.id_tokens import GOOGLE_ISSUERS, GOOGLE_KEYS_URL, IdTokenVerifier
 from tiptoe.adapters.stores.app_store import AppStoreClient
@@ -12,8 +15,21 @@ from tiptoe.core.settings import Settings
 def create_store_clients(settings: Settings, clock: Clock) -> dict[Store, StoreClient]:
     """Returns a client for each store whose settings are complete."""
     clients: dict[Store, StoreClient] = {}
-    if settings.app_store_app_id and settings.app_store_root_certificate_file:
+    if (
+        settings.app_store_app_id
+        and settings.app_store_root_certificate_file
+        and settings.app_store_key_file
+        and settings.app_store_key_id
+        and settings.app_store_issuer_id
+    ):
         clients[Store.APP_STORE] = AppStoreClient(
+            create_api=partial(
+                AsyncAppStoreServerAPIClient,
+                settings.app_store_key_file.read_bytes(),
+                settings.app_store_key_id,
+                settings.app_store_issuer_id,
+                settings.ios_bundle_id,
+            ),
             root_certificate=settings.app_store_root_certificate_file.read_bytes(),
             bundle_id=settings.ios_bundle_id,
             app_id=settings.app_store_app_id,

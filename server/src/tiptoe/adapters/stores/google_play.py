@@ -72,7 +72,7 @@ class GooglePlayClient:
 
     async def verify_receipt(self, product_id: ProductId, receipt: str) -> VerifiedTransaction:
         if product_id is ProductId.MONTHLY:
-            return await self._fetch_subscription(receipt)
+            return await self.fetch_subscription(receipt)
         return await self._fetch_product(receipt)
 
     async def verify_notification(
@@ -103,12 +103,12 @@ class GooglePlayClient:
     ) -> VerifiedTransaction | None:
         """Reads the current state from the API, so the order of notifications does not matter."""
         if event := notification.subscription_notification:
-            return await self._fetch_subscription(event.purchase_token)
+            return await self.fetch_subscription(event.purchase_token)
         if event := notification.one_time_product_notification:
             return await self._fetch_product(event.purchase_token)
         if voided := notification.voided_purchase_notification:
             if voided.product_type == _VOIDED_SUBSCRIPTION_TYPE:
-                latest_period = await self._fetch_subscription(voided.purchase_token)
+                latest_period = await self.fetch_subscription(voided.purchase_token)
                 transaction = replace(latest_period, transaction_id=voided.order_id)
             else:
                 transaction = await self._fetch_product(voided.purchase_token)
@@ -143,7 +143,7 @@ class GooglePlayClient:
             and purchase.acknowledgement_state == _UNACKNOWLEDGED,
         )
 
-    async def _fetch_subscription(self, purchase_token: str) -> VerifiedTransaction:
+    async def fetch_subscription(self, purchase_token: str) -> VerifiedTransaction:
         now = self._clock.now()
         purchase = await self._api.get_subscription(purchase_token)
         self._check_environment(is_test=purchase.test_purchase is not None)

@@ -53,6 +53,9 @@ class StoreClient(Protocol):
     ) -> VerifiedTransaction | None:
         """Returns None for an authentic notification that changes no transaction."""
 
+    async def fetch_subscription(self, purchase_id: str) -> VerifiedTransaction | None:
+        """Returns the subscription's latest period, or None if the store reports none."""
+
     async def acknowledge(self, transaction: VerifiedTransaction) -> None:
         """Confirms the delivery of a transaction that has `needs_acknowledgement`."""
 

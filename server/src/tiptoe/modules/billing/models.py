@@ -25,3 +25,5 @@ class StoreTransaction(Model):
     expires_at: Mapped[datetime | None]
     is_revoked: Mapped[bool]
     reported_at: Mapped[datetime | None]
+    # Set while the store is to be asked whether this subscription period is still the latest.
+    next_poll_at: Mapped[datetime | None] = mapped_column(index=True)

@@ -1,25 +1,19 @@
-import logging
-from collections.abc import Iterator
-from contextlib import contextmanager, suppress
+from contextlib import suppress
 from datetime import timedelta
-from uuid import UUID
 
 from fastapi import APIRouter, Request
 from fastapi.security.utils import get_authorization_scheme_param
 
-from tiptoe.adapters.stores.interface import Store, StoreClient, VerifiedTransaction
+from tiptoe.adapters.stores.interface import Store, StoreClient
 from tiptoe.context import AppContext, ContextDep
 from tiptoe.core.errors import ApiError, ErrorCode
 from tiptoe.modules.auth.dependencies import UserIdDep
 from tiptoe.modules.billing import service
-from tiptoe.modules.billing.models import StoreTransaction
+from tiptoe.modules.billing.reports import apply_report, apply_unclaimed_report, log_store_errors
 from tiptoe.modules.billing.schemas import PurchaseGrant, PurchaseReceipt
 from tiptoe.modules.entitlements.service import load_plan
-from tiptoe.modules.nurseries.publisher import publish_plan_change
 from tiptoe.modules.rate_limits.dependencies import limit_by_address
 from tiptoe.modules.rate_limits.service import RateLimit, enforce_rate_limit
-
-logger = logging.getLogger(__name__)
 
 RECEIPTS_PER_USER = RateLimit("receipts-per-user", 60, timedelta(minutes=10))
 NOTIFICATIONS_PER_ADDRESS = RateLimit("notifications-per-address", 600, timedelta(minutes=1))
@@ -40,12 +34,12 @@ async def verify_purchase(
     """Idempotent. After `purchaseOwnedByAnotherAccount`, that account has been granted it."""
     await enforce_rate_limit(context, RECEIPTS_PER_USER, user_id)
     client = _get_store_client(context, body.store)
-    with _log_store_errors(body.store):
+    with log_store_errors(body.store):
         report = await client.verify_receipt(body.product_id, body.receipt)
-    transaction = await _apply_report(context, report, user_id)
+    transaction = await apply_report(context, report, user_id)
     if report.needs_acknowledgement:
         # The grant stands. The store's notification and the app's next launch both retry this.
-        with suppress(ApiError), _log_store_errors(body.store):
+        with suppress(ApiError), log_store_errors(body.store):
             await client.acknowledge(report)
     if transaction.user_id != user_id:
         raise ApiError(
@@ -65,14 +59,10 @@ async def receive_store_notification(context: ContextDep, store: Store, request:
     """Called by the store, which delivers the notification again after an error response."""
     client = _get_store_client(context, store)
     _, bearer_token = get_authorization_scheme_param(request.headers.get("Authorization"))
-    with _log_store_errors(store):
+    with log_store_errors(store):
         report = await client.verify_notification(await request.body(), bearer_token)
-        if report is None:
-            return
-        transaction = await _apply_report(context, report, claimant_id=None)
-        # Left unacknowledged, a purchase that no account has received is refunded by the store.
-        if report.needs_acknowledgement and transaction.user_id:
-            await client.acknowledge(report)
+        if report is not None:
+            await apply_unclaimed_report(context, client, report)
 
 
 def _get_store_client(context: AppContext, store: Store) -> StoreClient:
@@ -82,23 +72,3 @@ def _get_store_client(context: AppContext, store: Store) -> StoreClient:
             ErrorCode.STORE_NOT_CONFIGURED, f"The server has no settings for the store '{store}'."
         )
     return client
-
-
-@contextmanager
-def _log_store_errors(store: Store) -> Iterator[None]:
-    """A wrong key or app id in the settings shows nowhere else."""
-    try:
-        yield
-    except ApiError as error:
-        logger.warning("Store '%s': %s: %s", store, error.code, error.message)
-        raise
-
-
-async def _apply_report(
-    context: AppContext, report: VerifiedTransaction, claimant_id: UUID | None
-) -> StoreTransaction:
-    async with context.database.begin() as db:
-        transaction = await service.record_transaction(db, report, claimant_id, context.now())
-    if transaction.user_id:
-        await publish_plan_change(context, transaction.user_id)
-    return transaction

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tiptoe.adapters.stores.interface import ProductId, VerifiedTransaction
 from tiptoe.modules.auth.models import User
 from tiptoe.modules.billing.models import StoreTransaction
+from tiptoe.modules.billing.polling import get_next_poll_time
 from tiptoe.modules.entitlements.models import Entitlement
 from tiptoe.modules.entitlements.schemas import Tier
 
@@ -57,6 +58,7 @@ async def record_transaction(
         transaction.expires_at = report.expires_at
         transaction.is_revoked = report.is_revoked
         transaction.reported_at = report.reported_at
+        transaction.next_poll_at = get_next_poll_time(report.expires_at, now)
     if owner_id is None:
         return transaction
 

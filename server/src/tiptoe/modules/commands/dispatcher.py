@@ -41,7 +41,7 @@ def _create_failure(command_id: UUID, code: ErrorCode) -> ApiError:
 
 
 async def _call_hub(
-    context: AppContext, hub: Hub, request: CommandRequest
+    context: AppContext, hub: Hub, user_id: UUID, request: CommandRequest
 ) -> PlaybackReport | ErrorCode:
     now, timeout_sec = context.now(), context.settings.command_timeout_sec
     deadline = now + timedelta(seconds=timeout_sec * DEADLINE_FRACTION)
@@ -49,7 +49,7 @@ async def _call_hub(
     socket_id = get_live_socket_id(hub, now)
     if socket_id is None or deadline <= now:
         return ErrorCode.HUB_UNREACHABLE
-    event = CommandEvent(id=request.id, deadline=deadline, action=request.action)
+    event = CommandEvent(id=request.id, user_id=user_id, deadline=deadline, action=request.action)
     try:
         ack = await context.gateway.call(socket_id, "command", event, timeout_sec)
         reply = _REPLY_ADAPTER.validate_python(ack)
@@ -108,7 +108,7 @@ async def dispatch_command(
     if original is not None:
         return await _repeat_outcome(context, original)
 
-    outcome = await _call_hub(context, access.hub, request)
+    outcome = await _call_hub(context, access.hub, access.user_id, request)
 
     if isinstance(outcome, ErrorCode):
         async with context.database.connect() as db:

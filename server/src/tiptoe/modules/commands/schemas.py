@@ -123,6 +123,7 @@ class CommandEvent(Schema):
     """`command`, server to Hub. The ack is a `CommandSuccess` or a `CommandRefusal`."""
 
     id: UUID
+    user_id: UUID = Field(description="The sender. Next reaches no other member's lullabies.")
     deadline: datetime
     action: CommandAction
 

@@ -1,6 +1,7 @@
 from sqlalchemy import delete
 
 from tiptoe.context import AppContext
+from tiptoe.modules.platform_auth.apple_grants import revoke_orphaned_apple_grants
 from tiptoe.modules.platform_auth.models import PlatformNonce
 from tiptoe.scheduler import Job
 
@@ -10,4 +11,7 @@ async def delete_expired_nonces(context: AppContext) -> None:
         await db.execute(delete(PlatformNonce).where(PlatformNonce.expires_at <= context.now()))
 
 
-JOBS = [Job(delete_expired_nonces, interval_sec=3600)]
+JOBS = [
+    Job(delete_expired_nonces, interval_sec=3600),
+    Job(revoke_orphaned_apple_grants, interval_sec=60),
+]

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 from fastapi import APIRouter
 
+from tiptoe.adapters.identity import IdentityProvider
 from tiptoe.context import ContextDep
 from tiptoe.core.errors import ApiError, ErrorCode
 from tiptoe.core.principal import SessionKind
@@ -9,6 +10,7 @@ from tiptoe.modules.auth.schemas import UserProfile, UserSession
 from tiptoe.modules.auth.service import create_session
 from tiptoe.modules.auth.tokens import encode_token
 from tiptoe.modules.platform_auth import service
+from tiptoe.modules.platform_auth.apple_grants import store_apple_grant
 from tiptoe.modules.platform_auth.schemas import PlatformSignIn, SignInNonce
 from tiptoe.modules.rate_limits.dependencies import limit_by_address
 from tiptoe.modules.rate_limits.service import RateLimit
@@ -40,6 +42,8 @@ async def sign_in_with_platform(context: ContextDep, body: PlatformSignIn) -> Us
         await service.consume_nonce(db, identity.nonce, now)
         user = await service.get_or_link_user(db, body.provider, identity, body.display_name, now)
         session_id = create_session(db, SessionKind.USER, user.id, now)
+    if body.provider is IdentityProvider.APPLE and body.authorization_code:
+        await store_apple_grant(context, identity.subject, user.id, body.authorization_code)
     return UserSession(
         token=encode_token(session_id, context.settings.session_secret),
         user=UserProfile.model_validate(user),

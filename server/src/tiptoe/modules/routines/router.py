@@ -10,7 +10,12 @@ from tiptoe.modules.nurseries.publisher import publish_nursery_change
 from tiptoe.modules.rate_limits.service import RateLimit, enforce_rate_limit
 from tiptoe.modules.routines import service
 from tiptoe.modules.routines.queries import load_routines_by_nursery
-from tiptoe.modules.routines.schemas import GoToSoundUpdate, RoutineDetails, RoutineFields
+from tiptoe.modules.routines.schemas import (
+    GoToSoundUpdate,
+    RoutineCreation,
+    RoutineDetails,
+    RoutineFields,
+)
 
 CHANGES_PER_USER = RateLimit("routine-changes-per-user", 120, timedelta(minutes=1))
 
@@ -28,7 +33,7 @@ async def list_routines(context: ContextDep, access: MemberDep) -> list[RoutineD
 
 @router.post("/routines", status_code=201)
 async def create_routine(
-    context: ContextDep, access: MemberDep, body: RoutineFields
+    context: ContextDep, access: MemberDep, body: RoutineCreation
 ) -> RoutineDetails:
     """A Nursery may have 50 routines."""
     await enforce_rate_limit(context, CHANGES_PER_USER, access.user_id)

@@ -1,4 +1,4 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
@@ -22,6 +22,13 @@ class RoutineFields(TimerChoice):
         default=None, description="Turns the night light on. Null leaves it as it is."
     )
     schedule: Schedule | None = None
+
+
+class RoutineCreation(RoutineFields):
+    id: UUID = Field(
+        default_factory=uuid4,
+        description="Chosen by the client. A request that repeats it updates that routine.",
+    )
 
 
 class RoutineDetails(RoutineFields):

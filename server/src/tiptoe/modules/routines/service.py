@@ -8,7 +8,7 @@ from tiptoe.core.errors import ApiError, ErrorCode
 from tiptoe.modules.nurseries.models import Nursery
 from tiptoe.modules.nurseries.service import lock_nursery
 from tiptoe.modules.routines.models import Routine
-from tiptoe.modules.routines.schemas import GO_TO, RoutineFields
+from tiptoe.modules.routines.schemas import GO_TO, RoutineCreation, RoutineFields
 from tiptoe.modules.sounds.service import require_playable_sound
 
 MAX_ROUTINE_COUNT = 50
@@ -28,8 +28,11 @@ async def _prepare_save(db: AsyncSession, nursery_id: UUID, fields: RoutineField
 
 
 async def create_routine(
-    db: AsyncSession, nursery_id: UUID, fields: RoutineFields, now: datetime
+    db: AsyncSession, nursery_id: UUID, fields: RoutineCreation, now: datetime
 ) -> Routine:
+    await lock_nursery(db, nursery_id)
+    if await db.get(Routine, fields.id):
+        return await update_routine(db, nursery_id, fields.id, fields)
     await _prepare_save(db, nursery_id, fields)
     result = await db.execute(select(func.count()).where(Routine.nursery_id == nursery_id))
     if result.scalar_one() >= MAX_ROUTINE_COUNT:

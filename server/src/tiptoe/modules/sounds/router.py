@@ -45,7 +45,7 @@ async def list_sounds(context: ContextDep, listener: ListenerDep) -> list[SoundD
 async def get_sound(
     context: ContextDep, listener: ListenerDep, sound_id: SoundIdPath
 ) -> SoundDetails:
-    """Also finds a lullaby of someone with whom the caller shares a Nursery."""
+    """Also finds a co-member's lullaby, for its title. Its `audioUrl` refuses the caller."""
     async with context.database.connect() as db:
         sound = await service.load_sound(db, listener, sound_id)
     return service.build_details(sound, listener.session_id, context.settings.session_secret)
@@ -67,7 +67,7 @@ async def get_sound_audio(
     session_id = verify_grant(grant, sound_id, context.settings.session_secret) if grant else None
     async with context.database.connect() as db:
         principal = await load_principal(db, session_id) if session_id else None
-        sound = await service.load_sound(db, principal, sound_id)
+        sound = await service.load_audible_sound(db, principal, sound_id)
     if sound.id in SYNTHESIZED_SOUNDS:
         await render_if_missing(context, sound)
     response = await context.media.create_response(sound.file_name, request.scope)

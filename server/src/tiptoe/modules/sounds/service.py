@@ -85,9 +85,16 @@ async def list_sounds(db: AsyncSession, principal: Principal) -> list[Sound]:
     )
 
 
-async def load_sound(db: AsyncSession, principal: Principal | None, sound_id: str) -> Sound:
-    """Without a `principal`, only the catalog is available."""
-    is_available = _is_readable_by(principal) if principal else IS_PUBLIC
+async def load_sound(db: AsyncSession, principal: Principal, sound_id: str) -> Sound:
+    return await _load_sound(db, sound_id, _is_readable_by(principal))
+
+
+async def load_audible_sound(db: AsyncSession, principal: Principal | None, sound_id: str) -> Sound:
+    """A lullaby's audio goes only to its owner and their Hubs; the catalog's goes to anyone."""
+    return await _load_sound(db, sound_id, _is_listed_for(principal) if principal else IS_PUBLIC)
+
+
+async def _load_sound(db: AsyncSession, sound_id: str, is_available: ColumnElement[bool]) -> Sound:
     sound = SYNTHESIZED_SOUNDS.get(sound_id) or await db.scalar(
         select(Sound).where(Sound.id == sound_id, is_available)
     )
