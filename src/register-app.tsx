@@ -18,16 +18,33 @@ const routes = require.context('../app')
 export function registerApp(services: Services): void {
   void preventAutoHideAsync()
   const queryClient = createQueryClient()
-  const restoration = restoreAppState(services, queryClient).then(() =>
-    watchRemoteSession(services, queryClient, [presentAlerts, maintainAlertReach]),
+  const restoration = restoreAppState(services, queryClient)
+  let remoteStart: Promise<unknown> | undefined
+
+  // Android also loads the bundle only to refresh its widget, which needs no socket. So the session
+  // starts with the first screen, a button outside the app, or the alert service.
+  function startRemoteSession() {
+    remoteStart ??= restoration.then(() =>
+      watchRemoteSession(services, queryClient, [presentAlerts, maintainAlertReach]),
+    )
+    return remoteStart
+  }
+
+  async function resumeAlertService() {
+    const delivery = services.alertNotifications.lockedDelivery
+    if (delivery.type === 'service' && (await delivery.isRequested())) await startRemoteSession()
+  }
+
+  resumeAlertService().catch(services.reportError)
+  startQuickActions(services, queryClient, restoration, startRemoteSession).catch(
+    services.reportError,
   )
-  startQuickActions(services, queryClient, restoration).catch(services.reportError)
 
   registerRootComponent(() => (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
         <Suspense>
-          <Await promise={restoration}>
+          <Await promise={startRemoteSession()}>
             <ExpoRoot context={routes} />
           </Await>
         </Suspense>

@@ -27,6 +27,8 @@ export type LockedDelivery =
       type: 'service'
       /** Idempotent. While running, the app's socket and timers continue in the background. */
       setRunning(isRunning: boolean): Promise<void>
+      /** The value last given to `setRunning`, also by an earlier process. */
+      isRequested(): Promise<boolean>
       isBatteryRestricted(): Promise<boolean>
       requestBatteryExemption(): Promise<void>
     }

@@ -25,6 +25,7 @@ export function createFakeServiceDelivery(): FakeServiceDelivery {
     async setRunning(isRunning) {
       delivery.isRunning = isRunning
     },
+    isRequested: async () => delivery.isRunning,
     isBatteryRestricted: async () => delivery.isRestricted,
     async requestBatteryExemption() {
       delivery.isRestricted = false

@@ -18,6 +18,7 @@ import { stubApi } from '../../../test/stub-api'
 import { useQuickActionStore } from './quick-action-store'
 import { startQuickActions } from './start-quick-actions'
 
+const onAction = jest.fn()
 const TWINS = { ...SAMPLE_NURSERY, id: 'nursery-2', name: 'Twins’ room' }
 
 let queryClient: QueryClient
@@ -37,7 +38,7 @@ function stubTokenRoute() {
 
 async function startHost<Host extends QuickActionHost>(host: Host) {
   const services = createTestServices({ quickActionHost: host, secureStorage })
-  stop = await startQuickActions(services, queryClient, Promise.resolve())
+  stop = await startQuickActions(services, queryClient, Promise.resolve(), onAction)
   return host
 }
 
@@ -169,11 +170,22 @@ it('holds an Android tap until the stored session has been restored', async () =
   const restoration = Promise.resolve().then(() => signIn('first'))
   const services = createTestServices({ quickActionHost: host, secureStorage })
 
-  const started = startQuickActions(services, queryClient, restoration)
+  const started = startQuickActions(services, queryClient, restoration, onAction)
   await host.sendRequest('pause')
   stop = await started
 
   expect(requests).toContainEqual(
     expect.objectContaining({ route: `POST /nurseries/${SAMPLE_NURSERY.id}/commands` }),
   )
+})
+
+it.each([
+  ['pause', 1],
+  ['refresh', 0],
+] as const)('reports an Android %s request as an action %i times', async (action, callCount) => {
+  const host = await startHost(createFakeAndroidHost())
+
+  await host.sendRequest(action)
+
+  expect(onAction).toHaveBeenCalledTimes(callCount)
 })

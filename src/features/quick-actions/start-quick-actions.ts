@@ -22,17 +22,19 @@ type Surfaces = {
 /**
  * Keeps the surfaces outside the app in step with it, from `restoration` on. It runs outside React,
  * because Android starts the bundle without a screen. Resolves to a function that stops it.
+ * `onAction` is called for each button pressed on an Android surface, and not for a refresh.
  */
 export async function startQuickActions(
   { quickActionHost: host, secureStorage, apiUrl, reportError }: Services,
   queryClient: QueryClient,
   restoration: Promise<unknown>,
+  onAction: () => void,
 ): Promise<() => void> {
   const ready = Promise.all([restoration, restoreStore(useQuickActionStore, secureStorage)])
   const surfaces =
     host.platform === 'apple'
       ? connectApple(host, apiUrl)
-      : connectAndroid(host, queryClient, ready)
+      : connectAndroid(host, queryClient, ready, onAction)
   await ready
 
   const updateCredential = createCredentialUpdater()
@@ -76,9 +78,14 @@ function connectAndroid(
   host: AndroidHost,
   queryClient: QueryClient,
   ready: Promise<unknown>,
+  onAction: () => void,
 ): Surfaces {
   const surfaces = createAndroidSurfaces(host, () => getSurfaceSettings(queryClient))
-  host.registerHandler((request) => ready.then(() => surfaces.handleRequest(request)))
+  host.registerHandler(async (request) => {
+    if (request.action !== 'refresh') onAction()
+    await ready
+    await surfaces.handleRequest(request)
+  })
   return {
     applySettings(settings) {
       const shortcuts = settings?.defaultNurseryId

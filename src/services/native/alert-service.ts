@@ -22,6 +22,7 @@ export function createServiceDelivery(): LockedDelivery {
       await serviceModule.setStartsAutomatically(isRunning)
       if (!shouldStop && taskResolvers.length === 0) await serviceModule.start()
     },
+    isRequested: () => serviceModule.getStartsAutomatically(),
     isBatteryRestricted: () => serviceModule.isBatteryRestricted(),
     requestBatteryExemption: () => serviceModule.requestBatteryExemption(),
   }
