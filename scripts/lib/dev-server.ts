@@ -10,7 +10,11 @@ const STARTUP_TIMEOUT_MS = 120_000
 const POLL_INTERVAL_MS = 200
 const POETRY_ARGUMENTS = ['run', 'python', '-m', 'dev']
 
-export type DevServer = { url: string; process: ChildProcess; stop: () => Promise<void> }
+export type DevServer = {
+  url: string
+  process: ChildProcess
+  stop: (signal?: NodeJS.Signals) => Promise<void>
+}
 
 type DevServerOptions = { port: number; env?: Record<string, string>; stdio?: StdioOptions }
 
@@ -29,8 +33,8 @@ export async function startDevServer({ port, env, stdio }: DevServerOptions): Pr
     stdio: stdio ?? ['ignore', 'inherit', 'inherit'],
   })
   const exited = once(child, 'exit')
-  const stop = async (): Promise<void> => {
-    child.kill()
+  const stop = async (signal?: NodeJS.Signals): Promise<void> => {
+    child.kill(signal)
     await exited
   }
 

@@ -5,12 +5,18 @@ import path from 'node:path'
 
 import getPort from 'get-port'
 
-import { dropDatabase, startDevServer } from './dev-server'
+import { type DevServer, dropDatabase, startDevServer } from './dev-server'
 import { exportPreview, servePreview } from './preview'
 
 const DEFAULT_DATABASE_URL = 'postgresql://postgres@127.0.0.1:5432/postgres'
 
 export type TestServer = { apiUrl: string; stop: () => Promise<void> }
+export type RestartableServer = TestServer & {
+  /** Adds a process on the same database and media directory. */
+  startProcess: (port: number) => Promise<DevServer>
+  kill: () => Promise<void>
+  restart: () => Promise<DevServer>
+}
 export type TestStack = TestServer & { previewUrl: string }
 
 /** Returns the address of a uniquely named database on the PostgreSQL server of `DATABASE_URL`. */
@@ -21,18 +27,38 @@ export function createTestDatabaseUrl(): string {
 }
 
 /** Starts the real server on a temporary database and media directory. */
-export async function startTestServer(): Promise<TestServer> {
+export async function startTestServer(
+  settings: Record<string, string> = {},
+): Promise<RestartableServer> {
   const databaseUrl = createTestDatabaseUrl()
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'tiptoe-media-'))
-  const server = await startDevServer({
-    port: await getPort(),
-    env: { DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory, PRERENDER_CATALOG: 'false' },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  })
+  const env = {
+    DATABASE_URL: databaseUrl,
+    MEDIA_DIRECTORY: mediaDirectory,
+    PRERENDER_CATALOG: 'false',
+    ...settings,
+  }
+  const processes: DevServer[] = []
+
+  async function startProcess(port: number): Promise<DevServer> {
+    const server = await startDevServer({ port, env, stdio: ['ignore', 'ignore', 'inherit'] })
+    processes.push(server)
+    return server
+  }
+
+  async function stopProcesses(signal?: NodeJS.Signals): Promise<void> {
+    await Promise.all(processes.splice(0).map((server) => server.stop(signal)))
+  }
+
+  const firstPort = await getPort()
+  const { url } = await startProcess(firstPort)
   return {
-    apiUrl: server.url,
+    apiUrl: url,
+    startProcess,
+    kill: () => stopProcesses('SIGKILL'),
+    restart: () => startProcess(firstPort),
     stop: async () => {
-      await server.stop()
+      await stopProcesses()
       dropDatabase(databaseUrl)
       await rm(mediaDirectory, { recursive: true })
     },
@@ -43,11 +69,13 @@ export async function startTestServer(): Promise<TestServer> {
  * Starts a test server and serves the browser preview.
  * `PREVIEW_DIRECTORY` names an existing export, which skips bundling.
  */
-export async function startTestStack(): Promise<TestStack> {
+export async function startTestStack(
+  startServer: () => Promise<TestServer> = startTestServer,
+): Promise<TestStack> {
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'tiptoe-preview-'))
   const previewDirectory = process.env.PREVIEW_DIRECTORY ?? temporaryDirectory
   if (previewDirectory === temporaryDirectory) await exportPreview(previewDirectory)
-  const server = await startTestServer()
+  const server = await startServer()
   const preview = await servePreview(previewDirectory)
   return {
     apiUrl: server.apiUrl,

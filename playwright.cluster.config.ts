@@ -1,0 +1,9 @@
+import { defineConfig } from '@playwright/test'
+
+import baseConfig from './playwright.config'
+
+export default defineConfig({
+  ...baseConfig,
+  globalSetup: './e2e/support/cluster-setup.ts',
+  grep: /acceptance \d+:/,
+})
