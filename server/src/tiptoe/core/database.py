@@ -16,9 +16,12 @@ from sqlalchemy.ext.asyncio import (
 from sqlalchemy.orm import DeclarativeBase
 from sqlalchemy.pool import ConnectionPoolEntry
 
+from tiptoe.core.prepared import Connector, StatementPool
+
 CONNECT_TIMEOUT_SEC = 5
 # Without it, a query to a host that has stopped answering waits until TCP gives up.
 QUERY_TIMEOUT_SEC = 10
+STATEMENT_POOL_SIZE = 10
 
 # What a query raises while PostgreSQL is down, restarting or saturated.
 UNAVAILABLE_ERRORS: tuple[type[Exception], ...] = (
@@ -55,18 +58,22 @@ class Model(DeclarativeBase):
     }
 
 
+def _create_connector(database_url: str, query_timeout_sec: float | None) -> Connector:
+    """`database_url` goes to asyncpg unchanged, so libpq parameters such as `sslmode` apply."""
+    return partial(
+        asyncpg.connect,
+        database_url,
+        timeout=CONNECT_TIMEOUT_SEC,
+        command_timeout=query_timeout_sec,
+    )
+
+
 def create_engine(
     database_url: str, pool_size: int = 5, query_timeout_sec: float | None = None
 ) -> AsyncEngine:
-    """`database_url` goes to asyncpg unchanged, so libpq parameters such as `sslmode` apply."""
     engine = create_async_engine(
         "postgresql+asyncpg://",
-        async_creator=partial(
-            asyncpg.connect,
-            database_url,
-            timeout=CONNECT_TIMEOUT_SEC,
-            command_timeout=query_timeout_sec,
-        ),
+        async_creator=_create_connector(database_url, query_timeout_sec),
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=CONNECT_TIMEOUT_SEC,
@@ -84,6 +91,8 @@ def _reject_closed_connection(_: object, entry: ConnectionPoolEntry, __: object)
 
 class Database:
     def __init__(self, database_url: str, pool_size: int) -> None:
+        connect = _create_connector(database_url, QUERY_TIMEOUT_SEC)
+        self.statements = StatementPool(connect, STATEMENT_POOL_SIZE, CONNECT_TIMEOUT_SEC)
         self._engine = create_engine(database_url, pool_size, QUERY_TIMEOUT_SEC)
         self._create_session = async_sessionmaker(self._engine, expire_on_commit=False)
         self._create_autocommit_session = async_sessionmaker(
@@ -104,4 +113,5 @@ class Database:
             await db.execute(select(1))
 
     async def close(self) -> None:
+        await self.statements.close()
         await self._engine.dispose()

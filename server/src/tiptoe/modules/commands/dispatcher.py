@@ -21,11 +21,10 @@ from tiptoe.modules.commands.schemas import (
 )
 from tiptoe.modules.hubs.models import Hub
 from tiptoe.modules.hubs.presence import get_live_socket_id
-from tiptoe.modules.hubs.service import find_nursery_hub
 from tiptoe.modules.nurseries.access import NurseryAccess
 from tiptoe.modules.playback.publisher import publish_playback_state
 from tiptoe.modules.playback.schemas import PlaybackState
-from tiptoe.modules.playback.service import PlaybackReport, get_playback_state
+from tiptoe.modules.playback.service import PlaybackReport, load_playback_state
 
 # The rest of the timeout is left for the ack's way back.
 DEADLINE_FRACTION = 7 / 8
@@ -76,8 +75,7 @@ async def _publish_ack(
 
 
 async def _load_playback_state(context: AppContext, nursery_id: UUID) -> PlaybackState:
-    async with context.database.connect() as db:
-        state = get_playback_state(await find_nursery_hub(db, nursery_id))
+    state = await load_playback_state(context.database.statements, nursery_id)
     if state is None:
         raise ApiError(ErrorCode.HUB_NOT_PAIRED, f"The Hub has left Nursery {nursery_id}.")
     return state
@@ -103,9 +101,10 @@ async def dispatch_command(
     if access.hub is None:
         raise ApiError(ErrorCode.HUB_NOT_PAIRED, f"Nursery {nursery_id} has no Hub.")
     service.require_within_limits(request.action, access)
-    async with context.database.connect() as db:
-        original = await service.register_command(db, access, request, context.now())
-    if original is not None:
+    statements = context.database.statements
+    if not await service.register_command(statements, access, request, context.now()):
+        async with context.database.connect() as db:
+            original = await service.load_original_command(db, access, request)
         return await _repeat_outcome(context, original)
 
     outcome = await _call_hub(context, access.hub, access.user_id, request)
@@ -116,8 +115,7 @@ async def dispatch_command(
         await _publish_ack(context, nursery_id, request.id, outcome)
         raise _create_failure(request.id, outcome)
 
-    async with context.database.connect() as db:
-        event = await service.mark_acked(db, request.id, outcome)
+    event = await service.mark_acked(statements, request.id, outcome)
     await _publish_ack(context, nursery_id, request.id, None)
     if event is None or event.playback is None:
         # The Hub's own `playback:state` event got there first.

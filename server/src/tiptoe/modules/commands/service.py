@@ -1,4 +1,4 @@
-"""Each step of a command is one prebuilt statement, because a person is waiting for the sound."""
+"""Each step of a command is one prepared statement, because a person is waiting for the sound."""
 
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tiptoe.core.errors import ApiError, ErrorCode
+from tiptoe.core.prepared import SKIP_COMMIT_FLUSH, PreparedStatement, StatementPool
 from tiptoe.modules.commands.models import Command
 from tiptoe.modules.commands.schemas import (
     CommandAction,
@@ -39,7 +40,9 @@ _INSERTED_COLUMNS = [
     Command.status,
     Command.created_at,
 ]
-_INSERT_WITHIN_RATE_LIMIT = (
+# Storing the outcome flushes this write too. If PostgreSQL crashes before that, a retry reaches
+# the Hub again, which ignores a repeated id.
+_INSERT_WITHIN_RATE_LIMIT = PreparedStatement(
     insert(Command)
     .from_select(
         _INSERTED_COLUMNS,
@@ -48,13 +51,15 @@ _INSERT_WITHIN_RATE_LIMIT = (
         ).where(_counter.c.hit_count <= COMMANDS_PER_USER.max_count),
     )
     .on_conflict_do_nothing()
-    .returning(Command.id)
+    .returning(SKIP_COMMIT_FLUSH)
 )
-_STORE_REPORT_AND_ACK = STORE_REPORT.add_cte(
-    update(Command)
-    .where(Command.id == bindparam("command_id"))
-    .values(status=literal(CommandStatus.ACKED.value))
-    .cte("acked_command")
+_STORE_REPORT_AND_ACK = PreparedStatement(
+    STORE_REPORT.add_cte(
+        update(Command)
+        .where(Command.id == bindparam("command_id"))
+        .values(status=literal(CommandStatus.ACKED.value))
+        .cte("acked_command")
+    )
 )
 
 
@@ -76,42 +81,43 @@ def require_within_limits(action: CommandAction, access: NurseryAccess) -> None:
 
 
 async def register_command(
-    db: AsyncSession, access: NurseryAccess, request: CommandRequest, now: datetime
-) -> Command | None:
-    """Stores a new command and returns None, or returns the stored one that `request` repeats."""
-    action = request.action.to_payload()
-    connection = await db.connection()
-    inserted_id = await connection.scalar(
+    statements: StatementPool, access: NurseryAccess, request: CommandRequest, now: datetime
+) -> bool:
+    """Returns False, having stored nothing, for a repeated id or above the rate limit."""
+    record = await statements.fetch_one(
         _INSERT_WITHIN_RATE_LIMIT,
-        {
-            "new_id": request.id,
-            "new_nursery_id": access.nursery.id,
-            "new_user_id": access.user_id,
-            "new_action": action,
-            "new_status": CommandStatus.SENT,
-            "new_created_at": now,
-            **build_hit_parameters(COMMANDS_PER_USER, access.user_id, now),
-        },
+        new_id=request.id,
+        new_nursery_id=access.nursery.id,
+        new_user_id=access.user_id,
+        new_action=request.action,
+        new_status=CommandStatus.SENT,
+        new_created_at=now,
+        **build_hit_parameters(COMMANDS_PER_USER, access.user_id, now),
     )
-    if inserted_id is not None:
-        return None
+    return record is not None
+
+
+async def load_original_command(
+    db: AsyncSession, access: NurseryAccess, request: CommandRequest
+) -> Command:
+    """Returns the command that `request` repeats, or raises why `register_command` refused it."""
     original = await db.get(Command, request.id)
     if original is None:
         raise create_rate_limit_error(COMMANDS_PER_USER, COMMANDS_PER_USER.window)
     if (original.nursery_id, original.user_id, original.action) != (
         access.nursery.id,
         access.user_id,
-        action,
+        request.action.to_payload(),
     ):
         raise ApiError(ErrorCode.COMMAND_ID_CONFLICT, f"id={request.id} names another command.")
     return original
 
 
 async def mark_acked(
-    db: AsyncSession, command_id: UUID, report: PlaybackReport
+    statements: StatementPool, command_id: UUID, report: PlaybackReport
 ) -> PlaybackStateEvent | None:
     """Stores the acked state as `store_report` does, in the same statement."""
-    return await store_report(db, report, _STORE_REPORT_AND_ACK, command_id=command_id)
+    return await store_report(statements, report, _STORE_REPORT_AND_ACK, command_id=command_id)
 
 
 async def mark_failed(db: AsyncSession, command_id: UUID, error_code: ErrorCode) -> None:

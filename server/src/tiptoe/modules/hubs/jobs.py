@@ -17,8 +17,9 @@ async def flush_heartbeats(context: AppContext) -> None:
     heartbeats = context.pending_heartbeats.copy()
     context.pending_heartbeats.clear()
     try:
-        async with context.database.connect() as db:
-            hubs = await presence.store_heartbeats(db, heartbeats)
+        await presence.store_heartbeats(context.database.statements, heartbeats)
+        # Read after the commit: a Remote that connects later finds the heartbeat in its snapshot.
+        hubs = await presence.load_hubs_with_remotes(context.database.statements, heartbeats)
     except UNAVAILABLE_ERRORS:
         # Kept, so that the Hubs are online from the moment that the database returns.
         context.pending_heartbeats.update(heartbeats | context.pending_heartbeats)

@@ -1,13 +1,17 @@
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import DateTime, Uuid, bindparam, column, func, select, update
+from sqlalchemy import ARRAY, DateTime, Uuid, any_, bindparam, column, func, select, update
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tiptoe.core.prepared import ModelReader, PreparedStatement, StatementPool
+from tiptoe.modules.auth.models import AuthSession
+from tiptoe.modules.connections.models import OpenSocket
 from tiptoe.modules.hubs.models import NO_REVISION, Hub
 from tiptoe.modules.hubs.schemas import HubHeartbeat, HubStatus
+from tiptoe.modules.nurseries.models import Membership
 
 OFFLINE_TIMEOUT = timedelta(seconds=30)
 
@@ -20,7 +24,7 @@ _batch = (
     )
     .render_derived(with_types=True)
 )
-_STORE_HEARTBEATS = (
+_STORE_HEARTBEATS = PreparedStatement(
     update(Hub)
     .where(Hub.id == _batch.c.id)
     .values(
@@ -28,8 +32,20 @@ _STORE_HEARTBEATS = (
         last_seen_at=func.greatest(Hub.last_seen_at, _batch.c.received_at),
         is_announced_online=True,
     )
-    .returning(Hub)
-    .execution_options(synchronize_session=False)
+)
+
+_HUB = ModelReader(Hub)
+_has_connected_member = (
+    select(Membership.user_id)
+    .join(AuthSession, AuthSession.user_id == Membership.user_id)
+    .join(OpenSocket, OpenSocket.session_id == AuthSession.id)
+    .where(Membership.nursery_id == Hub.nursery_id)
+    .exists()
+)
+_SELECT_HUBS_WITH_REMOTES = PreparedStatement(
+    select(*_HUB.columns).where(
+        Hub.id == any_(bindparam("hub_ids", type_=ARRAY(Uuid))), _has_connected_member
+    )
 )
 
 
@@ -73,13 +89,19 @@ async def detach_socket(db: AsyncSession, hub_id: UUID, socket_id: str) -> None:
 
 
 async def store_heartbeats(
-    db: AsyncSession, heartbeats: Mapping[UUID, tuple[datetime, HubHeartbeat]]
-) -> Sequence[Hub]:
+    statements: StatementPool, heartbeats: Mapping[UUID, tuple[datetime, HubHeartbeat]]
+) -> None:
     batch = [
-        {"id": str(hub_id), "received_at": at.isoformat(), "heartbeat": heartbeat.to_payload()}
-        for hub_id, (at, heartbeat) in heartbeats.items()
+        {"id": hub_id, "received_at": received_at, "heartbeat": heartbeat}
+        for hub_id, (received_at, heartbeat) in heartbeats.items()
     ]
-    return (await db.scalars(_STORE_HEARTBEATS, {"batch": batch})).all()
+    await statements.fetch(_STORE_HEARTBEATS, batch=batch)
+
+
+async def load_hubs_with_remotes(statements: StatementPool, hub_ids: Iterable[UUID]) -> list[Hub]:
+    """Returns those of the Hubs whose Nursery has a member connected to any process."""
+    records = await statements.fetch(_SELECT_HUBS_WITH_REMOTES, hub_ids=list(hub_ids))
+    return [_HUB.read(record) for record in records]
 
 
 async def mark_silent_hubs_offline(db: AsyncSession, now: datetime) -> Sequence[Hub]:

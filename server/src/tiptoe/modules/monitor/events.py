@@ -32,9 +32,8 @@ JOINS_PER_SESSION = RateLimit("monitor-joins-per-session", 60, timedelta(minutes
 
 async def _authorize_remote(context: AppContext, remote: Connection, nursery_id: UUID) -> str:
     """Returns the id of the socket of the Nursery's Hub."""
-    now = context.now()
-    async with context.database.connect() as db:
-        access = await authorize_session(db, remote.principal.session_id, nursery_id, now)
+    statements, now = context.database.statements, context.now()
+    access = await authorize_session(statements, remote.principal.session_id, nursery_id, now)
     if access.hub is None:
         raise ApiError(ErrorCode.HUB_NOT_PAIRED, f"Nursery {nursery_id} has no Hub.")
     hub_socket_id = get_live_socket_id(access.hub, now)

@@ -9,6 +9,7 @@ from sqlalchemy import ARRAY, Text, and_, any_, bindparam, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tiptoe.core.errors import ApiError, ErrorCode
+from tiptoe.core.prepared import ModelReader, PreparedStatement, StatementPool
 from tiptoe.core.principal import SessionKind, require_kind
 from tiptoe.modules.auth.models import AuthSession
 from tiptoe.modules.auth.tokens import create_unauthenticated_error
@@ -32,8 +33,11 @@ class NurseryAccess:
     hub: Hub | None
 
 
-_SELECT_BY_SESSION = (
-    select(AuthSession.kind, Membership, Nursery, Entitlement, Hub)
+_NURSERY, _ENTITLEMENT, _HUB = ModelReader(Nursery), ModelReader(Entitlement), ModelReader(Hub)
+
+_SELECT_BY_SESSION = PreparedStatement(
+    select(AuthSession.kind, Membership.user_id, Membership.role)
+    .add_columns(*_NURSERY.columns, *_ENTITLEMENT.columns, *_HUB.columns)
     .select_from(AuthSession)
     .outerjoin(
         Membership,
@@ -72,24 +76,28 @@ def _create_not_found_error(nursery_id: UUID) -> ApiError:
 
 
 async def authorize_session(
-    db: AsyncSession,
+    statements: StatementPool,
     session_id: UUID,
     nursery_id: UUID,
     now: datetime,
     allowed_kinds: Collection[SessionKind] = (SessionKind.USER,),
 ) -> NurseryAccess:
     """Checks the session and its membership with one query."""
-    result = await db.execute(
-        _SELECT_BY_SESSION, {"session_id": session_id, "nursery_id": nursery_id}
+    record = await statements.fetch_one(
+        _SELECT_BY_SESSION, session_id=session_id, nursery_id=nursery_id
     )
-    row = result.one_or_none()
-    if row is None:
+    if record is None:
         raise create_unauthenticated_error()
-    kind, membership, nursery, entitlement, hub = row
-    require_kind(kind, allowed_kinds)
-    if membership is None:
+    require_kind(SessionKind(record["kind"]), allowed_kinds)
+    if record["role"] is None:
         raise _create_not_found_error(nursery_id)
-    return _build_access(membership, nursery, entitlement, hub, now)
+    return NurseryAccess(
+        user_id=record["user_id"],
+        role=Role(record["role"]),
+        nursery=_NURSERY.read(record),
+        limits=get_limits(_ENTITLEMENT.read(record), now),
+        hub=_HUB.read(record) if record["hubs_id"] else None,
+    )
 
 
 async def authorize_user(

@@ -14,8 +14,8 @@ NurseryIdPath = Annotated[UUID, Path(alias="nurseryId")]
 async def get_member_access(
     context: ContextDep, session_id: UncheckedSessionIdDep, nursery_id: NurseryIdPath
 ) -> NurseryAccess:
-    async with context.database.connect() as db:
-        return await authorize_session(db, session_id, nursery_id, context.now())
+    statements = context.database.statements
+    return await authorize_session(statements, session_id, nursery_id, context.now())
 
 
 MemberDep = Annotated[NurseryAccess, Depends(get_member_access)]
@@ -24,9 +24,9 @@ MemberDep = Annotated[NurseryAccess, Depends(get_member_access)]
 async def get_playback_access(
     context: ContextDep, session_id: UncheckedSessionIdDep, nursery_id: NurseryIdPath
 ) -> NurseryAccess:
+    statements = context.database.statements
     allowed_kinds = (SessionKind.USER, SessionKind.EXTENSION)
-    async with context.database.connect() as db:
-        return await authorize_session(db, session_id, nursery_id, context.now(), allowed_kinds)
+    return await authorize_session(statements, session_id, nursery_id, context.now(), allowed_kinds)
 
 
 # The only dependency that admits an extension token.

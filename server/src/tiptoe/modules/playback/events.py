@@ -15,8 +15,7 @@ async def receive_playback_state(
         connection.principal.subject_id, connection.socket_id, state, context.now()
     )
     try:
-        async with context.database.connect() as db:
-            event = await store_report(db, report)
+        event = await store_report(context.database.statements, report)
     except UNAVAILABLE_ERRORS:
         # The Hub repeats its state only when it connects.
         await context.gateway.disconnect([connection.socket_id])

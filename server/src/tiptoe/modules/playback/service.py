@@ -4,9 +4,9 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Executable, and_, bindparam, func, or_, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import BigInteger, and_, bindparam, func, or_, select, update
 
+from tiptoe.core.prepared import ModelReader, PreparedStatement, StatementPool
 from tiptoe.modules.hubs.models import Hub
 from tiptoe.modules.playback.schemas import PlaybackState, PlaybackStateEvent
 
@@ -36,6 +36,12 @@ STORE_REPORT = (
     )
     .returning(Hub.nursery_id, Hub.published_revision)
 )
+_STORE_REPORT_ALONE = PreparedStatement(STORE_REPORT)
+
+_HUB = ModelReader(Hub)
+_SELECT_NURSERY_HUB = PreparedStatement(
+    select(*_HUB.columns).where(Hub.nursery_id == bindparam("nursery_id"))
+)
 
 
 def get_min_revision(now: datetime) -> int:
@@ -57,29 +63,34 @@ def get_playback_state(hub: Hub | None) -> PlaybackState | None:
     return PlaybackState.model_validate(hub.playback | {"revision": hub.published_revision})
 
 
+async def load_playback_state(statements: StatementPool, nursery_id: UUID) -> PlaybackState | None:
+    record = await statements.fetch_one(_SELECT_NURSERY_HUB, nursery_id=nursery_id)
+    return get_playback_state(_HUB.read(record) if record else None)
+
+
 async def store_report(
-    db: AsyncSession,
+    statements: StatementPool,
     report: PlaybackReport,
-    statement: Executable = STORE_REPORT,
+    statement: PreparedStatement = _STORE_REPORT_ALONE,
     **extra_parameters: object,
 ) -> PlaybackStateEvent | None:
     """Returns the event to publish, or None for an out-of-date report or an unpaired Hub.
 
     `statement` may extend `STORE_REPORT` with writes that share its round trip.
     """
-    parameters = {
-        "report_hub_id": report.hub_id,
-        "report_socket_id": report.socket_id,
-        "report": report.state.to_payload(),
-        "report_revision": report.state.revision,
-        "min_revision": get_min_revision(report.received_at),
-    }
-    connection = await db.connection()
-    row = (await connection.execute(statement, parameters | extra_parameters)).one_or_none()
-    if row is None or row.nursery_id is None:
+    record = await statements.fetch_one(
+        statement,
+        report_hub_id=report.hub_id,
+        report_socket_id=report.socket_id,
+        report=report.state,
+        report_revision=report.state.revision,
+        min_revision=get_min_revision(report.received_at),
+        **extra_parameters,
+    )
+    if record is None or record["nursery_id"] is None:
         return None
     return PlaybackStateEvent(
-        nursery_id=row.nursery_id,
-        playback=report.state.model_copy(update={"revision": row.published_revision}),
+        nursery_id=record["nursery_id"],
+        playback=report.state.model_copy(update={"revision": record["published_revision"]}),
         server_time=report.received_at,
     )
