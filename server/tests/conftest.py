@@ -16,6 +16,7 @@ from dev.push import RecordingPushSender
 from dev.settings import create_dev_settings
 from tests.support.clock import FakeClock
 from tests.support.composer import FakeComposer
+from tests.support.processes import ServerProcess
 from tests.support.server import run_server
 from tiptoe.adapters.email import SmtpEmailSender
 from tiptoe.context import Adapters
@@ -98,6 +99,22 @@ def adapters(settings, clock):
 async def server(settings, adapters, http, inbox):
     async with run_server(settings, adapters, http, inbox) as server:
         yield server
+
+
+@pytest.fixture
+async def start_process(database_url, tmp_path, http, inbox):
+    """Starts the production entry with more environment variables, in a process of its own."""
+    processes = []
+
+    async def start_process(**environment):
+        process = ServerProcess(tmp_path, http, inbox, DATABASE_URL=database_url, **environment)
+        processes.append(process)
+        await process.start()
+        return process
+
+    yield start_process
+    for process in processes:
+        await process.close()
 
 
 @pytest.fixture

@@ -1,10 +1,6 @@
 """Sentry patches its process for good, so the reporting server runs in a process of its own."""
 
-import asyncio
-import os
 import secrets
-import socket
-import sys
 
 import asyncpg
 import pytest
@@ -12,8 +8,6 @@ from aiohttp import web
 from aiohttp.test_utils import RawTestServer
 
 from tests.support.sockets import wait_until
-
-STARTUP_TIMEOUT_SEC = 60
 
 
 @pytest.fixture
@@ -29,30 +23,8 @@ async def sentry():
 
 
 @pytest.fixture
-async def production_url(database_url, tmp_path, sentry):
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        port = listener.getsockname()[1]
-    process = await asyncio.create_subprocess_exec(
-        *(sys.executable, "-m", "tiptoe"),
-        stderr=asyncio.subprocess.PIPE,
-        env={
-            "PATH": os.environ["PATH"],
-            "PORT": str(port),
-            "DATABASE_URL": database_url,
-            "SESSION_SECRET": secrets.token_hex(32),
-            "MEDIA_DIRECTORY": str(tmp_path),
-            "PRERENDER_CATALOG": "false",
-            "SMTP_HOST": "127.0.0.1",
-            "SMTP_SENDER": "hello@example.com",
-            "SENTRY_DSN": f"http://key@127.0.0.1:{sentry.port}/1",
-        },
-    )
-    try:
-        await asyncio.wait_for(process.stderr.readuntil(b"Uvicorn running"), STARTUP_TIMEOUT_SEC)
-        yield f"http://127.0.0.1:{port}"
-    finally:
-        process.terminate()
-        await process.communicate()
+async def production_url(start_process, sentry):
+    return (await start_process(SENTRY_DSN=f"http://key@127.0.0.1:{sentry.port}/1")).url
 
 
 @pytest.fixture

@@ -8,7 +8,7 @@ from tiptoe.modules.auth.jobs import delete_expired_email_codes
 from tiptoe.modules.auth.models import EmailCode
 from tiptoe.modules.commands.jobs import delete_old_commands
 from tiptoe.modules.commands.models import Command
-from tiptoe.modules.hubs.jobs import announce_offline_hubs
+from tiptoe.modules.hubs.jobs import announce_offline_hubs, delete_abandoned_hubs
 from tiptoe.modules.pairing.jobs import delete_expired_pairing_rows
 from tiptoe.modules.pairing.models import Claim
 from tiptoe.modules.rate_limits.jobs import delete_expired_counters
@@ -76,3 +76,20 @@ async def test_cleanup_deletes_only_expired_rows(server, user, nursery, clock, d
 
     assert fresh_row_count > 0
     assert expired_row_count == 0
+
+
+@pytest.mark.parametrize(("idle_days", "expected_status"), [(6, 200), (8, 401)])
+async def test_unpaired_hub_is_deleted_after_a_week(server, hub, clock, idle_days, expected_status):
+    clock.advance(days=idle_days)
+
+    await delete_abandoned_hubs(server.context)
+
+    assert (await hub.get("/sounds")).status_code == expected_status
+
+
+async def test_paired_hub_is_kept_however_long_it_is_away(server, hub, nursery, clock):
+    clock.advance(days=365)
+
+    await delete_abandoned_hubs(server.context)
+
+    assert (await hub.get("/sounds")).status_code == 200

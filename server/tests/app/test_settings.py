@@ -49,3 +49,10 @@ def test_trusted_proxies_are_comma_separated(monkeypatch):
 
 def test_production_api_has_no_development_route():
     assert [path for path in create_api().openapi()["paths"] if path.startswith("/dev")] == []
+
+
+def test_start_is_refused_with_half_of_the_turn_settings(monkeypatch):
+    monkeypatch.setenv("TURN_URLS", "turn:turn.example.com")
+
+    with pytest.raises(SystemExit, match="TURN_SECRET"):
+        load_settings()

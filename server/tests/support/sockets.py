@@ -12,6 +12,13 @@ async def wait_until(condition):
             await asyncio.sleep(0.005)
 
 
+async def poll_until(check_condition, timeout_sec=WAIT_TIMEOUT_SEC):
+    """Like `wait_until`, for a coroutine function."""
+    async with asyncio.timeout(timeout_sec):
+        while not await check_condition():  # noqa: ASYNC110
+            await asyncio.sleep(0.05)
+
+
 class HandshakeError(Exception):
     """The server refused the socket. `code` is None when it refused the WebSocket itself."""
 

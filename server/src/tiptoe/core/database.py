@@ -7,6 +7,7 @@ from typing import Any
 import asyncpg
 from sqlalchemy import DateTime, Enum, MetaData, Text, event, exc, select
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -80,7 +81,13 @@ def create_engine(
         hide_parameters=True,
     )
     event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
+    event.listen(engine.sync_engine, "handle_error", _hide_driver_error)
     return engine
+
+
+def _hide_driver_error(context: ExceptionContext) -> None:
+    """asyncpg's own errors quote the values that `hide_parameters` keeps out of logs."""
+    context.original_exception.__cause__ = None
 
 
 def _reject_closed_connection(_: object, entry: ConnectionPoolEntry, __: object) -> None:
