@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tiptoe.modules.auth.models import AuthSession, EmailCode, User
 from tiptoe.modules.auth.service import lock_user, revoke_sessions
-from tiptoe.modules.entitlements.models import Entitlement
+from tiptoe.modules.generations.models import GenerationJob
 from tiptoe.modules.hubs.models import Hub
 from tiptoe.modules.members.service import delete_memberships
 from tiptoe.modules.nurseries.models import Membership, Nursery
@@ -27,9 +27,10 @@ class DeletedAccount:
 
 async def delete_account(db: AsyncSession, user_id: UUID) -> DeletedAccount:
     """Rows that reference the User or an owned Nursery go by cascade."""
-    # These locks keep a concurrent pairing or generation from adding a Hub or a file.
-    await db.get(Entitlement, user_id, with_for_update=True)
+    # Pairings, purchases and generations also lock the User first, so none adds a Hub or a file.
     user = await lock_user(db, user_id)
+    # A refund locks its job and then the Entitlement; the cascade might do the reverse.
+    await db.execute(delete(GenerationJob).where(GenerationJob.user_id == user_id))
     owned_nursery_ids = list(await db.scalars(select(Nursery.id).filter_by(owner_id=user_id)))
     sounds = await delete_user_sounds(db, user_id)
     revoked_socket_ids = [

@@ -37,6 +37,13 @@ async def lock_user(db: AsyncSession, user_id: UUID) -> User:
     return user
 
 
+async def block_user_deletion(db: AsyncSession, user_id: UUID) -> None:
+    """Call it before locking a row that is deleted with the User, or the two can deadlock."""
+    await db.execute(
+        select(User.id).where(User.id == user_id).with_for_update(read=True, key_share=True)
+    )
+
+
 def create_session(db: AsyncSession, kind: SessionKind, subject_id: UUID, now: datetime) -> UUID:
     is_hub = kind is SessionKind.HUB
     session = AuthSession(

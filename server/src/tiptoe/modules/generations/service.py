@@ -6,6 +6,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tiptoe.core.errors import ApiError, ErrorCode
+from tiptoe.modules.auth.service import block_user_deletion
 from tiptoe.modules.entitlements.models import Entitlement
 from tiptoe.modules.generations.models import GenerationJob
 from tiptoe.modules.generations.schemas import GenerationRequest, GenerationStatus
@@ -125,6 +126,7 @@ async def renew_lease(db: AsyncSession, job: GenerationJob, progress: float, now
 async def complete_job(db: AsyncSession, job: GenerationJob, sound: Sound) -> bool:
     """Returns False, and saves nothing, if the job was refunded, reclaimed or deleted meanwhile."""
     await _lock_entitlements(db, Entitlement.user_id == job.user_id)
+    await block_user_deletion(db, job.user_id)
     current_job = await db.scalar(
         select(GenerationJob).where(_is_current_attempt(job)).with_for_update()
     )

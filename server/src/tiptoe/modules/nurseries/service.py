@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tiptoe.core.errors import ApiError, ErrorCode
 from tiptoe.modules.auth.models import AuthSession
-from tiptoe.modules.auth.service import revoke_sessions
+from tiptoe.modules.auth.service import block_user_deletion, revoke_sessions
 from tiptoe.modules.entitlements.models import Entitlement
 from tiptoe.modules.entitlements.service import get_limits
 from tiptoe.modules.hubs.models import Hub
@@ -46,6 +46,7 @@ def build_state(hub: Hub | None, now: datetime) -> NurseryState:
 
 async def lock_owner(db: AsyncSession, owner_id: UUID) -> Entitlement:
     """Serialises changes to the set of an owner's Nurseries and their Hubs."""
+    await block_user_deletion(db, owner_id)
     return await db.get_one(Entitlement, owner_id, with_for_update=True)
 
 
