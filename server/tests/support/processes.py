@@ -60,7 +60,11 @@ class ServerProcess(ChildProcess, RunningServer):
             self._process = await asyncio.create_subprocess_exec(
                 sys.executable, "-m", "tiptoe", env=self._environment, stdout=log, stderr=log
             )
-        await poll_until(self.is_ready, STARTUP_TIMEOUT_SEC)
+        await poll_until(self._has_started, STARTUP_TIMEOUT_SEC)
+
+    async def _has_started(self):
+        assert self._process.returncode is None, self.log_path.read_text()
+        return await self.is_ready()
 
     async def is_ready(self):
         try:
