@@ -8,7 +8,7 @@ WORKER_COUNT = 2
 
 
 async def sweep_generations(context: AppContext) -> None:
-    async with context.database.begin() as db:
+    async with context.database.connect() as db:
         await service.fail_abandoned_jobs(db, context.now())
         await service.delete_finished_jobs(db, context.now())
 

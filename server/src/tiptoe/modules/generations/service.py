@@ -28,13 +28,6 @@ def _is_current_attempt(job: GenerationJob) -> ColumnElement[bool]:
     )
 
 
-async def _lock_entitlements(db: AsyncSession, condition: ColumnElement[bool]) -> None:
-    """Deleting an account locks its Entitlement first. Taking it later than a job deadlocks."""
-    await db.execute(
-        select(Entitlement.user_id).where(condition).order_by(Entitlement.user_id).with_for_update()
-    )
-
-
 async def _debit_credit(db: AsyncSession, user_id: UUID) -> None:
     balance = await db.scalar(
         update(Entitlement)
@@ -66,7 +59,6 @@ async def create_job(
     db: AsyncSession, user_id: UUID, request: GenerationRequest, now: datetime
 ) -> GenerationJob:
     """Debits one credit, unless `request` repeats an earlier one. Needs a transaction."""
-    await _lock_entitlements(db, Entitlement.user_id == user_id)
     job = await db.scalar(
         insert(GenerationJob)
         .values(
@@ -125,7 +117,6 @@ async def renew_lease(db: AsyncSession, job: GenerationJob, progress: float, now
 
 async def complete_job(db: AsyncSession, job: GenerationJob, sound: Sound) -> bool:
     """Returns False, and saves nothing, if the job was refunded, reclaimed or deleted meanwhile."""
-    await _lock_entitlements(db, Entitlement.user_id == job.user_id)
     await block_user_deletion(db, job.user_id)
     current_job = await db.scalar(
         select(GenerationJob).where(_is_current_attempt(job)).with_for_update()
@@ -142,8 +133,6 @@ async def complete_job(db: AsyncSession, job: GenerationJob, sound: Sound) -> bo
 
 async def _fail_jobs(db: AsyncSession, condition: ColumnElement[bool]) -> None:
     """One statement fails and refunds, and a job leaves `pending` once, so it is refunded once."""
-    user_ids = select(GenerationJob.user_id).where(condition, _IS_PENDING)
-    await _lock_entitlements(db, Entitlement.user_id.in_(user_ids))
     failed_jobs = (
         update(GenerationJob)
         .where(condition, _IS_PENDING)

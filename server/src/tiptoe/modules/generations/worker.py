@@ -57,7 +57,7 @@ async def _run_job(context: AppContext, job: GenerationJob) -> None:
         sound = await _create_lullaby(context, job)
     except Exception:
         logger.exception("Generation %s failed", job.id)
-        async with context.database.begin() as db:
+        async with context.database.connect() as db:
             await service.fail_job(db, job)
         return
     async with context.database.begin() as db:
