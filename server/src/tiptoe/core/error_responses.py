@@ -2,6 +2,7 @@
 
 import logging
 
+import asyncpg
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -34,8 +35,9 @@ def describe_validation_error(error: RequestValidationError | ValidationError) -
     return ErrorResponse(code=ErrorCode.INVALID_REQUEST, message=message, details=details)
 
 
-def _get_sqlstate(error: IntegrityError) -> object:
-    return getattr(error.orig, "sqlstate", None)
+def _get_sqlstate(error: Exception) -> object:
+    driver_error = error.orig if isinstance(error, IntegrityError) else error
+    return getattr(driver_error, "sqlstate", None)
 
 
 def describe_error(error: Exception) -> ErrorResponse:
@@ -47,7 +49,7 @@ def describe_error(error: Exception) -> ErrorResponse:
     if isinstance(error, HTTPException):
         code = _CODES_BY_HTTP_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
         return ErrorResponse(code=code, message=error.detail, details={})
-    if isinstance(error, IntegrityError) and _get_sqlstate(error) == _FOREIGN_KEY_VIOLATION:
+    if _get_sqlstate(error) == _FOREIGN_KEY_VIOLATION:
         message = "The account, Nursery or Hub was deleted during the request."
         return ErrorResponse(code=ErrorCode.NOT_FOUND, message=message, details={})
     if isinstance(error, UNAVAILABLE_ERRORS):
@@ -67,6 +69,7 @@ async def _handle_error(_: Request, error: Exception) -> JSONResponse:
 
 
 def register_error_handlers(api: FastAPI) -> None:
-    refusals = (ApiError, RequestValidationError, HTTPException, IntegrityError)
-    for error_type in (*refusals, *UNAVAILABLE_ERRORS, Exception):
+    refusals = (ApiError, RequestValidationError, HTTPException)
+    constraint_errors = (IntegrityError, asyncpg.ForeignKeyViolationError)
+    for error_type in (*refusals, *constraint_errors, *UNAVAILABLE_ERRORS, Exception):
         api.add_exception_handler(error_type, _handle_error)

@@ -1,7 +1,7 @@
 """Runs SQLAlchemy Core statements directly on asyncpg.
 
 A session costs several times the CPU of the query that it runs. That matters only for access
-checks, commands and heartbeats; everything else uses a session.
+checks, rate limits, commands, handshakes and heartbeats; everything else uses a session.
 """
 
 import asyncio

@@ -38,8 +38,7 @@ UncheckedSessionIdDep = Annotated[UUID, Depends(get_unchecked_session_id)]
 
 
 async def get_principal(context: ContextDep, session_id: UncheckedSessionIdDep) -> Principal:
-    async with context.database.connect() as db:
-        principal = await load_principal(db, session_id)
+    principal = await load_principal(context.database.statements, session_id)
     require_kind(principal.kind, {SessionKind.USER, SessionKind.HUB})
     return principal
 

@@ -1,16 +1,23 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy import ColumnElement, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tiptoe.core.prepared import PreparedStatement, StatementPool
 from tiptoe.core.principal import Principal, SessionKind
 from tiptoe.core.text import MAX_NAME_LENGTH, truncate_text
 from tiptoe.modules.auth.models import AuthSession, User
 from tiptoe.modules.auth.tokens import create_unauthenticated_error
 from tiptoe.modules.connections.service import list_socket_ids
 from tiptoe.modules.entitlements.models import Entitlement
+
+_SELECT_PRINCIPAL = PreparedStatement(
+    select(
+        AuthSession.kind, func.coalesce(AuthSession.user_id, AuthSession.hub_id).label("subject_id")
+    ).where(AuthSession.id == bindparam("session_id"))
+)
 
 
 async def get_or_create_user(
@@ -75,15 +82,11 @@ async def get_or_create_extension_session(db: AsyncSession, parent_id: UUID, now
     return session.id
 
 
-async def load_principal(db: AsyncSession, session_id: UUID) -> Principal:
-    subject_id = func.coalesce(AuthSession.user_id, AuthSession.hub_id)
-    result = await db.execute(
-        select(AuthSession.kind, subject_id).where(AuthSession.id == session_id)
-    )
-    row = result.one_or_none()
-    if row is None:
+async def load_principal(statements: StatementPool, session_id: UUID) -> Principal:
+    record = await statements.fetch_one(_SELECT_PRINCIPAL, session_id=session_id)
+    if record is None:
         raise create_unauthenticated_error()
-    return Principal(session_id, *row)
+    return Principal(session_id, SessionKind(record["kind"]), record["subject_id"])
 
 
 async def revoke_sessions(db: AsyncSession, condition: ColumnElement[bool]) -> list[str]:

@@ -31,8 +31,7 @@ HANDSHAKES_PER_SESSION = RateLimit("handshakes-per-session", 60, timedelta(minut
 
 async def _open_hub(context: AppContext, connection: Connection) -> None:
     hub_id = connection.principal.subject_id
-    async with context.database.connect() as db:
-        await attach_socket(db, hub_id, connection.socket_id, context.now())
+    await attach_socket(context.database.statements, hub_id, connection.socket_id, context.now())
     await push_hub_configs(context, Hub.id == hub_id)
     await push_pending_claim(context, hub_id)
 
@@ -62,10 +61,10 @@ async def _open_connection(context: AppContext, socket_id: str, auth: object) ->
         raise create_unauthenticated_error() from None
     session_id = decode_token(token, context.settings.session_secret)
     await enforce_rate_limit(context, HANDSHAKES_PER_SESSION, session_id)
-    async with context.database.connect() as db:
-        principal = await load_principal(db, session_id)
-        require_kind(principal.kind, _OPENERS)
-        evicted_socket_ids = await service.register_socket(db, socket_id, principal)
+    statements = context.database.statements
+    principal = await load_principal(statements, session_id)
+    require_kind(principal.kind, _OPENERS)
+    evicted_socket_ids = await service.register_socket(statements, socket_id, principal)
     connection = context.gateway.connections[socket_id] = Connection(socket_id, principal)
     await context.gateway.disconnect(evicted_socket_ids)
     await _OPENERS[principal.kind](context, connection)
@@ -75,10 +74,10 @@ async def _close_connection(context: AppContext, socket_id: str) -> None:
     connection = context.gateway.connections.pop(socket_id, None)
     if connection is None:
         return
-    async with context.database.connect() as db:
-        await service.unregister_socket(db, socket_id)
-        if connection.principal.kind is SessionKind.HUB:
-            await detach_socket(db, connection.principal.subject_id, socket_id)
+    statements = context.database.statements
+    await service.unregister_socket(statements, socket_id)
+    if connection.principal.kind is SessionKind.HUB:
+        await detach_socket(statements, connection.principal.subject_id, socket_id)
 
 
 def register_connection_handlers(context: AppContext) -> None:

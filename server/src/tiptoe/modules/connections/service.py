@@ -2,9 +2,21 @@ from collections import defaultdict
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, delete, func, insert, literal, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Uuid,
+    any_,
+    bindparam,
+    delete,
+    func,
+    insert,
+    literal,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tiptoe.core.prepared import PreparedStatement, StatementPool
 from tiptoe.core.principal import Principal, SessionKind
 from tiptoe.modules.auth.models import AuthSession
 from tiptoe.modules.connections.models import OpenSocket
@@ -12,28 +24,39 @@ from tiptoe.modules.nurseries.models import Membership
 
 MAX_SOCKETS_PER_SESSION = {SessionKind.USER: 5, SessionKind.HUB: 1}
 
+_INSERT_SOCKET = PreparedStatement(
+    insert(OpenSocket).values(socket_id=bindparam("socket_id"), session_id=bindparam("session_id"))
+)
+_excess_socket_ids = (
+    select(OpenSocket.socket_id)
+    .where(OpenSocket.session_id == bindparam("session_id"))
+    .order_by(OpenSocket.sequence_number.desc())
+    .offset(bindparam("max_count"))
+)
+_DELETE_EXCESS_SOCKETS = PreparedStatement(
+    delete(OpenSocket)
+    .where(OpenSocket.socket_id.in_(_excess_socket_ids))
+    .returning(OpenSocket.socket_id)
+)
+_DELETE_SOCKET = PreparedStatement(
+    delete(OpenSocket).where(OpenSocket.socket_id == bindparam("socket_id"))
+)
 
-async def register_socket(db: AsyncSession, socket_id: str, principal: Principal) -> list[str]:
+
+async def register_socket(
+    statements: StatementPool, socket_id: str, principal: Principal
+) -> list[str]:
     """Returns the ids of the session's oldest sockets beyond its limit, to disconnect."""
-    await db.execute(
-        insert(OpenSocket).values(socket_id=socket_id, session_id=principal.session_id)
+    session_id, max_count = principal.session_id, MAX_SOCKETS_PER_SESSION[principal.kind]
+    await statements.fetch(_INSERT_SOCKET, socket_id=socket_id, session_id=session_id)
+    evicted = await statements.fetch(
+        _DELETE_EXCESS_SOCKETS, session_id=session_id, max_count=max_count
     )
-    excess_socket_ids = (
-        select(OpenSocket.socket_id)
-        .where(OpenSocket.session_id == principal.session_id)
-        .order_by(OpenSocket.sequence_number.desc())
-        .offset(MAX_SOCKETS_PER_SESSION[principal.kind])
-    )
-    evicted_socket_ids = await db.scalars(
-        delete(OpenSocket)
-        .where(OpenSocket.socket_id.in_(excess_socket_ids))
-        .returning(OpenSocket.socket_id)
-    )
-    return list(evicted_socket_ids)
+    return [record["socket_id"] for record in evicted]
 
 
-async def unregister_socket(db: AsyncSession, socket_id: str) -> None:
-    await db.execute(delete(OpenSocket).where(OpenSocket.socket_id == socket_id))
+async def unregister_socket(statements: StatementPool, socket_id: str) -> None:
+    await statements.fetch(_DELETE_SOCKET, socket_id=socket_id)
 
 
 async def list_socket_ids(db: AsyncSession, condition: ColumnElement[bool]) -> list[str]:

@@ -34,6 +34,22 @@ _STORE_HEARTBEATS = PreparedStatement(
     )
 )
 
+_ATTACH_SOCKET = PreparedStatement(
+    update(Hub)
+    .where(Hub.id == bindparam("hub_id"))
+    .values(
+        socket_id=bindparam("new_socket_id"),
+        last_seen_at=bindparam("now"),
+        is_announced_online=True,
+        reported_revision=NO_REVISION,
+    )
+)
+_DETACH_SOCKET = PreparedStatement(
+    update(Hub)
+    .where(Hub.id == bindparam("hub_id"), Hub.socket_id == bindparam("old_socket_id"))
+    .values(socket_id=None)
+)
+
 _HUB = ModelReader(Hub)
 _has_connected_member = (
     select(Membership.user_id)
@@ -68,24 +84,15 @@ def build_hub_status(hub: Hub, now: datetime) -> HubStatus:
     )
 
 
-async def attach_socket(db: AsyncSession, hub_id: UUID, socket_id: str, now: datetime) -> None:
+async def attach_socket(
+    statements: StatementPool, hub_id: UUID, socket_id: str, now: datetime
+) -> None:
     """A reinstalled Hub counts revisions from zero, so each socket starts a new ordering."""
-    await db.execute(
-        update(Hub)
-        .where(Hub.id == hub_id)
-        .values(
-            socket_id=socket_id,
-            last_seen_at=now,
-            is_announced_online=True,
-            reported_revision=NO_REVISION,
-        )
-    )
+    await statements.fetch(_ATTACH_SOCKET, hub_id=hub_id, new_socket_id=socket_id, now=now)
 
 
-async def detach_socket(db: AsyncSession, hub_id: UUID, socket_id: str) -> None:
-    await db.execute(
-        update(Hub).where(Hub.id == hub_id, Hub.socket_id == socket_id).values(socket_id=None)
-    )
+async def detach_socket(statements: StatementPool, hub_id: UUID, socket_id: str) -> None:
+    await statements.fetch(_DETACH_SOCKET, hub_id=hub_id, old_socket_id=socket_id)
 
 
 async def store_heartbeats(

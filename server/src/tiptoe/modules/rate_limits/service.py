@@ -10,6 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from tiptoe.context import AppContext
 from tiptoe.core.errors import ApiError, ErrorCode
+from tiptoe.core.prepared import SKIP_COMMIT_FLUSH, PreparedStatement
 from tiptoe.modules.rate_limits.models import RateLimitCounter
 
 
@@ -37,6 +38,7 @@ COUNT_HIT = (
     )
     .returning(RateLimitCounter.hit_count, RateLimitCounter.expires_at)
 )
+_COUNT_HIT_ALONE = PreparedStatement(COUNT_HIT.returning(SKIP_COMMIT_FLUSH))
 
 
 def build_hit_parameters(limit: RateLimit, subject: object, now: datetime) -> dict[str, object]:
@@ -56,9 +58,7 @@ def create_rate_limit_error(limit: RateLimit, retry_after: timedelta) -> ApiErro
 async def enforce_rate_limit(context: AppContext, limit: RateLimit, subject: object) -> None:
     """Counts a hit that no rollback undoes. Call it before opening a database session."""
     now = context.now()
-    async with context.database.connect() as db:
-        connection = await db.connection()
-        result = await connection.execute(COUNT_HIT, build_hit_parameters(limit, subject, now))
-    hit_count, expires_at = result.one()
-    if hit_count > limit.max_count:
-        raise create_rate_limit_error(limit, expires_at - now)
+    parameters = build_hit_parameters(limit, subject, now)
+    [counter] = await context.database.statements.fetch(_COUNT_HIT_ALONE, **parameters)
+    if counter["hit_count"] > limit.max_count:
+        raise create_rate_limit_error(limit, counter["expires_at"] - now)

@@ -65,8 +65,9 @@ async def get_sound_audio(
 ) -> Response:
     """Supports range and conditional requests. A lullaby needs the `grant` in its `audioUrl`."""
     session_id = verify_grant(grant, sound_id, context.settings.session_secret) if grant else None
+    statements = context.database.statements
+    principal = await load_principal(statements, session_id) if session_id else None
     async with context.database.connect() as db:
-        principal = await load_principal(db, session_id) if session_id else None
         sound = await service.load_audible_sound(db, principal, sound_id)
     if sound.id in SYNTHESIZED_SOUNDS:
         await render_if_missing(context, sound)
