@@ -2,7 +2,12 @@ import type { ComponentType } from 'react'
 
 import type { IdentityProvider } from '@/api/generated/types.gen'
 
-export type PlatformCredential = { idToken: string; displayName: string | null }
+export type PlatformCredential = {
+  idToken: string
+  displayName: string | null
+  /** Apple only. The server needs it to revoke the grant when the account is deleted. */
+  authorizationCode?: string | null
+}
 
 export type PlatformSignInButtonProps = {
   isDark: boolean

@@ -14,6 +14,7 @@ import { createMemoryStorage } from '../../test/fakes/memory-storage'
 import { createEmptyResponse, createErrorResponse, stubApi } from '../../test/stub-api'
 import { setPendingInvite, usePendingInviteStore } from './pending-invite-store'
 import { restoreAppState } from './restore-app-state'
+import { useRevocationStore } from './revocation-store'
 import {
   chooseRemoteRole,
   endSession,
@@ -32,6 +33,8 @@ async function launchApp() {
   stopApp()
   await restoreStore(useSessionStore, createMemoryStorage())
   await restoreStore(useSettingsStore, createMemoryStorage())
+  await restoreStore(useRevocationStore, createMemoryStorage())
+  useRevocationStore.setState(useRevocationStore.getInitialState())
   useSessionStore.setState(useSessionStore.getInitialState())
   useSettingsStore.setState(useSettingsStore.getInitialState())
   const queryClient = createQueryClient()
@@ -189,5 +192,35 @@ describe('endSession', () => {
     endSession()
 
     expect(useSessionStore.getState().session).toBeNull()
+  })
+})
+
+describe('a sign-out while the server is unreachable', () => {
+  beforeEach(async () => {
+    await launchApp()
+    startUserSession(USER_SESSION)
+    stubApi({})
+    endSession()
+    await jest.advanceTimersByTimeAsync(1000)
+  })
+
+  it('is sent at the next launch', async () => {
+    const requests = stubApi({ 'POST /auth/sign-out': createEmptyResponse })
+
+    await launchApp()
+
+    await waitFor(() => expect(requests[0]?.authorization).toBe('Bearer user-token'))
+  })
+
+  it.each([
+    ['ends', createEmptyResponse],
+    ['no longer knows', () => createErrorResponse(401, 'unauthenticated')],
+  ])('is repeated until the server %s the session', async (_, respond) => {
+    const requests = stubApi({ 'POST /auth/sign-out': respond })
+
+    await jest.advanceTimersByTimeAsync(180_000)
+
+    expect(requests).toMatchObject([{ authorization: 'Bearer user-token' }])
+    expect(await services.secureStorage.getItem('revocations')).not.toContain('user-token')
   })
 })

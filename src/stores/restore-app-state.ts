@@ -6,6 +6,7 @@ import { persistQueryCache } from '@/api/query-client'
 import type { Services } from '@/services/services'
 
 import { setPendingInvite, usePendingInviteStore } from './pending-invite-store'
+import { retryRevocations, useRevocationStore } from './revocation-store'
 import { clearSession, type Session, useSessionStore } from './session-store'
 import { useSettingsStore } from './settings-store'
 import { restoreStore } from './store-persistence'
@@ -24,7 +25,7 @@ export function connectHttpClient(apiUrl: string): void {
 
 /**
  * Restores the session, the settings and the last fetched lists, with no network. Resolves to a
- * function that stops storing the lists.
+ * function that stops storing the lists and retrying sign-outs.
  */
 export async function restoreAppState(
   { apiUrl, secureStorage, storage }: Services,
@@ -34,6 +35,7 @@ export async function restoreAppState(
   await Promise.all([
     restoreStore(useSessionStore, secureStorage),
     restoreStore(usePendingInviteStore, secureStorage),
+    restoreStore(useRevocationStore, secureStorage),
     restoreStore(useSettingsStore, storage),
   ])
 
@@ -51,7 +53,10 @@ export async function restoreAppState(
     persistence = persistQueryCache(queryClient, storage, getOwnerId(session))
   })
 
+  const stopRevocations = retryRevocations()
+
   return () => {
+    stopRevocations()
     unsubscribe()
     persistence.stop()
   }

@@ -1,9 +1,10 @@
 import { create } from 'zustand'
 import { persist } from 'zustand/middleware'
 
-import { signInDevice, signOut } from '@/api/generated/sdk.gen'
+import { signInDevice } from '@/api/generated/sdk.gen'
 import type { HubPlatform, HubSession, UserSession } from '@/api/generated/types.gen'
 
+import { revokeToken } from './revocation-store'
 import { createPersistOptions } from './store-persistence'
 
 export type Session =
@@ -46,7 +47,7 @@ export function clearSession(): void {
   useSessionStore.setState({ session: null })
 }
 
-/** Signs out at once, online or not, and asks the server to revoke the token. */
+/** Signs out at once, online or not, and revokes the token as soon as the server is reachable. */
 export function endSession(): void {
   revokeCurrentToken()
   clearSession()
@@ -54,5 +55,5 @@ export function endSession(): void {
 
 function revokeCurrentToken(): void {
   const { session } = useSessionStore.getState()
-  if (session) void signOut({ auth: session.token, retry: 1 })
+  if (session) revokeToken(session.token)
 }

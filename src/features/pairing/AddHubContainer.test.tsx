@@ -11,7 +11,7 @@ import { createErrorResponse, stubApi } from '../../../test/stub-api'
 import { AddHubContainer } from './AddHubContainer'
 import { ReplaceHubContainer } from './ReplaceHubContainer'
 
-jest.mock('expo-router', () => ({ router: { dismissTo: jest.fn() } }))
+jest.mock('expo-router', () => ({ router: { dismissTo: jest.fn(), push: jest.fn() } }))
 
 const CLAIM_ROUTE = 'POST /pair/claim'
 const POLL_ROUTE = 'GET /pair/claims/claim-1'
@@ -97,6 +97,31 @@ describe('Add Hub', () => {
 
     expect(await screen.findByText(ERROR_MESSAGES[errorCode])).toBeOnTheScreen()
     expect(screen.getByLabelText('Nursery name')).toHaveDisplayValue('Nursery A')
+  })
+
+  it('leads to the Store at the free plan’s limit', async () => {
+    stubApi({
+      [CLAIM_ROUTE]: () => createErrorResponse(403, 'nurseryLimitReached', { maxNurseryCount: 1 }),
+    })
+    await submitForm()
+
+    await fireEvent.press(await screen.findByRole('button', { name: 'Get Plus' }))
+
+    expect(router.push).toHaveBeenCalledWith({
+      pathname: '/store',
+      params: { feature: 'extraNursery' },
+    })
+  })
+
+  it('offers no purchase at the paid plan’s limit', async () => {
+    stubApi({
+      [CLAIM_ROUTE]: () => createErrorResponse(403, 'nurseryLimitReached', { maxNurseryCount: 5 }),
+    })
+
+    await submitForm()
+
+    await screen.findByText(ERROR_MESSAGES.nurseryLimitReached)
+    expect(screen.queryByRole('button', { name: 'Get Plus' })).toBeNull()
   })
 
   it('pairs a new Hub to an existing Nursery', async () => {

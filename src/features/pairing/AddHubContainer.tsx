@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react'
 
 import type { NurseryDetails } from '@/api/generated/types.gen'
 import { showToast } from '@/lib/toast'
+import { showPlanLimit } from '@/remote/plan-limit'
 
 import { type AddHubErrors, findMissingInput } from './add-hub-model'
 import { AddHubView } from './AddHubView'
@@ -48,6 +49,7 @@ export function AddHubContainer({ nursery }: { nursery?: NurseryDetails }) {
       onChangeCode={(code) => handleChange({ code })}
       onChangeName={(name) => handleChange({ name })}
       onSubmit={handleSubmit}
+      onOpenStore={() => showPlanLimit('extraNursery', 'owner', claim.reset)}
     />
   )
 }

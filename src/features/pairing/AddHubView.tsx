@@ -25,6 +25,7 @@ type AddHubViewProps = {
   onChangeCode: (code: string) => void
   onChangeName: (name: string) => void
   onSubmit: () => void
+  onOpenStore: () => void
 }
 
 export function AddHubView({
@@ -36,6 +37,7 @@ export function AddHubView({
   onChangeCode,
   onChangeName,
   onSubmit,
+  onOpenStore,
 }: AddHubViewProps) {
   const nameInput = useRef<ComponentRef<typeof TextInput>>(null)
 
@@ -45,7 +47,14 @@ export function AddHubView({
       contentStyle={styles.content}
       footer={
         <>
-          {errors.form ? <Banner icon={CircleAlert} tone="danger" title={errors.form} /> : null}
+          {errors.form ? (
+            <Banner
+              icon={CircleAlert}
+              tone="danger"
+              title={errors.form}
+              action={errors.isLocked ? { label: 'Get Plus', onPress: onOpenStore } : undefined}
+            />
+          ) : null}
           <Button label="Pair Hub" isPending={isPending} onPress={onSubmit} />
         </>
       }

@@ -5,7 +5,15 @@ import type { ClaimStatus } from '@/api/generated/types.gen'
 import { PAIRING_CODE_LENGTH } from './pairing-code'
 
 /** `form` holds an error that belongs to no field. */
-export type AddHubErrors = { code?: string; name?: string; form?: string }
+export type AddHubErrors = {
+  code?: string
+  name?: string
+  form?: string
+  /** Paid access would remove the `form` error. */
+  isLocked?: boolean
+}
+
+const FREE_NURSERY_COUNT = 1
 
 const CODE_MESSAGE = 'Enter the 4 digits shown on the Hub.'
 const NAME_MESSAGE = 'Use a name of 1 to 30 characters.'
@@ -24,6 +32,9 @@ export function getClaimErrors(error: unknown): AddHubErrors {
   if (!(error instanceof ApiError)) return { form: message }
   if (error.code === 'pairingCodeInvalid' || error.code === 'pairingCodeExpired') {
     return { code: message }
+  }
+  if (error.code === 'nurseryLimitReached') {
+    return { form: message, isLocked: error.details.maxNurseryCount === FREE_NURSERY_COUNT }
   }
   if (error.code === 'invalidRequest' && 'body.name' in error.details) return { name: NAME_MESSAGE }
   return { form: message }

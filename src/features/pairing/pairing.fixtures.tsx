@@ -48,6 +48,7 @@ const addHubProps = {
   onChangeCode: noop,
   onChangeName: noop,
   onSubmit: noop,
+  onOpenStore: noop,
 }
 
 export const addHub = defineFixtures(
@@ -58,7 +59,10 @@ export const addHub = defineFixtures(
     pairing: { ...addHubProps, isPending: true },
     wrongCode: { ...addHubProps, errors: { code: ERROR_MESSAGES.pairingCodeInvalid } },
     declined: { ...addHubProps, errors: getClaimStatusErrors('declined') },
-    locked: { ...addHubProps, errors: { form: ERROR_MESSAGES.nurseryLimitReached } },
+    locked: {
+      ...addHubProps,
+      errors: { form: ERROR_MESSAGES.nurseryLimitReached, isLocked: true },
+    },
     offline: { ...addHubProps, errors: { form: OFFLINE_MESSAGE } },
     existingNursery: { ...addHubProps, name: LONGEST_NAME, isExistingNursery: true },
   },

@@ -47,6 +47,30 @@ it('creates a routine from the chosen fields and the Hub’s volume', async () =
   expect(getRequests()).toMatchObject([{ body }])
 })
 
+it('saves a schedule with its time and days', async () => {
+  const getRequests = stubServer({ [`PUT ${PATH}/${ROUTINE.id}`]: () => Response.json(ROUTINE) })
+  await renderInNursery(<RoutineForm routine={ROUTINE} />)
+  await fireEvent(screen.getByLabelText('Start on a schedule'), 'valueChange', true)
+  await fireEvent.changeText(screen.getByLabelText('Start time'), '20:15')
+  await fireEvent.press(screen.getByRole('checkbox', { name: 'Sunday' }))
+
+  await press('button', 'Save routine')
+
+  await waitForClose()
+  const schedule = { time: '20:15', weekdays: [1, 2, 3, 4, 5, 6] }
+  expect(getRequests()).toMatchObject([{ body: { schedule } }])
+})
+
+it('keeps the last day of a schedule', async () => {
+  stubServer()
+  const routine = { ...ROUTINE, schedule: { time: '19:30', weekdays: [1] } }
+  await renderInNursery(<RoutineForm routine={routine} />)
+
+  await fireEvent.press(screen.getByRole('checkbox', { name: 'Monday' }))
+
+  expect(screen.getByRole('checkbox', { name: 'Monday' })).toBeChecked()
+})
+
 it('updates an existing routine', async () => {
   const route = `PUT ${PATH}/${ROUTINE.id}`
   const getRequests = stubServer({ [route]: () => Response.json(ROUTINE) })
@@ -78,6 +102,22 @@ it('keeps the typed name when the save fails', async () => {
 
   expect(await screen.findByText(/Delete one to make room/)).toBeOnTheScreen()
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Nap')
+})
+
+it('repeats the id of a new routine whose save got no response', async () => {
+  const saveRoutine = jest.fn().mockRejectedValue(new TypeError('Network request failed'))
+  const getRequests = stubServer({ [`POST ${PATH}`]: saveRoutine })
+  await renderInNursery(<RoutineForm routine={undefined} />)
+  await typeName('Nap')
+  await press('button', 'Save routine')
+  await screen.findByText('Routine not saved')
+  saveRoutine.mockResolvedValue(Response.json(ROUTINE))
+
+  await press('button', 'Save routine')
+
+  await waitForClose()
+  const ids = getRequests().map(({ body }) => (body as { id: string }).id)
+  expect([...new Set(ids)]).toEqual([expect.any(String)])
 })
 
 it('opens the Store from a padlock and keeps the timer', async () => {

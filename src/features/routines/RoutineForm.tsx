@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query'
+import { randomUUID } from 'expo-crypto'
 import { useState } from 'react'
 import { Keyboard } from 'react-native'
 import { shallow } from 'zustand/shallow'
@@ -35,6 +36,8 @@ export function RoutineForm({ routine }: { routine: RoutineDetails | undefined }
   )
   const [initialDraft] = useState<RoutineFields>(routine ?? createDraft(nursery, hubVolume))
   const [draft, setDraft] = useState(initialDraft)
+  // Saving again after a lost response repeats the id, so it makes no second routine.
+  const [newRoutineId] = useState(() => randomUUID())
   const [errors, setErrors] = useState<RoutineErrors>({})
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const { bundled, catalog, generated, query: soundsQuery } = useSounds()
@@ -47,10 +50,10 @@ export function RoutineForm({ routine }: { routine: RoutineDetails | undefined }
 
   const save = useMutation({
     async mutationFn(body: RoutineFields) {
-      const options = { body, throwOnError: true } as const
+      const options = { body, retry: 1, throwOnError: true } as const
       const { data } = await (routine
         ? updateRoutine({ ...options, path: { nurseryId, routineId: routine.id } })
-        : createRoutine({ ...options, path: { nurseryId } }))
+        : createRoutine({ ...options, body: { ...body, id: newRoutineId }, path: { nurseryId } }))
       return data
     },
     onSuccess: (saved) => changeRoutineList((routines) => upsertRoutine(routines, saved)),

@@ -19,13 +19,17 @@ function createSignInOn(platform: 'ios' | 'android', googleClientId?: string) {
 
 afterEach(() => jest.restoreAllMocks())
 
-it('gives Apple the nonce and returns its token and the given name', async () => {
-  const response = { identityToken: 'token', fullName: { givenName: 'Parent' } }
+it('gives Apple the nonce and returns its token, its code and the given name', async () => {
+  const response = {
+    identityToken: 'token',
+    authorizationCode: 'code',
+    fullName: { givenName: 'Parent' },
+  }
   jest.mocked(signInAsync).mockResolvedValue(response as AppleAuthenticationCredential)
 
   const credential = await createSignInOn('ios')?.requestCredential('nonce-1')
 
-  expect(credential).toEqual({ idToken: 'token', displayName: 'Parent' })
+  expect(credential).toEqual({ idToken: 'token', authorizationCode: 'code', displayName: 'Parent' })
   expect(signInAsync).toHaveBeenCalledWith(expect.objectContaining({ nonce: 'nonce-1' }))
 })
 

@@ -26,12 +26,12 @@ export function createPlatformSignIn(googleClientId: string | undefined): Platfo
 
 async function requestAppleCredential(nonce: string): Promise<PlatformCredential | null> {
   try {
-    const { identityToken, fullName } = await signInAsync({
+    const { identityToken, authorizationCode, fullName } = await signInAsync({
       nonce,
       requestedScopes: [AppleAuthenticationScope.EMAIL, AppleAuthenticationScope.FULL_NAME],
     })
     // `signInAsync` rejects when the token is missing.
-    return { idToken: identityToken!, displayName: fullName?.givenName ?? null }
+    return { idToken: identityToken!, authorizationCode, displayName: fullName?.givenName ?? null }
   } catch (error) {
     if ((error as { code?: string }).code === 'ERR_REQUEST_CANCELED') return null
     throw error
