@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import { createClient } from '@/api/generated/client'
 import { sendCommand, unpairHub } from '@/api/generated/sdk.gen'
-import type { CommandAction, PlanLimits } from '@/api/generated/types.gen'
+import type { CommandAction, HubConfig, PlanLimits } from '@/api/generated/types.gen'
 import { configureHttpClient } from '@/api/http-client'
 import { openSocket } from '@/api/socket'
 import type { HubDependencies } from '@/hub/hub-dependencies'
@@ -148,6 +148,13 @@ export async function startTestHub(
         body: { id, action },
         throwOnError: false,
       })
+    },
+
+    /** Resolves once the Hub has received the new configuration. */
+    async configure(changes: Partial<HubConfig>) {
+      const previous = hub.getState().config
+      server.updateConfig(changes)
+      await waitUntil(() => hub.getState().config !== previous)
     },
 
     async setNetwork(connection: 'online' | 'offline') {

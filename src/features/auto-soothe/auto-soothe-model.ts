@@ -37,9 +37,17 @@ const NEEDS_CRY_ALERTS: StatusRowProps = {
   tone: 'warning',
 }
 
+const HUB_OFFLINE: StatusRowProps = {
+  title: 'The Hub is offline',
+  message:
+    'If it’s still running it can soothe, but it can’t alert you. Check its power and Wi-Fi.',
+  tone: 'warning',
+}
+
 /** What to say about a Nursery whose auto-soothe is on. */
 export function describeAutoSoothe(nursery: NurseryDetails, status: NurseryStatus): StatusRowProps {
   if (!nursery.cryAlertsEnabled) return NEEDS_CRY_ALERTS
+  if (status.reachability === 'hubOffline') return HUB_OFFLINE
   const isListening = status.reachability === 'online' && status.hub?.cryDetection === 'listening'
   return isListening ? TEXTS[status.hub?.autoSoothe ?? 'off'] : describeCryDetection(status)
 }

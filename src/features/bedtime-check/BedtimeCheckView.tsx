@@ -99,7 +99,7 @@ function LineRow({ line, onFix }: { line: CheckLine; onFix: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
+  summary: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, paddingTop: spacing.sm },
   artwork: { borderRadius: radius.full, height: 72, width: 72 },
   summaryText: { flex: 1, gap: 2 },
   mark: { alignItems: 'center', width: 20 },

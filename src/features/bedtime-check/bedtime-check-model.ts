@@ -1,4 +1,4 @@
-import { ApiError } from '@/api/api-error'
+import { ApiError, getErrorCode } from '@/api/api-error'
 import { getErrorMessage } from '@/api/error-messages'
 import type { BedtimeReport, MicrophoneResult, SoundAvailability } from '@/api/generated/types.gen'
 import { AUDIO_OUTPUTS } from '@/components/common/audio-outputs'
@@ -22,6 +22,7 @@ export type CheckInput = {
 const createPass = (detail: string): CheckResult => ({ status: 'passed', detail })
 const createFailure = (detail: string): CheckResult => ({ status: 'failed', detail })
 const createSkip = (detail: string): CheckResult => ({ status: 'skipped', detail })
+const NOT_CHECKED = createSkip('Not checked')
 const PENDING: CheckResult = { status: 'pending', detail: 'Checking…' }
 
 const MICROPHONE_RESULTS: Record<MicrophoneResult, CheckResult> = {
@@ -37,15 +38,19 @@ const MICROPHONE_RESULTS: Record<MicrophoneResult, CheckResult> = {
   busy: createSkip('Not tested while a sound or the monitor is on'),
 }
 
+function isPhoneOffline(error: unknown): boolean {
+  return error instanceof ApiError && error.kind !== 'refusal'
+}
+
 function checkConnection({ report, error }: CheckInput): CheckResult {
   if (report) return createPass('The Hub answered')
   if (!error) return PENDING
-  if (!(error instanceof ApiError) || error.kind !== 'refusal') {
+  if (isPhoneOffline(error)) {
     return createFailure('This phone can’t connect. Check its Wi-Fi or mobile data.')
   }
-  if (error.code === 'hubNotPaired')
+  if (getErrorCode(error) === 'hubNotPaired')
     return createFailure('No Hub is paired. Pair one from the Player.')
-  if (error.code !== 'hubUnreachable') return createFailure(getErrorMessage(error))
+  if (getErrorCode(error) !== 'hubUnreachable') return createFailure(getErrorMessage(error))
   return createFailure(
     'The Hub didn’t answer. Check its power and Wi-Fi, and that Tiptoe is open on it.',
   )
@@ -79,8 +84,9 @@ function checkSound({ soundTitle, soundAvailability }: BedtimeReport): CheckResu
   return results[soundAvailability]
 }
 
-function checkAlerts({ cryAlertsEnabled, reach }: CheckInput): CheckResult {
+function checkAlerts({ cryAlertsEnabled, error, reach }: CheckInput): CheckResult {
   if (!cryAlertsEnabled) return createSkip('Not needed: cry alerts are off')
+  if (isPhoneOffline(error)) return NOT_CHECKED
   if (reach === 'checking') return PENDING
   const { title, advice, fixLabel } = ALERT_REACH_TEXTS[reach]
   return reach === 'reachable'
@@ -91,7 +97,7 @@ function checkAlerts({ cryAlertsEnabled, reach }: CheckInput): CheckResult {
 export function listCheckLines(input: CheckInput): CheckLine[] {
   const { report, error } = input
   const checkHub = (check: (report: BedtimeReport) => CheckResult) =>
-    report ? check(report) : error ? createSkip('Not checked') : PENDING
+    report ? check(report) : error ? NOT_CHECKED : PENDING
 
   return [
     { title: 'Connection', ...checkConnection(input) },

@@ -160,6 +160,14 @@ describe('talking', () => {
     expect(getViewerPeer().other?.isIncomingAudioMuted).toBe(false)
   })
 
+  it('holds the voice to the volume limit', async () => {
+    await room.hub.configure({ volumeLimit: 0.4 })
+
+    await viewer.confirmTalking(true)
+
+    expect(getViewerPeer().other?.incomingVolume).toBe(0.4)
+  })
+
   it('closes the microphone and restores playback on release', async () => {
     await viewer.confirmListening(true)
     await viewer.confirmTalking(true)

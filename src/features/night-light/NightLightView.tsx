@@ -1,7 +1,7 @@
 import Lamp from 'lucide-react-native/icons/lamp'
 import Sun from 'lucide-react-native/icons/sun'
 import Timer from 'lucide-react-native/icons/timer'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import type { SetNightLightAction } from '@/api/generated/types.gen'
 import { ReachabilityNotice } from '@/components/common/reachability-notice'
@@ -13,45 +13,48 @@ import { VolumeSlider } from '@/components/ui/volume-slider'
 import { MIN_LIGHT_BRIGHTNESS } from '@/playback/night-light'
 import { INITIAL_PLAYBACK } from '@/playback/playback-state'
 import type { NurseryControl } from '@/remote/use-nursery-control'
-import { nightLightColor, radius, spacing, themes } from '@/theme/tokens'
+import { nightLightColor, spacing } from '@/theme/tokens'
 
-import { Glow } from './Glow'
+import { RoomPreview } from './RoomPreview'
 import { describeNightLight, getGlowOpacity } from './night-light-model'
-
-const UNLIT_OPACITY = 0.1
 
 type LightChange = Omit<SetNightLightAction, 'type'>
 
-export function NightLightView({ status, pendingActions, onCommand }: NurseryControl) {
-  const isOn = status.playback?.isLightOn ?? false
-  const brightness = status.playback?.lightBrightness ?? INITIAL_PLAYBACK.lightBrightness
+export function NightLightView(props: NurseryControl) {
+  const { playback, reachability } = props.status
+  const brightness = playback?.lightBrightness ?? INITIAL_PLAYBACK.lightBrightness
+  const isLit = reachability === 'online' && playback?.isLightOn
+
+  return (
+    <Screen hasHeader contentStyle={styles.content}>
+      <ReachabilityNotice
+        reachability={reachability}
+        offlineMessage="You can change the light once it’s connected again."
+      />
+      <RoomPreview glowOpacity={isLit ? getGlowOpacity(brightness) : 0} />
+      {playback && <LightControls {...props} brightness={brightness} />}
+      <Text variant="secondary" style={styles.note}>
+        The Hub’s screen glows while Tiptoe is open on it. A routine can turn it on too.
+      </Text>
+    </Screen>
+  )
+}
+
+function LightControls(props: NurseryControl & { brightness: number }) {
+  const { status, pendingActions, brightness, onCommand } = props
   const isDisabled = status.reachability !== 'online'
   const changeLight = (change: LightChange) => onCommand({ type: 'setNightLight', ...change })
   const isPending = (field: keyof LightChange) =>
     pendingActions.some((action) => action.type === 'setNightLight' && field in action)
 
   return (
-    <Screen hasHeader contentStyle={styles.content}>
-      <ReachabilityNotice
-        reachability={status.reachability}
-        offlineMessage="You can change the light once it’s connected again."
-      />
-      <View aria-hidden style={styles.preview}>
-        <View
-          style={[
-            StyleSheet.absoluteFill,
-            { opacity: isOn && !isDisabled ? getGlowOpacity(brightness) : UNLIT_OPACITY },
-          ]}
-        >
-          <Glow />
-        </View>
-      </View>
+    <>
       <ListSection>
         <SwitchRow
           icon={Lamp}
           title="Night light"
           subtitle={describeNightLight(status)}
-          value={isOn}
+          value={status.playback?.isLightOn ?? false}
           isDisabled={isDisabled}
           isPending={isPending('isOn')}
           onChange={(value) => changeLight({ isOn: value })}
@@ -76,21 +79,11 @@ export function NightLightView({ status, pendingActions, onCommand }: NurseryCon
         isPending={isPending('brightness')}
         onChange={(value) => changeLight({ brightness: value })}
       />
-      <Text variant="secondary" style={styles.note}>
-        The Hub’s screen glows while Tiptoe is open on it. A routine can turn it on too.
-      </Text>
-    </Screen>
+    </>
   )
 }
 
 const styles = StyleSheet.create({
   content: { gap: spacing.row },
-  preview: {
-    backgroundColor: themes.hub.colors.background,
-    borderRadius: radius.artwork,
-    flex: 1,
-    minHeight: 140,
-    overflow: 'hidden',
-  },
   note: { paddingHorizontal: spacing.xs },
 })

@@ -10,9 +10,8 @@ export function getGlowOpacity(brightness: number): number {
 }
 
 export function describeNightLight({ reachability, playback, endsAtMs }: NurseryStatus): string {
-  if (!playback) return 'Status unknown'
-  if (reachability !== 'online') return playback.isLightOn ? 'Last seen on' : 'Last seen off'
-  if (!playback.isLightOn) return 'Off'
+  if (reachability !== 'online') return playback?.isLightOn ? 'Last seen on' : 'Last seen off'
+  if (!playback?.isLightOn) return 'Off'
   if (!isLightFollowingTimer(playback)) return 'On'
   return endsAtMs === null
     ? 'On until the sound stops'

@@ -108,6 +108,15 @@ export const routineEditor = defineFixtures(
   {
     blank,
     saved,
+    scheduled: {
+      ...saved,
+      nursery: { ...saved.nursery, volumeLimit: 0.6 },
+      draft: {
+        ...BEDTIME,
+        lightBrightness: 0.4,
+        schedule: { time: '19:30', weekdays: [1, 2, 3, 4, 5] },
+      },
+    },
     lapsedPlan: { ...saved, nursery: SAMPLE_NURSERY, pendingRequest: 'save' },
     missingName: { ...blank, errors: { name: NAME_MESSAGE } },
     failedSave: {

@@ -15,7 +15,8 @@ type NextStartViewProps = { start: StartSummary; onPress: () => void }
 /** Lies in the bottom corner of the Player's artwork. */
 export function NextStartView({ start, onPress }: NextStartViewProps) {
   const title = `Next: ${start.routineName}`
-  const detail = start.blockedText ?? start.timeText + (start.phoneTimeText ? ', Hub time' : '')
+  const timeText = start.timeText + (start.phoneTimeText ? ', Hub time' : '')
+  const detail = start.blockedText ? `${timeText}\n${start.blockedText}` : timeText
   return (
     <Pressable label={`${title}, ${detail}`} onPress={onPress} style={styles.chip}>
       <CalendarClock color={overlayColors.highlight} size={18} />
@@ -23,7 +24,7 @@ export function NextStartView({ start, onPress }: NextStartViewProps) {
         <Text variant="pill" numberOfLines={1} style={styles.text}>
           {title}
         </Text>
-        <Text variant="pill" numberOfLines={2} style={[styles.text, styles.detail]}>
+        <Text variant="pill" numberOfLines={3} style={[styles.text, styles.detail]}>
           {detail}
         </Text>
       </View>
