@@ -22,6 +22,9 @@ class DrainingServer(uvicorn.Server):
     async def shutdown(self, sockets: list[socket.socket] | None = None) -> None:
         for listener in self.servers:
             listener.close()
+        # A proxy would otherwise go on sending commands over its open connections.
+        for connection in list(self.server_state.connections):
+            connection.retire(within=0)
         await self._context.gateway.wait_for_acks(self._context.settings.command_timeout_sec)
         await super().shutdown(sockets)
 
