@@ -24,12 +24,13 @@ import { createTabStorage } from './stand-ins/tab-storage'
 import { previewWebRtc } from './stand-ins/web-rtc'
 
 export function createPreviewServices(): Services {
+  // End-to-end tests set the key to point one exported preview at their own server.
+  const apiUrl =
+    localStorage.getItem('tiptoe.apiUrl') ??
+    process.env.EXPO_PUBLIC_API_URL ??
+    'http://localhost:8000'
   return {
-    // End-to-end tests set the key to point one exported preview at their own server.
-    apiUrl:
-      localStorage.getItem('tiptoe.apiUrl') ??
-      process.env.EXPO_PUBLIC_API_URL ??
-      'http://localhost:8000',
+    apiUrl,
     deviceKind: 'phone',
     dialogs,
     shareText,
@@ -48,7 +49,7 @@ export function createPreviewServices(): Services {
     screenBrightness: previewScreenBrightness,
     TimePicker: PreviewTimePicker,
     billing: createPreviewBilling(),
-    legalUrls: { terms: 'https://example.com/terms', privacy: 'https://example.com/privacy' },
+    legalUrls: { terms: `${apiUrl}/terms`, privacy: `${apiUrl}/privacy` },
     platformSignIn: createFakePlatformSignIn(),
     capturePermissions: previewCapturePermissions,
     microphone: previewMicrophone,

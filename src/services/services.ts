@@ -25,7 +25,7 @@ import type { VideoViewProps, WebRtc } from './web-rtc'
 export type DeviceKind = 'phone' | 'tablet'
 
 /** Addresses of the operator's terms of use and privacy policy. */
-export type LegalUrls = { terms: string | undefined; privacy: string | undefined }
+export type LegalUrls = { terms: string; privacy: string }
 
 /** Everything the app needs from the device. An entry point hands in the implementations. */
 export type Services = {

@@ -27,21 +27,19 @@ export function StoreFooter({ monthlyPrice, legalUrls, onOpenUrl }: StoreFooterP
         No ads, ever.
       </Text>
       <View style={styles.links}>
-        {links.map(({ label, url }) =>
-          url ? (
-            <Pressable
-              key={label}
-              role="link"
-              label={label}
-              onPress={() => onOpenUrl(url)}
-              style={styles.link}
-            >
-              <Text variant="secondary" style={styles.linkText}>
-                {label}
-              </Text>
-            </Pressable>
-          ) : null,
-        )}
+        {links.map(({ label, url }) => (
+          <Pressable
+            key={label}
+            role="link"
+            label={label}
+            onPress={() => onOpenUrl(url)}
+            style={styles.link}
+          >
+            <Text variant="secondary" style={styles.linkText}>
+              {label}
+            </Text>
+          </Pressable>
+        ))}
       </View>
     </View>
   )

@@ -26,12 +26,19 @@ import { TabNavigator } from './tab-navigator'
 import { VideoView } from './VideoView'
 import { webRtc } from './web-rtc'
 
+function getApiUrl(): string {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL
+  if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL must be set to the server's base URL.")
+  return apiUrl
+}
+
 export function createNativeServices(): Services {
+  const apiUrl = getApiUrl()
   const audioSession = createAudioSession()
   return {
     // First, so that a failure in any other service is reported.
     reportError: startCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
-    apiUrl: process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:8000',
+    apiUrl,
     deviceKind: deviceType === DeviceType.TABLET ? 'tablet' : 'phone',
     dialogs,
     shareText,
@@ -50,8 +57,8 @@ export function createNativeServices(): Services {
     TimePicker: SystemTimePicker,
     billing: createBilling(),
     legalUrls: {
-      terms: process.env.EXPO_PUBLIC_TERMS_URL,
-      privacy: process.env.EXPO_PUBLIC_PRIVACY_URL,
+      terms: process.env.EXPO_PUBLIC_TERMS_URL || `${apiUrl}/terms`,
+      privacy: process.env.EXPO_PUBLIC_PRIVACY_URL || `${apiUrl}/privacy`,
     },
     platformSignIn: createPlatformSignIn(process.env.EXPO_PUBLIC_GOOGLE_CLIENT_ID),
     capturePermissions,
