@@ -10,6 +10,8 @@ import { DEFAULT_VOLUME, getButton, getVisibleText, openTab, waitForVolume } fro
 const SYNTHESIS_TIMEOUT_MS = 120_000
 /** The preview's file cache hands out blob addresses. */
 const CACHED_SOURCE = /^blob:\S+$/
+/** A lullaby that started as a stream stays one until its end. */
+const LULLABY_SOURCE = /^blob:|\/audio\?grant=/
 
 test.describe.configure({ timeout: 2 * SYNTHESIS_TIMEOUT_MS })
 
@@ -56,7 +58,7 @@ test('a generated lullaby plays on the Hub under its title', async ({
 
   await getButton(remote.page, 'Play on the Hub').click({ timeout: SYNTHESIS_TIMEOUT_MS })
 
-  await expect.poll(() => getAudibleSources(hub.page)).toMatch(CACHED_SOURCE)
+  await expect.poll(() => getAudibleSources(hub.page)).toMatch(LULLABY_SOURCE)
   const tile = remote.page.getByRole('button', { name: /, Playing$/ })
   const [title = ''] = (await tile.innerText()).split('\n')
   await expect(getVisibleText(hub.page, title)).toBeVisible()

@@ -26,11 +26,11 @@ export function createCommandHandler({
   hubSocket,
   soundLibrary,
 }: CommandHandlerOptions): (command: CommandEvent) => Promise<CommandAnswer> {
-  function applyAction(action: CommandAction): CommandOutcome['errorCode'] {
+  function applyAction({ action, userId }: CommandEvent): CommandOutcome['errorCode'] {
     if (action.type === 'play' && action.soundId && !soundLibrary.findSource(action.soundId)) {
       return 'soundNotFound'
     }
-    return engine.dispatch(action, 'remote')
+    return engine.dispatch(action.type === 'next' ? { ...action, userId } : action, 'remote')
   }
 
   function findRequestedSoundId(action: CommandAction) {
@@ -39,14 +39,15 @@ export function createCommandHandler({
     return resolveRoutine(action, store.getState().config ?? EMPTY_ROUTINE_CONFIG)?.soundId
   }
 
-  function applyOnce({ id, action }: CommandEvent, timeLeftMs: number) {
+  function applyOnce(command: CommandEvent, timeLeftMs: number) {
+    const { id } = command
     const { commandOutcomes, config } = store.getState()
     if (config === null) return 'hubNotPaired'
     const firstOutcome = commandOutcomes.find((outcome) => outcome.id === id)
     if (firstOutcome) return firstOutcome.errorCode
     if (timeLeftMs <= 0) return 'commandExpired'
 
-    const errorCode = applyAction(action)
+    const errorCode = applyAction(command)
     store.setState({
       commandOutcomes: [...commandOutcomes, { id, errorCode }].slice(-MAX_OUTCOME_COUNT),
     })

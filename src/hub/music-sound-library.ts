@@ -33,8 +33,8 @@ export function addMusicToLibrary(
         createPlayer: () => music.createPlayer(reference.kind, reference.itemId),
       }
     },
-    getNextSoundId(soundId) {
-      if (!parseMusicSoundId(soundId)) return baseLibrary.getNextSoundId(soundId)
+    getNextSoundId(soundId, userId) {
+      if (!parseMusicSoundId(soundId)) return baseLibrary.getNextSoundId(soundId, userId)
       const items = getTabItems(soundId) ?? []
       const itemIndex = items.findIndex((item) => item.soundId === soundId)
       return items[(itemIndex + 1) % items.length]?.soundId ?? soundId

@@ -33,6 +33,7 @@ export function openSoundPlayer(
     play: () => callPlayer(() => player?.play()),
     pause: () => callPlayer(() => player?.pause()),
     setVolume: (volume) => callPlayer(() => player?.setVolume(volume)),
+    getRemainingMs: () => player?.getRemainingMs?.(),
     release: () => callPlayer(() => player?.release()),
     subscribe(listener) {
       statusListener = listener

@@ -18,7 +18,8 @@ import { createAudioMixer } from './audio-mixer'
 import { createAudioSupervisor } from './audio-supervisor'
 import type { HubDependencies } from './hub-dependencies'
 import { openSoundPlayer } from './open-sound-player'
-import type { LibrarySource } from './sound-library'
+import { isRunAbandoned, recordActivity } from './run-activity'
+import { createStreamHandover } from './stream-handover'
 
 const RAMP_TICK_MS = 50
 const RECOVERY_TICK_MS = 250
@@ -49,12 +50,13 @@ export function startPlaybackEngine(
 ): PlaybackEngine {
   const { audioSession, clock, soundLibrary } = dependencies
   const getPlayback = () => store.getState().playback
-  let loadedSourceType: LibrarySource['type'] | undefined
+  const handover = createStreamHandover(dependencies)
   const mixer = createAudioMixer({
     initialSoundId: getPlayback().soundId,
     createPlayer(soundId) {
-      loadedSourceType = soundLibrary.findSource(soundId)?.type
-      return openSoundPlayer(soundId, dependencies)
+      const player = openSoundPlayer(soundId, dependencies)
+      handover.trackPlayer(soundId, player)
+      return player
     },
     onStatus: tick,
   })
@@ -103,9 +105,24 @@ export function startPlaybackEngine(
     audioSession.setNowPlaying(nowPlaying)
   }
 
+  function replacePlayer() {
+    mixer.reloadSound()
+    supervisor.reset()
+  }
+
+  function adoptDownloadedFile() {
+    const soundId = handover.takeRecoveredSoundId(getPlayback())
+    if (soundId) applyAction({ type: 'soundRecovered', soundId })
+    const status = mixer.getChannel().getStatus()
+    if (handover.isFileDue(getPlayback(), status, supervisor.getHealth())) replacePlayer()
+  }
+
   function superviseAudio() {
+    // The old player is crossfaded out, so nothing is heard if it was in fact still playing.
+    if (mixer.getChannel().isUnresponsive()) replacePlayer()
     const health = supervisor.getHealth()
     if (health === 'failed' && getPlayback().soundId !== DEFAULT_SOUND_ID) {
+      handover.recordFailure(mixer.getChannel().getStatus())
       soundLibrary.reportFailure(getPlayback().soundId)
       applyAction({ type: 'soundFailed' })
     } else if (health !== 'starting') {
@@ -132,10 +149,19 @@ export function startPlaybackEngine(
     if (isDisposed) return
     // An unpaired Hub shows no Resume button, so its pause is final.
     const isPauseFinal = store.getState().config === null && getPlayback().status === 'paused'
-    applyAction({ type: isPauseFinal ? 'stop' : 'tick' })
+    const isAbandoned = isRunAbandoned(store.getState(), clock.getNow())
+    const shouldStop = isPauseFinal || (isAbandoned && supervisor.getHealth() !== 'playing')
+    applyAction({ type: shouldStop ? 'stop' : 'tick' })
+    recordActivity(store, clock.getNow())
+    adoptDownloadedFile()
     updateNowPlaying()
     if (isPlaybackActive(getPlayback())) superviseAudio()
-    mixer.render({ playback: getPlayback(), duckingGain, nowMs: clock.getNow() })
+    mixer.render({
+      playback: getPlayback(),
+      duckingGain,
+      nowMs: clock.getNow(),
+      monotonicMs: clock.getMonotonicMs(),
+    })
     if (isSettled()) settleCallbacks.splice(0).forEach((callback) => callback())
 
     cancelTick?.()
@@ -150,14 +176,7 @@ export function startPlaybackEngine(
 
   function handleLibraryChange() {
     const { soundId, status } = getPlayback()
-    const source = soundLibrary.findSource(soundId)
-    if (source === null && status === 'idle') {
-      applyAction({ type: 'soundFailed' })
-    } else if (source?.type === 'file' && loadedSourceType === 'stream') {
-      // A stream would stall at a later repetition if the network went down.
-      mixer.reloadSound()
-      supervisor.reset()
-    }
+    if (status === 'idle' && !soundLibrary.findSource(soundId)) applyAction({ type: 'soundFailed' })
     tick()
   }
 

@@ -223,7 +223,26 @@ it.each([
 ])('moves Next from %s to %s within the same tab', async (soundId, expectedSoundId) => {
   await hub.play(soundId)
 
-  hub.runtime.dispatch({ type: 'next' })
+  await hub.sendCommand({ type: 'next' })
 
   expect(hub.getPlayback().soundId).toBe(expectedSoundId)
+})
+
+describe('Next from another member’s lullaby', () => {
+  const privateLullabies = ['private-1', 'private-2'].map((id) => ({
+    ...createSampleLullaby(id, 'Private'),
+    ownerId: 'user-2',
+  }))
+
+  it.each([
+    ['the sender’s first lullaby', SAMPLE_LULLABIES, 'lullaby-1'],
+    ['a bundled lullaby when the sender has none', [], 'brahms-lullaby'],
+  ])('moves to %s', async (_, ownLullabies, expectedSoundId) => {
+    await publishSounds([...privateLullabies, ...ownLullabies])
+    await hub.play('private-1')
+
+    await hub.sendCommand({ type: 'next' })
+
+    expect(hub.getPlayback().soundId).toBe(expectedSoundId)
+  })
 })

@@ -5,6 +5,8 @@ import { bundledSoundLibrary, getFollowingSoundId, type SoundLibrary } from './s
 import { createSoundSync } from './sound-sync'
 
 const MAX_CACHE_SIZE_BYTES = 200_000_000
+/** Follows another member's lullaby for someone who has none of their own. */
+const FALLBACK_LULLABY_ID = 'brahms-lullaby'
 
 /** The bundled sounds plus the server's. `syncSounds` must be among the runtime's extensions. */
 export async function loadServerSoundLibrary(
@@ -22,15 +24,17 @@ export async function loadServerSoundLibrary(
       const fileUri = cache.findUri(soundId)
       if (fileUri) return { type: 'file', soundId, uri: fileUri }
       const sound = index.findSound(soundId)
-      if (sound) return { type: 'stream', soundId, uri: dependencies.apiUrl + sound.audioUrl }
-      return bundledSoundLibrary.findSource(soundId)
+      if (!sound) return bundledSoundLibrary.findSource(soundId)
+      const uri = dependencies.apiUrl + sound.audioUrl
+      return { type: 'stream', soundId, uri, isLullaby: sound.category === 'lullaby' }
     },
-    getNextSoundId(soundId) {
+    getNextSoundId(soundId, userId) {
       const sound = index.findSound(soundId)
       if (!sound) return bundledSoundLibrary.getNextSoundId(soundId)
-      // A tab is the catalog, which has no owner, or one member's lullabies.
-      const tabSounds = index.getSounds()?.filter(({ ownerId }) => ownerId === sound.ownerId)
-      return getFollowingSoundId(tabSounds ?? [], soundId)
+      // A tab is the catalog, which has no owner, or the sender's own lullabies.
+      const tabOwnerId = sound.ownerId === null ? null : userId
+      const tabSounds = index.getSounds()?.filter(({ ownerId }) => ownerId === tabOwnerId)
+      return tabSounds?.length ? getFollowingSoundId(tabSounds, soundId) : FALLBACK_LULLABY_ID
     },
     getTitle: (soundId) => index.findSound(soundId)?.title ?? bundledSoundLibrary.getTitle(soundId),
     async prepareSound(soundId) {

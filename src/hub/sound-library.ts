@@ -1,12 +1,14 @@
 import { BUNDLED_SOUNDS, DEFAULT_SOUND_ID, findBundledSound } from '@/lib/bundled-sounds'
 import type { SoundPlayer, SoundSource } from '@/services/sound-player'
 
-export type LibrarySource = SoundSource | { type: 'music'; createPlayer(): SoundPlayer }
+export type LibrarySource =
+  (SoundSource & { isLullaby?: boolean }) | { type: 'music'; createPlayer(): SoundPlayer }
 
 /** The sounds that a Hub can play. Only `prepareSound` uses the network. */
 export interface SoundLibrary {
   findSource(soundId: string): LibrarySource | null
-  getNextSoundId(soundId: string): string
+  /** `userId` is the member who asked, whose own lullabies are the only ones in reach. */
+  getNextSoundId(soundId: string, userId?: string): string
   getTitle(soundId: string): string | null
   /** Looks up a sound that the library does not know yet, without downloading it. Never rejects. */
   prepareSound(soundId: string): Promise<void>

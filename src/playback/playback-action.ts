@@ -9,7 +9,7 @@ export type PlaybackCommand =
   | { type: 'pause' }
   | { type: 'resume' }
   | { type: 'stop' }
-  | { type: 'next' }
+  | { type: 'next'; userId?: string }
   | { type: 'addTime'; minutes: number }
   | { type: 'setVolume'; volume: number }
   | { type: 'setTimer'; timerMin: number | null; allNight: boolean }
@@ -23,7 +23,10 @@ export type AutomaticStart =
 
 /** What the Hub observes. */
 type PlaybackEvent =
-  { type: 'tick' } | { type: 'setInterrupted'; isInterrupted: boolean } | { type: 'soundFailed' }
+  | { type: 'tick' }
+  | { type: 'setInterrupted'; isInterrupted: boolean }
+  | { type: 'soundFailed' }
+  | { type: 'soundRecovered'; soundId: string }
 
 export type PlaybackAction = PlaybackCommand | AutomaticStart | PlaybackEvent
 
@@ -35,7 +38,7 @@ export interface PlaybackContext {
   fadeSec: number
   volumeLimit: number
   routineConfig: RoutineConfig
-  getNextSoundId(soundId: string): string
+  getNextSoundId(soundId: string, userId?: string): string
   /** Null for an unknown sound, such as one that was deleted while it plays. */
   getSoundTitle(soundId: string): string | null
 }

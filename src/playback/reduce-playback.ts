@@ -42,12 +42,17 @@ export function reducePlayback(
   return { ...next, revision: state.revision + 1, updatedAt: context.nowMs }
 }
 
+/** Runs on every tick, so each step returns `state` itself when it changes nothing. */
 function applyContext(state: PlaybackState, context: PlaybackContext): PlaybackState {
   const { nowMs, fadeSec, limits } = context
   const advanced = advanceTimer(adoptFade(advanceTimer(state, nowMs), fadeSec, nowMs), nowMs)
   const limited = deselectLockedMusic(applyLimits(advanced, limits), limits)
-  const soundTitle = context.getSoundTitle(limited.soundId) ?? limited.soundTitle
-  return { ...applyVolumeLimit(advanceFadeIn(limited, nowMs), context.volumeLimit), soundTitle }
+  return updateTitle(applyVolumeLimit(advanceFadeIn(limited, nowMs), context.volumeLimit), context)
+}
+
+function updateTitle(state: PlaybackState, context: PlaybackContext): PlaybackState {
+  const soundTitle = context.getSoundTitle(state.soundId) ?? state.soundTitle
+  return soundTitle === state.soundTitle ? state : { ...state, soundTitle }
 }
 
 /** Music that is playing or paused when the plan lapses continues, but cannot start again. */
@@ -74,7 +79,7 @@ function applyAction(
     case 'stop':
       return state.status === 'idle' ? state : { ...stopPlayback(state), silencedAt: context.nowMs }
     case 'next':
-      return claimRun(selectSound(state, context.getNextSoundId(state.soundId)))
+      return claimRun(selectSound(state, context.getNextSoundId(state.soundId, action.userId)))
     case 'addTime':
       return claimRun(addTime(state, action.minutes, context))
     case 'setVolume':
@@ -93,12 +98,18 @@ function applyAction(
     case 'skipStart':
       return skipStart(state, action)
     case 'setInterrupted':
-      return { ...state, isInterrupted: action.isInterrupted && isPlaybackActive(state) }
+      return setInterrupted(state, action.isInterrupted && isPlaybackActive(state))
     case 'soundFailed':
       return fallBackToDefaultSound(state)
+    case 'soundRecovered':
+      return selectSound(state, action.soundId)
     case 'tick':
       return state
   }
+}
+
+function setInterrupted(state: PlaybackState, isInterrupted: boolean): PlaybackState {
+  return isInterrupted === state.isInterrupted ? state : { ...state, isInterrupted }
 }
 
 /** Makes the run a person's, which no schedule replaces. */

@@ -16,6 +16,8 @@ export interface SoundPlayer {
    * background too: these events drive the sleep timer when JavaScript timers are suspended.
    */
   subscribe(listener: (status: SoundPlayerStatus) => void): () => void
+  /** The time to the end of the current repetition, if the player knows it. */
+  getRemainingMs?(): number | undefined
   /** Stops the sound and frees the player, which is not used again. */
   release(): void
 }

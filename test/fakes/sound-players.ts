@@ -10,6 +10,7 @@ export interface FakeSoundPlayer extends SoundPlayer {
   sourceType: SoundSource['type']
   status: SoundPlayerStatus
   volume: number
+  remainingMs?: number
   /** Changes the status as the system would, without being asked. */
   emitStatus(status: SoundPlayerStatus): void
 }
@@ -52,6 +53,7 @@ export function createFakeSoundPlayers(): FakeSoundPlayers {
         listeners.add(listener)
         return () => listeners.delete(listener)
       },
+      getRemainingMs: () => player.remainingMs,
       release: () => void players.splice(players.indexOf(player), 1),
     }
     players.push(player)

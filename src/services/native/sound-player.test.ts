@@ -139,3 +139,14 @@ it('reports a sound without a file as failed', async () => {
 
   expect(status).toBe('failed')
 })
+
+it.each([
+  [{ currentTime: 179, duration: 180 }, 1000],
+  [{ currentTime: 0, duration: 0 }, undefined],
+])('derives the remaining time from %j', (status, expectedMs) => {
+  const { player, emitStatus } = setUpPlayer()
+
+  emitStatus(status)
+
+  expect(player.getRemainingMs?.()).toBe(expectedMs)
+})

@@ -53,6 +53,7 @@ export function createSoundPlayer(source: SoundSource): SoundPlayer {
   let isPlayRequested = false
   let requestedVolume = 0
   let hasPlayed = false
+  let remainingMs: number | undefined
 
   // Volume 0 keeps an unrequested resume inaudible until the status listener has undone it.
   function applyVolume(): void {
@@ -63,6 +64,7 @@ export function createSoundPlayer(source: SoundSource): SoundPlayer {
     // After an iOS media services reset, expo-audio loads a new AVPlayer at full volume.
     if (!event.playing || event.mediaServicesDidReset) applyVolume()
     hasPlayed ||= event.playing
+    remainingMs = event.duration > 0 ? (event.duration - event.currentTime) * 1000 : undefined
     // Android reports a stalled stream as playing.
     const isStalled = source.type === 'stream' && event.isBuffering && !event.error
     const status = isStalled ? 'loading' : getPlayerStatus(player, event, hasPlayed)
@@ -93,6 +95,7 @@ export function createSoundPlayer(source: SoundSource): SoundPlayer {
       listeners.add(listener)
       return () => listeners.delete(listener)
     },
+    getRemainingMs: () => remainingMs,
     release() {
       subscription.remove()
       player.pause()
