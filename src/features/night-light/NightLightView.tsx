@@ -15,8 +15,8 @@ import { INITIAL_PLAYBACK } from '@/playback/playback-state'
 import type { NurseryControl } from '@/remote/use-nursery-control'
 import { nightLightColor, spacing } from '@/theme/tokens'
 
-import { RoomPreview } from './RoomPreview'
 import { describeNightLight, getGlowOpacity } from './night-light-model'
+import { RoomPreview } from './RoomPreview'
 
 type LightChange = Omit<SetNightLightAction, 'type'>
 

@@ -12,6 +12,7 @@ import { QuickTimerSettingView } from './QuickTimerSettingView'
 import { RoutineEditorView, type RoutineEditorViewProps } from './RoutineEditorView'
 import { createDraft, NAME_MESSAGE } from './routines-model'
 import { RoutinesView, type RoutinesViewProps } from './RoutinesView'
+import { ScheduleFields } from './ScheduleFields'
 import { SoundPickerSheet } from './SoundPickerSheet'
 
 const BEDTIME: RoutineDetails = {
@@ -126,6 +127,15 @@ export const routineEditor = defineFixtures(
     },
   },
   { header: 'Routine' },
+)
+
+export const scheduleFields = defineFixtures(
+  ScheduleFields,
+  {
+    off: { schedule: null, onChange: noop },
+    weekdays: { schedule: { time: '19:30', weekdays: [1, 2, 3, 4, 5] }, onChange: noop },
+  },
+  { isPartial: true },
 )
 
 export const soundPicker = defineFixtures(SoundPickerSheet, {
