@@ -10,7 +10,7 @@ export function getSampleTime(offsetMs: number): string {
 
 export const SAMPLE_NURSERY: NurseryDetails = {
   id: 'nursery-1',
-  name: 'Mila’s room',
+  name: 'Upstairs room',
   role: 'owner',
   fadeSec: 60,
   volumeLimit: 1,
@@ -28,7 +28,7 @@ export const SAMPLE_PAID_NURSERY: NurseryDetails = {
   limits: { maxTimerMin: 180, isAllNightAllowed: true, isMusicAllowed: true, maxNurseryCount: 5 },
 }
 
-export const LONGEST_NURSERY_NAME = 'Wilhelmina and Maximilian room'
+export const LONGEST_NURSERY_NAME = 'Grandparents’ summerhouse room'
 
 export const SAMPLE_HUB: HubStatus = {
   hubId: 'hub-1',

@@ -21,13 +21,15 @@ def test_letters_of_code_are_uppercased():
 
 
 @pytest.mark.parametrize(
-    "typed", [" Sam@Example.com ", "ｓａｍ＠example.com", "\u200bsam@example.com\u00a0"]
+    "typed", [" Parent@Example.com ", "ｐａｒｅｎｔ＠example.com", "\u200bparent@example.com\u00a0"]
 )
 def test_typed_email_equals_clean_form(typed):
-    assert validate_email(typed) == "sam@example.com"
+    assert validate_email(typed) == "parent@example.com"
 
 
-@pytest.mark.parametrize("typed", ["sam", "sam@", "sam\u0000@example.com", "a@b.com\nBcc: c@d.com"])
+@pytest.mark.parametrize(
+    "typed", ["parent", "parent@", "parent\u0000@example.com", "a@b.com\nBcc: c@d.com"]
+)
 def test_malformed_email_is_refused(typed):
     with pytest.raises(ValidationError):
         validate_email(typed)

@@ -8,7 +8,7 @@ from tiptoe.modules.auth.email_codes import MAX_ATTEMPTS
 from tiptoe.modules.auth.models import EmailCode
 from tiptoe.modules.auth.router import ATTEMPTS_PER_EMAIL, CODES_PER_EMAIL
 
-EMAIL = "sam@example.com"
+EMAIL = "parent@example.com"
 
 
 def get_wrong_code(code):
@@ -37,10 +37,10 @@ async def test_second_sign_in_reaches_same_user(server, user):
 
 
 async def test_pasted_email_and_code_equal_clean_form(server):
-    await server.anonymous.post("/auth/email/request", {"email": " Sam@Example.com "})
+    await server.anonymous.post("/auth/email/request", {"email": " Parent@Example.com "})
     code = server.inbox.list_emails(EMAIL)[0].code
 
-    response = await server.verify_code("SAM@example.com\n", f"{code[:3]} {code[3:]}")
+    response = await server.verify_code("PARENT@example.com\n", f"{code[:3]} {code[3:]}")
 
     assert response.json()["user"]["email"] == EMAIL
 

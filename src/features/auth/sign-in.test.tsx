@@ -15,7 +15,7 @@ import { WelcomeContainer } from './WelcomeContainer'
 
 jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }))
 
-const EMAIL = 'sam@example.com'
+const EMAIL = 'parent@example.com'
 
 function pressButton(name: string) {
   return fireEvent.press(screen.getByRole('button', { name }))
@@ -58,27 +58,28 @@ describe('email entry', () => {
     await pressButton('Send code')
   }
 
-  it.each([' Sam@Example.com ', 'ｓａｍ＠ｅｘａｍｐｌｅ．ｃｏｍ', '\u200esam@example.com\n'])(
-    'sends a code to the clean form of %j',
-    async (text) => {
-      const requests = stubApi({ 'POST /auth/email/request': createEmptyResponse })
+  it.each([
+    ' Parent@Example.com ',
+    'ｐａｒｅｎｔ＠ｅｘａｍｐｌｅ．ｃｏｍ',
+    '\u200eparent@example.com\n',
+  ])('sends a code to the clean form of %j', async (text) => {
+    const requests = stubApi({ 'POST /auth/email/request': createEmptyResponse })
 
-      await submitEmail(text)
+    await submitEmail(text)
 
-      await waitFor(() =>
-        expect(router.navigate).toHaveBeenCalledWith({
-          pathname: '/sign-in/code',
-          params: { email: EMAIL },
-        }),
-      )
-      expect(requests[0]?.body).toEqual({ email: EMAIL })
-    },
-  )
+    await waitFor(() =>
+      expect(router.navigate).toHaveBeenCalledWith({
+        pathname: '/sign-in/code',
+        params: { email: EMAIL },
+      }),
+    )
+    expect(requests[0]?.body).toEqual({ email: EMAIL })
+  })
 
   it('rejects text that is no address without a request', async () => {
     const requests = stubApi({})
 
-    await submitEmail('sam.example.com')
+    await submitEmail('parent.example.com')
 
     expect(screen.getByText(INVALID_EMAIL_MESSAGE)).toBeOnTheScreen()
     expect(requests).toEqual([])
@@ -87,10 +88,10 @@ describe('email entry', () => {
   it('explains an address that the server rejects, and keeps it', async () => {
     stubApi({ 'POST /auth/email/request': () => createErrorResponse(422, 'invalidRequest') })
 
-    await submitEmail('sam@example')
+    await submitEmail('parent@example')
 
     expect(await screen.findByText(INVALID_EMAIL_MESSAGE)).toBeOnTheScreen()
-    expect(screen.getByLabelText('Email')).toHaveDisplayValue('sam@example')
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('parent@example')
   })
 })
 

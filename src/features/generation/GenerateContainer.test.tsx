@@ -125,11 +125,11 @@ it('repeats an unanswered request under the same id', async () => {
     throw new TypeError('Network request failed')
   })
   await submitMood()
-  await screen.findByText(/Couldn't connect/)
+  await screen.findByText(/Couldn’t connect/)
   const [firstCreation] = getCreations()
 
   await fireEvent.press(screen.getByRole('button', { name: 'Generate' }))
-  await screen.findByText(/Couldn't connect/)
+  await screen.findByText(/Couldn’t connect/)
 
   expect(getCreations().length).toBeGreaterThan(2)
   expect(getCreations().at(-1)).toEqual(firstCreation)

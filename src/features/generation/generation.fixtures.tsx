@@ -44,7 +44,7 @@ export const generate = defineFixtures(
     },
     offline: {
       ...form,
-      errors: { form: "Couldn't connect. Check your connection and try again." },
+      errors: { form: 'Couldn’t connect. Check your connection and try again.' },
     },
     failed: { ...form, creditCount: 1, hasFailed: true },
     longestText: { ...form, mood: LONGEST_MOOD },

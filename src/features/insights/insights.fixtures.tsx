@@ -67,7 +67,7 @@ const busyNights = createNights(
   ),
 )
 
-const OFFLINE_MESSAGE = "Couldn't connect. Check your connection and try again."
+const OFFLINE_MESSAGE = 'Couldn’t connect. Check your connection and try again.'
 
 export const insights = defineFixtures(
   InsightsView,

@@ -65,6 +65,6 @@ it('keeps the code when the server is unreachable', async () => {
 
   await submitCode('ABCDEF34')
 
-  expect(await screen.findByText(/^Couldn't connect/)).toBeOnTheScreen()
+  expect(await screen.findByText(/^Couldn’t connect/)).toBeOnTheScreen()
   expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('ABCDEF34')
 })

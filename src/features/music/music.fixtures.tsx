@@ -65,7 +65,7 @@ export const music = defineFixtures(
     loading: { ...idle, items: null, isLoading: true },
     empty: { ...idle, kind: 'playlist', items: [] },
     noMatches: { ...idle, search: 'harp', items: [] },
-    error: { ...idle, items: null, errorMessage: 'Couldn’t reach the Hub' },
+    error: { ...idle, items: null, errorMessage: "Couldn't reach the Hub" },
     locked: { ...idle, blocker: 'locked' },
     lockedCaregiver: { ...idle, blocker: 'locked', isOwner: false },
     tablet: { ...idle, blocker: 'tablet' },

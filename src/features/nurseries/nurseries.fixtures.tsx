@@ -12,7 +12,7 @@ import { NurseryCard } from './NurseryCard'
 import { NurseryListView, type NurseryListViewProps } from './NurseryListView'
 import { NurseryUnavailableView } from './NurseryUnavailableView'
 
-const ERROR_MESSAGE = "Couldn't connect. Check your connection and try again."
+const ERROR_MESSAGE = 'Couldn’t connect. Check your connection and try again.'
 
 function createListProps(
   statusByName: Record<string, NurseryStatus>,
@@ -49,16 +49,16 @@ export const nurseryList = defineFixtures(NurseryListView, {
   loading: { ...empty, nurseries: undefined },
   error: { ...empty, nurseries: undefined, errorMessage: ERROR_MESSAGE },
   empty,
-  twoNurseries: createListProps({ 'Mila’s room': playing, 'Theo’s room': lowBattery }),
-  locked: createListProps({ 'Mila’s room': pausedOnHub }, SAMPLE_NURSERY),
-  hubProblems: createListProps({ 'Mila’s room': hubOffline, 'Theo’s room': unpaired }),
-  phoneOffline: createListProps({ 'Mila’s room': phoneOffline }),
+  twoNurseries: createListProps({ 'Upstairs room': playing, 'Twins’ room': lowBattery }),
+  locked: createListProps({ 'Upstairs room': pausedOnHub }, SAMPLE_NURSERY),
+  hubProblems: createListProps({ 'Upstairs room': hubOffline, 'Twins’ room': unpaired }),
+  phoneOffline: createListProps({ 'Upstairs room': phoneOffline }),
   full: createListProps({
     Attic: muted,
     Den: playing,
     Loft: playing,
-    Mila: playing,
-    Theo: playing,
+    Studio: playing,
+    Cabin: playing,
   }),
   longestText: createListProps({ [LONGEST_NURSERY_NAME]: longestText }),
 })

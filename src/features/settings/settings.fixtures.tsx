@@ -73,7 +73,7 @@ export const settings = defineFixtures(
     saving: { ...saved, fadeSec: 70, isSavingFade: true },
     saveFailed: {
       ...saved,
-      fadeErrorMessage: "Couldn't connect. Check your connection and try again.",
+      fadeErrorMessage: 'Couldn’t connect. Check your connection and try again.',
     },
     longestText: { ...saved, nurseryName: LONGEST_NURSERY_NAME, addStepMin: 120, fadeSec: 290 },
   },

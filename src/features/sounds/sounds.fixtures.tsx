@@ -54,7 +54,7 @@ export const sounds = defineFixtures(
       sounds: null,
       status: SAMPLE_STATUSES.phoneOffline,
       loadError: {
-        message: "Couldn't connect. Check your connection and try again.",
+        message: 'Couldn’t connect. Check your connection and try again.',
         isRetrying: false,
         onRetry: noop,
       },
@@ -90,6 +90,6 @@ export const editLullaby = defineFixtures(EditLullabyView, {
   invalidName: { ...editing, title: '', renameError: 'Use a name of 1 to 30 characters.' },
   deleteFailed: {
     ...editing,
-    deleteError: "Couldn't connect. Check your connection and try again.",
+    deleteError: 'Couldn’t connect. Check your connection and try again.',
   },
 })
