@@ -48,6 +48,14 @@ describe('createServerClock', () => {
     expect(clock.isStale()).toBe(true)
   })
 
+  it('counts a jump that is too small to make it stale as error', async () => {
+    const { clock, device } = await createMeasuredClock(100)
+
+    device.wallTimeMs -= 900
+
+    expect(clock.getMaxErrorMs()).toBe(950)
+  })
+
   it('is stale after five minutes', async () => {
     const { clock, advanceTime } = await createMeasuredClock()
 

@@ -9,12 +9,14 @@ export type ServerClock = {
   getOffsetMs: () => number
   /** The estimated server time in epoch milliseconds. */
   getServerNow: () => number
-  /** How far `getServerNow` can be off: half the round trip of the last measurement. */
+  /** How far `getServerNow` can be off: half the last round trip, plus any clock jump since. */
   getMaxErrorMs: () => number
   /** True before the first measurement, after the device's clock jumped, and when it is old. */
   isStale: () => boolean
   /** Takes a new sample. `fetchServerTime` resolves to an ISO 8601 time. */
   measure: (fetchServerTime: () => Promise<string>) => Promise<void>
+  /** Calls `listener` after each measurement, for as long as the clock exists. */
+  addListener: (listener: () => void) => void
 }
 
 type Sample = {
@@ -29,20 +31,22 @@ export function createServerClock(
   now: () => number = () => Date.now(),
   monotonicNow: () => number = () => performance.now(),
 ): ServerClock {
+  const listeners: (() => void)[] = []
   let sample: Sample | null = null
 
   const getOffsetMs = () => sample?.offsetMs ?? 0
+  const getAgeMs = ({ monotonicTimeMs }: Sample) => monotonicNow() - monotonicTimeMs
+  const getJumpMs = (current: Sample) => Math.abs(now() - current.wallTimeMs - getAgeMs(current))
 
   return {
+    addListener: (listener) => void listeners.push(listener),
     getOffsetMs,
     getServerNow: () => now() + getOffsetMs(),
-    getMaxErrorMs: () => sample?.maxErrorMs ?? Infinity,
+    getMaxErrorMs: () => (sample ? sample.maxErrorMs + getJumpMs(sample) : Infinity),
 
     isStale() {
       if (!sample) return true
-      const ageMs = monotonicNow() - sample.monotonicTimeMs
-      const jumpMs = now() - sample.wallTimeMs - ageMs
-      return ageMs > sample.maxAgeMs || Math.abs(jumpMs) > CLOCK_JUMP_THRESHOLD_MS
+      return getAgeMs(sample) > sample.maxAgeMs || getJumpMs(sample) > CLOCK_JUMP_THRESHOLD_MS
     },
 
     async measure(fetchServerTime) {
@@ -58,6 +62,7 @@ export function createServerClock(
         maxErrorMs: roundTripMs / 2,
         maxAgeMs: roundTripMs > SLOW_ROUND_TRIP_MS ? MAX_SLOW_SAMPLE_AGE_MS : MAX_SAMPLE_AGE_MS,
       }
+      listeners.forEach((listener) => listener())
     },
   }
 }

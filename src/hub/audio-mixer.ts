@@ -33,6 +33,7 @@ export function createAudioMixer(options: AudioMixerOptions): AudioMixer {
   }
 
   function reloadSound() {
+    channel.retire()
     outgoingChannels.add(channel)
     channel = createChannel()
   }

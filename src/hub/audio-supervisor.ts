@@ -39,6 +39,7 @@ export function createAudioSupervisor(options: AudioSupervisorOptions): AudioSup
   let attemptCount = 0
   let resetCount = 0
   let isAudioDenied = false
+  let hasReplacedPlayer = false
 
   function getSilenceMs() {
     return silentSinceMs === null ? 0 : clock.getMonotonicMs() - silentSinceMs
@@ -60,17 +61,23 @@ export function createAudioSupervisor(options: AudioSupervisorOptions): AudioSup
     hasPlayedSinceAttempt = false
     attemptCount = 0
     isAudioDenied = false
+    hasReplacedPlayer = false
     resetCount += 1
   }
 
   function startChannel() {
     const status = mixer.getChannel().getStatus()
+    const hasIgnoredStart = status === 'paused' && mixer.getChannel().isAwaitingStatus()
     const health = getHealth()
     // A restart ramps in from silence, which would turn a moment of buffering into a dip.
     if (health === 'playing' || (health === 'starting' && status === 'loading')) return
     if (status === 'failed' || health === 'failed') {
       mixer.reloadSound()
       silentSinceMs = null
+    } else if (health === 'interrupted' && hasIgnoredStart && !hasReplacedPlayer) {
+      // A player that ignores `play` says nothing about its sound, which gets one new player.
+      hasReplacedPlayer = true
+      mixer.reloadSound()
     }
     mixer.getChannel().start()
   }

@@ -78,6 +78,8 @@ export function openHubConnection(
   socket.on('command', (command, acknowledge) => {
     handleCommand(command).then(acknowledge, reportError)
   })
+  // A change of the Hub's clock moves the end time that Remotes show.
+  hubSocket.clock.addListener(() => void reporter.reportChange())
 
   const unsubscribe = store.subscribe((state, previous) => {
     if (state.device !== previous.device) sendDeviceStatus()

@@ -14,6 +14,7 @@ const STORED_KEYS = [
   'config',
   'handledStartIds',
   'isUnpairPending',
+  'lastActiveAt',
   'originalBrightness',
   'playback',
   'sootheStreak',

@@ -147,6 +147,40 @@ describe('a player that stops by itself', () => {
     expect(hub.getPlayback()).toBe(playback)
   })
 
+  it('is replaced with the same sound when it sends no event at all', async () => {
+    await hub.play('night-rain')
+
+    getPlayer().status = 'paused'
+    await hub.advance(6000)
+
+    expect(hub.speaker.getPlayingSoundIds()).toEqual(['night-rain'])
+    expect(hub.speaker.getOutputVolume()).toBeCloseTo(0.5)
+  })
+
+  it('is replaced with the same sound when it ignores Resume', async () => {
+    await hub.play('night-rain')
+    hub.runtime.dispatch({ type: 'pause' })
+    await hub.advance(2000)
+    getPlayer().play = () => {}
+
+    hub.runtime.dispatch({ type: 'resume' })
+    await hub.advance(6000)
+
+    expect(hub.speaker.getPlayingSoundIds()).toEqual(['night-rain'])
+  })
+
+  it('is not replaced after the JavaScript thread has stalled', async () => {
+    await hub.play()
+    const player = getPlayer()
+    hub.clock.areTimersSuspended = true
+    hub.clock.advance(10_000)
+
+    hub.clock.areTimersSuspended = false
+    await hub.advance(2000)
+
+    expect(hub.speaker.players).toEqual([player])
+  })
+
   it('keeps its volume through a moment of buffering', async () => {
     await hub.play()
 

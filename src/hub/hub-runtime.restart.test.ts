@@ -34,6 +34,39 @@ describe('after the app is killed and opened without a network', () => {
     expect(hub.getPlayback().status).toBe('idle')
   })
 
+  it('resumes All Night after an hour, however long it had played', async () => {
+    hub.runtime.dispatch({ type: 'setTimer', timerMin: null, allNight: true })
+    await hub.play()
+    hub.clock.shiftWallClock(480 * MINUTE_MS)
+    await hub.advance(100)
+
+    await hub.restart({ downtimeMs: 60 * MINUTE_MS })
+    await hub.advance(1100)
+
+    expect(hub.speaker.getOutputVolume()).toBe(0.5)
+  })
+
+  it('does not resume All Night on the next day', async () => {
+    hub.runtime.dispatch({ type: 'setTimer', timerMin: null, allNight: true })
+    await hub.play()
+
+    await hub.restart({ downtimeMs: 720 * MINUTE_MS })
+    const volumes = await hub.advance(2000)
+
+    expect(Math.max(...volumes)).toBe(0)
+    expect(hub.getPlayback().status).toBe('idle')
+  })
+
+  it('does not resume a timer after the clock was reset to an earlier year', async () => {
+    await hub.play()
+    hub.runtime.dispose()
+    hub.clock.shiftWallClock(-1_000_000 * MINUTE_MS)
+
+    await hub.restart()
+
+    expect(hub.getPlayback().status).toBe('idle')
+  })
+
   it('stays paused with the same time left', async () => {
     await hub.play()
     hub.runtime.dispatch({ type: 'pause' })

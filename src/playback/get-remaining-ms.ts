@@ -9,5 +9,6 @@ interface Timer {
  * same clock as `endsAt`: the Hub's clock on the Hub, the server's clock on a Remote.
  */
 export function getRemainingMs({ endsAt, remainingMs }: Timer, nowMs: number): number | null {
-  return endsAt === null ? remainingMs : Math.max(0, new Date(endsAt).getTime() - nowMs)
+  if (endsAt === null) return remainingMs
+  return Math.max(0, (typeof endsAt === 'string' ? Date.parse(endsAt) : endsAt) - nowMs)
 }

@@ -48,6 +48,8 @@ export interface HubState {
   /** True from an unpairing on the Hub until the server has recorded it. */
   isUnpairPending: boolean
   playback: PlaybackState
+  /** When the app was last running with active playback, to within minutes. Null while inactive. */
+  lastActiveAt: number | null
   connection: HubConnectionStatus
   device: HubDeviceStatus
   /** A claim from another network that awaits a confirming tap. */
@@ -76,6 +78,7 @@ export function createHubStore(initialState: Partial<HubState> = {}): HubStore {
     config: null,
     isUnpairPending: false,
     playback: INITIAL_PLAYBACK,
+    lastActiveAt: null,
     connection: 'offline',
     device: {
       batteryPct: null,
