@@ -25,6 +25,7 @@ beforeEach(async () => {
 })
 
 afterEach(async () => {
+  jest.spyOn(Date, 'now').mockRestore()
   closeConnection()
   await server.close()
 })
@@ -136,6 +137,33 @@ describe('openSocket', () => {
     connection.emitIfConnected('note', 'live')
 
     expect(await firstNote).toBe('live')
+  })
+
+  it('reconnects without delay when a forward clock jump is taken for a missed ping', async () => {
+    const connection = connect({ reconnectDelayMs: 60_000 })
+    await waitForEvent(connection, 'connect')
+    await connection.refreshClock()
+    const onBackoffElapsed = jest.fn()
+    connection.socket.io.on('reconnect_attempt', onBackoffElapsed)
+    const getNow = Date.now
+
+    jest.spyOn(Date, 'now').mockImplementation(() => getNow() + 3_600_000)
+    await waitForEvent(connection, 'connect')
+
+    expect(onBackoffElapsed).not.toHaveBeenCalled()
+  })
+
+  it('takes no sample from a refused time request', async () => {
+    server.removeAllListeners('connection')
+    server.on('connection', (socket) => {
+      socket.on('clock:sync', (reply) => reply({ code: 'rateLimited', message: '', details: {} }))
+    })
+    const connection = connect()
+    await waitForEvent(connection, 'connect')
+
+    await connection.refreshClock()
+
+    expect(connection.clock.isStale()).toBe(true)
   })
 
   it("measures the server's time again after the device's clock jumps", async () => {

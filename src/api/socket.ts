@@ -1,14 +1,15 @@
 import { AppState } from 'react-native'
 import { io, type Socket } from 'socket.io-client'
 
-import { isErrorResponse } from './api-error'
-import type { ClockSyncReply, SocketAuth } from './generated/types.gen'
+import { ApiError, isErrorResponse } from './api-error'
+import type { ClockSyncReply, ErrorResponse, SocketAuth } from './generated/types.gen'
 import { createServerClock, type ServerClock } from './server-clock'
 
 const RECONNECT_DELAY_MS = 1000
 const MAX_RECONNECT_DELAY_MS = 5000
 const RESPONSE_TIMEOUT_MS = 8000
-const CLOCK_CHECK_INTERVAL_MS = 1000
+/** A command that is the first to meet a forward clock jump fails, so jumps are looked for often. */
+const CLOCK_CHECK_INTERVAL_MS = 250
 
 type EventMap = Record<string, (...args: never[]) => void>
 
@@ -78,7 +79,10 @@ export function openSocket<ServerEvents extends EventMap, ClientEvents extends E
   }
 
   async function fetchServerTime() {
-    const reply: ClockSyncReply = await socket.timeout(responseTimeoutMs).emitWithAck('clock:sync')
+    const reply: ClockSyncReply | ErrorResponse = await socket
+      .timeout(responseTimeoutMs)
+      .emitWithAck('clock:sync')
+    if (isErrorResponse(reply)) throw new ApiError(reply)
     return reply.serverTime
   }
 
@@ -86,7 +90,7 @@ export function openSocket<ServerEvents extends EventMap, ClientEvents extends E
     pendingMeasurement ??= clock
       .measure(fetchServerTime)
       .catch(() => {
-        // No reply on an open connection: it is dead, and pings would take longer to tell.
+        // The connection is dead or refused, and pings would take longer to tell.
         if (socket.connected) reconnect()
       })
       .finally(() => {
@@ -118,6 +122,8 @@ export function openSocket<ServerEvents extends EventMap, ClientEvents extends E
     // would replay those events, and leave their acks pending into the next connection.
     socket.sendBuffer = []
     if (reason === 'io server disconnect') handleRejection()
+    // Engine.IO also takes a forward jump of the wall clock for a missed ping.
+    if (reason === 'ping timeout') scheduleReconnect(0)
   })
   socket.on('connect_error', ({ data }: Error & { data?: unknown }) => {
     if (isErrorResponse(data) && data.code === 'unauthenticated') {

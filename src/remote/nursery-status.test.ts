@@ -55,6 +55,12 @@ describe('time left', () => {
     expect(createSampleStatus({ playback }).remainingMs).toBe(1_800_000)
   })
 
+  it("keeps counting down after the Hub's clock was set back", () => {
+    const playback = { updatedAt: getSampleTime(HOUR_MS), endsAt: getSampleTime(HOUR_MS + 60_000) }
+
+    expect(createSampleStatus({ playback }).remainingMs).toBeGreaterThan(HOUR_MS)
+  })
+
   it('is the chosen timer while idle', () => {
     expect(SAMPLE_STATUSES.idle.remainingMs).toBe(1_800_000)
   })

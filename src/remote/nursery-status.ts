@@ -1,6 +1,7 @@
-import { millisecondsInMinute } from 'date-fns/constants'
+import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants'
 
 import type { HubStatus, PlaybackState } from '@/api/generated/types.gen'
+import { clamp } from '@/lib/clamp'
 import { getRemainingMs } from '@/playback/get-remaining-ms'
 import { INITIAL_PLAYBACK, isPlaybackActive } from '@/playback/playback-state'
 import type { ConnectionStatus, LiveNursery } from '@/stores/live-nursery-store'
@@ -53,7 +54,12 @@ function getTimerRemainingMs(playback: PlaybackState, serverNowMs: number): numb
     return playback.timerMin === null ? null : playback.timerMin * millisecondsInMinute
   }
   // `serverNowMs` ticks once a second, so a state that just arrived can be newer than it.
-  return getRemainingMs(playback, Math.max(serverNowMs, Date.parse(playback.updatedAt)))
+  // By no more than that: `updatedAt` lies far ahead after the Hub's clock was set back.
+  const updatedAtMs = Date.parse(playback.updatedAt)
+  return getRemainingMs(
+    playback,
+    clamp(updatedAtMs, serverNowMs, serverNowMs + millisecondsInSecond),
+  )
 }
 
 export function getNurseryStatus(input: NurseryStatusInput): NurseryStatus {

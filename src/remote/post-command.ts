@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto'
 
 import { ApiError } from '@/api/api-error'
-import { sendCommand as requestCommand } from '@/api/generated/sdk.gen'
-import type { CommandAction, CommandResult } from '@/api/generated/types.gen'
+import { getNurseryState, sendCommand as requestCommand } from '@/api/generated/sdk.gen'
+import type { CommandAction, CommandRequest, CommandResult } from '@/api/generated/types.gen'
 import { useLiveNurseryStore } from '@/stores/live-nursery-store'
 
 /** Both attempts together, so that a failure is on screen within 5 s. */
@@ -28,20 +28,25 @@ function waitForFirstAttempt(attempt: Promise<CommandResult>): Promise<CommandRe
 /** A widget or shortcut, which has its own token and no socket to measure server time. */
 type ExtensionCaller = { token: string; serverNowMs: number }
 
+/** A time that the server has certainly reached, so that no deadline falls later than intended. */
+async function getMinServerNow(nurseryId: string, signal: AbortSignal): Promise<number> {
+  const { clock } = useLiveNurseryStore.getState()
+  if (clock && !clock.isStale()) return clock.getServerNow() - clock.getMaxErrorMs()
+  const { data } = await getNurseryState({ path: { nurseryId }, signal, throwOnError: true })
+  return Date.parse(data.serverTime)
+}
+
 /** Posts `action` and retries once with the same command id, which the server applies once. */
 export async function postCommand(
   nurseryId: string,
   action: CommandAction,
   extension?: ExtensionCaller,
 ): Promise<CommandResult> {
-  const serverNowMs = extension?.serverNowMs ?? useLiveNurseryStore.getState().clock?.getServerNow()
-  const deadline =
-    serverNowMs === undefined ? null : new Date(serverNowMs + HUB_DEADLINE_MS).toISOString()
-  const body = { id: randomUUID(), action, deadline }
+  const deadlineMs = performance.now() + HUB_DEADLINE_MS
   const controller = new AbortController()
   const timeout = setTimeout(() => controller.abort(), COMMAND_TIMEOUT_MS)
 
-  async function postAttempt(): Promise<CommandResult> {
+  async function postAttempt(body: CommandRequest): Promise<CommandResult> {
     const { data } = await requestCommand({
       path: { nurseryId },
       body,
@@ -53,11 +58,15 @@ export async function postCommand(
   }
 
   try {
-    const firstAttempt = postAttempt()
+    const serverNowMs =
+      extension?.serverNowMs ?? (await getMinServerNow(nurseryId, controller.signal))
+    const deadline = new Date(serverNowMs + deadlineMs - performance.now()).toISOString()
+    const body = { id: randomUUID(), action, deadline }
+    const firstAttempt = postAttempt(body)
     const result = await waitForFirstAttempt(firstAttempt)
     if (result) return result
     // The first attempt stays open: on a slow network it is still the one that answers sooner.
-    const retry = postAttempt()
+    const retry = postAttempt(body)
     return await Promise.any([firstAttempt, retry]).catch(() => retry)
   } finally {
     clearTimeout(timeout)

@@ -26,10 +26,14 @@ const getSentActions = () => server.commandRequests.map(({ action }) => action)
 
 function loseNextResponse() {
   const realFetch = globalThis.fetch
-  jest.spyOn(globalThis, 'fetch').mockImplementationOnce(async (...parameters) => {
-    await realFetch(...parameters)
-    throw new TypeError('Network request failed')
-  })
+  jest
+    .spyOn(globalThis, 'fetch')
+    // With no socket, the first request fetches the server time.
+    .mockImplementationOnce(realFetch)
+    .mockImplementationOnce(async (...parameters) => {
+      await realFetch(...parameters)
+      throw new TypeError('Network request failed')
+    })
 }
 
 beforeEach(async () => {
