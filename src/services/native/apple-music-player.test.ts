@@ -1,11 +1,11 @@
 import { hubMusicModule } from '../../../modules/hub-music'
-import { createFakeAudioSession } from '../../../test/fakes/audio-session'
 import type { SoundPlayerStatus } from '../sound-player'
 import { createAppleMusicPlayer } from './apple-music-player'
 
 jest.mock('@sentry/react-native', () => ({ captureException: jest.fn() }))
 jest.mock('../../../modules/hub-music', () => ({ hubMusicModule: {} }))
 
+const reportButtonPress = jest.fn()
 let isMusicKitPlaying: boolean
 let holdCount: number
 
@@ -20,7 +20,8 @@ beforeEach(() => {
       isMusicKitPlaying = true
     },
     pause: async () => (isMusicKitPlaying = false),
-    isPlaying: async () => isMusicKitPlaying,
+    clearQueue: jest.fn(async () => {}),
+    getStatus: async () => (isMusicKitPlaying ? 'playing' : 'paused'),
   })
 })
 
@@ -31,7 +32,7 @@ async function startPlayer(elapsedMs = 1000) {
     holdCount += 1
     return () => (holdCount -= 1)
   }
-  const player = createAppleMusicPlayer('album', '1', { ...createFakeAudioSession(), hold })
+  const player = createAppleMusicPlayer('album', '1', { hold, reportButtonPress })
   const statuses: SoundPlayerStatus[] = []
   player.subscribe((status) => statuses.push(status))
   player.play()
@@ -80,4 +81,64 @@ it('leaves the next player’s music playing when it is released', async () => {
   player.release()
 
   expect(isMusicKitPlaying).toBe(true)
+})
+
+it('takes its music off the lock screen when it is released', async () => {
+  const { player } = await startPlayer()
+
+  player.release()
+
+  await jest.advanceTimersByTimeAsync(0)
+  expect(hubMusicModule.clearQueue).toHaveBeenCalledTimes(1)
+})
+
+it('reports Pause on the lock screen as a button press', async () => {
+  await startPlayer()
+
+  isMusicKitPlaying = false
+
+  await jest.advanceTimersByTimeAsync(1000)
+  expect(reportButtonPress.mock.calls).toEqual([['pauseRequested']])
+})
+
+it('does not report that pause to the Hub as a stall before the press', async () => {
+  const { statuses } = await startPlayer()
+
+  isMusicKitPlaying = false
+
+  await jest.advanceTimersByTimeAsync(750)
+  expect(statuses).not.toContain('paused')
+})
+
+it('reports no press for a pause that the Hub answers, as after a lost speaker', async () => {
+  const { player } = await startPlayer()
+  isMusicKitPlaying = false
+  await jest.advanceTimersByTimeAsync(300)
+
+  player.play()
+
+  await jest.advanceTimersByTimeAsync(2000)
+  expect(reportButtonPress).not.toHaveBeenCalled()
+})
+
+it('reports Play on the lock screen as a button press', async () => {
+  const { player } = await startPlayer()
+  player.pause()
+  await jest.advanceTimersByTimeAsync(500)
+
+  isMusicKitPlaying = true
+
+  await jest.advanceTimersByTimeAsync(750)
+  expect(reportButtonPress.mock.calls).toEqual([['playRequested']])
+})
+
+it('pauses again when the Hub ignores that press', async () => {
+  const { player } = await startPlayer()
+  player.pause()
+  await jest.advanceTimersByTimeAsync(500)
+
+  isMusicKitPlaying = true
+
+  await jest.advanceTimersByTimeAsync(1250)
+  expect(isMusicKitPlaying).toBe(false)
 })

@@ -6,7 +6,7 @@ import { createAudioHolds } from './audio-holds'
 
 jest.mock('@sentry/react-native', () => ({ captureException: jest.fn() }))
 jest.mock('../../../modules/monitor-audio', () => ({
-  monitorAudioModule: { startHeadlessTask: jest.fn() },
+  monitorAudioModule: { setWakeLockHeld: jest.fn(), startHeadlessTask: jest.fn() },
 }))
 jest.mock('./bundled-sound-assets', () => ({ findBundledSoundAsset: () => 1 }))
 jest.mock('expo-audio', () => ({

@@ -40,11 +40,10 @@ const NOTIFICATIONS: Partial<Record<AudioUse, Record<'show' | 'hide', () => Prom
         state: 'playing',
       })
       // Reconnecting depends on timers.
-      await startBackgroundTimers()
+      await startBackgroundTimers('listening')
     },
-    hide() {
-      stopBackgroundTimers()
-      return PlaybackNotificationManager.hide()
+    async hide() {
+      await Promise.all([stopBackgroundTimers('listening'), PlaybackNotificationManager.hide()])
     },
   },
 }

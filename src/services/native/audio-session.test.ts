@@ -6,6 +6,7 @@ import { Platform } from 'react-native'
 import { AudioManager, PlaybackNotificationManager } from 'react-native-audio-api'
 
 import { audioRouteModule } from '../../../modules/audio-route'
+import { monitorAudioModule } from '../../../modules/monitor-audio'
 import { createAudioSession } from './audio-session'
 
 const mockNativeEvents = new EventEmitter()
@@ -17,7 +18,7 @@ function mockAddListener(name: string, listener: () => void) {
 
 jest.mock('@sentry/react-native', () => ({ captureException: jest.fn() }))
 jest.mock('../../../modules/monitor-audio', () => ({
-  monitorAudioModule: { startHeadlessTask: jest.fn() },
+  monitorAudioModule: { setWakeLockHeld: jest.fn(), startHeadlessTask: jest.fn() },
 }))
 jest.mock('./bundled-sound-assets', () => ({}))
 jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn() }))
@@ -173,6 +174,17 @@ describe('setNowPlaying', () => {
     expect(PlaybackNotificationManager.show).toHaveBeenCalledWith(
       expect.objectContaining({ title: 'Ocean waves', state: 'paused', speed: 0 }),
     )
+  })
+
+  it('keeps timers running on Android for as long as the controls are shown', async () => {
+    const { session } = await setUpSession('android')
+
+    session.setNowPlaying(NOW_PLAYING)
+    session.setNowPlaying({ ...NOW_PLAYING, isPlaying: false })
+    session.setNowPlaying(null)
+
+    expect(monitorAudioModule.startHeadlessTask).toHaveBeenCalledTimes(1)
+    expect(jest.mocked(monitorAudioModule.setWakeLockHeld).mock.calls).toEqual([[true], [false]])
   })
 
   it('adds play and pause buttons on Android', async () => {

@@ -6,10 +6,16 @@ import { AudioManager, PlaybackNotificationManager } from 'react-native-audio-ap
 import { type AudioRoute, audioRouteModule } from '../../../modules/audio-route'
 import type { AudioSession, AudioSessionEvent } from '../audio-session'
 import { createAudioHolds } from './audio-holds'
+import { startBackgroundTimers, stopBackgroundTimers } from './background-timers'
 import { updateLockScreen } from './lock-screen'
 
+export interface NativeAudioSession extends AudioSession {
+  /** For a button that reached a system player instead of the app. */
+  reportButtonPress(type: 'playRequested' | 'pauseRequested'): void
+}
+
 /** The only code that configures the iOS audio session or requests Android's audio focus. */
-export function createAudioSession(): AudioSession {
+export function createAudioSession(): NativeAudioSession {
   const listeners = new Set<(event: AudioSessionEvent) => void>()
   const holds = createAudioHolds(activate)
   let stopObserving: (() => void) | undefined
@@ -90,9 +96,14 @@ export function createAudioSession(): AudioSession {
   return {
     activate,
     hold: holds.hold,
+    reportButtonPress: emitButtonPress,
     setNowPlaying(nowPlaying) {
       isLockScreenShown = nowPlaying !== null
       updateLockScreen(nowPlaying).catch(captureException)
+      if (Platform.OS !== 'android') return
+      // A locked Hub needs timers to reconnect, to retry its audio and to start schedules.
+      const updateTimers = isLockScreenShown ? startBackgroundTimers : stopBackgroundTimers
+      updateTimers('hub').catch(captureException)
     },
     subscribe(listener) {
       listeners.add(listener)

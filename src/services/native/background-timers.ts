@@ -4,18 +4,31 @@ import { monitorAudioModule } from '../../../modules/monitor-audio'
 
 const TASK_KEY = 'TiptoeBackgroundTimers'
 
-let stopped = Promise.resolve()
-let resolveStopped: (() => void) | undefined
+type TimerUse = 'hub' | 'listening'
 
-AppRegistry.registerHeadlessTask(TASK_KEY, () => () => stopped)
+const activeUses = new Set<TimerUse>()
+const taskResolvers: (() => void)[] = []
 
-/** Android runs the JavaScript timers of an app in the background only during a headless task. */
-export async function startBackgroundTimers(): Promise<void> {
-  stopBackgroundTimers()
-  stopped = new Promise((resolve) => (resolveStopped = resolve))
-  await monitorAudioModule.startHeadlessTask(TASK_KEY)
+AppRegistry.registerHeadlessTask(TASK_KEY, () => async () => {
+  if (activeUses.size > 0) await new Promise<void>((resolve) => taskResolvers.push(resolve))
+})
+
+/**
+ * Android runs the JavaScript timers of an app in the background only during a headless task, and
+ * with the screen off and no sound only under a wake lock. Idempotent for each `use`.
+ */
+export async function startBackgroundTimers(use: TimerUse): Promise<void> {
+  const isRunning = activeUses.size > 0
+  activeUses.add(use)
+  if (isRunning) return
+  await Promise.all([
+    monitorAudioModule.setWakeLockHeld(true),
+    monitorAudioModule.startHeadlessTask(TASK_KEY),
+  ])
 }
 
-export function stopBackgroundTimers(): void {
-  resolveStopped?.()
+export async function stopBackgroundTimers(use: TimerUse): Promise<void> {
+  if (!activeUses.delete(use) || activeUses.size > 0) return
+  taskResolvers.splice(0).forEach((resolve) => resolve())
+  await monitorAudioModule.setWakeLockHeld(false)
 }

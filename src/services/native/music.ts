@@ -1,9 +1,9 @@
 import { Linking, PermissionsAndroid, Platform } from 'react-native'
 
 import { hubMusicModule } from '../../../modules/hub-music'
-import type { AudioSession } from '../audio-session'
 import { MAX_MUSIC_ENTRY_COUNT, type MusicService } from '../music'
 import { createAppleMusicPlayer } from './apple-music-player'
+import type { NativeAudioSession } from './audio-session'
 import { createPlaylistPlayer } from './playlist-player'
 
 const MAX_TRACK_COUNT = 500
@@ -11,7 +11,7 @@ const ANDROID_13_API_LEVEL = 33
 
 type PlatformMusic = Omit<MusicService, 'listEntries' | 'openSettings'>
 
-function createAppleMusic(audioSession: AudioSession): PlatformMusic {
+function createAppleMusic(audioSession: NativeAudioSession): PlatformMusic {
   return {
     provider: 'apple',
     isAuthorized: () => hubMusicModule.isAuthorized(),
@@ -33,7 +33,7 @@ function createDeviceMusic(): PlatformMusic {
   }
 }
 
-export function createMusicService(audioSession: AudioSession): MusicService {
+export function createMusicService(audioSession: NativeAudioSession): MusicService {
   return {
     ...(Platform.OS === 'ios' ? createAppleMusic(audioSession) : createDeviceMusic()),
     openSettings: () => Linking.openSettings(),
