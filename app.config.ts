@@ -6,8 +6,10 @@ export default function createConfig({ config }: ConfigContext): Partial<ExpoCon
   const organization = process.env.SENTRY_ORG
 
   // iOS allows HTTP on the local network in every build, because Metro needs it.
-  if (process.env.NODE_ENV === 'production' && apiUrl && !apiUrl.startsWith('https://')) {
-    throw new Error(`EXPO_PUBLIC_API_URL must use https in a release build, got '${apiUrl}'.`)
+  if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be an https address in a release build, got '${apiUrl}'.`,
+    )
   }
 
   // The plugin uploads source maps and debug symbols, and fails a release build without an account.
