@@ -1,0 +1,152 @@
+import type { AudioOutput } from '@/services/audio-session'
+
+import type { PlayerFault } from './audio-hardware'
+import type { LinkFault, NetworkLink } from './network-link'
+import { pickAction, pickClockShiftMs, pickSettings } from './random-inputs'
+import type { RelayServer } from './relay-server'
+import type { SimulatedHub } from './simulated-hub'
+import type { CommandLog, SimulatedRemote } from './simulated-remote'
+import { MINUTE_MS, SECOND_MS, type World } from './world'
+
+/** From the end of an interruption, a route change or a reported stop to the full level. */
+const RECOVERY_MS = 3 * SECOND_MS
+const OUTPUTS: AudioOutput[] = ['speaker', 'bluetooth', 'streaming']
+
+interface Household {
+  world: World
+  server: RelayServer
+  hub: SimulatedHub
+  remotes: SimulatedRemote[]
+  log: CommandLog
+}
+
+/** Everything that can happen in a night besides a command from a Remote, by name. */
+export function createIncidents({ world, server, hub, remotes, log }: Household) {
+  const { loop, random } = world
+  const { hardware, checker, expected } = hub
+  const pickDurationMs = (maxLongMs: number) =>
+    random.getInteger(500, random.hasChance(0.8) ? 25 * SECOND_MS : maxLongMs)
+
+  function beginLinkFault(link: NetworkLink) {
+    if (link.getFault()) return
+    const fault = random.pickItem<LinkFault>(['stall', 'outage', 'congestion'])
+    const durationMs = pickDurationMs(3 * MINUTE_MS)
+    world.recordEvent(`network ${fault}`, { isHub: link === hub.phone.link, durationMs })
+    link.beginFault(fault, durationMs)
+  }
+
+  function interruptAudio() {
+    if (hardware.isInterrupted) return
+    world.recordEvent('interruption')
+    checker.allowRecovery(RECOVERY_MS)
+    hardware.beginInterruption()
+    loop.schedule(
+      () => {
+        world.recordEvent('interruption ended')
+        checker.allowRecovery(RECOVERY_MS)
+        hardware.endInterruption(random.hasChance(0.5))
+      },
+      pickDurationMs(5 * MINUTE_MS),
+    )
+  }
+
+  function changeRoute() {
+    const output = random.pickItem(OUTPUTS.filter((other) => other !== hardware.output))
+    world.recordEvent('route change', output)
+    checker.allowRecovery(RECOVERY_MS)
+    hardware.changeOutput(output, random.pickItem([null, 0, 400]))
+    // Some speakers send "play" as they connect.
+    if (random.hasChance(0.3)) hardware.emit({ type: 'playRequested' })
+  }
+
+  function breakPlayer() {
+    const player = hardware.players.at(-1)
+    if (!player?.isPlaying) return
+    const fault = random.pickItem<PlayerFault>(['paused', 'failed', 'dead'])
+    world.recordEvent(`player ${fault}`)
+    checker.allowRecovery(RECOVERY_MS)
+    expected.advance()
+    if (fault === 'failed' && expected.mode === 'playing') expected.soundId = 'white-noise'
+    player.applyFault(fault)
+  }
+
+  function restartHub() {
+    if (!hub.runtime) return
+    const downtimeMs = pickDurationMs(40 * MINUTE_MS)
+    world.recordEvent('Hub app killed', { downtimeMs })
+    hub.kill()
+    loop.schedule(hub.launch, downtimeMs)
+  }
+
+  function shiftHubClock() {
+    if (!hub.runtime) return
+    const offsetMs = pickClockShiftMs(random)
+    world.recordEvent('Hub clock jump', offsetMs)
+    expected.advance()
+    hub.disruptedMs = loop.nowMs
+    hub.phone.shiftWallClock(offsetMs)
+    checker.allowTransition()
+  }
+
+  function shiftRemoteClock() {
+    const offsetMs = pickClockShiftMs(random)
+    world.recordEvent('Remote clock jump', offsetMs)
+    random.pickItem(remotes).shiftWallClock(offsetMs)
+  }
+
+  function restartServer() {
+    world.recordEvent('server restart')
+    log.serverFaultEndMs = Math.max(log.serverFaultEndMs, loop.nowMs)
+    server.closeSockets()
+  }
+
+  function failDatabase() {
+    const durationMs = pickDurationMs(MINUTE_MS)
+    world.recordEvent('reports refused', { durationMs })
+    log.serverFaultEndMs = Math.max(log.serverFaultEndMs, loop.nowMs + durationMs)
+    server.refuseReports(durationMs)
+  }
+
+  function changeSettings() {
+    const settings = pickSettings(random)
+    world.recordEvent('settings change', settings)
+    server.updateConfig(settings)
+  }
+
+  function tapHub() {
+    if (!hub.runtime) return
+    const action = pickAction(random)
+    world.recordEvent('command on the Hub', action)
+    hub.dispatch(action)
+  }
+
+  function toggleListen() {
+    if (!hub.runtime) return
+    expected.duckingGain = expected.duckingGain === 1 ? 0.3 : 1
+    world.recordEvent('Listen toggled', expected.duckingGain)
+    checker.allowTransition()
+    hub.runtime.setDuckingGain(expected.duckingGain)
+  }
+
+  function cry() {
+    world.recordEvent('cry')
+    hub.hearCry()
+  }
+
+  return {
+    failHubLink: () => beginLinkFault(hub.phone.link),
+    failRemoteLink: () => beginLinkFault(random.pickItem(remotes).phone.link),
+    interruptAudio,
+    changeRoute,
+    breakPlayer,
+    restartHub,
+    shiftHubClock,
+    shiftRemoteClock,
+    restartServer,
+    failDatabase,
+    changeSettings,
+    tapHub,
+    toggleListen,
+    cry,
+  }
+}
