@@ -3,14 +3,14 @@ import type { ConfigContext } from 'expo/config'
 import createConfig from '../app.config'
 
 const CONTEXT = { config: {} } as ConfigContext
-const { NODE_ENV } = process.env
+const TEST_NODE_ENV = process.env.NODE_ENV
 
 function createReleaseConfig(apiUrl: string) {
   Object.assign(process.env, { NODE_ENV: 'production', EXPO_PUBLIC_API_URL: apiUrl })
   return createConfig(CONTEXT)
 }
 
-afterEach(() => void Object.assign(process.env, { NODE_ENV }))
+afterEach(() => void Object.assign(process.env, { NODE_ENV: TEST_NODE_ENV }))
 
 it.each(['', 'http://localhost:8000'])('fails a release build for the address "%s"', (apiUrl) => {
   expect(() => createReleaseConfig(apiUrl)).toThrow('EXPO_PUBLIC_API_URL')
