@@ -5,6 +5,7 @@ from functools import partial
 from typing import Any
 
 import asyncpg
+from pydantic_core import from_json
 from sqlalchemy import DateTime, Enum, MetaData, Text, event, exc, select
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.engine import ExceptionContext
@@ -79,6 +80,7 @@ def create_engine(
         max_overflow=0,
         pool_timeout=CONNECT_TIMEOUT_SEC,
         hide_parameters=True,
+        json_deserializer=from_json,
     )
     event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
     event.listen(engine.sync_engine, "handle_error", _hide_driver_error)

@@ -62,6 +62,11 @@ class ModelReader(Generic[ModelT]):
                 values[key] = enum_type(values[key])
         return self._model(**values)
 
+    def find(self, record: asyncpg.Record) -> ModelT | None:
+        """Returns None where an outer join matched no row."""
+        is_missing = all(record[label] is None for label in self._labels.values())
+        return None if is_missing else self.read(record)
+
 
 async def _configure_connection(connection: asyncpg.Connection) -> None:
     await connection.set_type_codec(

@@ -12,7 +12,6 @@ from tiptoe.core.principal import SessionKind, require_kind
 from tiptoe.modules.auth.service import load_principal
 from tiptoe.modules.auth.tokens import create_unauthenticated_error, decode_token
 from tiptoe.modules.connections import service
-from tiptoe.modules.hubs.models import Hub
 from tiptoe.modules.hubs.presence import attach_socket, detach_socket
 from tiptoe.modules.hubs.publisher import push_hub_configs
 from tiptoe.modules.nurseries.access import list_accesses
@@ -32,7 +31,7 @@ HANDSHAKES_PER_SESSION = RateLimit("handshakes-per-session", 60, timedelta(minut
 async def _open_hub(context: AppContext, connection: Connection) -> None:
     hub_id = connection.principal.subject_id
     await attach_socket(context.database.statements, hub_id, connection.socket_id, context.now())
-    await push_hub_configs(context, Hub.id == hub_id)
+    await push_hub_configs(context, hub_id=hub_id)
     await push_pending_claim(context, hub_id)
 
 

@@ -1,6 +1,5 @@
-from collections.abc import Iterable
-
-from sqlalchemy import ColumnElement
+from collections.abc import Collection, Iterable
+from uuid import UUID
 
 from tiptoe.context import AppContext
 from tiptoe.modules.hubs.models import Hub
@@ -9,10 +8,12 @@ from tiptoe.modules.hubs.schemas import HubStatusEvent
 from tiptoe.modules.hubs.service import load_configs_by_socket
 
 
-async def push_hub_configs(context: AppContext, condition: ColumnElement[bool]) -> None:
-    """Sends `hub:config` to each connected Hub that matches `condition` on `Hub` or `Nursery`."""
-    async with context.database.connect() as db:
-        configs = await load_configs_by_socket(db, condition, context.now())
+async def push_hub_configs(
+    context: AppContext, *, hub_id: UUID | None = None, nursery_ids: Collection[UUID] = ()
+) -> None:
+    """Sends `hub:config` to the Hub `hub_id` and the Hubs of `nursery_ids`, where connected."""
+    statements = context.database.statements
+    configs = await load_configs_by_socket(statements, hub_id, nursery_ids, context.now())
     for socket_id, config in configs.items():
         await context.gateway.emit_to_socket(socket_id, "hub:config", config)
 

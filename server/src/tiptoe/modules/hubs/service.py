@@ -1,9 +1,11 @@
+from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tiptoe.core.prepared import ModelReader, PreparedStatement, StatementPool
 from tiptoe.modules.alerts.schemas import CrySensitivity
 from tiptoe.modules.auth.tokens import create_unauthenticated_error
 from tiptoe.modules.entitlements.models import Entitlement
@@ -23,6 +25,21 @@ from tiptoe.modules.routines.schemas import RoutineDetails
 
 _INITIAL_HEARTBEAT = HubHeartbeat(
     battery_pct=None, charging=False, output=AudioOutput.SPEAKER, is_muted=False
+)
+
+_NURSERY, _ENTITLEMENT = ModelReader(Nursery), ModelReader(Entitlement)
+_SELECT_CONNECTED_HUBS = PreparedStatement(
+    select(Hub.socket_id, Hub.nursery_id, *_NURSERY.columns, *_ENTITLEMENT.columns)
+    .select_from(Hub)
+    .outerjoin(Nursery, Nursery.id == Hub.nursery_id)
+    .outerjoin(Entitlement, Entitlement.user_id == Nursery.owner_id)
+    .where(
+        Hub.socket_id.is_not(None),
+        or_(
+            Hub.id == bindparam("hub_id"),
+            Hub.nursery_id == any_(bindparam("nursery_ids", type_=ARRAY(Uuid))),
+        ),
+    )
 )
 
 
@@ -57,32 +74,28 @@ async def delete_unpaired_hubs(db: AsyncSession, seen_before: datetime) -> None:
 
 
 async def load_configs_by_socket(
-    db: AsyncSession, condition: ColumnElement[bool], now: datetime
+    statements: StatementPool, hub_id: UUID | None, nursery_ids: Collection[UUID], now: datetime
 ) -> dict[str, HubConfig]:
-    """Returns the config of each connected Hub that matches `condition`."""
-    result = await db.execute(
-        select(Hub.socket_id, Nursery, Entitlement)
-        .select_from(Hub)
-        .outerjoin(Nursery, Nursery.id == Hub.nursery_id)
-        .outerjoin(Entitlement, Entitlement.user_id == Nursery.owner_id)
-        .where(condition)
+    """Returns the configs of the Hub `hub_id` and the Hubs of `nursery_ids`, where connected."""
+    records = await statements.fetch(_SELECT_CONNECTED_HUBS, hub_id=hub_id, nursery_ids=nursery_ids)
+    routines = await load_routines_by_nursery(
+        statements, [record["nursery_id"] for record in records if record["nursery_id"]]
     )
-    rows = result.all()
-    routines = await load_routines_by_nursery(db, [nursery.id for _, nursery, _ in rows if nursery])
     return {
-        socket_id: _build_config(nursery, entitlement, routines, now)
-        for socket_id, nursery, entitlement in rows
-        if socket_id
+        record["socket_id"]: _build_config(
+            _NURSERY.find(record), _ENTITLEMENT.find(record), routines, now
+        )
+        for record in records
     }
 
 
 def _build_config(
     nursery: Nursery | None,
-    entitlement: Entitlement,
+    entitlement: Entitlement | None,
     routines_by_nursery: dict[UUID, list[RoutineDetails]],
     now: datetime,
 ) -> HubConfig:
-    if nursery is None:
+    if nursery is None or entitlement is None:
         return HubConfig(
             nursery=None,
             limits=FREE_LIMITS,

@@ -76,19 +76,21 @@ async def load_insights(db: AsyncSession, access: NurseryAccess, now: datetime) 
     )
     rows = result.all()[::-1]
     stop_times = {
-        row.detail["startId"]: row.at for row in rows if row.type is InsightEventType.PLAY_STOP
+        detail["startId"]: at
+        for _, event_type, at, detail in rows
+        if event_type is InsightEventType.PLAY_STOP
     }
     periods = [
-        PlayPeriod(**row.detail, started_at=row.at, ended_at=stop_times.get(str(row.id)))
-        for row in rows
-        if row.type is InsightEventType.PLAY_START
+        PlayPeriod(**detail, started_at=at, ended_at=stop_times.get(str(event_id)))
+        for event_id, event_type, at, detail in rows
+        if event_type is InsightEventType.PLAY_START
     ]
     if periods:
         periods[-1].is_playing = _is_still_playing(periods[-1], access, now)
     cries = [
-        RecordedCry(**row.detail, at=row.at)
-        for row in rows
-        if row.type is InsightEventType.CRY_ALERT
+        RecordedCry(**detail, at=at)
+        for _, event_type, at, detail in rows
+        if event_type is InsightEventType.CRY_ALERT
     ]
     return Insights(play_periods=periods, cries=cries, server_time=now)
 

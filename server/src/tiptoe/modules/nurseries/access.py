@@ -96,7 +96,7 @@ async def authorize_session(
         role=Role(record["role"]),
         nursery=_NURSERY.read(record),
         limits=get_limits(_ENTITLEMENT.read(record), now),
-        hub=_HUB.read(record) if record["hubs_id"] else None,
+        hub=_HUB.find(record),
     )
 
 

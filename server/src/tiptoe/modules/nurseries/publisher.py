@@ -8,7 +8,6 @@ from tiptoe.context import AppContext
 from tiptoe.core.schemas import Schema
 from tiptoe.modules.auth.models import AuthSession
 from tiptoe.modules.connections.service import list_socket_ids
-from tiptoe.modules.hubs.models import Hub
 from tiptoe.modules.hubs.publisher import push_hub_configs
 from tiptoe.modules.hubs.schemas import HubStatusEvent
 from tiptoe.modules.hubs.service import find_nursery_hub
@@ -40,7 +39,7 @@ async def publish_nursery_change(context: AppContext, *nursery_ids: UUID) -> Non
     for nursery_id in nursery_ids:
         event = NurseryChangedEvent(nursery_id=nursery_id)
         await context.gateway.emit_to_nursery(nursery_id, "nursery:changed", event)
-    await push_hub_configs(context, Hub.nursery_id.in_(nursery_ids))
+    await push_hub_configs(context, nursery_ids=nursery_ids)
 
 
 async def publish_hub_change(context: AppContext, nursery_id: UUID) -> None:

@@ -55,7 +55,7 @@ async def delete_nursery(context: ContextDep, access: OwnerDep) -> None:
         socket_ids = await delete_memberships(db, Membership.nursery_id == nursery_id)
         hub_id = await service.delete_nursery(db, nursery_id)
     await disconnect_former_members(context, socket_ids, nursery_id)
-    await push_hub_configs(context, Hub.id == hub_id)
+    await push_hub_configs(context, hub_id=hub_id)
 
 
 @router.delete("/{nurseryId}/hub", status_code=204)

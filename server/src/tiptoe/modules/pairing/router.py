@@ -7,7 +7,6 @@ from fastapi import APIRouter, Path, Request
 from tiptoe.context import ContextDep
 from tiptoe.core.network import get_network_id
 from tiptoe.modules.auth.dependencies import HubIdDep, UserIdDep
-from tiptoe.modules.hubs.models import Hub
 from tiptoe.modules.hubs.publisher import push_hub_configs
 from tiptoe.modules.nurseries.publisher import publish_hub_change
 from tiptoe.modules.pairing import service
@@ -76,6 +75,6 @@ async def decide_claim(
 async def unpair_hub(context: ContextDep, hub_id: HubIdDep) -> None:
     async with context.database.begin() as db:
         nursery_id = await service.unpair_hub(db, hub_id)
-    await push_hub_configs(context, Hub.id == hub_id)
+    await push_hub_configs(context, hub_id=hub_id)
     if nursery_id:
         await publish_hub_change(context, nursery_id)

@@ -25,7 +25,9 @@ from tiptoe.modules.playback.service import get_min_revision
 CLAIM_LIFETIME = timedelta(minutes=2)
 
 
-def match_pending_claim(hub_id: UUID, now: datetime) -> ColumnElement[bool]:
+def match_pending_claim(
+    hub_id: UUID | ColumnElement[UUID], now: datetime | ColumnElement[datetime]
+) -> ColumnElement[bool]:
     return and_(
         Claim.hub_id == hub_id,
         Claim.status == ClaimStatus.AWAITING_CONFIRMATION,

@@ -4,9 +4,10 @@ from collections import defaultdict
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tiptoe.core.prepared import PreparedStatement, StatementPool
 from tiptoe.modules.nurseries.models import Nursery
 from tiptoe.modules.routines.models import Routine
 from tiptoe.modules.routines.schemas import RoutineDetails
@@ -14,19 +15,21 @@ from tiptoe.modules.sounds.models import Sound
 
 FALLBACK_SOUND_ID = "white-noise"
 
+_SELECT_ROUTINES = PreparedStatement(
+    select(Routine)
+    .where(Routine.nursery_id == any_(bindparam("nursery_ids", type_=ARRAY(Uuid))))
+    .order_by(Routine.created_at, Routine.id)
+)
+
 
 async def load_routines_by_nursery(
-    db: AsyncSession, nursery_ids: Collection[UUID]
+    statements: StatementPool, nursery_ids: Collection[UUID]
 ) -> defaultdict[UUID, list[RoutineDetails]]:
     """Each list is in order of creation."""
-    routines = await db.scalars(
-        select(Routine)
-        .where(Routine.nursery_id.in_(nursery_ids))
-        .order_by(Routine.created_at, Routine.id)
-    )
     routines_by_nursery: defaultdict[UUID, list[RoutineDetails]] = defaultdict(list)
-    for routine in routines:
-        routines_by_nursery[routine.nursery_id].append(RoutineDetails.model_validate(routine))
+    for record in await statements.fetch(_SELECT_ROUTINES, nursery_ids=nursery_ids):
+        routine = RoutineDetails.model_validate(dict(record))
+        routines_by_nursery[record["nursery_id"]].append(routine)
     return routines_by_nursery
 
 

@@ -26,8 +26,8 @@ router = APIRouter(prefix="/nurseries/{nurseryId}", tags=["routines"])
 
 @router.get("/routines")
 async def list_routines(context: ContextDep, access: MemberDep) -> list[RoutineDetails]:
-    async with context.database.connect() as db:
-        routines_by_nursery = await load_routines_by_nursery(db, [access.nursery.id])
+    statements = context.database.statements
+    routines_by_nursery = await load_routines_by_nursery(statements, [access.nursery.id])
     return routines_by_nursery[access.nursery.id]
 
 
