@@ -20,7 +20,7 @@ export type RestartableServer = TestServer & {
 export type TestStack = TestServer & { previewUrl: string }
 
 /** Returns the address of a uniquely named database on the PostgreSQL server of `DATABASE_URL`. */
-export function createTestDatabaseUrl(): string {
+function createTestDatabaseUrl(): string {
   const url = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL)
   url.pathname = `/tiptoe_e2e_${randomBytes(4).toString('hex')}`
   return url.href
