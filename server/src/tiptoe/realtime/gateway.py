@@ -62,6 +62,9 @@ class Gateway:
             transports=["websocket"],
             ping_interval=PING_INTERVAL_SEC,
             ping_timeout=PING_TIMEOUT_SEC,
+            # A WebSocket's reader already closes it after a silent interval and timeout. The
+            # monitor would also wake the process once for each socket in each timeout.
+            monitor_clients=False,
             max_http_buffer_size=MAX_MESSAGE_BYTES,
             cors_allowed_origins=self._is_origin_allowed,
         )
