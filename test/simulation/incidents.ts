@@ -4,6 +4,7 @@ import type { PlayerFault } from './audio-hardware'
 import type { LinkFault, NetworkLink } from './network-link'
 import { pickAction, pickClockShiftMs, pickSettings } from './random-inputs'
 import type { RelayServer } from './relay-server'
+import { PING_INTERVAL_MS } from './server-socket'
 import type { SimulatedHub } from './simulated-hub'
 import type { CommandLog, SimulatedRemote } from './simulated-remote'
 import { MINUTE_MS, SECOND_MS, type World } from './world'
@@ -83,7 +84,10 @@ export function createIncidents({ world, server, hub, remotes, log }: Household)
     const offsetMs = pickClockShiftMs(random)
     world.recordEvent('Hub clock jump', offsetMs)
     expected.advance()
-    hub.disruptedMs = loop.nowMs
+    // Socket.IO reconnects after a forward jump, but after a short one only at its next ping.
+    const isShortForwardJump = offsetMs > 0 && offsetMs < 2 * PING_INTERVAL_MS
+    const reconnectionMs = loop.nowMs + (isShortForwardJump ? PING_INTERVAL_MS : 0)
+    hub.disruptedMs = Math.max(hub.disruptedMs, reconnectionMs)
     hub.phone.shiftWallClock(offsetMs)
     checker.allowTransition()
   }

@@ -1,6 +1,6 @@
 import type { EventLoop } from './event-loop'
 
-const PING_INTERVAL_MS = 10_000
+export const PING_INTERVAL_MS = 10_000
 const PING_TIMEOUT_MS = 10_000
 const PACKET_PATTERN = /^(4?\d)(\d*)(.*)$/
 

@@ -15,8 +15,8 @@ import type { RelayServer } from './relay-server'
 import { HOUR_MS, SECOND_MS, type World } from './world'
 
 const MAX_SCHEDULE_DELAY_MS = 30 * SECOND_MS
-/** The end of a fade-in, the start of the fade and the end of the timer. */
-const MAX_UNPROMPTED_UPDATE_COUNT = 3
+/** The end of a fade-in, the fade, the timer's end, and a command, whose id is stored after it. */
+const MAX_UNPROMPTED_UPDATE_COUNT = 4
 
 const loadHubApp = bundleApp<typeof HubApp>('hub-app.ts')
 
@@ -80,6 +80,7 @@ export function createSimulatedHub(
   function onStoreChange(state: HubState, previous: HubState) {
     if (state.config && state.config !== previous.config) {
       expected.setConfig(state.config)
+      unpromptedUpdateCount = 0
       checker.allowTransition()
     }
     if (state.playback !== previous.playback) countRender()
