@@ -6,6 +6,7 @@ import type { World } from '../test/simulation/world'
 
 /** These seeds run every timer of their twelve hours, which takes about ten times as long. */
 const UNSKIPPED_SEED_INTERVAL = 50
+const PROGRESS_INTERVAL = 50
 /** Leaves room for compiled code and the simulation's own records, which share the heap. */
 const MAX_HEAP_GROWTH_BYTES = 1_500_000
 
@@ -40,6 +41,7 @@ async function runNights(firstSeed: number, nightCount: number) {
     )
     if (world.violation) reportFailure(seed, world)
     failureCount += world.violation ? 1 : 0
+    if (seed % PROGRESS_INTERVAL === 0) console.log(`Finished seed ${seed}.`)
     // Weak references hold their targets until the event loop turns.
     await setImmediate()
   }
