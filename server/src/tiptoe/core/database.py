@@ -31,9 +31,13 @@ UNAVAILABLE_ERRORS: tuple[type[Exception], ...] = (
     exc.InterfaceError,
     exc.OperationalError,
     exc.TimeoutError,
+    # SQLAlchemy wraps these as the errors above, except on connecting and in `StatementPool`.
+    asyncpg.InsufficientResourcesError,
+    asyncpg.InterfaceError,
+    asyncpg.ObjectNotInPrerequisiteStateError,
     asyncpg.OperatorInterventionError,
     asyncpg.PostgresConnectionError,
-    asyncpg.TooManyConnectionsError,
+    asyncpg.TransactionRollbackError,
 )
 
 
