@@ -1,23 +1,20 @@
-import { mkdtemp, rm } from 'node:fs/promises'
-import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { parseArgs } from 'node:util'
 
-import { type Browser, chromium } from '@playwright/test'
+import type { Browser } from '@playwright/test'
 
 import { findFixtureFiles } from '../dev/gallery/find-fixture-files'
-import { getChromiumLaunchOptions } from './lib/chromium'
 import { type Screenshot, writeContactSheets } from './lib/contact-sheet'
-import { buildGallery, DEVICES, openGallery, showFixture } from './lib/gallery'
+import { DEVICES, openGallery, runWithGallery, showFixture } from './lib/gallery'
 import { ROOT_DIRECTORY } from './lib/paths'
-import { servePreview } from './lib/preview'
 
 const USAGE = `Usage: npm run screenshots -- DIRECTORY [options]
-  --filter REGEX   fixtures files whose path matches
-  --states REGEX   fixtures whose id (directory.file.export.state) matches
-  --sizes LIST     of ${Object.keys(DEVICES).join(',')} (default: 320,390,tablet)
-  --schemes LIST   of dark,light (default: both)
-  --scale NUMBER   device pixel ratio (default: 1)`
+  --filter REGEX       fixtures files whose path matches
+  --states REGEX       fixtures whose id (directory.file.export.state) matches
+  --sizes LIST         of ${Object.keys(DEVICES).join(',')} (default: 320,390,tablet)
+  --schemes LIST       of dark,light (default: both)
+  --scale NUMBER       device pixel ratio (default: 1)
+  --font-scale NUMBER  the system text size, up to 2 (default: 1)`
 
 function parseList<Item extends string>(list: string, allowedItems: readonly Item[]): Item[] {
   return list.split(',').map((name) => {
@@ -36,6 +33,7 @@ function parseOptions() {
       sizes: { type: 'string', default: '320,390,tablet' },
       schemes: { type: 'string', default: 'dark,light' },
       scale: { type: 'string', default: '1' },
+      'font-scale': { type: 'string', default: '1' },
     },
   })
   if (!positionals[0]) throw new Error(USAGE)
@@ -46,6 +44,7 @@ function parseOptions() {
     sizes: parseList(values.sizes, Object.keys(DEVICES) as (keyof typeof DEVICES)[]),
     schemes: parseList(values.schemes, ['dark', 'light']),
     scale: Number(values.scale),
+    fontScale: Number(values['font-scale']),
   }
 }
 
@@ -54,7 +53,10 @@ async function captureScreenshots(
   url: string,
   options: ReturnType<typeof parseOptions>,
 ): Promise<void> {
-  const page = await openGallery(browser, url, options.scale)
+  const page = await openGallery(browser, url, {
+    deviceScaleFactor: options.scale,
+    fontScale: options.fontScale,
+  })
   const sheetPage = await browser.newPage({ deviceScaleFactor: options.scale })
   const ids = (await page.evaluate(() => window.gallery.fixtureIds)).filter((id) =>
     options.idPattern.test(id),
@@ -87,16 +89,7 @@ async function main(): Promise<void> {
   if (files.length === 0)
     throw new Error(`No fixtures file matches --filter ${options.filePattern}.`)
 
-  const bundleDirectory = await mkdtemp(path.join(tmpdir(), 'tiptoe-gallery-'))
-  const browser = await chromium.launch(getChromiumLaunchOptions())
-  try {
-    await buildGallery(files, bundleDirectory)
-    const server = await servePreview(bundleDirectory)
-    await captureScreenshots(browser, server.url, options).finally(server.close)
-  } finally {
-    await browser.close()
-    await rm(bundleDirectory, { recursive: true })
-  }
+  await runWithGallery(files, (browser, url) => captureScreenshots(browser, url, options))
 }
 
 main().catch((error: Error) => {

@@ -1,11 +1,14 @@
-import { writeFile } from 'node:fs/promises'
+import { mkdtemp, rm, writeFile } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
 import path from 'node:path'
 
-import type { Browser, Page } from '@playwright/test'
+import { type Browser, chromium, type Page } from '@playwright/test'
 import { build, type Plugin } from 'esbuild'
 
 import type { GalleryScheme } from '../../dev/gallery/gallery-api'
+import { getChromiumLaunchOptions } from './chromium'
 import { ROOT_DIRECTORY } from './paths'
+import { servePreview } from './preview'
 
 export const DEVICES = {
   '320': { width: 320, height: 568, insets: { top: 20, bottom: 0, left: 0, right: 0 } },
@@ -18,6 +21,7 @@ export type Device = (typeof DEVICES)[keyof typeof DEVICES]
 
 const PAGE_HTML = `<!doctype html>
 <html lang="en"><meta charset="utf-8"><title>Tiptoe gallery</title>
+<meta name="viewport" content="width=device-width, initial-scale=1, minimum-scale=1">
 <style>html, body, main { display: flex; flex: 1; height: 100%; margin: 0; min-width: 0; overflow: hidden }</style>
 <body><script src="/gallery.js"></script></body></html>`
 
@@ -32,12 +36,12 @@ const skipTypeDeclarations: Plugin = {
 }
 
 /** Returns `<directory>.<name>` for `<directory>/<name>.fixtures.tsx`: the start of its fixture ids. */
-export function getModuleName(fixtureFile: string): string {
+function getModuleName(fixtureFile: string): string {
   return `${path.basename(path.dirname(fixtureFile))}.${path.basename(fixtureFile).split('.')[0]}`
 }
 
 /** Bundles only `fixtureFiles`. esbuild does this in about a second, and Metro cannot take a subset. */
-export async function buildGallery(fixtureFiles: string[], outputDirectory: string): Promise<void> {
+async function buildGallery(fixtureFiles: string[], outputDirectory: string): Promise<void> {
   const modules = fixtureFiles.map(
     (file) => `${JSON.stringify(getModuleName(file))}: require(${JSON.stringify(file)})`,
   )
@@ -71,18 +75,42 @@ export async function buildGallery(fixtureFiles: string[], outputDirectory: stri
   await writeFile(path.join(outputDirectory, 'index.html'), PAGE_HTML)
 }
 
+/** Builds and serves the gallery of `fixtureFiles` for as long as `run` takes. */
+export async function runWithGallery<Result>(
+  fixtureFiles: string[],
+  run: (browser: Browser, url: string) => Promise<Result>,
+): Promise<Result> {
+  const bundleDirectory = await mkdtemp(path.join(tmpdir(), 'tiptoe-gallery-'))
+  const browser = await chromium.launch(getChromiumLaunchOptions())
+  try {
+    await buildGallery(fixtureFiles, bundleDirectory)
+    const server = await servePreview(bundleDirectory)
+    return await run(browser, server.url).finally(server.close)
+  } finally {
+    await browser.close()
+    await rm(bundleDirectory, { recursive: true })
+  }
+}
+
+/** `fontScale` applies to all text, also where `maxFontSizeMultiplier` caps it on a phone. */
 export async function openGallery(
   browser: Browser,
   url: string,
-  deviceScaleFactor = 1,
+  { deviceScaleFactor = 1, fontScale = 1 } = {},
 ): Promise<Page> {
-  const context = await browser.newContext({ deviceScaleFactor, reducedMotion: 'reduce' })
+  // Chromium applies `text-size-adjust` only in mobile emulation.
+  const context = await browser.newContext({
+    deviceScaleFactor,
+    isMobile: true,
+    reducedMotion: 'reduce',
+  })
   const page = await context.newPage()
   page.on('pageerror', (error) => {
     console.error(error.stack)
     process.exitCode = 1
   })
   await page.goto(url)
+  await page.addStyleTag({ content: `body * { text-size-adjust: ${fontScale * 100}% }` })
   return page
 }
 
