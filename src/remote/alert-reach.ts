@@ -39,7 +39,7 @@ export const ALERT_REACH_TEXTS: Record<AlertReach, AlertReachText> = {
   permissionDenied: {
     title: 'Alerts can’t reach this phone',
     advice: 'Notifications for Tiptoe are off in this phone’s settings.',
-    fixLabel: 'Open settings',
+    fixLabel: 'Open Settings',
   },
   batteryRestricted: {
     title: 'Alerts may stop when this phone is locked',

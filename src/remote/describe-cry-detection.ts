@@ -48,7 +48,11 @@ const TEXTS: Record<CryDetectionStatus | Exclude<Reachability, 'online'>, CryDet
     tone: 'warning',
   },
   connecting: { title: 'Checking the Hub', message: 'This takes a moment.', tone: 'neutral' },
-  unpaired: { title: 'No Hub is paired', message: 'Pair a Hub to get alerts.', tone: 'warning' },
+  unpaired: {
+    title: 'No Hub in this Nursery',
+    message: 'Pair a Hub to get alerts.',
+    tone: 'warning',
+  },
 }
 
 /** What to say about a Nursery whose cry alerts are on. */

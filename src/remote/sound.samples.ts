@@ -28,6 +28,12 @@ export function createSampleLullaby(id: string, title: string, subtitle = 'Harp'
   }
 }
 
+export function createSampleLullabies(count: number): SoundDetails[] {
+  return Array.from({ length: count }, (_, index) =>
+    createSampleLullaby(`lullaby-${index}`, `Lullaby ${index + 1}`),
+  )
+}
+
 export const SAMPLE_CATALOG = [
   createCatalogSound('pink-noise', 'Pink noise', 'Soft and even', 'noise'),
   createCatalogSound('brown-noise', 'Brown noise', 'Deep and warm', 'noise'),

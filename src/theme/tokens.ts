@@ -117,6 +117,9 @@ export const radius = { thumbnail: 10, button: 14, card: 16, artwork: 24, full: 
 
 export const sizes = { target: 44, button: 52, playButton: 88, contentMaxWidth: 520 } as const
 
+/** The viewport heights of a list that stay mounted. Rows hold drawings of many paths, so it is low. */
+export const LIST_WINDOW_SIZE = 5
+
 export const DISABLED_OPACITY = 0.45
 
 /** The opacity of a status colour behind text of that colour. */

@@ -33,6 +33,10 @@ export const STEADY_SCENES = {
     accent: 'noise',
     background: '#1d222d',
     drawShapes: () => [
+      // The dots vanish in a thumbnail, so the discs carry the scene there.
+      ...Object.entries({ '#262d3c': 124, '#323b4e': 90, '#434e66': 56, '#5d6a86': 26 }).map(
+        ([color, discRadius]) => fillPath(getCirclePath(180, 140, discRadius), color),
+      ),
       ...Array.from({ length: 12 }, (_, index) =>
         strokePath(getDotRingPath(index + 1), '#dfe5f0', 6 - index * 0.32, 0.92 - index * 0.07),
       ),

@@ -10,7 +10,7 @@ const NOTICES = {
   hubOffline: { icon: WifiOff, tone: 'danger', title: 'The Hub is offline' },
   phoneOffline: { icon: CloudOff, tone: 'warning', title: 'This phone can’t connect' },
   connecting: { icon: CircleEllipsis, tone: 'neutral', title: 'Checking the Hub' },
-  unpaired: { icon: Unplug, tone: 'warning', title: 'No Hub is paired' },
+  unpaired: { icon: Unplug, tone: 'warning', title: 'No Hub in this Nursery' },
 } as const
 
 type ReachabilityNoticeProps = {

@@ -49,6 +49,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexGrow: 1,
     gap: 10,
+    // With large text, the button moves below the message rather than squeezing it.
+    minWidth: '58%',
     paddingHorizontal: spacing.sm,
     paddingVertical: 6,
   },

@@ -17,7 +17,7 @@ export function ListSection({ title, footer, children }: ListSectionProps) {
           {title}
         </Text>
       ) : null}
-      <View style={useCardStyle()}>{children}</View>
+      <View style={[useCardStyle(), styles.rows]}>{children}</View>
       {footer ? (
         <Text variant="secondary" style={styles.caption}>
           {footer}
@@ -29,5 +29,6 @@ export function ListSection({ title, footer, children }: ListSectionProps) {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
+  rows: { paddingVertical: 2 },
   caption: { paddingHorizontal: spacing.xs },
 })

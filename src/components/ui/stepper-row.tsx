@@ -32,7 +32,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.row,
   },
-  title: { alignItems: 'center', flexBasis: 110, flexDirection: 'row', flexGrow: 1, gap: 6 },
+  title: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: 6,
+    minWidth: 110,
+  },
   titleText: { flexShrink: 1 },
   // Wide enough for the longest value, so that the buttons stay under the thumb as it changes.
   stepper: { flexGrow: 1, minWidth: 176 },

@@ -56,7 +56,7 @@ it('opens the system’s settings when notifications were refused', async () => 
   const notifications = Object.assign(createFakeAlertNotifications(), { permission: 'denied' })
   await renderSettings(notifications)
 
-  await pressButton('Open settings')
+  await pressButton('Open Settings')
 
   expect(notifications.openSettings).toHaveBeenCalled()
 })

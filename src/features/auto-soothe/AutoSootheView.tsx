@@ -83,7 +83,10 @@ export function AutoSootheView({ nursery, status, isSaving, onChange }: AutoSoot
           </View>
         )}
       </ListSection>
-      <ListSection footer="The Hub can miss a cry, or mistake another sound for one. Auto-soothe doesn’t replace supervision.">
+      <ListSection
+        title="How it works"
+        footer="The Hub can miss a cry, or mistake another sound for one. Auto-soothe doesn’t replace supervision."
+      >
         {RULES.map((rule) => (
           <ListRow key={rule.title} {...rule} />
         ))}

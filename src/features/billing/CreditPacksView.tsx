@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   pitch: { gap: spacing.xs },
   price: {
     borderRadius: radius.full,
-    maxWidth: '55%',
+    maxWidth: '50%',
     minWidth: 84,
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,

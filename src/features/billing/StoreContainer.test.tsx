@@ -176,7 +176,7 @@ describe('a purchase', () => {
 
   it.each([
     ['pending', 'Waiting for approval'],
-    ['cancelled', 'Purchase cancelled'],
+    ['cancelled', 'Purchase canceled'],
     ['failed', 'The purchase didn’t go through'],
     ['alreadyOwned', 'You already own this'],
   ] as const)('explains the outcome %s and stays in the Store', async (outcome, title) => {

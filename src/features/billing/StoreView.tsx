@@ -67,7 +67,7 @@ export function StoreView({
       contentStyle={styles.content}
       footer={notice && <NoticeBanner kind={notice} store={store} />}
     >
-      {hasArtwork && <SoundArtwork soundId="forest-birds" style={styles.artwork} />}
+      {hasArtwork && <SoundArtwork soundId="all-through-the-night" style={styles.artwork} />}
       <View style={styles.pitch}>
         <Text variant="heading">{getHeadline(plan, feature)}</Text>
         {BENEFITS.map((benefit) => (

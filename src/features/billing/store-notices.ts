@@ -20,7 +20,7 @@ const STORE_NOTICES = {
     message: 'It unlocks by itself once the purchase is approved and paid.',
     icon: Hourglass,
   },
-  cancelled: { title: 'Purchase cancelled', message: 'You weren’t charged.', icon: Info },
+  cancelled: { title: 'Purchase canceled', message: 'You weren’t charged.', icon: Info },
   failed: {
     title: 'The purchase didn’t go through',
     message: 'Check your connection and payment method, then try again.',
@@ -63,7 +63,7 @@ const STORE_NOTICES = {
     icon: Info,
   },
   restoreCancelled: {
-    title: 'Restore cancelled',
+    title: 'Restore canceled',
     message: 'Sign in to the store to restore your purchases.',
     icon: Info,
   },

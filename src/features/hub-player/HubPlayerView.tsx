@@ -119,6 +119,7 @@ export function HubPlayerView(props: HubPlayerViewProps) {
           />
           <View
             accessible
+            role="button"
             accessibilityActions={[
               SHOW_CONTROLS_ACTION,
               ...(isPaired ? [CAPTURE_ACTION, UNPAIR_ACTION] : []),
@@ -195,6 +196,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.row,
   },
   // As tall as its tallest content, so that the play button does not move under a finger.
-  footer: { gap: spacing.row, justifyContent: 'flex-end', minHeight: 104 },
-  connection: { gap: 2 },
+  footer: { gap: spacing.row, justifyContent: 'flex-end', minHeight: 108 },
+  connection: { gap: 2, justifyContent: 'flex-end', minHeight: sizes.target },
 })

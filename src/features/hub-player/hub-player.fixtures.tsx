@@ -22,7 +22,7 @@ const playback: PlaybackState = {
 const playing: HubPlayerViewProps = {
   playback,
   nowMs: NOW_MS,
-  nurseryName: 'Nursery A',
+  nurseryName: 'Upstairs room',
   connection: 'online',
   device: {
     batteryPct: 64,

@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/screen'
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states'
 import { SwitchRow } from '@/components/ui/switch-row'
 import { Text } from '@/components/ui/text'
-import { spacing } from '@/theme/tokens'
+import { LIST_WINDOW_SIZE, spacing } from '@/theme/tokens'
 
 import type { Night } from './insights-model'
 import { NightCard } from './NightCard'
@@ -58,6 +58,7 @@ export function InsightsView(props: InsightsViewProps) {
           <NightCard night={item} isInitiallyExpanded={index === 0} />
         )}
         initialNumToRender={INITIAL_CARD_COUNT}
+        windowSize={LIST_WINDOW_SIZE}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + spacing.md }]}
         ListHeaderComponent={<Header {...props} />}

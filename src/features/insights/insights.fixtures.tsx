@@ -73,7 +73,7 @@ export const insights = defineFixtures(
   InsightsView,
   {
     recorded,
-    busy: { ...recorded, nights: busyNights },
+    largeData: { ...recorded, nights: busyNights },
     longestText: {
       ...recorded,
       nights: createNights(

@@ -44,7 +44,7 @@ export function JoinView(props: JoinViewProps) {
         </>
       }
     >
-      <SoundArtwork soundId="twinkle-twinkle" style={styles.artwork} />
+      <SoundArtwork soundId="paper-boats" style={styles.artwork} />
       <View style={styles.group}>
         <Text variant="heading">{isFromLink ? 'You’re invited' : 'Join as a caregiver'}</Text>
         <Text color="secondaryText">

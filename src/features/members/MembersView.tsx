@@ -1,10 +1,9 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import UserMinus from 'lucide-react-native/icons/user-minus'
 import UserPlus from 'lucide-react-native/icons/user-plus'
-import { StyleSheet } from 'react-native'
 
 import type { InviteDetails, Member } from '@/api/generated/types.gen'
-import { SoundArtwork } from '@/components/artwork/sound-artwork'
+import { Illustration } from '@/components/artwork/illustration'
 import { Avatar } from '@/components/common/avatar'
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
@@ -13,7 +12,6 @@ import { ListRow } from '@/components/ui/list-row'
 import { ListSection } from '@/components/ui/list-section'
 import { Screen } from '@/components/ui/screen'
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states'
-import { radius } from '@/theme/tokens'
 
 import { InviteCard } from './InviteCard'
 
@@ -95,7 +93,7 @@ export function MembersView(props: MembersViewProps) {
       </ListSection>
       {members.length === 1 && invites.length === 0 && (
         <EmptyState
-          illustration={<SoundArtwork soundId="twinkle-twinkle" style={styles.illustration} />}
+          illustration={<Illustration soundId="paper-boats" />}
           title="Share the night shift"
           message="Invite a partner, grandparent or sitter. They join free, on their own phone."
         />
@@ -127,7 +125,3 @@ function MemberRow({ member, isRemoving, onRemove }: MemberRowProps) {
     />
   )
 }
-
-const styles = StyleSheet.create({
-  illustration: { borderRadius: radius.full, height: 132, width: 132 },
-})

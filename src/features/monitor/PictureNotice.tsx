@@ -56,7 +56,11 @@ const NOTICES: Record<NoticeState, { title: string; message?: string; icon?: Luc
     message: 'Check this phone’s Wi-Fi or mobile data.',
     icon: WifiOff,
   },
-  unpaired: { title: 'No Hub yet', message: 'Pair one from the Player tab.', icon: Smartphone },
+  unpaired: {
+    title: 'No Hub in this Nursery',
+    message: 'Pair one from the Player.',
+    icon: Smartphone,
+  },
 }
 
 export function PictureNotice({ state, isCompact }: { state: NoticeState; isCompact: boolean }) {

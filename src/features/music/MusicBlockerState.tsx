@@ -3,11 +3,9 @@ import Lock from 'lucide-react-native/icons/lock'
 import Smartphone from 'lucide-react-native/icons/smartphone'
 import Tablet from 'lucide-react-native/icons/tablet'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
-import { StyleSheet } from 'react-native'
 
-import { SoundArtwork } from '@/components/artwork/sound-artwork'
+import { Illustration } from '@/components/artwork/illustration'
 import { EmptyState, LoadingState } from '@/components/ui/states'
-import { radius } from '@/theme/tokens'
 import { useIsCompact } from '@/theme/use-is-compact'
 
 import type { MusicBlocker } from './music-model'
@@ -49,16 +47,10 @@ export function MusicBlockerState({ blocker, isOwner, onUnlock }: MusicBlockerSt
   const nextStep = isOwner ? '' : ' Ask the Nursery’s owner.'
   return (
     <EmptyState
-      illustration={
-        !isCompact && <SoundArtwork soundId="au-clair-de-la-lune" style={styles.illustration} />
-      }
+      illustration={!isCompact && <Illustration soundId="au-clair-de-la-lune" />}
       title="Play your own music"
       message={`With Tiptoe Plus, the Hub plays its playlists, albums and songs under the sleep timer.${nextStep}`}
       action={isOwner ? { label: 'See Tiptoe Plus', icon: Lock, onPress: onUnlock } : undefined}
     />
   )
 }
-
-const styles = StyleSheet.create({
-  illustration: { borderRadius: radius.artwork, height: 112, width: 160 },
-})

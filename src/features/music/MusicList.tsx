@@ -13,7 +13,7 @@ import { TextField } from '@/components/ui/text-field'
 import { hasProviderVolumeControl } from '@/playback/music-sound'
 import { getSoundActivity } from '@/remote/sound-activity'
 import type { NurseryControl } from '@/remote/use-nursery-control'
-import { spacing } from '@/theme/tokens'
+import { LIST_WINDOW_SIZE, spacing } from '@/theme/tokens'
 import { useIsCompact } from '@/theme/use-is-compact'
 import { useTheme } from '@/theme/use-theme'
 
@@ -71,6 +71,7 @@ export function MusicList(props: MusicListProps) {
       data={props.items ?? []}
       keyExtractor={({ soundId }) => soundId}
       renderItem={renderItem}
+      windowSize={LIST_WINDOW_SIZE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       onEndReached={props.onLoadMore}

@@ -62,6 +62,14 @@ export const music = defineFixtures(
       ...albums,
       items: [{ soundId: 'music:device:album:2', title: LONGEST_TEXT, subtitle: LONGEST_TEXT }],
     },
+    largeData: {
+      ...albums,
+      items: Array.from({ length: 500 }, (_, index) => ({
+        soundId: `music:device:album:${index}`,
+        title: `Album ${index + 1}`,
+        subtitle: 'Various artists',
+      })),
+    },
     loading: { ...idle, items: null, isLoading: true },
     empty: { ...idle, kind: 'playlist', items: [] },
     noMatches: { ...idle, search: 'harp', items: [] },

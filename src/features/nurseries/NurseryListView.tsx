@@ -5,13 +5,13 @@ import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
 import type { NurseryDetails } from '@/api/generated/types.gen'
-import { SoundArtwork } from '@/components/artwork/sound-artwork'
+import { Illustration } from '@/components/artwork/illustration'
 import { Button } from '@/components/ui/button'
 import { IconButton } from '@/components/ui/icon-button'
 import { Screen } from '@/components/ui/screen'
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states'
 import { Text } from '@/components/ui/text'
-import { radius, spacing } from '@/theme/tokens'
+import { spacing } from '@/theme/tokens'
 
 import { getAddAvailability, MAX_NURSERY_COUNT } from './nursery-list-model'
 
@@ -58,7 +58,7 @@ function NurseryListContent(props: NurseryListViewProps) {
   if (nurseries) {
     return (
       <EmptyState
-        illustration={<SoundArtwork soundId="brahms-lullaby" style={styles.illustration} />}
+        illustration={<Illustration soundId="brahms-lullaby" />}
         title="Set up your first Nursery"
         message="Open Tiptoe on a spare phone or tablet and choose Use as Hub. Then add its code here."
       />
@@ -102,5 +102,4 @@ function AddNurseryButton({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.row },
-  illustration: { borderRadius: radius.full, height: 168, width: 168 },
 })

@@ -53,7 +53,7 @@ export const nurseryList = defineFixtures(NurseryListView, {
   locked: createListProps({ 'Upstairs room': pausedOnHub }, SAMPLE_NURSERY),
   hubProblems: createListProps({ 'Upstairs room': hubOffline, 'Twins’ room': unpaired }),
   phoneOffline: createListProps({ 'Upstairs room': phoneOffline }),
-  full: createListProps({
+  largeData: createListProps({
     Attic: muted,
     Den: playing,
     Loft: playing,

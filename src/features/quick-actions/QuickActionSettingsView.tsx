@@ -1,5 +1,4 @@
 import BellOff from 'lucide-react-native/icons/bell-off'
-import Check from 'lucide-react-native/icons/check'
 import LayoutGrid from 'lucide-react-native/icons/layout-grid'
 import Mic from 'lucide-react-native/icons/mic'
 import Pointer from 'lucide-react-native/icons/pointer'
@@ -11,9 +10,9 @@ import { StyleSheet, View } from 'react-native'
 import { Banner } from '@/components/ui/banner'
 import { ListRow } from '@/components/ui/list-row'
 import { ListSection } from '@/components/ui/list-section'
+import { SelectionMark } from '@/components/ui/selection-mark'
 import { SwitchRow } from '@/components/ui/switch-row'
 import { spacing } from '@/theme/tokens'
-import { useTheme } from '@/theme/use-theme'
 
 const GUIDES = {
   apple: [
@@ -52,7 +51,6 @@ export type QuickActionSettingsViewProps = {
 }
 
 export function QuickActionSettingsView(props: QuickActionSettingsViewProps) {
-  const { colors } = useTheme()
   return (
     <View style={styles.sections}>
       <ListSection title="Without opening Tiptoe">
@@ -75,7 +73,7 @@ export function QuickActionSettingsView(props: QuickActionSettingsViewProps) {
           message="Allow them for Tiptoe, then try again."
           icon={BellOff}
           tone="warning"
-          action={{ label: 'Open settings', onPress: props.onOpenSystemSettings }}
+          action={{ label: 'Open Settings', onPress: props.onOpenSystemSettings }}
         />
       )}
       {props.nurseries.length > 1 && (
@@ -94,9 +92,7 @@ export function QuickActionSettingsView(props: QuickActionSettingsViewProps) {
                 role="radio"
                 aria-checked={id === props.defaultNurseryId}
                 title={name}
-                trailing={
-                  id === props.defaultNurseryId ? <Check color={colors.text} size={20} /> : null
-                }
+                trailing={<SelectionMark isSelected={id === props.defaultNurseryId} />}
                 onPress={() => props.onNurseryChange(id)}
               />
             ))}

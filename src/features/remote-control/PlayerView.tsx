@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import type { NurseryDetails } from '@/api/generated/types.gen'
+import { Illustration } from '@/components/artwork/illustration'
 import { SoundArtwork } from '@/components/artwork/sound-artwork'
 import { FixedVolumeNote } from '@/components/common/fixed-volume-note'
 import { NurseryHeader } from '@/components/common/nursery-header'
@@ -92,8 +93,8 @@ function PlayerContent(props: PlayerViewProps & { isCompact: boolean }) {
         </SoundArtwork>
       )}
       <View style={!isCompact && styles.details}>
-        <View style={styles.row}>
-          <View style={styles.fill}>
+        <View style={[styles.row, styles.titleRow]}>
+          <View style={[styles.fill, isCompact ? styles.compactTitle : styles.title]}>
             <Text variant="heading" numberOfLines={2}>
               {status.playback ? getSoundTitle(status) : 'Sleep sound'}
             </Text>
@@ -149,7 +150,7 @@ function UnpairedState({ nursery, onPairHub }: PlayerViewProps) {
   const isOwner = nursery.role === 'owner'
   return (
     <EmptyState
-      illustration={<SoundArtwork soundId="night-rain" style={styles.illustration} />}
+      illustration={<Illustration soundId="night-rain" />}
       title="No Hub in this Nursery"
       message={
         isOwner
@@ -167,8 +168,11 @@ const styles = StyleSheet.create({
   header: { gap: spacing.xs },
   pills: { justifyContent: 'center' },
   artwork: { borderRadius: radius.artwork, flex: 1, minHeight: 68 },
-  illustration: { borderRadius: radius.full, height: 132, width: 132 },
   details: { gap: spacing.sm, paddingTop: spacing.xs },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.row },
+  // With large text, the timer moves below the title rather than squeezing it.
+  titleRow: { flexWrap: 'wrap', rowGap: spacing.xs },
+  title: { minWidth: '54%' },
+  compactTitle: { minWidth: '46%' },
   fill: { flex: 1 },
 })

@@ -14,6 +14,8 @@ import { radius, sizes } from '@/theme/tokens'
 import { hasStarted, isActionPending } from './player-model'
 
 const SIDE_BUTTON_SIZE = 66
+/** Larger text would not fit the circle. */
+const MAX_BUTTON_FONT_SCALE = 1.4
 
 type TransportControlsProps = NurseryControl & {
   addStepMin: number
@@ -44,8 +46,14 @@ export function TransportControls({
           <Spinner />
         ) : (
           <>
-            <Text variant="cardTitle">+{addStepMin}</Text>
-            <Text variant="pill" color="secondaryText">
+            <Text variant="cardTitle" maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}>
+              +{addStepMin}
+            </Text>
+            <Text
+              variant="pill"
+              color="secondaryText"
+              maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}
+            >
               min
             </Text>
           </>

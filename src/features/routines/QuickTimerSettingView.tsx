@@ -2,12 +2,12 @@ import Zap from 'lucide-react-native/icons/zap'
 
 import { ListRow } from '@/components/ui/list-row'
 import { ListSection } from '@/components/ui/list-section'
+import { SelectionMark } from '@/components/ui/selection-mark'
 import { Sheet } from '@/components/ui/sheet'
 import { ErrorState, LoadingState } from '@/components/ui/states'
 import { resolveQuickTimer } from '@/playback/resolve-routine'
 
 import { describeRoutine } from './routines-model'
-import { SelectionMark } from './SelectionMark'
 import type { RoutineList } from './use-routines'
 
 export type QuickTimerSettingViewProps = RoutineList & {

@@ -16,12 +16,14 @@ import {
 } from '@/playback/resolve-routine'
 import { describeSchedule } from '@/remote/describe-schedule'
 import { getSoundActivity } from '@/remote/sound-activity'
-import { spacing } from '@/theme/tokens'
+import { LIST_WINDOW_SIZE, spacing } from '@/theme/tokens'
 import { useIsCompact } from '@/theme/use-is-compact'
 
 import { QuickTimerCard, RoutineCard } from './RoutineCard'
 import { describeRoutine, describeTimerLimit, isStartPending } from './routines-model'
 import type { RoutineList } from './use-routines'
+
+const INITIAL_CARD_COUNT = 6
 
 export type RoutinesViewProps = MiniPlayerProps &
   RoutineList & {
@@ -94,6 +96,8 @@ function RoutineCards(props: RoutinesViewProps & { routines: RoutineDetails[] })
     <FlatList
       data={routines}
       renderItem={renderRoutine}
+      initialNumToRender={INITIAL_CARD_COUNT}
+      windowSize={LIST_WINDOW_SIZE}
       ListHeaderComponent={
         <View style={styles.header}>
           <QuickTimerCard {...quickTimerProps} name="Quick Timer" />

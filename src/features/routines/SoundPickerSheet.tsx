@@ -4,14 +4,13 @@ import { StyleSheet, View } from 'react-native'
 import type { LoadError } from '@/api/load-error'
 import { SoundRow } from '@/components/common/sound-row'
 import { SegmentedControl } from '@/components/ui/segmented-control'
-import { Sheet } from '@/components/ui/sheet'
+import { SelectionMark } from '@/components/ui/selection-mark'
+import { ListSheet } from '@/components/ui/sheet'
 import { ErrorState, LoadingState } from '@/components/ui/states'
 import { Text } from '@/components/ui/text'
 import { GO_TO } from '@/playback/resolve-routine'
 import type { SoundSummary } from '@/remote/use-sounds'
 import { spacing } from '@/theme/tokens'
-
-import { SelectionMark } from './SelectionMark'
 
 const TABS = [
   { value: 'bundled', label: 'Bundled' },
@@ -42,7 +41,6 @@ export function SoundPickerSheet(props: SoundPickerSheetProps) {
     const isSelected = value === props.selectedSoundId
     return (
       <SoundRow
-        key={value}
         role="radio"
         aria-checked={isSelected}
         label={title}
@@ -56,27 +54,40 @@ export function SoundPickerSheet(props: SoundPickerSheetProps) {
   }
 
   return (
-    <Sheet isOpen={props.isOpen} title="Sound" onClose={props.onClose}>
-      {renderRow(goTo, GO_TO)}
-      <View style={styles.block}>
-        <SegmentedControl
-          role="tab"
-          label="Kinds of sound"
-          options={TABS}
-          value={tab}
-          onChange={setTab}
-        />
-      </View>
-      {sounds?.map((sound) => renderRow(sound, sound.id))}
-      {sounds?.length === 0 && (
-        <Text color="secondaryText" isCentered style={styles.empty}>
-          Nothing here yet. You can make a lullaby in Sounds.
-        </Text>
-      )}
-      {!sounds &&
-        (loadError ? <ErrorState {...loadError} /> : <LoadingState label="Loading sounds" />)}
-    </Sheet>
+    <ListSheet
+      isOpen={props.isOpen}
+      title="Sound"
+      onClose={props.onClose}
+      header={
+        <>
+          {renderRow(goTo, GO_TO)}
+          <View style={styles.block}>
+            <SegmentedControl
+              role="tab"
+              label="Kinds of sound"
+              options={TABS}
+              value={tab}
+              onChange={setTab}
+            />
+          </View>
+        </>
+      }
+      items={sounds ?? []}
+      renderItem={(sound) => renderRow(sound, sound.id)}
+      emptyState={<EmptyContent isLoaded={sounds !== null} loadError={loadError} />}
+    />
   )
+}
+
+function EmptyContent({ isLoaded, loadError }: { isLoaded: boolean; loadError: LoadError | null }) {
+  if (isLoaded) {
+    return (
+      <Text color="secondaryText" isCentered style={styles.empty}>
+        Nothing here yet. You can make a lullaby in Sounds.
+      </Text>
+    )
+  }
+  return loadError ? <ErrorState {...loadError} /> : <LoadingState label="Loading sounds" />
 }
 
 const styles = StyleSheet.create({

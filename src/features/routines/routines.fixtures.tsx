@@ -7,13 +7,14 @@ import {
   SAMPLE_PAID_NURSERY,
   SAMPLE_STATUSES,
 } from '@/remote/nursery-status.samples'
+import { createSampleLullabies } from '@/remote/sound.samples'
 
 import { QuickTimerSettingView } from './QuickTimerSettingView'
 import { RoutineEditorView, type RoutineEditorViewProps } from './RoutineEditorView'
 import { createDraft, NAME_MESSAGE } from './routines-model'
 import { RoutinesView, type RoutinesViewProps } from './RoutinesView'
 import { ScheduleFields } from './ScheduleFields'
-import { SoundPickerSheet } from './SoundPickerSheet'
+import { SoundPickerSheet, type SoundPickerSheetProps } from './SoundPickerSheet'
 
 const BEDTIME: RoutineDetails = {
   id: 'bedtime',
@@ -37,6 +38,11 @@ const ROUTINES: RoutineDetails[] = [
     allNight: true,
   },
 ]
+const MANY_ROUTINES = Array.from({ length: 50 }, (_, index) => ({
+  ...BEDTIME,
+  id: `routine-${index}`,
+  name: `Routine ${index + 1}`,
+}))
 const LONGEST_NAME = 'Weekend afternoon wind-down ok'
 const CONNECTION_MESSAGE = 'Couldn’t connect. Check your connection and try again.'
 const LOAD_ERROR = { message: CONNECTION_MESSAGE, isRetrying: false, onRetry: noop }
@@ -77,6 +83,7 @@ export const routines = defineFixtures(
     loading: { ...idle, routines: null },
     error: { ...idle, routines: null, loadError: LOAD_ERROR },
     hubOffline: { ...list, status: SAMPLE_STATUSES.hubOffline },
+    largeData: { ...list, routines: MANY_ROUTINES },
     longestText: {
       ...list,
       routines: [{ ...BEDTIME, name: LONGEST_NAME, timerMin: 180, volume: 1 }],
@@ -138,16 +145,26 @@ export const scheduleFields = defineFixtures(
   { isPartial: true },
 )
 
+const picker: SoundPickerSheetProps = {
+  isOpen: true,
+  selectedSoundId: 'night-rain',
+  goTo: GO_TO_CHOICE,
+  soundsByTab: { bundled: BUNDLED_SOUNDS, catalog: null, generated: [] },
+  loadError: null,
+  onSelect: noop,
+  onClose: noop,
+}
+
+function createPickerProps(bundled: SoundPickerSheetProps['soundsByTab']['bundled']) {
+  return { ...picker, soundsByTab: { ...picker.soundsByTab, bundled } }
+}
+
 export const soundPicker = defineFixtures(SoundPickerSheet, {
-  open: {
-    isOpen: true,
-    selectedSoundId: 'night-rain',
-    goTo: GO_TO_CHOICE,
-    soundsByTab: { bundled: BUNDLED_SOUNDS, catalog: null, generated: [] },
-    loadError: null,
-    onSelect: noop,
-    onClose: noop,
-  },
+  open: picker,
+  loading: createPickerProps(null),
+  empty: createPickerProps([]),
+  error: { ...createPickerProps(null), loadError: LOAD_ERROR },
+  largeData: createPickerProps(createSampleLullabies(500)),
 })
 
 const setting = {
@@ -165,6 +182,8 @@ export const quickTimerSetting = defineFixtures(
     closed: { ...setting, isOpen: false },
     open: setting,
     empty: { ...setting, routines: [] },
+    loading: { ...setting, routines: null },
+    largeData: { ...setting, routines: MANY_ROUTINES },
     error: { ...setting, routines: null, loadError: LOAD_ERROR },
   },
   { header: 'Settings', isPartial: true },

@@ -1,9 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus'
-import { StyleSheet } from 'react-native'
 
 import type { RoutineDetails } from '@/api/generated/types.gen'
 import type { LoadError } from '@/api/load-error'
-import { SoundArtwork } from '@/components/artwork/sound-artwork'
+import { Illustration } from '@/components/artwork/illustration'
 import { ReachabilityNotice } from '@/components/common/reachability-notice'
 import { SoundRow } from '@/components/common/sound-row'
 import { Button } from '@/components/ui/button'
@@ -13,7 +12,6 @@ import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states'
 import { resolveSoundId } from '@/playback/resolve-routine'
 import { describeSchedule } from '@/remote/describe-schedule'
 import type { NurseryControl } from '@/remote/use-nursery-control'
-import { radius } from '@/theme/tokens'
 
 import { listStartSummaries } from './schedule-model'
 import { StartCard } from './StartCard'
@@ -63,7 +61,7 @@ function RoutineList({ routines, loadError, goToSoundId, onEdit }: ScheduleViewP
   if (routines.length === 0) {
     return (
       <EmptyState
-        illustration={<SoundArtwork soundId="twinkle-twinkle" style={styles.illustration} />}
+        illustration={<Illustration soundId="little-sandman" />}
         title="Nothing scheduled"
         message="Give a routine a time, and the Hub starts it by itself, even with no Wi-Fi."
       />
@@ -90,7 +88,3 @@ function RoutineList({ routines, loadError, goToSoundId, onEdit }: ScheduleViewP
     </ListSection>
   )
 }
-
-const styles = StyleSheet.create({
-  illustration: { borderRadius: radius.full, height: 132, width: 132 },
-})

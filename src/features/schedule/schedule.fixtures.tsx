@@ -86,6 +86,10 @@ export const schedule = defineFixtures(
     blocked: { ...next, status: blocked },
     otherZone: { ...next, status: otherZone, routines: [{ ...bedtime, name: LONGEST_NAME }] },
     hubOffline: { ...next, status: SAMPLE_STATUSES.hubOffline },
+    largeData: {
+      ...next,
+      routines: Array.from({ length: 50 }, (_, index) => ({ ...bedtime, id: `routine-${index}` })),
+    },
     empty: { ...loading, routines: [] },
     loading,
     error: {

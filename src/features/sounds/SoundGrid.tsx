@@ -5,14 +5,12 @@ import { Text } from '@/components/ui/text'
 import { getSoundActivity } from '@/remote/sound-activity'
 import type { NurseryControl } from '@/remote/use-nursery-control'
 import type { SoundSummary } from '@/remote/use-sounds'
-import { spacing } from '@/theme/tokens'
+import { LIST_WINDOW_SIZE, spacing } from '@/theme/tokens'
 
 import { buildGridRows } from './sounds-model'
 import { type SoundActions, SoundTile, TILE_INSET } from './SoundTile'
 
 const INITIAL_ROW_COUNT = 4
-/** In screen heights. Each tile is a drawing of many paths, so few are kept mounted. */
-const WINDOW_SIZE = 5
 
 type SoundGridProps = SoundActions &
   Pick<NurseryControl, 'status' | 'pendingActions'> & {
@@ -38,7 +36,7 @@ export function SoundGrid({
     <FlatList
       data={buildGridRows(sounds, hasHeadings)}
       initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={WINDOW_SIZE}
+      windowSize={LIST_WINDOW_SIZE}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : undefined}
       ListEmptyComponent={<>{emptyState}</>}
       renderItem={({ item: row }) => (

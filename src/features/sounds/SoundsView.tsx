@@ -3,13 +3,13 @@ import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
 import type { LoadError } from '@/api/load-error'
-import { SoundArtwork } from '@/components/artwork/sound-artwork'
+import { Illustration } from '@/components/artwork/illustration'
 import { MiniPlayer, type MiniPlayerProps } from '@/components/common/mini-player'
 import { Screen } from '@/components/ui/screen'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states'
 import type { SoundSummary } from '@/remote/use-sounds'
-import { radius, spacing } from '@/theme/tokens'
+import { spacing } from '@/theme/tokens'
 
 import { SoundGrid } from './SoundGrid'
 import type { SoundTab } from './sounds-model'
@@ -93,7 +93,7 @@ function EmptyTab({ tab }: { tab: SoundTab }) {
   }
   return (
     <EmptyState
-      illustration={<SoundArtwork soundId="twinkle-twinkle" style={styles.illustration} />}
+      illustration={<Illustration soundId="twinkle-twinkle" />}
       title="No lullabies yet"
       message="Describe a mood in a few words, and Tiptoe composes a lullaby that’s yours alone."
     />
@@ -102,5 +102,4 @@ function EmptyTab({ tab }: { tab: SoundTab }) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.row, paddingBottom: 0 },
-  illustration: { borderRadius: radius.artwork, height: 112, width: 160 },
 })

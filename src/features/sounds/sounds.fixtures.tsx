@@ -1,7 +1,12 @@
 import { BUNDLED_SOUNDS } from '@/lib/bundled-sounds'
 import { defineFixtures, noop } from '@/lib/fixtures'
 import { SAMPLE_STATUSES } from '@/remote/nursery-status.samples'
-import { createSampleLullaby, SAMPLE_CATALOG, SAMPLE_LULLABIES } from '@/remote/sound.samples'
+import {
+  createSampleLullabies,
+  createSampleLullaby,
+  SAMPLE_CATALOG,
+  SAMPLE_LULLABIES,
+} from '@/remote/sound.samples'
 
 import { EditLullabyView, type EditLullabyViewProps } from './EditLullabyView'
 import { SoundsView, type SoundsViewProps } from './SoundsView'
@@ -60,6 +65,7 @@ export const sounds = defineFixtures(
       },
     },
     generated,
+    largeData: { ...generated, sounds: createSampleLullabies(500) },
     generatedEmpty: { ...generated, sounds: [] },
     longestText: {
       ...generated,

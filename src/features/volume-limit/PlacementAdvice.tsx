@@ -16,7 +16,7 @@ export function PlacementAdvice({ children }: { children?: ReactNode }) {
           Keep it far and quiet
         </Text>
         <Text variant="secondary">
-          Published advice is to keep a sound machine at least 2 metres (7 feet) from the crib, at a
+          Published advice is to keep a sound machine at least 2 meters (7 feet) from the crib, at a
           low volume. Tiptoe can’t measure how loud the room is.
         </Text>
       </View>

@@ -9,7 +9,7 @@ import { SetupAdviceContainer } from './SetupAdviceContainer'
 
 jest.mock('expo-router', () => ({ router: { push: jest.fn() } }))
 
-const ADVICE = /at least 2 metres/
+const ADVICE = /at least 2 meters/
 
 beforeEach(() => useSettingsStore.setState({ hasSeenSetupAdvice: false }))
 
