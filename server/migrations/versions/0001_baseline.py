@@ -538,6 +538,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["hub_id"], ["hubs.id"], name=op.f("reported_faults_hub_id_fkey"), ondelete="CASCADE"
         ),
