@@ -23,14 +23,14 @@ export function Banner({ title, message, icon: Icon, tone = 'neutral', action }:
 
   return (
     <View role="status" style={[useCardStyle(), styles.banner]}>
-      <View style={styles.content}>
+      <View style={[styles.content, message ? styles.wideContent : null]}>
         <Icon color={iconColor} size={20} />
         <View style={styles.text}>
           <Text variant="label">{title}</Text>
           {message ? <Text variant="secondary">{message}</Text> : null}
         </View>
       </View>
-      {action && <Button {...action} isCompact />}
+      {action && <Button {...action} isCompact style={styles.action} />}
     </View>
   )
 }
@@ -40,19 +40,22 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'flex-end',
     padding: 7,
+    rowGap: spacing.xs,
   },
   content: {
     alignItems: 'center',
     flexBasis: 160,
     flexDirection: 'row',
-    flexGrow: 1,
+    flexGrow: 100,
     gap: 10,
     // With large text, the button moves below the message rather than squeezing it.
     minWidth: '58%',
     paddingHorizontal: spacing.sm,
     paddingVertical: 6,
   },
+  wideContent: { flexBasis: 196 },
+  // Keeps its own width beside the content, and fills the row when it wraps below it.
+  action: { flexGrow: 1 },
   text: { flex: 1, gap: 2 },
 })

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { radius, spacing } from '@/theme/tokens'
+import { useIsCompact } from '@/theme/use-is-compact'
 import { useTheme } from '@/theme/use-theme'
 
 import { Button } from './button'
@@ -64,10 +65,11 @@ export function ErrorState({
   onRetry,
   isRetrying,
 }: ErrorStateProps) {
+  const isCompact = useIsCompact()
   useAnnouncement(`${title}. ${message}`)
   return (
     <EmptyState
-      icon={CloudOff}
+      icon={isCompact ? undefined : CloudOff}
       title={title}
       message={message}
       action={{ label: 'Try again', onPress: onRetry, isPending: isRetrying }}
@@ -81,7 +83,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.screen,
     justifyContent: 'center',
-    paddingVertical: spacing.xl,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.screen,
   },
   icon: {
     alignItems: 'center',

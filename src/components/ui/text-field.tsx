@@ -1,7 +1,7 @@
 import { type ComponentProps, useState } from 'react'
 import { StyleSheet, TextInput, View } from 'react-native'
 
-import { radius, sizes, spacing } from '@/theme/tokens'
+import { applyOpacity, radius, sizes, spacing } from '@/theme/tokens'
 import { fonts, MAX_FONT_SCALE, typography } from '@/theme/typography'
 import { useTheme } from '@/theme/use-theme'
 
@@ -25,7 +25,9 @@ export function TextField({
 }: TextFieldProps) {
   const { colors, isDark } = useTheme()
   const [isFocused, setIsFocused] = useState(false)
-  const borderColor = error ? colors.danger : isFocused ? colors.secondaryText : colors.ring
+  // A card's ring would not show the field in a sheet, which has the same background.
+  const outlineColor = applyOpacity(colors.secondaryText, isFocused ? 1 : 0.3)
+  const borderColor = error ? colors.danger : outlineColor
 
   return (
     <View style={styles.field}>

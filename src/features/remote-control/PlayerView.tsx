@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import type { NurseryDetails } from '@/api/generated/types.gen'
 import { Illustration } from '@/components/artwork/illustration'
@@ -33,6 +33,9 @@ import { PlayerNotices } from './PlayerNotices'
 import { TimerChip } from './TimerChip'
 import { TransportControls } from './TransportControls'
 
+/** Below this, as on a phone in landscape, the artwork would push Play under the tab bar. */
+const MIN_HEIGHT_FOR_ARTWORK = 480
+
 export type PlayerViewProps = NurseryControl & {
   nursery: NurseryDetails
   goTo: GoToControl
@@ -65,6 +68,8 @@ function PlayerContent(props: PlayerViewProps & { isCompact: boolean }) {
   const { status, pendingActions, isCompact, onCommand, onVolumeChange } = props
   const color = useStatusColor(status)
   const notices = getPlayerNotices(status)
+  const { height } = useWindowDimensions()
+  const isArtworkHidden = height < MIN_HEIGHT_FOR_ARTWORK || (isCompact && notices.length > 0)
 
   if (status.reachability === 'unpaired') return <UnpairedState {...props} />
   if (status.reachability === 'connecting' && !status.playback) {
@@ -77,7 +82,7 @@ function PlayerContent(props: PlayerViewProps & { isCompact: boolean }) {
         isResuming={isActionPending(pendingActions, 'resume')}
         onResume={() => onCommand({ type: 'resume' })}
       />
-      {isCompact && notices.length > 0 ? (
+      {isArtworkHidden ? (
         <View style={styles.fill} />
       ) : (
         <SoundArtwork
