@@ -1,5 +1,6 @@
 import asyncio
 from datetime import timedelta
+from unittest.mock import AsyncMock
 
 import pytest
 
@@ -40,6 +41,12 @@ async def report_battery_levels(hub, levels, *, charging):
         await report_status(hub, batteryPct=battery_pct, charging=charging)
 
 
+async def collect_alerts_on_connect(user):
+    socket = await user.open_socket()
+    await socket.call("clock:sync")
+    return socket.events["status:alert"]
+
+
 async def test_offline_hub_alerts_each_member_once(server, clock, alerting_nursery, caregiver):
     await run_checks(server, clock, 200)
 
@@ -77,6 +84,58 @@ async def test_idle_hub_goes_offline_without_alert(server, clock, nursery, user)
     await run_checks(server, clock, 60)
 
     assert await list_push_kinds(user) == []
+
+
+async def test_failed_check_leaves_the_fault_for_the_next_one(
+    server, clock, alerting_nursery, hub, user, monkeypatch
+):
+    await hub.send_heartbeat(cryDetection="lost")
+    await flush_heartbeats(server.context)
+    with monkeypatch.context() as patch:
+        build_alerts = AsyncMock(side_effect=[[], ConnectionResetError])
+        patch.setattr("tiptoe.modules.alerts.service.build_member_alerts", build_alerts)
+        with pytest.raises(ConnectionResetError):
+            await report_hub_faults(server.context)
+
+    await report_hub_faults(server.context)
+
+    assert await list_push_kinds(user) == ["microphoneLost"]
+
+
+async def test_remote_that_connects_later_gets_the_same_alert(
+    server, clock, alerting_nursery, user
+):
+    await run_checks(server, clock, 100)
+
+    alerts = await collect_alerts_on_connect(user)
+
+    [push] = (await user.get("/dev/pushes", params={"to": user.email})).json()
+    assert [alert["data"] for alert in alerts] == [push["data"]]
+
+
+async def test_expired_alert_is_not_resent(server, clock, alerting_nursery, user):
+    await run_checks(server, clock, 60)
+
+    clock.advance(minutes=10)
+
+    assert await collect_alerts_on_connect(user) == []
+
+
+async def test_alert_is_not_resent_once_the_hub_is_back(server, clock, alerting_nursery, hub, user):
+    await run_checks(server, clock, 60)
+
+    await hub.send_heartbeat()
+    await flush_heartbeats(server.context)
+
+    assert await collect_alerts_on_connect(user) == []
+
+
+async def test_alert_is_not_resent_to_another_family(server, clock, alerting_nursery):
+    await run_checks(server, clock, 60)
+
+    stranger = await server.sign_in_user()
+
+    assert await collect_alerts_on_connect(stranger) == []
 
 
 async def test_concurrent_checks_alert_once(server, clock, alerting_nursery, user):

@@ -8,6 +8,8 @@ from tests.support.alerts import report_cry, update_nursery
 from tests.support.apns import KEY_ID, TEAM_ID, MockApns
 from tests.support.sockets import RecordingSocket
 from tiptoe.adapters.apns import create_apns_client
+from tiptoe.modules.alerts.jobs import report_hub_faults
+from tiptoe.modules.hubs.jobs import flush_heartbeats
 
 DEVICE_TOKEN = "ab" * 32
 
@@ -168,3 +170,14 @@ async def test_registration_says_that_push_is_configured(user):
 
 async def test_token_must_be_hexadecimal(user):
     assert (await register_token(user, "not a token" * 4)).status_code == 422
+
+
+async def test_pushed_fault_is_not_resent_when_the_app_opens(server, hub, user):
+    await hub.send_heartbeat(cryDetection="lost")
+    await flush_heartbeats(server.context)
+    await report_hub_faults(server.context)
+
+    socket = await user.open_socket()
+    await socket.call("clock:sync")
+
+    assert socket.events["status:alert"] == []

@@ -86,6 +86,15 @@ describe('an alert on the socket', () => {
     ])
   })
 
+  it('is shown once when the server sends it again', async () => {
+    await startRemote()
+    await sendAlert(createAlert('alert-1'))
+
+    await sendAlert(createAlert('alert-1'))
+
+    expect(notifications.presented).toHaveLength(1)
+  })
+
   it('is dropped after it has expired', async () => {
     await startRemote()
 
@@ -168,6 +177,16 @@ it('asks for the notification permission once cry alerts are on', async () => {
   await startRemote()
 
   server.updateConfig({ cryAlertsEnabled: true })
+
+  await waitUntil(() => notifications.permission !== 'required')
+  expect(notifications.permission).toBe('granted')
+})
+
+it('asks for the notification permission once a sound plays', async () => {
+  notifications.permission = 'required'
+  await startRemote()
+
+  server.dispatchOnHub({ type: 'play' })
 
   await waitUntil(() => notifications.permission !== 'required')
   expect(notifications.permission).toBe('granted')

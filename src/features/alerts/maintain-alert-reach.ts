@@ -36,10 +36,12 @@ export const maintainAlertReach: RemoteExtension = ({ socket }, services, queryC
     return playback !== null && isPlaybackActive(playback)
   }
 
+  /** The server also reports a Hub's faults while a sound plays. */
+  const isAlertPossible = () => hasCryAlerts() || (getNurseries()?.some(isPlaying) ?? false)
+
   function updateService() {
-    const nurseries = getNurseries()
-    if (delivery.type !== 'service' || !nurseries) return
-    const isRequired = hasCryAlerts() || nurseries.some(isPlaying)
+    if (delivery.type !== 'service' || !getNurseries()) return
+    const isRequired = isAlertPossible()
     if (isRequired === isServiceRequired) return
     isServiceRequired = isRequired
     delivery.setRunning(isRequired).catch(reportError)
@@ -48,7 +50,7 @@ export const maintainAlertReach: RemoteExtension = ({ socket }, services, queryC
   /** Another member may have turned alerts on, so the prompt cannot belong to the switch. */
   async function requestPermission() {
     const isRequired = reachObserver.getCurrentResult().data === 'permissionRequired'
-    if (hasRequestedPermission || !isRequired || !hasCryAlerts()) return
+    if (hasRequestedPermission || !isRequired || !isAlertPossible()) return
     if (AppState.currentState !== 'active') return
     hasRequestedPermission = true
     await alertNotifications.requestPermission()
@@ -80,7 +82,7 @@ export const maintainAlertReach: RemoteExtension = ({ socket }, services, queryC
   const unsubscribers = [
     nurseryObserver.subscribe(updateReach),
     reachObserver.subscribe(updateReach),
-    useLiveNurseryStore.subscribe(updateService),
+    useLiveNurseryStore.subscribe(updateReach),
   ]
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     if (state !== 'active') return

@@ -8,11 +8,15 @@ import type { RemoteExtension } from '@/remote/remote-session'
 /** Turns the socket's alerts into notifications. The ack tells the server not to push a copy. */
 export const presentAlerts: RemoteExtension = (connection, services) => {
   const { alertNotifications, reportError } = services
+  // The server sends a lasting fault's alert again on each connection, with the same id.
+  const receivedIds = new Set<string>()
 
   async function presentAlert({ title, body, data }: PushMessage, acknowledge?: () => void) {
     await connection.refreshClock()
     // A suspended app or a stalled connection delivers its messages when it recovers.
     if (data && connection.clock.getServerNow() > Date.parse(data.expiresAt)) return
+    if (data && receivedIds.has(data.id)) return acknowledge?.()
+    if (data) receivedIds.add(data.id)
     if ((await alertNotifications.getPermission()) === 'granted') {
       const target = data && { nurseryId: data.nurseryId, kind: data.kind }
       await alertNotifications.present({ id: data?.id ?? randomUUID(), title, body, target })

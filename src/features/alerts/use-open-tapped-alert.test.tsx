@@ -14,6 +14,7 @@ function TapHandler() {
 it.each([
   ['cry', '/nurseries/nursery-1/monitor'],
   ['monitor', '/nurseries/nursery-1/monitor'],
+  ['microphoneLost', '/nurseries/nursery-1/settings'],
   ['batteryLow', '/nurseries/nursery-1'],
 ])('opens an alert of kind %s at %s', async (kind, expectedPath) => {
   const alertNotifications = createFakeAlertNotifications()

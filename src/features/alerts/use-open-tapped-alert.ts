@@ -3,21 +3,22 @@ import { useEffect } from 'react'
 
 import { useServices } from '@/services/services-context'
 
-const MONITOR_KINDS = ['cry', 'monitor']
+/** Any other kind opens the Player, which shows the Hub's connection and battery. */
+const PATHS_BY_KIND: Record<string, '/monitor' | '/settings'> = {
+  cry: '/monitor',
+  monitor: '/monitor',
+  microphoneLost: '/settings',
+}
 
-/** Alerts about the Hub itself open the Player, which shows the Hub's state. */
 export function useOpenTappedAlert(): void {
   const { alertNotifications } = useServices()
 
   useEffect(
     () =>
       alertNotifications.subscribeToTaps(({ nurseryId, kind }) =>
-        router.navigate(
-          MONITOR_KINDS.includes(kind)
-            ? `/nurseries/${nurseryId}/monitor`
-            : `/nurseries/${nurseryId}`,
-          { withAnchor: true },
-        ),
+        router.navigate(`/nurseries/${nurseryId}${PATHS_BY_KIND[kind] ?? ''}`, {
+          withAnchor: true,
+        }),
       ),
     [alertNotifications],
   )

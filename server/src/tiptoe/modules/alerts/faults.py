@@ -12,7 +12,7 @@ from tiptoe.adapters.push import AlertKind
 from tiptoe.modules.alerts.models import BatteryPeak, ReportedFault
 from tiptoe.modules.alerts.schemas import CryDetectionStatus
 from tiptoe.modules.hubs.models import Hub
-from tiptoe.modules.nurseries.models import Nursery
+from tiptoe.modules.nurseries.models import Membership, Nursery
 from tiptoe.modules.playback.schemas import PlaybackStatus
 
 # Longer than the presence timeout, so that a Wi-Fi drop of a few heartbeats wakes nobody.
@@ -21,6 +21,7 @@ LOW_BATTERY_PCT = 20
 RECOVERED_BATTERY_PCT = 25
 # The level of a charging battery fluctuates, but a weak charger lets it keep falling.
 MIN_CHARGING_DROP_PCT = 3
+FAULT_KINDS = (AlertKind.HUB_OFFLINE, AlertKind.BATTERY_LOW, AlertKind.MICROPHONE_LOST)
 
 _battery_pct = Hub.heartbeat["batteryPct"].as_integer()
 _cry_detection = Hub.heartbeat["cryDetection"].as_string()
@@ -91,14 +92,31 @@ async def clear_recovered_faults(db: AsyncSession, now: datetime) -> None:
 async def claim_new_faults(db: AsyncSession, kind: AlertKind, now: datetime) -> Sequence[UUID]:
     """Returns the ids of the Hubs with an unreported fault of `kind`, to one caller only."""
     faulty_hubs = (
-        select(Hub.id, literal(kind.value))
+        select(Hub.id, literal(kind.value), literal(now, DateTime(timezone=True)))
         .join(Nursery, Nursery.id == Hub.nursery_id)
         .where(_build_in_use_condition(now), _build_fault_condition(kind, now))
     )
     hub_ids = await db.scalars(
         insert(ReportedFault)
-        .from_select(["hub_id", "kind"], faulty_hubs)
+        .from_select(["hub_id", "kind", "reported_at"], faulty_hubs)
         .on_conflict_do_nothing()
         .returning(ReportedFault.hub_id)
     )
     return hub_ids.all()
+
+
+async def list_lasting_faults(
+    db: AsyncSession, user_id: UUID, now: datetime
+) -> list[tuple[ReportedFault, Nursery]]:
+    """Returns the reported faults in the Nurseries of `user_id` whose condition still holds."""
+    conditions = (
+        and_(ReportedFault.kind == kind, _build_fault_condition(kind, now)) for kind in FAULT_KINDS
+    )
+    rows = await db.execute(
+        select(ReportedFault, Nursery)
+        .join(Hub, Hub.id == ReportedFault.hub_id)
+        .join(Nursery, Nursery.id == Hub.nursery_id)
+        .join(Membership, Membership.nursery_id == Nursery.id)
+        .where(Membership.user_id == user_id, _build_in_use_condition(now), or_(*conditions))
+    )
+    return [(fault, nursery) for fault, nursery in rows]

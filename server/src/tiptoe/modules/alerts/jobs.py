@@ -12,10 +12,12 @@ async def report_hub_faults(context: AppContext) -> None:
         await faults.track_battery_peaks(db)
         now = context.now()
         await faults.clear_recovered_faults(db, now)
-        kinds = [AlertKind.BATTERY_LOW, AlertKind.MICROPHONE_LOST]
-        # After a restart or a database outage, every Hub looks silent until it reports again.
-        if context.uptime.record_success(now) > faults.OFFLINE_ALERT_DELAY:
-            kinds.append(AlertKind.HUB_OFFLINE)
+    kinds = [AlertKind.BATTERY_LOW, AlertKind.MICROPHONE_LOST]
+    # After a restart or a database outage, every Hub looks silent until it reports again.
+    if context.uptime.record_success(now) > faults.OFFLINE_ALERT_DELAY:
+        kinds.append(AlertKind.HUB_OFFLINE)
+    # One transaction, so that a failed statement leaves no fault claimed without its alert.
+    async with context.database.begin() as db:
         for kind in kinds:
             hub_ids = await faults.claim_new_faults(db, kind, now)
             alerts += await service.build_member_alerts(db, kind, hub_ids, now)

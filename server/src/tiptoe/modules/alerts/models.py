@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
@@ -16,6 +17,7 @@ class ReportedFault(Model):
         ForeignKey("hubs.id", ondelete="CASCADE"), primary_key=True
     )
     kind: Mapped[AlertKind] = mapped_column(primary_key=True)
+    reported_at: Mapped[datetime]
 
 
 class BatteryPeak(Model):

@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from uuid import UUID, uuid4
+from uuid import UUID, uuid5
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -45,9 +45,11 @@ class Alert:
 
 
 def build_alert(kind: AlertKind, nursery: Nursery, user_id: UUID, now: datetime) -> Alert:
+    """The same arguments give the same id, by which a Remote recognises a repeat."""
     template = ALERT_TEMPLATES[kind]
+    alert_id = uuid5(nursery.id, f"{kind}:{user_id}:{now.timestamp()}")
     data = PushData(
-        id=uuid4(), kind=kind, nursery_id=nursery.id, expires_at=now + template.lifetime
+        id=alert_id, kind=kind, nursery_id=nursery.id, expires_at=now + template.lifetime
     )
     return Alert(user_id, template.title.format(name=nursery.name), template.body, data)
 

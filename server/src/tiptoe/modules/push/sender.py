@@ -9,6 +9,8 @@ from tiptoe.realtime.gateway import Gateway
 
 # A suspended iPhone's socket looks open until its pings time out.
 ACK_TIMEOUT_SEC = 1.5
+# A regional outage raises thousands of alerts at once, whose queries would time out in the pool.
+MAX_CONCURRENT_LOOKUP_COUNT = 4
 
 
 def _get_event_name(message: PushMessage) -> str:
@@ -22,12 +24,13 @@ class DevicePushSender:
         self._database = database
         self._gateway = gateway
         self._apns = apns
+        self._lookup_semaphore = asyncio.Semaphore(MAX_CONCURRENT_LOOKUP_COUNT)
 
     async def send(
         self, user_id: UUID, title: str, body: str, data: PushData | None = None
     ) -> None:
         message = PushMessage(title=title, body=body, data=data)
-        async with self._database.connect() as db:
+        async with self._lookup_semaphore, self._database.connect() as db:
             devices = await service.list_devices(db, user_id)
         await asyncio.gather(*(self._send_to_device(device, message) for device in devices))
 

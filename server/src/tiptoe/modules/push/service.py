@@ -32,6 +32,10 @@ async def delete_device_token(db: AsyncSession, token: str) -> None:
     await db.execute(delete(DeviceToken).where(DeviceToken.token == token))
 
 
+async def has_device_token(db: AsyncSession, session_id: UUID) -> bool:
+    return await db.get(DeviceToken, session_id) is not None
+
+
 async def list_devices(db: AsyncSession, user_id: UUID) -> list[Device]:
     rows = await db.execute(
         select(func.array_remove(func.array_agg(OpenSocket.socket_id), None), DeviceToken.token)
