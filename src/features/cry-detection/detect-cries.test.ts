@@ -179,9 +179,20 @@ describe('a cry', () => {
     expect(detections).toEqual([{ detectedAt: expect.any(String) }])
   })
 
-  it('is counted while the Hub is offline, and never sent later', async () => {
+  it('is sent when the Hub reconnects within 20 s', async () => {
     await hub.setNetwork('offline')
     await captureSamples(CRY)
+
+    await hub.setNetwork('online')
+
+    await waitUntil(() => detections.length > 0)
+    expect(detections).toHaveLength(1)
+  })
+
+  it('is counted while the Hub is offline, and not sent once it is 20 s old', async () => {
+    await hub.setNetwork('offline')
+    await captureSamples(CRY)
+    await hub.advance(20_000)
 
     await hub.setNetwork('online')
     await hub.sendCommand({ type: 'setVolume', volume: 0.4 })

@@ -7,6 +7,8 @@ import { type HubState, selectIsCryDetectionEnabled } from '@/stores/hub-store'
 import { getCryDetectionStatus, SIGNAL_TIMEOUT_MS } from './cry-detection-status'
 
 const DETECTION_INTERVAL_MS = 5000
+/** The server ignores an older detection. */
+const MAX_DETECTION_AGE_MS = 20_000
 
 const selectSensitivity = ({ config }: HubState) => config?.crySensitivity ?? 'med'
 
@@ -24,6 +26,12 @@ export const detectCries: HubExtension = ({ store, hubSocket }, dependencies) =>
     await hubSocket.refreshClock()
     const detectedAtMs = hubSocket.clock.getServerNow() - (clock.getMonotonicMs() - detectionMs)
     hubSocket.emitIfConnected('cry:detected', { detectedAt: new Date(detectedAtMs).toISOString() })
+  }
+
+  /** A cry may have ended during a reconnection. The server's rate limit absorbs a repeat. */
+  function reportRecentDetection() {
+    const isRecent = clock.getMonotonicMs() - lastDetectionMs < MAX_DETECTION_AGE_MS
+    if (isRecent) reportDetection(lastDetectionMs).catch(reportError)
   }
 
   function handleSamples(samples: Float32Array) {
@@ -74,11 +82,13 @@ export const detectCries: HubExtension = ({ store, hubSocket }, dependencies) =>
     updateCapture()
   })
   const stopHeartbeat = startHeartbeat(hubSocket, clock, updateCapture)
+  hubSocket.socket.on('connect', reportRecentDetection)
   updateCapture()
 
   return () => {
     unsubscribe()
     stopHeartbeat()
+    hubSocket.socket.off('connect', reportRecentDetection)
     stream?.close()
   }
 }
