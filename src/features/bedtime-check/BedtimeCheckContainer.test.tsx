@@ -29,6 +29,10 @@ it.each<[Partial<BedtimeReport>, RegExp]>([
   [{ isVolumeZero: true }, /^Volume, Needs fixing, .*Raise/],
   [{ soundAvailability: 'streamed' }, /^Tonight’s sound, Needs fixing, .*Wi-Fi/],
   [{ microphone: 'disabled' }, /^Microphone, Needs fixing, .*Hold/],
+  [
+    { microphone: 'busy', device: { ...SAMPLE_REPORT.device, cryDetection: 'paused' } },
+    /^Microphone, Needs fixing, .*Listen off/,
+  ],
 ])('says how to fix %j', async (changes, label) => {
   await renderCheck(changes)
 

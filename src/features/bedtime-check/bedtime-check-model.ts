@@ -84,11 +84,19 @@ function checkSound({ soundTitle, soundAvailability }: BedtimeReport): CheckResu
   return results[soundAvailability]
 }
 
+function checkHubMicrophone({ device, microphone }: BedtimeReport): CheckResult {
+  return device.cryDetection === 'paused'
+    ? createFailure('Cry alerts are paused while someone listens. Turn Listen off to resume them.')
+    : MICROPHONE_RESULTS[microphone]
+}
+
+/** Applies without cry alerts too, since a Hub that fails while it plays raises an alert. */
 function checkAlerts({ cryAlertsEnabled, error, reach }: CheckInput): CheckResult {
-  if (!cryAlertsEnabled) return createSkip('Not needed: cry alerts are off')
   if (isPhoneOffline(error)) return NOT_CHECKED
   if (reach === 'checking') return PENDING
   const { title, advice, fixLabel } = ALERT_REACH_TEXTS[reach]
+  // No setting on this phone can change it.
+  if (reach === 'foregroundOnly' && !cryAlertsEnabled) return createSkip(title)
   return reach === 'reachable'
     ? createPass(title)
     : { ...createFailure(`${title}. ${advice}`), fixLabel }
@@ -108,7 +116,7 @@ export function listCheckLines(input: CheckInput): CheckLine[] {
       ...checkHub(({ device }) => createPass(AUDIO_OUTPUTS[device.output].label)),
     },
     { title: 'Tonight’s sound', ...checkHub(checkSound) },
-    { title: 'Microphone', ...checkHub(({ microphone }) => MICROPHONE_RESULTS[microphone]) },
+    { title: 'Microphone', ...checkHub(checkHubMicrophone) },
     { title: 'Alerts', ...checkAlerts(input) },
   ]
 }
