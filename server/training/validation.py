@@ -16,6 +16,8 @@ from training.network import CryNetwork, compute_scores
 
 # Share of non-cry clips detected in the worst condition. Medium keeps a margin below its 2% limit.
 FALSE_DETECTION_RATES = {"low": 0.005, "med": 0.015, "high": 0.04}
+# Above the highest score that `npm run cry:soak` reports for the product's own sounds.
+_MIN_THRESHOLD = 0.55
 
 
 @dataclass(frozen=True)
@@ -30,8 +32,7 @@ def extract_features(samples: Samples) -> Samples:
 
 def score_features(network: CryNetwork, features: Samples) -> Samples:
     with torch.no_grad():
-        inputs = torch.from_numpy(features)
-        scores: Samples = compute_scores(network.eval()(inputs), inputs)[0].numpy()
+        scores: Samples = compute_scores(network.eval()(torch.from_numpy(features)))[0].numpy()
     return scores
 
 
@@ -49,12 +50,11 @@ def score_conditions(
 
 
 def choose_thresholds(conditions: dict[str, ConditionScores]) -> dict[str, float]:
-    return {
-        sensitivity: round(
-            max(float(np.quantile(scores.others, 1 - rate)) for scores in conditions.values()), 2
-        )
-        for sensitivity, rate in FALSE_DETECTION_RATES.items()
-    }
+    thresholds = {}
+    for sensitivity, rate in FALSE_DETECTION_RATES.items():
+        quantiles = [float(np.quantile(scores.others, 1 - rate)) for scores in conditions.values()]
+        thresholds[sensitivity] = round(max(_MIN_THRESHOLD, *quantiles), 2)
+    return thresholds
 
 
 def print_rates(conditions: dict[str, ConditionScores], thresholds: dict[str, float]) -> None:
