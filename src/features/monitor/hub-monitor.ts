@@ -109,8 +109,9 @@ export const startHubMonitor: HubExtension = (runtime, dependencies) => {
   // Pings arrive while Android suspends the timers of an app in the background.
   socket.io.on('ping', renewLeases)
 
-  const unsubscribe = store.subscribe(({ device }, previous) => {
-    if (device === previous.device || viewers.size === 0) return
+  const unsubscribe = store.subscribe(({ device, playback }, previous) => {
+    const hasLimitChanged = playback.volumeLimit !== previous.playback.volumeLimit
+    if (viewers.size === 0 || (device === previous.device && !hasLimitChanged)) return
     if (isCaptureAvailable()) media.update()
     else removeAllViewers()
   })

@@ -117,6 +117,14 @@ describe('Listen', () => {
     expect(viewer.audioSession.holds).toEqual(['listening'])
   })
 
+  it('asks for the permission that its outage notification needs', async () => {
+    viewer.alertNotifications.permission = 'required'
+
+    await viewer.confirmListening(true)
+
+    expect(viewer.alertNotifications.permission).toBe('granted')
+  })
+
   it('tells cry detection that the microphone is in use', async () => {
     await viewer.confirmListening(true)
 
@@ -164,6 +172,15 @@ describe('talking', () => {
     await room.hub.configure({ volumeLimit: 0.4 })
 
     await viewer.confirmTalking(true)
+
+    expect(getViewerPeer().other?.incomingVolume).toBe(0.4)
+  })
+
+  it('lowers a voice that is already playing when the limit drops', async () => {
+    await viewer.confirmTalking(true)
+
+    await room.hub.configure({ volumeLimit: 0.4 })
+    await room.hub.advance(0)
 
     expect(getViewerPeer().other?.incomingVolume).toBe(0.4)
   })

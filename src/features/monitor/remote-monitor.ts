@@ -63,7 +63,8 @@ interface RemoteMonitorDependencies extends Pick<
 
 /** The Remote's side of the monitor. It is connected only while visible or listening. */
 export function createRemoteMonitor(dependencies: RemoteMonitorDependencies): RemoteMonitor {
-  const { audioSession, capturePermissions, clock, reportError, webRtc } = dependencies
+  const { alertNotifications, audioSession, capturePermissions, clock, reportError, webRtc } =
+    dependencies
   const store = createStore<MonitorState>(() => INITIAL_MONITOR_STATE)
   const microphone = createMicrophoneSlot(webRtc, audioSession)
   const speaker = createSpeakerSlot(audioSession)
@@ -80,8 +81,13 @@ export function createRemoteMonitor(dependencies: RemoteMonitorDependencies): Re
       body: 'Listen has lost the Hub’s sound. Tiptoe keeps trying.',
       target: { nurseryId: dependencies.nurseryId, kind: 'monitor' },
     }
-    dependencies.alertNotifications.present(notification).catch(reportError)
+    alertNotifications.present(notification).catch(reportError)
   })
+
+  async function requestNotificationPermission() {
+    const permission = await alertNotifications.getPermission()
+    if (permission === 'required') await alertNotifications.requestPermission()
+  }
 
   function setState(changes: Partial<MonitorState>) {
     const state = store.getState()
@@ -174,7 +180,10 @@ export function createRemoteMonitor(dependencies: RemoteMonitorDependencies): Re
       restartWatcher()
       update({ isTalkHeld: false })
     },
-    setListening: (isListenRequested) => update({ isListenRequested }),
+    setListening(isListenRequested) {
+      update({ isListenRequested })
+      if (isListenRequested) requestNotificationPermission().catch(reportError)
+    },
     setTalkHeld(isTalkHeld) {
       if (isTalkHeld && peer) update({ isTalkHeld, talkFailure: null })
       else update({ isTalkHeld: false })
