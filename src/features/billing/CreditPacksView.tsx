@@ -1,5 +1,4 @@
 import MoonStar from 'lucide-react-native/icons/moon-star'
-import Sparkles from 'lucide-react-native/icons/sparkles'
 import { StyleSheet, View } from 'react-native'
 
 import { SoundArtwork } from '@/components/artwork/sound-artwork'
@@ -34,7 +33,6 @@ export function CreditPacksView({ store, onOpenPlans }: CreditPacksViewProps) {
           {CREDIT_PACKS.filter(({ id }) => offer.prices[id]).map(({ id, credits }) => (
             <ListRow
               key={id}
-              icon={Sparkles}
               title={`${credits} credits`}
               label={`Buy ${credits} credits for ${offer.prices[id]}`}
               trailing={
@@ -71,7 +69,7 @@ const styles = StyleSheet.create({
   pitch: { gap: spacing.xs },
   price: {
     borderRadius: radius.full,
-    maxWidth: '50%',
+    maxWidth: '60%',
     minWidth: 84,
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   list: { marginHorizontal: -spacing.screen },
   content: { flexGrow: 1, paddingHorizontal: spacing.screen },
   header: { gap: spacing.sm, paddingBottom: spacing.row, paddingTop: TILE_INSET },
-  section: { paddingBottom: spacing.row },
+  section: { paddingBottom: spacing.sm },
   heading: { paddingVertical: spacing.sm },
   row: { flexDirection: 'row', marginHorizontal: -(TILE_INSET + CELL_PADDING) },
   cell: { paddingHorizontal: CELL_PADDING, width: '50%' },
