@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises'
 import { parseArgs } from 'node:util'
 
 import { simulateNight } from '../test/simulation/simulate-night'
-import type { World } from '../test/simulation/world'
+import type { Simulation } from '../test/simulation/simulation'
 
 /** These seeds run every timer of their twelve hours, which takes about ten times as long. */
 const UNSKIPPED_SEED_INTERVAL = 50
@@ -23,7 +23,7 @@ function parseCount(name: keyof typeof values): number {
   throw new Error(`--${name} must be a positive integer, not "${values[name]}".`)
 }
 
-function reportFailure(seed: number, { violation, trace }: World) {
+function reportFailure(seed: number, { violation, trace }: Simulation) {
   process.exitCode = 1
   console.error(`\n${trace.join('\n')}\nSeed ${seed} failed: ${violation}`)
   console.error(`Repeat it with: npm run simulate -- --seed ${seed} --nights 1`)
@@ -33,14 +33,14 @@ async function runNights(firstSeed: number, nightCount: number) {
   const eventCounts: Record<string, number> = {}
   let failureCount = 0
   for (let seed = firstSeed; seed < firstSeed + nightCount; seed++) {
-    const world = await simulateNight(seed, {
+    const simulation = await simulateNight(seed, {
       shouldSkipSteadyTime: seed % UNSKIPPED_SEED_INTERVAL !== 0,
     })
-    world.eventCounts.forEach(
+    simulation.eventCounts.forEach(
       (count, name) => (eventCounts[name] = (eventCounts[name] ?? 0) + count),
     )
-    if (world.violation) reportFailure(seed, world)
-    failureCount += world.violation ? 1 : 0
+    if (simulation.violation) reportFailure(seed, simulation)
+    failureCount += simulation.violation ? 1 : 0
     if (seed % PROGRESS_INTERVAL === 0) console.log(`Finished seed ${seed}.`)
     // Weak references hold their targets until the event loop turns.
     await setImmediate()

@@ -2,7 +2,7 @@ import type { AudioOutput, AudioSession, AudioSessionEvent } from '@/services/au
 import type { SoundPlayer, SoundPlayerStatus, SoundSource } from '@/services/sound-player'
 
 import type { Timer } from './event-loop'
-import type { World } from './world'
+import type { Simulation } from './simulation'
 
 /** The longest interval that the `SoundPlayer` contract allows. */
 const STATUS_INTERVAL_MS = 500
@@ -28,7 +28,7 @@ export type AudioHardware = ReturnType<typeof createAudioHardware>
  * called for each change of a level that the app causes.
  */
 export function createAudioHardware(
-  { loop, random }: World,
+  { loop, random }: Simulation,
   onLevelChange: (player: SimulatedPlayer, previousLevel: number) => void,
 ) {
   /** The players that have not been released, oldest first. */

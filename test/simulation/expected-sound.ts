@@ -2,7 +2,7 @@ import type { HubConfig, RoutineDetails } from '@/api/generated/types.gen'
 import { BUNDLED_SOUNDS } from '@/lib/bundled-sounds'
 import type { AutomaticStart, PlaybackCommand } from '@/playback/playback-action'
 
-import { MINUTE_MS, SECOND_MS } from './world'
+import { MINUTE_MS, SECOND_MS } from './simulation'
 
 const FADE_IN_MS = 15 * SECOND_MS
 const SILENCE_HOLD_MS = 30 * MINUTE_MS

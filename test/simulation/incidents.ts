@@ -7,14 +7,14 @@ import type { RelayServer } from './relay-server'
 import { PING_INTERVAL_MS } from './server-socket'
 import type { SimulatedHub } from './simulated-hub'
 import type { CommandLog, SimulatedRemote } from './simulated-remote'
-import { MINUTE_MS, SECOND_MS, type World } from './world'
+import { MINUTE_MS, SECOND_MS, type Simulation } from './simulation'
 
 /** From the end of an interruption, a route change or a reported stop to the full level. */
 const RECOVERY_MS = 3 * SECOND_MS
 const OUTPUTS: AudioOutput[] = ['speaker', 'bluetooth', 'streaming']
 
-interface Household {
-  world: World
+interface IncidentTargets {
+  simulation: Simulation
   server: RelayServer
   hub: SimulatedHub
   remotes: SimulatedRemote[]
@@ -22,8 +22,8 @@ interface Household {
 }
 
 /** Everything that can happen in a night besides a command from a Remote, by name. */
-export function createIncidents({ world, server, hub, remotes, log }: Household) {
-  const { loop, random } = world
+export function createIncidents({ simulation, server, hub, remotes, log }: IncidentTargets) {
+  const { loop, random } = simulation
   const { hardware, checker, expected } = hub
   const pickDurationMs = (maxLongMs: number) =>
     random.getInteger(500, random.hasChance(0.8) ? 25 * SECOND_MS : maxLongMs)
@@ -32,18 +32,18 @@ export function createIncidents({ world, server, hub, remotes, log }: Household)
     if (link.getFault()) return
     const fault = random.pickItem<LinkFault>(['stall', 'outage', 'congestion'])
     const durationMs = pickDurationMs(3 * MINUTE_MS)
-    world.recordEvent(`network ${fault}`, { isHub: link === hub.phone.link, durationMs })
+    simulation.recordEvent(`network ${fault}`, { isHub: link === hub.phone.link, durationMs })
     link.beginFault(fault, durationMs)
   }
 
   function interruptAudio() {
     if (hardware.isInterrupted) return
-    world.recordEvent('interruption')
+    simulation.recordEvent('interruption')
     checker.allowRecovery(RECOVERY_MS)
     hardware.beginInterruption()
     loop.schedule(
       () => {
-        world.recordEvent('interruption ended')
+        simulation.recordEvent('interruption ended')
         checker.allowRecovery(RECOVERY_MS)
         hardware.endInterruption(random.hasChance(0.5))
       },
@@ -53,7 +53,7 @@ export function createIncidents({ world, server, hub, remotes, log }: Household)
 
   function changeRoute() {
     const output = random.pickItem(OUTPUTS.filter((other) => other !== hardware.output))
-    world.recordEvent('route change', output)
+    simulation.recordEvent('route change', output)
     checker.allowRecovery(RECOVERY_MS)
     hardware.changeOutput(output, random.pickItem([null, 0, 400]))
     // Some speakers send "play" as they connect.
@@ -64,7 +64,7 @@ export function createIncidents({ world, server, hub, remotes, log }: Household)
     const player = hardware.players.at(-1)
     if (!player?.isPlaying) return
     const fault = random.pickItem<PlayerFault>(['paused', 'failed', 'dead'])
-    world.recordEvent(`player ${fault}`)
+    simulation.recordEvent(`player ${fault}`)
     checker.allowRecovery(RECOVERY_MS)
     expected.advance()
     if (fault === 'failed' && expected.mode === 'playing') expected.soundId = 'white-noise'
@@ -74,7 +74,7 @@ export function createIncidents({ world, server, hub, remotes, log }: Household)
   function restartHub() {
     if (!hub.runtime) return
     const downtimeMs = pickDurationMs(40 * MINUTE_MS)
-    world.recordEvent('Hub app killed', { downtimeMs })
+    simulation.recordEvent('Hub app killed', { downtimeMs })
     hub.kill()
     loop.schedule(hub.launch, downtimeMs)
   }
@@ -82,7 +82,7 @@ export function createIncidents({ world, server, hub, remotes, log }: Household)
   function shiftHubClock() {
     if (!hub.runtime) return
     const offsetMs = pickClockShiftMs(random)
-    world.recordEvent('Hub clock jump', offsetMs)
+    simulation.recordEvent('Hub clock jump', offsetMs)
     expected.advance()
     // Socket.IO reconnects after a forward jump, but after a short one only at its next ping.
     const isShortForwardJump = offsetMs > 0 && offsetMs < 2 * PING_INTERVAL_MS
@@ -94,46 +94,46 @@ export function createIncidents({ world, server, hub, remotes, log }: Household)
 
   function shiftRemoteClock() {
     const offsetMs = pickClockShiftMs(random)
-    world.recordEvent('Remote clock jump', offsetMs)
+    simulation.recordEvent('Remote clock jump', offsetMs)
     random.pickItem(remotes).shiftWallClock(offsetMs)
   }
 
   function restartServer() {
-    world.recordEvent('server restart')
+    simulation.recordEvent('server restart')
     log.serverFaultEndMs = Math.max(log.serverFaultEndMs, loop.nowMs)
     server.closeSockets()
   }
 
   function failDatabase() {
     const durationMs = pickDurationMs(MINUTE_MS)
-    world.recordEvent('reports refused', { durationMs })
+    simulation.recordEvent('reports refused', { durationMs })
     log.serverFaultEndMs = Math.max(log.serverFaultEndMs, loop.nowMs + durationMs)
     server.refuseReports(durationMs)
   }
 
   function changeSettings() {
     const settings = pickSettings(random)
-    world.recordEvent('settings change', settings)
+    simulation.recordEvent('settings change', settings)
     server.updateConfig(settings)
   }
 
   function tapHub() {
     if (!hub.runtime) return
     const action = pickAction(random)
-    world.recordEvent('command on the Hub', action)
+    simulation.recordEvent('command on the Hub', action)
     hub.dispatch(action)
   }
 
   function toggleListen() {
     if (!hub.runtime) return
     expected.duckingGain = expected.duckingGain === 1 ? 0.3 : 1
-    world.recordEvent('Listen toggled', expected.duckingGain)
+    simulation.recordEvent('Listen toggled', expected.duckingGain)
     checker.allowTransition()
     hub.runtime.setDuckingGain(expected.duckingGain)
   }
 
   function cry() {
-    world.recordEvent('cry')
+    simulation.recordEvent('cry')
     hub.hearCry()
   }
 

@@ -1,4 +1,4 @@
-import type { World } from './world'
+import type { Simulation } from './simulation'
 
 /**
  * `stall` holds all data until it ends. `outage` loses it, and kills open connections without
@@ -11,7 +11,7 @@ const MAX_CONGESTION_DELAY_MS = 3000
 export type NetworkLink = ReturnType<typeof createNetworkLink>
 
 /** The path between one phone and the server. */
-export function createNetworkLink({ loop, random }: World) {
+export function createNetworkLink({ loop, random }: Simulation) {
   const latencyMs = random.getInteger(5, 80)
   let fault: LinkFault | null = null
   let faultEndMs = -Infinity

@@ -1,6 +1,6 @@
 import type { AudioHardware, SimulatedPlayer } from './audio-hardware'
 import type { ExpectedSound } from './expected-sound'
-import { SECOND_MS, type World } from './world'
+import { SECOND_MS, type Simulation } from './simulation'
 
 /** A player's start and one ramp. */
 export const TRANSITION_MS = 2 * SECOND_MS
@@ -18,8 +18,8 @@ const MAX_PLAYER_COUNT = 8
 export type OutputChecker = ReturnType<typeof createOutputChecker>
 
 /** Compares what comes out of the speaker with `expected`. */
-export function createOutputChecker(world: World, expected: ExpectedSound) {
-  const { loop } = world
+export function createOutputChecker(simulation: Simulation, expected: ExpectedSound) {
+  const { loop } = simulation
   const lastChangeMsByPlayer = new WeakMap<SimulatedPlayer, number>()
   let transitionEndMs = 0
   let recoveryEndMs = 0
@@ -33,24 +33,26 @@ export function createOutputChecker(world: World, expected: ExpectedSound) {
     previousLimit =
       loop.nowMs < transitionEndMs ? Math.max(previousLimit, volumeLimit) : volumeLimit
     if (level > previousLimit + INAUDIBLE_LEVEL) {
-      world.reportViolation(`Volume limit: level ${level} exceeds ${previousLimit}`)
+      simulation.reportViolation(`Volume limit: level ${level} exceeds ${previousLimit}`)
     }
     if (expected.mode !== 'playing' && previousLevel === 0 && level > 0) {
-      world.reportViolation(`Unrequested start: level ${level} while ${expected.mode}`)
+      simulation.reportViolation(`Unrequested start: level ${level} while ${expected.mode}`)
     }
     if (loop.nowMs < transitionEndMs) return
     if (level > (expected.mode === 'playing' ? expectedLevel + LEVEL_TOLERANCE : 0)) {
-      world.reportViolation(`Unrequested sound: level ${level}, expected ${expectedLevel}`)
+      simulation.reportViolation(`Unrequested sound: level ${level}, expected ${expectedLevel}`)
     }
   }
 
   function checkPresence(level: number, expectedLevel: number, players: SimulatedPlayer[]) {
     if (level < expectedLevel - LEVEL_TOLERANCE) {
-      world.reportViolation(`Unrequested silence: level ${level}, expected ${expectedLevel}`)
+      simulation.reportViolation(`Unrequested silence: level ${level}, expected ${expectedLevel}`)
     }
     const wrongPlayer = players.find(({ level, soundId }) => level && soundId !== expected.soundId)
     if (wrongPlayer && expected.mode === 'playing') {
-      world.reportViolation(`Wrong sound: ${wrongPlayer.soundId}, expected ${expected.soundId}`)
+      simulation.reportViolation(
+        `Wrong sound: ${wrongPlayer.soundId}, expected ${expected.soundId}`,
+      )
     }
   }
 
@@ -82,7 +84,7 @@ export function createOutputChecker(world: World, expected: ExpectedSound) {
       lastChangeMsByPlayer.set(player, loop.nowMs)
       const maxStep = MAX_LEVEL_RATE_PER_MS * Math.min(intervalMs, MAX_STEP_INTERVAL_MS)
       if (Math.abs(player.level - fromLevel) > maxStep + INAUDIBLE_LEVEL) {
-        world.reportViolation(`Volume jump: from ${fromLevel} to ${player.level}`)
+        simulation.reportViolation(`Volume jump: from ${fromLevel} to ${player.level}`)
       }
     },
 
@@ -91,7 +93,7 @@ export function createOutputChecker(world: World, expected: ExpectedSound) {
       const previousMode = expected.mode
       expected.advance()
       if (expected.mode !== previousMode) {
-        world.recordEvent('timer ended')
+        simulation.recordEvent('timer ended')
         allowTransition(TIMER_TOLERANCE_MS - expected.getOverrunMs())
       }
       const level = hardware.getLevel()
@@ -100,7 +102,7 @@ export function createOutputChecker(world: World, expected: ExpectedSound) {
       if (hardware.players.some(({ isDead }) => isDead)) deadPlayerSeenMs = loop.nowMs
       const isExcused = hardware.isInterrupted || getSettledMs() < 0
       if (!isExcused) checkPresence(level, expectedLevel, hardware.players)
-      if (hardware.players.length > MAX_PLAYER_COUNT) world.reportViolation('Player leak')
+      if (hardware.players.length > MAX_PLAYER_COUNT) simulation.reportViolation('Player leak')
       previousLevel = level
     },
   }

@@ -4,8 +4,8 @@ import type { LoadApp } from './app-bundle'
 import type { Timer } from './event-loop'
 import { createNetworkLink } from './network-link'
 import type { RelayServer } from './relay-server'
+import { HOUR_MS, type Simulation } from './simulation'
 import { createFetch, openWebSocket, type SimulatedWebSocket } from './transports'
-import { HOUR_MS, type World } from './world'
 
 export type Phone = ReturnType<typeof createPhone>
 
@@ -28,11 +28,11 @@ interface TimerHandle {
 }
 
 /** A phone with a wall clock and a network link of its own. */
-export function createPhone(world: World, server: RelayServer) {
-  const { loop, random } = world
-  const link = createNetworkLink(world)
+export function createPhone(simulation: Simulation, server: RelayServer) {
+  const { loop, random } = simulation
+  const link = createNetworkLink(simulation)
   let clockOffsetMs = random.hasChance(0.5) ? random.getInteger(-HOUR_MS, HOUR_MS) : 0
-  const getWallTime = () => world.getTime() + clockOffsetMs
+  const getWallTime = () => simulation.getTime() + clockOffsetMs
 
   function launchApp<Exports>(loadApp: LoadApp<Exports>): AppProcess<Exports> {
     const appStateListeners = new Set<(state: string) => void>()
@@ -69,7 +69,7 @@ export function createPhone(world: World, server: RelayServer) {
     }
 
     const setTimeout = (callback: () => void, delayMs = 0) => startTimer(callback, delayMs, false)
-    const transportOptions = { world, link, server, runTask }
+    const transportOptions = { simulation, link, server, runTask }
     const AppState = {
       addEventListener(_name: string, listener: (state: string) => void) {
         appStateListeners.add(listener)

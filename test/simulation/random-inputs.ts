@@ -3,7 +3,7 @@ import { BUNDLED_SOUNDS } from '@/lib/bundled-sounds'
 
 import type { Random } from './random'
 import { NURSERY_ID } from './relay-server'
-import { MINUTE_MS } from './world'
+import { MINUTE_MS } from './simulation'
 
 const TIMER_CHOICES = [30, 30, 60, 90, 120, 180, null]
 const FADE_CHOICES = [10, 60, 60, 300]

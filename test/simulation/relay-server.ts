@@ -9,7 +9,7 @@ import type {
 import type { CommandAnswer } from '@/hub/hub-socket'
 
 import { createServerSocket, type ServerSocket, type Wire } from './server-socket'
-import type { World } from './world'
+import type { Simulation } from './simulation'
 
 export const NURSERY_ID = 'nursery'
 
@@ -23,8 +23,8 @@ export type RelayServer = ReturnType<typeof createRelayServer>
 const createError = (code: ErrorCode) => ({ code, message: code, details: {} })
 
 /** A model of the server's command, state and presence rules for one Nursery. */
-export function createRelayServer(world: World, initialConfig: HubConfig) {
-  const { loop, random } = world
+export function createRelayServer(simulation: Simulation, initialConfig: HubConfig) {
+  const { loop, random } = simulation
   const sockets = new Set<ServerSocket>()
   const remoteSockets = new Set<ServerSocket>()
   const commands = new Map<string, { action: CommandAction; outcome: Promise<ErrorCode | null> }>()
@@ -36,8 +36,8 @@ export function createRelayServer(world: World, initialConfig: HubConfig) {
   let reportedRevision = -1
   let databaseRecoveryMs = -Infinity
 
-  const formatTime = (time = world.getTime()) => new Date(time).toISOString()
-  const isOnline = () => world.getTime() - lastSeenTime <= OFFLINE_TIMEOUT_MS
+  const formatTime = (time = simulation.getTime()) => new Date(time).toISOString()
+  const isOnline = () => simulation.getTime() - lastSeenTime <= OFFLINE_TIMEOUT_MS
   const getHub = () => ({ ...heartbeat, online: isOnline(), lastSeenAt: formatTime(lastSeenTime) })
   const sendHubStatus = (socket: ServerSocket) =>
     socket.emit('hub:status', { nurseryId: NURSERY_ID, hub: getHub() })
@@ -56,7 +56,7 @@ export function createRelayServer(world: World, initialConfig: HubConfig) {
       hubSocket?.close()
       hubSocket = socket
       reportedRevision = -1
-      lastSeenTime = world.getTime()
+      lastSeenTime = simulation.getTime()
       socket.emit('hub:config', config)
     } else {
       remoteSockets.add(socket)
@@ -69,7 +69,7 @@ export function createRelayServer(world: World, initialConfig: HubConfig) {
     if (name === 'clock:sync') return { serverTime: formatTime() }
     if (name === 'hub:status') {
       heartbeat = payload
-      lastSeenTime = world.getTime()
+      lastSeenTime = simulation.getTime()
       return remoteSockets.forEach(sendHubStatus)
     }
     if (loop.nowMs < databaseRecoveryMs) return socket.close()
@@ -79,9 +79,9 @@ export function createRelayServer(world: World, initialConfig: HubConfig) {
   function callHub({ id, action, deadline }: CommandRequest) {
     const socket = hubSocket
     const requestedTime = deadline ? Date.parse(deadline) : Infinity
-    const deadlineTime = Math.min(world.getTime() + COMMAND_LIFETIME_MS, requestedTime)
+    const deadlineTime = Math.min(simulation.getTime() + COMMAND_LIFETIME_MS, requestedTime)
     return new Promise<ErrorCode | null>((resolve) => {
-      if (!socket || !isOnline() || deadlineTime <= world.getTime())
+      if (!socket || !isOnline() || deadlineTime <= simulation.getTime())
         return resolve('hubUnreachable')
       const event = { id, action, deadline: formatTime(deadlineTime) }
       const timeout = loop.schedule(() => resolve('hubUnreachable'), ACK_TIMEOUT_MS)
@@ -96,7 +96,7 @@ export function createRelayServer(world: World, initialConfig: HubConfig) {
         resolve(null)
       })
       if (!random.hasChance(REPEAT_PROBABILITY)) return
-      world.recordEvent('command repeated')
+      simulation.recordEvent('command repeated')
       loop.schedule(() => socket.call('command', event, () => {}), random.getInteger(0, 5000))
     })
   }

@@ -3,7 +3,7 @@ import { createConfig, pickAction } from './random-inputs'
 import { createRelayServer } from './relay-server'
 import { createSimulatedHub } from './simulated-hub'
 import { type CommandLog, createSimulatedRemote, type TaggedAction } from './simulated-remote'
-import { createWorld, HOUR_MS, MINUTE_MS, SECOND_MS, type World } from './world'
+import { createSimulation, HOUR_MS, MINUTE_MS, SECOND_MS, type Simulation } from './simulation'
 
 const NIGHT_HOUR_COUNT = 12
 const MAX_EPISODE_GAP_MS = 70 * MINUTE_MS
@@ -24,23 +24,30 @@ interface NightOptions {
 export async function simulateNight(
   seed: number,
   { shouldSkipSteadyTime = false, isHubKillable = true, onHourEnd }: NightOptions = {},
-): Promise<World> {
-  const world = createWorld(seed)
-  const { loop, random } = world
-  const server = createRelayServer(world, createConfig(random))
+): Promise<Simulation> {
+  const simulation = createSimulation(seed)
+  const { loop, random } = simulation
+  const server = createRelayServer(simulation, createConfig(random))
   const log: CommandLog = {
     nextTag: 1,
     handledTags: new Set(),
     failedTags: new Set(),
     serverFaultEndMs: -Infinity,
   }
-  const hub = createSimulatedHub(world, server, (commandId) => {
+  const hub = createSimulatedHub(simulation, server, (commandId) => {
     const { tag } = server.getAction(commandId) as TaggedAction
     log.handledTags.add(tag)
-    if (log.failedTags.has(tag)) world.reportViolation(`Failed command ${tag} took effect later`)
+    if (log.failedTags.has(tag))
+      simulation.reportViolation(`Failed command ${tag} took effect later`)
   })
-  const remotes = [1, 2].map(() => createSimulatedRemote(world, server, hub, log))
-  const { restartHub, ...otherIncidents } = createIncidents({ world, server, hub, remotes, log })
+  const remotes = [1, 2].map(() => createSimulatedRemote(simulation, server, hub, log))
+  const { restartHub, ...otherIncidents } = createIncidents({
+    simulation,
+    server,
+    hub,
+    remotes,
+    log,
+  })
   const incidents = [...Object.values(otherIncidents), ...(isHubKillable ? [restartHub] : [])]
 
   function checkScreens() {
@@ -84,7 +91,7 @@ export async function simulateNight(
 
   function checkInvariants() {
     if (hub.runtime) hub.checker.checkOutput(hub.hardware)
-    if (world.violation) throw new Error(world.violation)
+    if (simulation.violation) throw new Error(simulation.violation)
   }
 
   loop.schedule(hub.launch, 0)
@@ -95,7 +102,7 @@ export async function simulateNight(
       await onHourEnd?.()
     }
   } catch (error) {
-    world.reportViolation(error instanceof Error ? `${error.stack}` : String(error))
+    simulation.reportViolation(error instanceof Error ? `${error.stack}` : String(error))
   }
-  return world
+  return simulation
 }

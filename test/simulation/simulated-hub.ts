@@ -12,7 +12,7 @@ import type * as HubApp from './hub-app'
 import { createOutputChecker } from './output-checker'
 import { type AppProcess, createPhone } from './phone'
 import type { RelayServer } from './relay-server'
-import { HOUR_MS, SECOND_MS, type World } from './world'
+import { HOUR_MS, SECOND_MS, type Simulation } from './simulation'
 
 const MAX_SCHEDULE_DELAY_MS = 30 * SECOND_MS
 /** The end of a fade-in, the fade, the timer's end, and a command, whose id is stored after it. */
@@ -24,15 +24,15 @@ export type SimulatedHub = ReturnType<typeof createSimulatedHub>
 
 /** Runs the Hub app, and tells the oracle the moment at which each request reaches it. */
 export function createSimulatedHub(
-  world: World,
+  simulation: Simulation,
   server: RelayServer,
   onCommandHandled: (commandId: string) => void,
 ) {
-  const phone = createPhone(world, server)
+  const phone = createPhone(simulation, server)
   const storage = createMemoryStorage()
   const expected = createExpectedSound(server.getConfig(), phone.getWallTime)
-  const checker = createOutputChecker(world, expected)
-  const hardware = createAudioHardware(world, checker.checkStep)
+  const checker = createOutputChecker(simulation, expected)
+  const hardware = createAudioHardware(simulation, checker.checkStep)
   const handledIds = new Set<string>()
   let appProcess: AppProcess<typeof HubApp> | null = null
   let isCrying = false
@@ -60,20 +60,20 @@ export function createSimulatedHub(
   }
 
   function onAutomaticStart(action: PlaybackCommand | AutomaticStart) {
-    world.recordEvent(action.type)
+    simulation.recordEvent(action.type)
     const { autoSootheEnabled, cryAlertsEnabled } = expected.getConfig()
     const isJustified =
       action.type === 'startScheduled'
         ? isScheduleDue()
         : isCrying && autoSootheEnabled && cryAlertsEnabled
-    if (!isJustified) world.reportViolation(`Unrequested start: ${action.type}`)
+    if (!isJustified) simulation.reportViolation(`Unrequested start: ${action.type}`)
     expectAction(action)
   }
 
   function countRender() {
     unpromptedUpdateCount = checker.getSettledMs() > 0 ? unpromptedUpdateCount + 1 : 0
     if (unpromptedUpdateCount > MAX_UNPROMPTED_UPDATE_COUNT) {
-      world.reportViolation('Extra renders: the playback state changes without a cause')
+      simulation.reportViolation('Extra renders: the playback state changes without a cause')
     }
   }
 
@@ -86,9 +86,9 @@ export function createSimulatedHub(
     if (state.playback !== previous.playback) countRender()
     if (state.commandOutcomes === previous.commandOutcomes) return
     const { id } = state.commandOutcomes.at(-1)!
-    if (handledIds.has(id)) return world.reportViolation(`Command ${id} was handled twice`)
+    if (handledIds.has(id)) return simulation.reportViolation(`Command ${id} was handled twice`)
     handledIds.add(id)
-    world.recordEvent('command handled', server.getAction(id))
+    simulation.recordEvent('command handled', server.getAction(id))
     unpromptedUpdateCount = 0
     expectAction(server.getAction(id))
     onCommandHandled(id)
@@ -112,7 +112,7 @@ export function createSimulatedHub(
     },
 
     async launch() {
-      hub.disruptedMs = world.loop.nowMs
+      hub.disruptedMs = simulation.loop.nowMs
       checker.allowRecovery(2 * SECOND_MS)
       expected.duckingGain = 1
       expected.advance()
@@ -121,14 +121,14 @@ export function createSimulatedHub(
         storage,
         audioSession: hardware.audioSession,
         createSoundPlayer: hardware.createSoundPlayer,
-        reportError: (error) => world.reportViolation(`The Hub reported ${error}`),
+        reportError: (error) => simulation.reportViolation(`The Hub reported ${error}`),
         onStoreChange,
         onAutomaticStart,
       })
     },
 
     kill() {
-      hub.disruptedMs = world.loop.nowMs
+      hub.disruptedMs = simulation.loop.nowMs
       hub.runtime = null
       appProcess?.kill()
       hardware.releaseAll()

@@ -6,7 +6,7 @@ import { type AppProcess, createPhone } from './phone'
 import { NURSERY_ID, type RelayServer } from './relay-server'
 import type * as RemoteAppModule from './remote-app'
 import type { SimulatedHub } from './simulated-hub'
-import { SECOND_MS, type World } from './world'
+import { SECOND_MS, type Simulation } from './simulation'
 
 const MAX_COMMAND_DURATION_MS = 5 * SECOND_MS
 /** A ping timeout, a connection attempt that times out, and the longest reconnection delay. */
@@ -34,13 +34,13 @@ export type SimulatedRemote = ReturnType<typeof createSimulatedRemote>
 
 /** Runs one parent's app, and checks what it tells the parent. */
 export function createSimulatedRemote(
-  world: World,
+  simulation: Simulation,
   server: RelayServer,
   hub: SimulatedHub,
   log: CommandLog,
 ) {
-  const { loop } = world
-  const phone = createPhone(world, server)
+  const { loop } = simulation
+  const phone = createPhone(simulation, server)
   let appProcess: AppProcess<unknown> | undefined
   let app: RemoteAppModule.RemoteApp
   let openedMs = 0
@@ -74,11 +74,14 @@ export function createSimulatedRemote(
     const isActivityMatch =
       status.isPlaying === isPlaying &&
       playback?.isInterrupted === (isPlaying && hardware.isInterrupted)
-    world.eventCounts.set('screen compared', (world.eventCounts.get('screen compared') ?? 0) + 1)
+    simulation.eventCounts.set(
+      'screen compared',
+      (simulation.eventCounts.get('screen compared') ?? 0) + 1,
+    )
     if (isMatch && (isActivityMatch || isNearEnd)) return
     const shown = JSON.stringify({ reachability, ...status, playback })
     const expectedText = JSON.stringify({ ...expected, remainingMs: expected.getRemainingMs() })
-    world.reportViolation(`Remote diverges: shows ${shown}, expected ${expectedText}`)
+    simulation.reportViolation(`Remote diverges: shows ${shown}, expected ${expectedText}`)
   }
 
   const remote = {
@@ -111,17 +114,17 @@ export function createSimulatedRemote(
       const wasHealthy = isHealthy()
       const taggedAction: TaggedAction = { ...action, tag }
       const outcome = await app.sendAction(taggedAction)
-      world.recordEvent(`command ${outcome}`, taggedAction)
+      simulation.recordEvent(`command ${outcome}`, taggedAction)
       if (outcome !== 'acked') log.failedTags.add(tag)
       if (outcome === 'acked' && !log.handledTags.has(tag)) {
-        world.reportViolation(`Command ${tag} was acked but never handled`)
+        simulation.reportViolation(`Command ${tag} was acked but never handled`)
       }
       if (loop.nowMs - sentMs > MAX_COMMAND_DURATION_MS) {
-        world.reportViolation(`Command ${tag} was pending for ${loop.nowMs - sentMs} ms`)
+        simulation.reportViolation(`Command ${tag} was pending for ${loop.nowMs - sentMs} ms`)
       }
       const isUndisturbed = wasHealthy && isHealthy() && hub.disruptedMs < sentMs
       if (outcome === 'unreachable' && isUndisturbed) {
-        world.reportViolation(`Command ${tag} failed on a healthy network`)
+        simulation.reportViolation(`Command ${tag} failed on a healthy network`)
       }
     },
 
@@ -136,7 +139,7 @@ export function createSimulatedRemote(
       )
       const isLongGone = !hub.runtime && loop.nowMs - lastContactMs > MAX_OFFLINE_DETECTION_MS
       if (isLongGone && status.reachability === 'online') {
-        world.reportViolation('Remote shows a closed Hub as online')
+        simulation.reportViolation('Remote shows a closed Hub as online')
       }
     },
   }

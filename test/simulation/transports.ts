@@ -1,12 +1,12 @@
 import type { NetworkLink } from './network-link'
 import type { RelayServer } from './relay-server'
-import type { World } from './world'
+import type { Simulation } from './simulation'
 
 const HTTP_FAULTS = ['request lost', 'request repeated', 'response lost', 'response reset'] as const
 const HTTP_FAULT_PROBABILITY = 0.12
 
 interface TransportOptions {
-  world: World
+  simulation: Simulation
   link: NetworkLink
   server: RelayServer
   /** Runs `task` in the app's process, once that is able to. */
@@ -43,15 +43,15 @@ export function openWebSocket({ link, server, runTask }: TransportOptions): Simu
 }
 
 /** An aborted request still reaches the server. A single fault is one that the retry must hide. */
-export function createFetch({ world, link, server, runTask }: TransportOptions) {
-  const { random } = world
+export function createFetch({ simulation, link, server, runTask }: TransportOptions) {
+  const { random } = simulation
   const seenBodies = new Set<unknown>()
 
   function pickFault(body: unknown) {
     if (!body || seenBodies.delete(body) || !random.hasChance(HTTP_FAULT_PROBABILITY)) return null
     const fault = random.pickItem(HTTP_FAULTS)
     seenBodies.add(body)
-    world.recordEvent(`HTTP ${fault}`)
+    simulation.recordEvent(`HTTP ${fault}`)
     return fault
   }
 
@@ -71,7 +71,7 @@ export function createFetch({ world, link, server, runTask }: TransportOptions) 
 
       if (fault !== 'request lost') link.openStream()(answerRequest)
       if (fault === 'request repeated') {
-        world.loop.schedule(() => server.handleRequest(body), random.getInteger(500, 20_000))
+        simulation.loop.schedule(() => server.handleRequest(body), random.getInteger(500, 20_000))
       }
     })
 }

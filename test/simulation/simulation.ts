@@ -9,7 +9,7 @@ const NIGHT_START_TIME = new Date(2027, 0, 4, 19).getTime()
 const MAX_TRACE_LENGTH = 25
 
 /** What every part of one night shares. */
-export interface World {
+export interface Simulation {
   loop: EventLoop
   random: Random
   eventCounts: Map<string, number>
@@ -23,10 +23,10 @@ export interface World {
   violation: string | null
 }
 
-export function createWorld(seed: number): World {
+export function createSimulation(seed: number): Simulation {
   const loop = createEventLoop()
   const formatTime = () => `${(loop.nowMs / SECOND_MS).toFixed(3)} s`
-  const world: World = {
+  const simulation: Simulation = {
     loop,
     random: createRandom(seed),
     eventCounts: new Map(),
@@ -34,13 +34,13 @@ export function createWorld(seed: number): World {
     violation: null,
     getTime: () => NIGHT_START_TIME + loop.nowMs,
     recordEvent(name, details) {
-      world.eventCounts.set(name, (world.eventCounts.get(name) ?? 0) + 1)
-      world.trace.push(`${formatTime()} ${name} ${JSON.stringify(details) ?? ''}`)
-      if (world.trace.length > MAX_TRACE_LENGTH) world.trace.shift()
+      simulation.eventCounts.set(name, (simulation.eventCounts.get(name) ?? 0) + 1)
+      simulation.trace.push(`${formatTime()} ${name} ${JSON.stringify(details) ?? ''}`)
+      if (simulation.trace.length > MAX_TRACE_LENGTH) simulation.trace.shift()
     },
     reportViolation(message) {
-      world.violation ??= `${message} (at ${formatTime()})`
+      simulation.violation ??= `${message} (at ${formatTime()})`
     },
   }
-  return world
+  return simulation
 }
