@@ -8,6 +8,16 @@ import { serializePlayback } from './serialize-playback'
 import type { SoundLibrary } from './sound-library'
 
 const MAX_OUTCOME_COUNT = 50
+/** The commands that decide whether a sound plays, and which. */
+const TRANSPORT_TYPES: CommandAction['type'][] = [
+  'play',
+  'pause',
+  'resume',
+  'stop',
+  'next',
+  'startRoutine',
+  'startQuickTimer',
+]
 
 interface CommandHandlerOptions {
   store: HubStore
@@ -26,7 +36,18 @@ export function createCommandHandler({
   hubSocket,
   soundLibrary,
 }: CommandHandlerOptions): (command: CommandEvent) => Promise<CommandAnswer> {
-  function applyAction({ action, userId }: CommandEvent): CommandOutcome['errorCode'] {
+  let arrivalCount = 0
+  let lastTransportIndex = 0
+
+  function applyAction(
+    { action, userId }: CommandEvent,
+    arrivalIndex: number,
+  ): CommandOutcome['errorCode'] {
+    if (TRANSPORT_TYPES.includes(action.type)) {
+      // A later one overtook it while its sound was looked up. The answer carries the later state.
+      if (arrivalIndex < lastTransportIndex) return null
+      lastTransportIndex = arrivalIndex
+    }
     if (action.type === 'play' && action.soundId && !soundLibrary.findSource(action.soundId)) {
       return 'soundNotFound'
     }
@@ -39,7 +60,7 @@ export function createCommandHandler({
     return resolveRoutine(action, store.getState().config ?? EMPTY_ROUTINE_CONFIG)?.soundId
   }
 
-  function applyOnce(command: CommandEvent, timeLeftMs: number) {
+  function applyOnce(command: CommandEvent, arrivalIndex: number, timeLeftMs: number) {
     const { id } = command
     const { commandOutcomes, config } = store.getState()
     if (config === null) return 'hubNotPaired'
@@ -47,7 +68,7 @@ export function createCommandHandler({
     if (firstOutcome) return firstOutcome.errorCode
     if (timeLeftMs <= 0) return 'commandExpired'
 
-    const errorCode = applyAction(command)
+    const errorCode = applyAction(command, arrivalIndex)
     store.setState({
       commandOutcomes: [...commandOutcomes, { id, errorCode }].slice(-MAX_OUTCOME_COUNT),
     })
@@ -62,12 +83,13 @@ export function createCommandHandler({
   }
 
   return async function handleCommand(command) {
+    const arrivalIndex = ++arrivalCount
     const soundId = findRequestedSoundId(command.action)
     // A lullaby can be played the moment it exists, before the Hub has fetched the new list.
     if (soundId) await soundLibrary.prepareSound(soundId)
     await hubSocket.refreshClock()
     const timeLeftMs = getTimeLeftMs(command.deadline)
-    const errorCode = applyOnce(command, timeLeftMs)
+    const errorCode = applyOnce(command, arrivalIndex, timeLeftMs)
     if (errorCode) return { errorCode }
 
     // A player that has not started by the deadline is reported as interrupted, not as a failure:
