@@ -38,7 +38,7 @@ class StartupError(Exception):
 
 
 @contextlib.contextmanager
-def explain_database_errors() -> Iterator[None]:
+def translate_database_errors() -> Iterator[None]:
     try:
         yield
     except (OSError, ValueError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
@@ -66,8 +66,8 @@ def print_code(email: ReceivedEmail) -> None:
     print(f"Sign-in code for {email.to}: {email.code}", flush=True)
 
 
-async def serve(database_url: str) -> None:
-    with explain_database_errors():
+async def run_server(database_url: str) -> None:
+    with translate_database_errors():
         await create_database(database_url)
     inbox = Inbox(on_email=print_code)
     async with inbox.listen():
@@ -101,11 +101,11 @@ def main() -> None:
     configure_logging(logging.Formatter(LOG_FORMAT), logging.WARNING)
     try:
         if arguments.drop_database:
-            with explain_database_errors():
+            with translate_database_errors():
                 asyncio.run(drop_database(database_url))
         else:
             with contextlib.suppress(KeyboardInterrupt):
-                asyncio.run(serve(database_url))
+                asyncio.run(run_server(database_url))
     except StartupError as error:
         sys.exit(str(error))
 

@@ -30,7 +30,7 @@ afterEach(async () => {
   await server.close()
 })
 
-function connect(options: Partial<Parameters<typeof openSocket>[0]> = {}) {
+function openTestSocket(options: Partial<Parameters<typeof openSocket>[0]> = {}) {
   const connection = openSocket<Record<string, never>, { note: (text: string) => void }>({
     apiUrl,
     token: 'token-1',
@@ -46,7 +46,10 @@ function waitForClient() {
   return new Promise<Socket>((resolve) => server.once('connection', resolve))
 }
 
-function waitForEvent({ socket }: ReturnType<typeof connect>, name: 'connect' | 'disconnect') {
+function waitForEvent(
+  { socket }: ReturnType<typeof openTestSocket>,
+  name: 'connect' | 'disconnect',
+) {
   return new Promise<void>((resolve) => socket.once(name, () => resolve()))
 }
 
@@ -65,13 +68,13 @@ function waitForFirstNote() {
 
 describe('openSocket', () => {
   it('authenticates the handshake with the token', async () => {
-    connect()
+    openTestSocket()
 
     expect((await waitForClient()).handshake.auth).toEqual({ token: 'token-1' })
   })
 
   it('reconnects after the server disconnects it', async () => {
-    connect()
+    openTestSocket()
     const firstClient = await waitForClient()
 
     firstClient.disconnect(true)
@@ -82,7 +85,7 @@ describe('openSocket', () => {
   it('reconnects after a retryable refusal', async () => {
     refuseFirstHandshake('serviceUnavailable')
 
-    connect()
+    openTestSocket()
 
     expect((await waitForClient()).connected).toBe(true)
   })
@@ -90,14 +93,14 @@ describe('openSocket', () => {
   it('reconnects when the handshake is never answered', async () => {
     server.use(jest.fn((_socket, next) => next()).mockImplementationOnce(() => {}))
 
-    connect({ responseTimeoutMs: 300 })
+    openTestSocket({ responseTimeoutMs: 300 })
 
     expect((await waitForClient()).connected).toBe(true)
   })
 
   it('reconnects when an open connection stops answering', async () => {
     server.removeAllListeners('connection')
-    connect({ responseTimeoutMs: 300 })
+    openTestSocket({ responseTimeoutMs: 300 })
     const firstClient = await waitForClient()
 
     const secondClient = await waitForClient()
@@ -106,7 +109,7 @@ describe('openSocket', () => {
   })
 
   it('reconnects without delay when the app returns to the foreground', async () => {
-    const connection = connect({ reconnectDelayMs: 60_000 })
+    const connection = openTestSocket({ reconnectDelayMs: 60_000 })
     await waitForEvent(connection, 'connect')
     server.disconnectSockets(true)
     await waitForEvent(connection, 'disconnect')
@@ -118,10 +121,10 @@ describe('openSocket', () => {
 
   it('stops for good when the session is refused', async () => {
     refuseFirstHandshake('unauthenticated')
-    let connection!: ReturnType<typeof connect>
+    let connection!: ReturnType<typeof openTestSocket>
 
     await new Promise<void>((resolve) => {
-      connection = connect({ onSessionRefused: resolve })
+      connection = openTestSocket({ onSessionRefused: resolve })
     })
 
     expect(connection.socket.active).toBe(false)
@@ -129,7 +132,7 @@ describe('openSocket', () => {
 
   it('does not deliver what was emitted while disconnected', async () => {
     const firstNote = waitForFirstNote()
-    const connection = connect()
+    const connection = openTestSocket()
 
     connection.emitIfConnected('note', 'dropped')
     connection.socket.emit('note', 'buffered')
@@ -140,7 +143,7 @@ describe('openSocket', () => {
   })
 
   it('reconnects without delay when a forward clock jump is taken for a missed ping', async () => {
-    const connection = connect({ reconnectDelayMs: 60_000 })
+    const connection = openTestSocket({ reconnectDelayMs: 60_000 })
     await waitForEvent(connection, 'connect')
     await connection.refreshClock()
     const onBackoffElapsed = jest.fn()
@@ -158,7 +161,7 @@ describe('openSocket', () => {
     server.on('connection', (socket) => {
       socket.on('clock:sync', (reply) => reply({ code: 'rateLimited', message: '', details: {} }))
     })
-    const connection = connect()
+    const connection = openTestSocket()
     await waitForEvent(connection, 'connect')
 
     await connection.refreshClock()
@@ -168,7 +171,7 @@ describe('openSocket', () => {
 
   it("measures the server's time again after the device's clock jumps", async () => {
     let deviceTimeMs = 0
-    const connection = connect({ now: () => deviceTimeMs })
+    const connection = openTestSocket({ now: () => deviceTimeMs })
     await waitForEvent(connection, 'connect')
     await connection.refreshClock()
 

@@ -62,14 +62,14 @@ export function openSocket<ServerEvents extends EventMap, ClientEvents extends E
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined
   let rejectionCount = 0
 
-  function reconnect() {
+  function reconnectSocket() {
     clearTimeout(reconnectTimer)
     socket.disconnect().connect()
   }
 
   function scheduleReconnect(delayMs: number) {
     clearTimeout(reconnectTimer)
-    reconnectTimer = setTimeout(reconnect, delayMs)
+    reconnectTimer = setTimeout(reconnectSocket, delayMs)
   }
 
   // Socket.IO reconnects after a transport failure, but not after the server turned it away.
@@ -91,7 +91,7 @@ export function openSocket<ServerEvents extends EventMap, ClientEvents extends E
       .measure(fetchServerTime)
       .catch(() => {
         // The connection is dead or refused, and pings would take longer to tell.
-        if (socket.connected) reconnect()
+        if (socket.connected) reconnectSocket()
       })
       .finally(() => {
         pendingMeasurement = null
@@ -138,7 +138,7 @@ export function openSocket<ServerEvents extends EventMap, ClientEvents extends E
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     if (state !== 'active') return
     if (socket.connected) void measureClock()
-    else reconnect()
+    else reconnectSocket()
   })
 
   function close() {

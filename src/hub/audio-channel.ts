@@ -62,7 +62,7 @@ export function createAudioChannel(player: SoundPlayer, onStatus: () => void): A
     isAwaitingStatus = false
     unreportedMs = 0
     // The system may resume a player by itself, which must not happen at full volume.
-    if (status === 'paused') mute()
+    if (status === 'paused') muteChannel()
     if (isStarted) onStatus()
   })
 
@@ -72,7 +72,7 @@ export function createAudioChannel(player: SoundPlayer, onStatus: () => void): A
     player.setVolume(volume)
   }
 
-  function mute() {
+  function muteChannel() {
     ramp = RAMP_FROM_SILENCE
     previousFrame = null
     setVolume(0)
@@ -87,7 +87,7 @@ export function createAudioChannel(player: SoundPlayer, onStatus: () => void): A
     isStarted = false
     if (status === 'failed') return
     status = 'paused'
-    mute()
+    muteChannel()
     player.pause()
   }
 
@@ -102,7 +102,7 @@ export function createAudioChannel(player: SoundPlayer, onStatus: () => void): A
       isStarted = true
       isAwaitingStatus = true
       if (status === 'failed') return
-      mute()
+      muteChannel()
       player.play()
     },
     stop,

@@ -110,7 +110,7 @@ export function startPlaybackEngine(
     supervisor.reset()
   }
 
-  function adoptDownloadedFile() {
+  function switchToDownloadedFile() {
     const soundId = handover.takeRecoveredSoundId(getPlayback())
     if (soundId) applyAction({ type: 'soundRecovered', soundId })
     const status = mixer.getChannel().getStatus()
@@ -153,7 +153,7 @@ export function startPlaybackEngine(
     const shouldStop = isPauseFinal || (isAbandoned && supervisor.getHealth() !== 'playing')
     applyAction({ type: shouldStop ? 'stop' : 'tick' })
     recordActivity(store, clock.getNow())
-    adoptDownloadedFile()
+    switchToDownloadedFile()
     updateNowPlaying()
     if (isPlaybackActive(getPlayback())) superviseAudio()
     mixer.render({

@@ -18,7 +18,7 @@ import {
 import { type ResolvedRoutine, resolveQuickTimer, resolveRoutine } from './resolve-routine'
 import { skipStart } from './schedule'
 import {
-  adoptFade,
+  applyFadeDuration,
   advanceTimer,
   applyLimits,
   getAddableMs,
@@ -45,7 +45,10 @@ export function reducePlayback(
 /** Runs on every tick, so each step returns `state` itself when it changes nothing. */
 function applyContext(state: PlaybackState, context: PlaybackContext): PlaybackState {
   const { nowMs, fadeSec, limits } = context
-  const advanced = advanceTimer(adoptFade(advanceTimer(state, nowMs), fadeSec, nowMs), nowMs)
+  const advanced = advanceTimer(
+    applyFadeDuration(advanceTimer(state, nowMs), fadeSec, nowMs),
+    nowMs,
+  )
   const limited = deselectLockedMusic(applyLimits(advanced, limits), limits)
   return updateTitle(applyVolumeLimit(advanceFadeIn(limited, nowMs), context.volumeLimit), context)
 }

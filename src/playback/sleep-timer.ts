@@ -66,7 +66,11 @@ export function advanceTimer(state: PlaybackState, nowMs: number): PlaybackState
 }
 
 /** Inside the old or the new fade the level would jump, so the change waits until outside both. */
-export function adoptFade(state: PlaybackState, fadeSec: number, nowMs: number): PlaybackState {
+export function applyFadeDuration(
+  state: PlaybackState,
+  fadeSec: number,
+  nowMs: number,
+): PlaybackState {
   if (fadeSec === state.fadeSec || state.routineId !== null) return state
   const remainingMs = getRemainingMs(state, nowMs) ?? Infinity
   const longerFadeMs = Math.max(fadeSec, state.fadeSec) * millisecondsInSecond

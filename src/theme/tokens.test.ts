@@ -27,7 +27,7 @@ function getContrast(firstChannels: number[], secondChannels: number[]) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05)
 }
 
-function combine(foregrounds: string[], surfaces: string[]) {
+function createColorPairs(foregrounds: string[], surfaces: string[]) {
   return foregrounds.flatMap((foreground) =>
     surfaces.map((surface) => [foreground, surface] as [ColorName, ColorName]),
   )
@@ -41,18 +41,18 @@ describe.each(Object.values(themes))(
     const accentNames = Object.keys(accents)
 
     it.each([
-      ...combine(
+      ...createColorPairs(
         ['text', 'secondaryText', ...statusNames, ...accentNames],
         ['background', 'card', 'fill'],
       ),
-      ...combine(['inverseText'], ['text', ...accentNames]),
+      ...createColorPairs(['inverseText'], ['text', ...accentNames]),
     ])('for %s on %s', (foreground, surface) => {
       const contrast = getContrast(parseColor(palette[foreground]), parseColor(palette[surface]))
 
       expect(contrast).toBeGreaterThanOrEqual(4.5)
     })
 
-    it.each(combine(statusNames, ['background', 'card']))(
+    it.each(createColorPairs(statusNames, ['background', 'card']))(
       'for %s on its tint over %s',
       (status, surface) => {
         const tint = blendColors(applyOpacity(palette[status], TINT_OPACITY), palette[surface])

@@ -37,7 +37,7 @@ function createFakePeer(network: FakeMediaNetwork, options: PeerOptions): FakePe
   const incomingVideo = createTrack('video', `incoming-${sdp}`)
   const stats = { frameCount: 0, audioPacketCount: 0, audioLevel: 0 }
 
-  function notify(recipient: FakePeer | null, callback: (options: PeerOptions) => void) {
+  function notifyPeer(recipient: FakePeer | null, callback: (options: PeerOptions) => void) {
     if (network.isStalled) return
     queueMicrotask(() => recipient && !recipient.isClosed && callback(recipient.options))
   }
@@ -55,13 +55,13 @@ function createFakePeer(network: FakeMediaNetwork, options: PeerOptions): FakePe
       const other = network.peers[Number(answer)]!
       peer.other = other
       other.other = peer
-      for (const side of [other, peer]) notify(side, ({ onOpen }) => onOpen())
+      for (const side of [other, peer]) notifyPeer(side, ({ onOpen }) => onOpen())
     },
     async addCandidate() {},
     async sendTrack(kind, track) {
       peer.sentTracks[kind] = track
     },
-    sendMessage: (message) => notify(peer.other, ({ onMessage }) => onMessage(message)),
+    sendMessage: (message) => notifyPeer(peer.other, ({ onMessage }) => onMessage(message)),
     setIncomingAudioMuted(isMuted) {
       peer.isIncomingAudioMuted = isMuted
     },
@@ -77,7 +77,7 @@ function createFakePeer(network: FakeMediaNetwork, options: PeerOptions): FakePe
     },
     close() {
       peer.isClosed = true
-      notify(peer.other, ({ onLost }) => onLost())
+      notifyPeer(peer.other, ({ onLost }) => onLost())
     },
   }
   network.peers.push(peer)

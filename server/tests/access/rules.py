@@ -10,7 +10,7 @@ from tests.support.clients import HEARTBEAT, IDLE_PLAYBACK
 ADMIN_ONLY = set()
 OWNER = {"owner"}
 MEMBERS = OWNER | {"caregiver"}
-USERS = MEMBERS | {"stranger"}
+USERS = MEMBERS | {"non_member"}
 OWN_HUB = {"own_hub"}
 HUBS = OWN_HUB | {"other_hub"}
 SIGNED_IN = USERS | HUBS

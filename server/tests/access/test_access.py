@@ -20,12 +20,12 @@ def settings(settings):
 @pytest.fixture
 async def callers(server, nursery, caregiver):
     """The owner calls last, because the owner's call may delete what the others need."""
-    stranger, other_hub = await server.sign_in_user(), await server.connect_hub()
-    await stranger.pair(other_hub)
+    non_member, other_hub = await server.sign_in_user(), await server.connect_hub()
+    await non_member.pair(other_hub)
     return {
         "anonymous": server.anonymous,
         "other_hub": other_hub,
-        "stranger": stranger,
+        "non_member": non_member,
         "own_hub": nursery.hub,
         "extension": await nursery.owner.create_extension(),
         "caregiver": caregiver,

@@ -35,11 +35,11 @@ async def test_cry_alerts_every_member(alerting_nursery, hub, user, caregiver):
 
 
 async def test_cry_does_not_alert_other_users(server, alerting_nursery, hub):
-    stranger = await server.sign_in_user()
+    non_member = await server.sign_in_user()
 
     await report_cry(hub)
 
-    assert await list_push_kinds(stranger) == []
+    assert await list_push_kinds(non_member) == []
 
 
 async def test_open_app_receives_cry_over_socket(alerting_nursery, hub, remote):

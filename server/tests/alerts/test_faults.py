@@ -133,9 +133,9 @@ async def test_alert_is_not_resent_once_the_hub_is_back(server, clock, alerting_
 async def test_alert_is_not_resent_to_another_family(server, clock, alerting_nursery):
     await run_checks(server, clock, 60)
 
-    stranger = await server.sign_in_user()
+    non_member = await server.sign_in_user()
 
-    assert await collect_alerts_on_connect(stranger) == []
+    assert await collect_alerts_on_connect(non_member) == []
 
 
 async def test_concurrent_checks_alert_once(server, clock, alerting_nursery, user):

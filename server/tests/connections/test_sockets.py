@@ -59,7 +59,7 @@ async def test_remote_gets_snapshot_on_connect(user, hub, nursery):
     assert (await socket.receive("playback:state"))["playback"]["status"] == "playing"
 
 
-async def test_stranger_receives_no_nursery_events(server, nursery):
+async def test_non_member_receives_no_nursery_events(server, nursery):
     socket = await (await server.sign_in_user()).open_socket()
 
     await nursery.hub.report_playback(status="playing")

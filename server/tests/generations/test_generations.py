@@ -113,9 +113,9 @@ async def test_full_library_costs_nothing(user, monkeypatch):
 
 async def test_generation_is_private(server, user):
     generation_id = (await request_generation(user)).json()["id"]
-    stranger = await server.sign_in_user()
+    non_member = await server.sign_in_user()
 
-    assert get_error_code(await stranger.get(f"/generations/{generation_id}")) == "notFound"
+    assert get_error_code(await non_member.get(f"/generations/{generation_id}")) == "notFound"
 
 
 async def test_progress_comes_from_the_composer(user, composer):

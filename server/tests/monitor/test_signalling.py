@@ -34,7 +34,7 @@ async def viewer(caregiver):
 
 
 @pytest.fixture
-async def outsider(server):
+async def non_member(server):
     """The socket of another Nursery's owner."""
     user = await server.sign_in_user()
     await user.pair(await server.connect_hub())
@@ -100,8 +100,8 @@ async def test_message_from_a_removed_member_is_refused(
     assert reply["code"] == "nurseryNotFound"
 
 
-async def test_hub_cannot_answer_a_member_of_another_nursery(nursery, hub, outsider):
-    assert (await send_answer(hub, outsider))["code"] == "forbidden"
+async def test_hub_cannot_answer_a_member_of_another_nursery(nursery, hub, non_member):
+    assert (await send_answer(hub, non_member))["code"] == "forbidden"
 
 
 async def test_offer_to_a_disconnected_hub_fails_at_once(nursery, hub, viewer):
@@ -114,8 +114,8 @@ async def test_oversized_offer_is_refused(nursery, viewer):
     assert (await send_offer(viewer, nursery, sdp="x" * 40_000))["code"] == "invalidRequest"
 
 
-async def test_lease_is_renewed_for_members_only(hub, viewer, outsider):
-    viewer_ids = [viewer.client.get_sid(), outsider.client.get_sid()]
+async def test_lease_is_renewed_for_members_only(hub, viewer, non_member):
+    viewer_ids = [viewer.client.get_sid(), non_member.client.get_sid()]
 
     reply = await hub.socket.call("monitor:lease", {"viewerIds": viewer_ids})
 

@@ -40,13 +40,13 @@ async def test_caregiver_cannot_rename(caregiver, nursery):
     assert get_error_code(await caregiver.patch(nursery.path, {"name": "Twins"})) == "ownerRequired"
 
 
-async def test_stranger_cannot_reach_nursery(server, nursery):
-    stranger = await server.sign_in_user()
+async def test_non_member_cannot_reach_nursery(server, nursery):
+    non_member = await server.sign_in_user()
 
     responses = [
-        await stranger.get(f"{nursery.path}/state"),
-        await stranger.patch(nursery.path, {"fadeSec": 30}),
-        await stranger.send_command(nursery, {"type": "pause"}),
+        await non_member.get(f"{nursery.path}/state"),
+        await non_member.patch(nursery.path, {"fadeSec": 30}),
+        await non_member.send_command(nursery, {"type": "pause"}),
     ]
 
     assert {get_error_code(response) for response in responses} == {"nurseryNotFound"}

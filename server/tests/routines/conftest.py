@@ -48,6 +48,6 @@ def routines(nursery):
 
 @pytest.fixture
 async def other_routines(server):
-    """The routines of a stranger's Nursery."""
-    stranger = await server.sign_in_user()
-    return RoutineApi(await stranger.pair(await server.connect_hub()))
+    """The routines of another user's Nursery."""
+    non_member = await server.sign_in_user()
+    return RoutineApi(await non_member.pair(await server.connect_hub()))

@@ -28,7 +28,7 @@ async def test_create_routine_rejects_invalid_fields(routines, changes):
     assert get_error_code(await routines.post(**changes)) == "invalidRequest"
 
 
-async def test_create_routine_rejects_a_strangers_lullaby(server, routines):
+async def test_create_routine_rejects_a_non_members_lullaby(server, routines):
     lullaby = await create_lullaby(await server.sign_in_user())
 
     assert get_error_code(await routines.post(soundId=lullaby["id"])) == "soundNotFound"

@@ -17,7 +17,7 @@ async def lullaby(user):
 
 
 @pytest.fixture
-async def stranger(server):
+async def non_member(server):
     return await server.sign_in_user()
 
 
@@ -33,9 +33,9 @@ async def test_lullaby_is_listed_for_the_owners_hub(nursery, lullaby):
     assert lullaby["id"] in await list_sound_ids(nursery.hub)
 
 
-async def test_lullaby_is_not_listed_for_another_hub(server, nursery, lullaby, stranger):
+async def test_lullaby_is_not_listed_for_another_hub(server, nursery, lullaby, non_member):
     other_hub = await server.connect_hub()
-    await stranger.pair(other_hub)
+    await non_member.pair(other_hub)
 
     assert lullaby["id"] not in await list_sound_ids(other_hub)
 
@@ -54,14 +54,16 @@ async def test_caregiver_cannot_download_a_lullaby(server, caregiver, lullaby):
     assert get_error_code(await server.anonymous.get(audio_url)) == "soundNotFound"
 
 
-async def test_owner_of_another_nursery_cannot_read_a_lullaby(server, nursery, lullaby, stranger):
-    await stranger.pair(await server.connect_hub())
+async def test_owner_of_another_nursery_cannot_read_a_lullaby(server, nursery, lullaby, non_member):
+    await non_member.pair(await server.connect_hub())
 
-    assert get_error_code(await stranger.get(get_path(lullaby))) == "soundNotFound"
+    assert get_error_code(await non_member.get(get_path(lullaby))) == "soundNotFound"
 
 
-async def test_only_members_lullabies_are_playable_in_a_nursery(server, nursery, lullaby, stranger):
-    foreign_lullaby = await create_lullaby(stranger)
+async def test_only_members_lullabies_are_playable_in_a_nursery(
+    server, nursery, lullaby, non_member
+):
+    foreign_lullaby = await create_lullaby(non_member)
     sound_ids = ["white-noise", "fan", lullaby["id"], foreign_lullaby["id"], "unknown"]
 
     async with server.context.database.connect() as db:
@@ -136,8 +138,10 @@ async def test_deletion_removes_the_lullaby_and_its_file(user, lullaby, settings
     assert list(settings.media_directory.iterdir()) == []
 
 
-async def test_deleting_a_users_sounds_keeps_other_files(server, user, lullaby, stranger, settings):
-    other_lullaby = await create_lullaby(stranger)
+async def test_deleting_a_users_sounds_keeps_other_files(
+    server, user, lullaby, non_member, settings
+):
+    other_lullaby = await create_lullaby(non_member)
 
     async with server.context.database.begin() as db:
         deleted = await delete_user_sounds(db, UUID(user.id))

@@ -25,7 +25,7 @@ async function dragBy(translationX: number, finalState: State = State.END) {
   )
 }
 
-async function increment() {
+async function incrementSlider() {
   await fireEvent(getSlider(), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } })
 }
 
@@ -64,7 +64,7 @@ it('returns to the confirmed volume after a drag that was not confirmed', async 
 it('steps by 5% for a screen reader', async () => {
   const onChange = await renderSlider()
 
-  await increment()
+  await incrementSlider()
 
   expect(onChange).toHaveBeenCalledWith(0.45)
 })
@@ -72,7 +72,7 @@ it('steps by 5% for a screen reader', async () => {
 it('ignores a screen reader while disabled', async () => {
   const onChange = await renderSlider({ isDisabled: true })
 
-  await increment()
+  await incrementSlider()
 
   expect(onChange).not.toHaveBeenCalled()
 })

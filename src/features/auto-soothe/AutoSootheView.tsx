@@ -48,7 +48,7 @@ export type AutoSootheViewProps = {
 
 export function AutoSootheView({ nursery, status, isSaving, onChange }: AutoSootheViewProps) {
   const { autoSootheEnabled, cryAlertsEnabled } = nursery
-  const enable = () => onChange({ autoSootheEnabled: true, cryAlertsEnabled: true })
+  const enableAutoSoothe = () => onChange({ autoSootheEnabled: true, cryAlertsEnabled: true })
 
   return (
     <Screen hasHeader>
@@ -68,7 +68,7 @@ export function AutoSootheView({ nursery, status, isSaving, onChange }: AutoSoot
           }
           value={autoSootheEnabled}
           isPending={isSaving}
-          onChange={(isOn) => (isOn ? enable() : onChange({ autoSootheEnabled: false }))}
+          onChange={(isOn) => (isOn ? enableAutoSoothe() : onChange({ autoSootheEnabled: false }))}
         />
         {autoSootheEnabled && <StatusRow {...describeAutoSoothe(nursery, status)} />}
         {autoSootheEnabled && !cryAlertsEnabled && (
@@ -78,7 +78,7 @@ export function AutoSootheView({ nursery, status, isSaving, onChange }: AutoSoot
               variant="secondary"
               isCompact
               isPending={isSaving}
-              onPress={enable}
+              onPress={enableAutoSoothe}
             />
           </View>
         )}

@@ -7,14 +7,14 @@ const TIMER_MS = 30 * 60_000
 
 let hub: TestHub
 
-function hearCry() {
+function simulateCryDetection() {
   hub.runtime.store.setState(({ cryDetectionCount }) => ({
     cryDetectionCount: cryDetectionCount + 1,
   }))
 }
 
 async function completeTry() {
-  hearCry()
+  simulateCryDetection()
   await hub.restart({ downtimeMs: TIMER_MS })
 }
 
@@ -31,19 +31,19 @@ afterEach(async () => {
 it('plays with no network', async () => {
   await hub.setNetwork('offline')
 
-  hearCry()
+  simulateCryDetection()
 
   expect((await hub.advance(FADE_IN_MS + 2000)).at(-1)).toBe(0.5)
 })
 
 it('raises the sound in small steps', async () => {
-  hearCry()
+  simulateCryDetection()
 
   expect(getLargestStep(await hub.advance(FADE_IN_MS + 2000))).toBeLessThan(0.01)
 })
 
 it('tells the server why the sound started', async () => {
-  hearCry()
+  simulateCryDetection()
   await hub.advance(1000)
 
   await waitUntil(() => hub.getReportedPlayback().status === 'playing')
@@ -55,18 +55,18 @@ it.each([{ autoSootheEnabled: false }, { cryAlertsEnabled: false }])(
   async (changes) => {
     await hub.configure(changes)
 
-    hearCry()
+    simulateCryDetection()
 
     expect(hub.getPlayback().status).toBe('idle')
   },
 )
 
 it('respects a stop across a restart', async () => {
-  hearCry()
+  simulateCryDetection()
   hub.runtime.dispatch({ type: 'stop' })
   await hub.restart()
 
-  hearCry()
+  simulateCryDetection()
 
   expect([hub.getPlayback().status, hub.getState().device.autoSoothe]).toEqual([
     'idle',
@@ -79,7 +79,7 @@ it('counts its tries across restarts, and says that it has given up', async () =
   await completeTry()
   await completeTry()
 
-  hearCry()
+  simulateCryDetection()
 
   expect([hub.getPlayback().status, hub.getState().device.autoSoothe]).toEqual([
     'idle',

@@ -29,9 +29,13 @@ export const runAutoSoothe: HubExtension = ({ store, hubSocket, dispatch }, { cl
   }
 
   const unsubscribe = store.subscribe((state, previous) => {
-    const hasHeardCry = state.cryDetectionCount !== previous.cryDetectionCount
-    if (hasHeardCry) handleCry()
-    if (hasHeardCry || state.playback !== previous.playback || state.config !== previous.config) {
+    const hasNewDetection = state.cryDetectionCount !== previous.cryDetectionCount
+    if (hasNewDetection) handleCry()
+    if (
+      hasNewDetection ||
+      state.playback !== previous.playback ||
+      state.config !== previous.config
+    ) {
       updateStatus()
     }
   })

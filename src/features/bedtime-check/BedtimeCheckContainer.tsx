@@ -38,7 +38,7 @@ export function BedtimeCheckContainer() {
   const error = check.isFetching ? null : check.error
   const report = check.isFetching || error ? null : (check.data ?? null)
 
-  function checkAgain() {
+  function repeatCheck() {
     void check.refetch()
     void queryClient.invalidateQueries(getAlertReachOptions(alertNotifications))
   }
@@ -48,7 +48,7 @@ export function BedtimeCheckContainer() {
       lines={listCheckLines({ report, error, cryAlertsEnabled, reach })}
       checkedAtMs={Math.max(check.dataUpdatedAt, check.errorUpdatedAt)}
       nowMs={nowMs}
-      onCheck={checkAgain}
+      onCheck={repeatCheck}
       onFixAlerts={fix}
     />
   )

@@ -32,7 +32,7 @@ export function useStore(onDelivered: (change: PlanChange) => void): StoreState 
     },
   })
 
-  function start(request: CheckoutRequest) {
+  function startCheckout(request: CheckoutRequest) {
     if (isPending) return
     mutate(request, { onSuccess: (result) => result.status === 'delivered' && onDelivered(result) })
   }
@@ -49,9 +49,9 @@ export function useStore(onDelivered: (change: PlanChange) => void): StoreState 
     notice: request?.type === 'confirm' ? 'unconfirmed' : lastNotice,
     activity: request && (request.type === 'purchase' ? request.productId : request.type),
     onPurchase: (productId) =>
-      account && start({ type: 'purchase', productId, accountId: account.id }),
-    onRestore: () => start({ type: 'restore' }),
-    onConfirm: () => data?.purchase && start({ type: 'confirm', purchase: data.purchase }),
+      account && startCheckout({ type: 'purchase', productId, accountId: account.id }),
+    onRestore: () => startCheckout({ type: 'restore' }),
+    onConfirm: () => data?.purchase && startCheckout({ type: 'confirm', purchase: data.purchase }),
     onRetry: retry,
   }
 }

@@ -54,7 +54,7 @@ const recorded: InsightsViewProps = {
 
 const createRange = (length: number) => Array.from({ length }, (_, index) => index)
 
-const busyNights = createNights(
+const denseNights = createNights(
   createRange(30).flatMap((night) =>
     createRange(night === 0 ? 2 : 12).map((index) =>
       createPeriod(night, index % 2 ? 'night-rain' : 'heartbeat', 19 + index, 19.6 + index),
@@ -73,7 +73,7 @@ export const insights = defineFixtures(
   InsightsView,
   {
     recorded,
-    largeData: { ...recorded, nights: busyNights },
+    largeData: { ...recorded, nights: denseNights },
     longestText: {
       ...recorded,
       nights: createNights(

@@ -8,7 +8,7 @@ import { Pill } from '@/components/ui/pill'
 import { overlayColors, radius, spacing } from '@/theme/tokens'
 import { ThemeProvider, useTheme } from '@/theme/use-theme'
 
-import { getLivePill, isHearingHub, type PictureState } from './monitor-model'
+import { getLivePill, isReceivingHubAudio, type PictureState } from './monitor-model'
 import { PictureNotice } from './PictureNotice'
 import type { MonitorState } from './remote-monitor'
 import { SoundMeter } from './SoundMeter'
@@ -60,7 +60,7 @@ export function VideoTile({ picture, monitor, video, isCompact, onSwitchCamera }
           />
         </View>
       )}
-      {isHearingHub(monitor) && (
+      {isReceivingHubAudio(monitor) && (
         <View style={[styles.meter, isLive && { backgroundColor: overlayColors.fill }]}>
           <SoundMeter
             levels={monitor.soundLevels}

@@ -45,7 +45,7 @@ export function getPictureState(status: NurseryStatus, monitor: MonitorState): P
   return failure ? 'reconnecting' : 'connecting'
 }
 
-export function isHearingHub({ report, isAudioLive }: MonitorState): boolean {
+export function isReceivingHubAudio({ report, isAudioLive }: MonitorState): boolean {
   return report?.isListening === true && isAudioLive
 }
 
@@ -55,7 +55,7 @@ export function getLivePill(
   monitor: MonitorState,
 ): { label: string; tone: Tone } | null {
   if (picture === 'live') return { label: 'Live', tone: 'success' }
-  return isHearingHub(monitor) ? { label: 'Sound only', tone: 'success' } : null
+  return isReceivingHubAudio(monitor) ? { label: 'Sound only', tone: 'success' } : null
 }
 
 function getListenSubtitle(status: NurseryStatus, monitor: MonitorState): string {
@@ -67,7 +67,7 @@ function getListenSubtitle(status: NurseryStatus, monitor: MonitorState): string
   if (!report) return 'No sound. Reconnecting'
   if (isTalkHeld) return 'Muted while you talk'
   if (report.isOtherViewerTalking) return 'Muted while someone else talks'
-  if (!isHearingHub(monitor)) return 'Waiting for sound'
+  if (!isReceivingHubAudio(monitor)) return 'Waiting for sound'
   if (!status.isPlaying) return 'You’re hearing the room'
   return hasVolumeControl(status.soundId)
     ? 'The sound is lowered while you listen'

@@ -130,7 +130,7 @@ export function createRemoteMonitor(dependencies: RemoteMonitorDependencies): Re
     peer = null
     restartWatcher()
     setState({ ...DISCONNECTED, failure })
-    update({
+    updateState({
       isTalkHeld: false,
       ...(failure === 'nurseryNotFound' && { isListenRequested: false }),
     })
@@ -145,7 +145,7 @@ export function createRemoteMonitor(dependencies: RemoteMonitorDependencies): Re
         onOpen(openPeer) {
           peer = openPeer
           restartWatcher()
-          update({ videoTrack: peer.getIncomingVideo() })
+          updateState({ videoTrack: peer.getIncomingVideo() })
         },
         onMessage: handleReport,
         onFailure: handleFailure,
@@ -164,7 +164,7 @@ export function createRemoteMonitor(dependencies: RemoteMonitorDependencies): Re
     stopWatching = peer && watchIncomingMedia(peer, clock, isVisible, setState)
   }
 
-  function update(changes: Partial<MonitorState>) {
+  function updateState(changes: Partial<MonitorState>) {
     setState(changes)
     const { isListenRequested, isTalkHeld } = store.getState()
     // At once, so that the Hub's sound is silent before this phone's microphone opens.
@@ -178,23 +178,23 @@ export function createRemoteMonitor(dependencies: RemoteMonitorDependencies): Re
     setVisible(isNowVisible) {
       isVisible = isNowVisible
       restartWatcher()
-      update({ isTalkHeld: false })
+      updateState({ isTalkHeld: false })
     },
     setListening(isListenRequested) {
-      update({ isListenRequested })
+      updateState({ isListenRequested })
       if (isListenRequested) requestNotificationPermission().catch(reportError)
     },
     setTalkHeld(isTalkHeld) {
-      if (isTalkHeld && peer) update({ isTalkHeld, talkFailure: null })
-      else update({ isTalkHeld: false })
+      if (isTalkHeld && peer) updateState({ isTalkHeld, talkFailure: null })
+      else updateState({ isTalkHeld: false })
     },
     switchCamera() {
       const { report } = store.getState()
-      if (report) update({ pendingFacing: report.facing === 'user' ? 'environment' : 'user' })
+      if (report) updateState({ pendingFacing: report.facing === 'user' ? 'environment' : 'user' })
     },
     stop() {
       isVisible = false
-      update({ isListenRequested: false })
+      updateState({ isListenRequested: false })
     },
   }
 }

@@ -79,7 +79,7 @@ export function openViewerConnection(options: ViewerConnectionOptions): () => vo
     options.onFailure(failure)
   }
 
-  function loseAttempt(lost: Attempt) {
+  function handleAttemptFailure(lost: Attempt) {
     failAttempt(lost, !lost.isOpen && lost.waitingTasks === null ? 'noRoute' : 'lost')
   }
 
@@ -106,7 +106,7 @@ export function openViewerConnection(options: ViewerConnectionOptions): () => vo
         options.onOpen(peer)
       },
       onMessage: options.onMessage,
-      onLost: () => loseAttempt(current),
+      onLost: () => handleAttemptFailure(current),
     })
     current.peer = peer
     const sdp = await peer.createOffer()
@@ -122,7 +122,7 @@ export function openViewerConnection(options: ViewerConnectionOptions): () => vo
     const current: Attempt = { peerId: randomUUID(), isOpen: false, waitingTasks: [] }
     attempt = current
     cancelTimer?.()
-    cancelTimer = clock.schedule(() => loseAttempt(current), ATTEMPT_TIMEOUT_MS)
+    cancelTimer = clock.schedule(() => handleAttemptFailure(current), ATTEMPT_TIMEOUT_MS)
     viewerSocket.emitIfConnected('monitor:join', { nurseryId }, (ack) => {
       if (current !== attempt) return
       if (isErrorResponse(ack)) return failAttempt(current, ack.code)

@@ -52,10 +52,10 @@ export function watchIncomingMedia(
       )
     }
     previous = stats
-    publish()
+    publishMediaState()
   }
 
-  function publish() {
+  function publishMediaState() {
     if (!cancelPoll) return
     const nowMs = clock.getMonotonicMs()
     const isAudioLive = nowMs - audioPacketMs < STALL_TIMEOUT_MS
@@ -73,14 +73,14 @@ export function watchIncomingMedia(
     return isStarting ? POLL_INTERVAL_MS.starting : POLL_INTERVAL_MS.visible
   }
 
-  function poll() {
-    cancelPoll = clock.schedule(poll, getPollIntervalMs())
+  function pollStats() {
+    cancelPoll = clock.schedule(pollStats, getPollIntervalMs())
     // Also before the read, so that a read that never returns cannot keep a picture live.
-    publish()
+    publishMediaState()
     void readStats()
   }
 
-  poll()
+  pollStats()
   return () => {
     cancelPoll?.()
     cancelPoll = undefined

@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand'
 
 import type { Clock } from '@/hub/clock'
 
-import { isHearingHub } from './monitor-model'
+import { isReceivingHubAudio } from './monitor-model'
 import type { MonitorState } from './remote-monitor'
 
 const OUTAGE_TIMEOUT_MS = 20_000
@@ -16,7 +16,7 @@ export function watchListeningOutage(
   let cancelTimeout: (() => void) | undefined
 
   store.subscribe((state) => {
-    if (state.isListenRequested && !isHearingHub(state)) {
+    if (state.isListenRequested && !isReceivingHubAudio(state)) {
       cancelTimeout ??= clock.schedule(onOutage, OUTAGE_TIMEOUT_MS)
     } else {
       cancelTimeout?.()

@@ -17,7 +17,8 @@ export const driveBacklight: HubExtension = ({ store, dispatch }, dependencies) 
   /** Each change takes a new number, which ends the ramp of the change before it. */
   let currentRampId = 0
 
-  const wait = (delayMs: number) => new Promise<void>((resolve) => clock.schedule(resolve, delayMs))
+  const waitForDelay = (delayMs: number) =>
+    new Promise<void>((resolve) => clock.schedule(resolve, delayMs))
 
   async function rampTo(target: number, rampId: number) {
     let brightness = await screenBrightness.getBrightness()
@@ -25,7 +26,7 @@ export const driveBacklight: HubExtension = ({ store, dispatch }, dependencies) 
       if (rampId !== currentRampId) return
       brightness = clamp(target, brightness - MAX_STEP, brightness + MAX_STEP)
       await screenBrightness.setBrightness(brightness)
-      await wait(STEP_MS)
+      await waitForDelay(STEP_MS)
     } while (brightness !== target)
   }
 
@@ -38,7 +39,7 @@ export const driveBacklight: HubExtension = ({ store, dispatch }, dependencies) 
 
   /** Waits for the glow to go, since a rising backlight would make it flare first. */
   async function restoreBrightness(rampId: number) {
-    await wait(GLOW_TRANSITION_MS)
+    await waitForDelay(GLOW_TRANSITION_MS)
     const { originalBrightness } = store.getState()
     if (originalBrightness === null) return
     await rampTo(originalBrightness, rampId)

@@ -48,7 +48,7 @@ export function NurseryCard({ nursery, onOpen, onPairHub, ...control }: NurseryC
           isDimmed={!isPlaying}
           style={styles.artwork}
         />
-        <View style={[styles.details, isPaired && styles.besidePlayButton]}>
+        <View style={[styles.details, isPaired && styles.playButtonInset]}>
           <Text variant="cardTitle" numberOfLines={2}>
             {nursery.name}
           </Text>
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   card: { borderRadius: radius.card + CARD_PADDING, padding: CARD_PADDING },
   artwork: { aspectRatio: 2.45, borderRadius: radius.card },
   details: { gap: 2, padding: spacing.row, paddingBottom: spacing.sm },
-  besidePlayButton: { paddingRight: PLAY_BUTTON_SIZE + spacing.md },
+  playButtonInset: { paddingRight: PLAY_BUTTON_SIZE + spacing.md },
   pills: { paddingTop: spacing.sm },
   playButton: { bottom: spacing.lg, position: 'absolute', right: spacing.md },
   pair: { marginTop: spacing.xs },

@@ -20,8 +20,8 @@ async function enableNotification(isPermissionGranted: boolean) {
 beforeEach(() => {
   connectHttpClient('http://api.test')
   useQuickActionStore.setState(useQuickActionStore.getInitialState())
-  const twins = { ...SAMPLE_NURSERY, id: 'nursery-2', name: 'Twins’ room' }
-  stubApi({ 'GET /nurseries': () => Response.json([SAMPLE_NURSERY, twins]) })
+  const secondNursery = { ...SAMPLE_NURSERY, id: 'nursery-2', name: 'Twins’ room' }
+  stubApi({ 'GET /nurseries': () => Response.json([SAMPLE_NURSERY, secondNursery]) })
 })
 
 afterEach(() => jest.restoreAllMocks())

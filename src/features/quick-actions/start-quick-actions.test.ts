@@ -19,7 +19,7 @@ import { useQuickActionStore } from './quick-action-store'
 import { startQuickActions } from './start-quick-actions'
 
 const onAction = jest.fn()
-const TWINS = { ...SAMPLE_NURSERY, id: 'nursery-2', name: 'Twins’ room' }
+const SECOND_NURSERY = { ...SAMPLE_NURSERY, id: 'nursery-2', name: 'Twins’ room' }
 
 let queryClient: QueryClient
 let secureStorage: ReturnType<typeof createMemoryStorage>
@@ -55,7 +55,7 @@ beforeEach(() => {
   useQuickActionStore.setState(useQuickActionStore.getInitialState())
   secureStorage = createMemoryStorage()
   queryClient = createQueryClient()
-  queryClient.setQueryData(listNurseriesQueryKey(), [SAMPLE_NURSERY, TWINS])
+  queryClient.setQueryData(listNurseriesQueryKey(), [SAMPLE_NURSERY, SECOND_NURSERY])
   signIn('first')
   stubTokenRoute()
 })
@@ -83,7 +83,7 @@ it('shares a new add-time step', async () => {
 it('shares the Quick Timer routine of each Nursery', async () => {
   const { getSettings } = await startAppleHost()
 
-  useSettingsStore.setState({ quickRoutineIds: { [TWINS.id]: 'routine-1' } })
+  useSettingsStore.setState({ quickRoutineIds: { [SECOND_NURSERY.id]: 'routine-1' } })
 
   expect(getSettings().nurseries).toMatchObject([
     { quickRoutineId: null },
@@ -92,7 +92,7 @@ it('shares the Quick Timer routine of each Nursery', async () => {
 })
 
 it('returns to the first Nursery when the chosen one is gone', async () => {
-  useQuickActionStore.setState({ chosenNurseryId: TWINS.id })
+  useQuickActionStore.setState({ chosenNurseryId: SECOND_NURSERY.id })
   const { getSettings } = await startAppleHost()
 
   queryClient.setQueryData(listNurseriesQueryKey(), [SAMPLE_NURSERY])

@@ -41,7 +41,7 @@ export async function startQuickActions(
   let appliedSettingsKey: string | undefined
   let appliedStateKey = getStateKey()
 
-  function synchronize(): void {
+  function synchronizeSettings(): void {
     void updateCredential()
     const settings = getSurfaceSettings(queryClient)
     const [settingsKey, stateKey] = [JSON.stringify(settings), getStateKey()]
@@ -55,10 +55,10 @@ export async function startQuickActions(
 
   const stores = [useSessionStore, useSettingsStore, useQuickActionStore, useLiveNurseryStore]
   const unsubscribers = [
-    ...stores.map((store) => store.subscribe(synchronize)),
-    queryClient.getQueryCache().subscribe(synchronize),
+    ...stores.map((store) => store.subscribe(synchronizeSettings)),
+    queryClient.getQueryCache().subscribe(synchronizeSettings),
   ]
-  synchronize()
+  synchronizeSettings()
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe())
 }
 

@@ -16,7 +16,7 @@ jest.mock('expo-router', () => ({
 
 const PATH = `/nurseries/${SAMPLE_NURSERY.id}/routines`
 
-const press = (role: 'button' | 'radio', name: string | RegExp) =>
+const pressControl = (role: 'button' | 'radio', name: string | RegExp) =>
   fireEvent.press(screen.getByRole(role, { name }))
 const typeName = (name: string) => fireEvent.changeText(screen.getByLabelText('Name'), name)
 const waitForClose = () => waitFor(() => expect(router.back).toHaveBeenCalledTimes(1))
@@ -35,12 +35,12 @@ it('creates a routine from the chosen fields and the Hub’s volume', async () =
   const getRequests = stubServer({ [`POST ${PATH}`]: () => Response.json(ROUTINE) })
   await renderInNursery(<RoutineForm routine={undefined} />, { nursery: SAMPLE_PAID_NURSERY })
   await typeName('Nap')
-  await press('button', 'Sound, Go-To Sound')
-  await press('radio', 'Heartbeat')
-  await press('radio', '90 min')
-  await press('button', 'Increase Fade length')
+  await pressControl('button', 'Sound, Go-To Sound')
+  await pressControl('radio', 'Heartbeat')
+  await pressControl('radio', '90 min')
+  await pressControl('button', 'Increase Fade length')
 
-  await press('button', 'Save routine')
+  await pressControl('button', 'Save routine')
 
   await waitForClose()
   const body = { name: 'Nap', soundId: 'heartbeat', volume: 0.45, timerMin: 90, fadeSec: 70 }
@@ -54,7 +54,7 @@ it('saves a schedule with its time and days', async () => {
   await fireEvent.changeText(screen.getByLabelText('Start time'), '20:15')
   await fireEvent.press(screen.getByRole('checkbox', { name: 'Sunday' }))
 
-  await press('button', 'Save routine')
+  await pressControl('button', 'Save routine')
 
   await waitForClose()
   const schedule = { time: '20:15', weekdays: [1, 2, 3, 4, 5, 6] }
@@ -75,9 +75,9 @@ it('updates an existing routine', async () => {
   const route = `PUT ${PATH}/${ROUTINE.id}`
   const getRequests = stubServer({ [route]: () => Response.json(ROUTINE) })
   await renderInNursery(<RoutineForm routine={ROUTINE} />, { nursery: SAMPLE_PAID_NURSERY })
-  await press('radio', 'All Night')
+  await pressControl('radio', 'All Night')
 
-  await press('button', 'Save routine')
+  await pressControl('button', 'Save routine')
 
   await waitForClose()
   expect(getRequests()).toMatchObject([{ route, body: { timerMin: null, allNight: true } }])
@@ -87,7 +87,7 @@ it('asks for a name before saving', async () => {
   const getRequests = stubServer()
   await renderInNursery(<RoutineForm routine={undefined} />)
 
-  await press('button', 'Save routine')
+  await pressControl('button', 'Save routine')
 
   expect(screen.getByText('Use a name of 1 to 30 characters.')).toBeOnTheScreen()
   expect(getRequests()).toEqual([])
@@ -98,7 +98,7 @@ it('keeps the typed name when the save fails', async () => {
   await renderInNursery(<RoutineForm routine={undefined} />)
   await typeName('Nap')
 
-  await press('button', 'Save routine')
+  await pressControl('button', 'Save routine')
 
   expect(await screen.findByText(/Delete one to make room/)).toBeOnTheScreen()
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Nap')
@@ -109,11 +109,11 @@ it('repeats the id of a new routine whose save got no response', async () => {
   const getRequests = stubServer({ [`POST ${PATH}`]: saveRoutine })
   await renderInNursery(<RoutineForm routine={undefined} />)
   await typeName('Nap')
-  await press('button', 'Save routine')
+  await pressControl('button', 'Save routine')
   await screen.findByText('Routine not saved')
   saveRoutine.mockResolvedValue(Response.json(ROUTINE))
 
-  await press('button', 'Save routine')
+  await pressControl('button', 'Save routine')
 
   await waitForClose()
   const ids = getRequests().map(({ body }) => (body as { id: string }).id)
@@ -124,7 +124,7 @@ it('opens the Store from a padlock and keeps the timer', async () => {
   stubServer()
   await renderInNursery(<RoutineForm routine={undefined} />)
 
-  await press('radio', 'All Night, locked')
+  await pressControl('radio', 'All Night, locked')
 
   expect(router.push).toHaveBeenCalledWith({ pathname: '/store', params: { feature: 'allNight' } })
   expect(screen.getByRole('radio', { name: '30 min' })).toBeChecked()
@@ -136,7 +136,7 @@ it('deletes a routine after a confirmation', async () => {
   const { services } = await renderInNursery(<RoutineForm routine={ROUTINE} />)
   jest.spyOn(services.dialogs, 'confirm').mockResolvedValue(true)
 
-  await press('button', 'Delete routine')
+  await pressControl('button', 'Delete routine')
 
   await waitForClose()
   expect(getRequests()).toMatchObject([{ route }])
@@ -147,7 +147,7 @@ it('keeps a routine when the deletion is declined', async () => {
   const { services } = await renderInNursery(<RoutineForm routine={ROUTINE} />)
   jest.spyOn(services.dialogs, 'confirm').mockResolvedValue(false)
 
-  await press('button', 'Delete routine')
+  await pressControl('button', 'Delete routine')
 
   expect(getRequests()).toEqual([])
 })

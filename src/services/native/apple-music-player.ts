@@ -37,12 +37,12 @@ export function createAppleMusicPlayer(
   let isStarting = false
   let isReleased = false
 
-  function emit(status: SoundPlayerStatus) {
+  function emitStatus(status: SoundPlayerStatus) {
     listeners.forEach((listener) => listener(status))
   }
 
   async function pollStatus() {
-    if (isStarting) return emit('loading')
+    if (isStarting) return emitStatus('loading')
     const polledRequest = request
     const status = queueOwner === player ? await hubMusicModule.getStatus() : 'stopped'
     if (request !== polledRequest) return
@@ -51,7 +51,7 @@ export function createAppleMusicPlayer(
     const isOverridden = request.isFulfilled && status !== request.status && status !== 'stopped'
     request.overriddenPollCount = isOverridden ? request.overriddenPollCount + 1 : 0
     if (!isOverridden) {
-      if (request.status === 'playing') emit(status === 'playing' ? 'playing' : 'paused')
+      if (request.status === 'playing') emitStatus(status === 'playing' ? 'playing' : 'paused')
       else if (status === 'playing') pauseMusic()
     } else if (request.overriddenPollCount === BUTTON_PRESS_POLL_COUNT) {
       // If the Hub ignores the press, the next poll enforces its request again.
@@ -94,7 +94,7 @@ export function createAppleMusicPlayer(
       if (isStarting) return
       isStarting = true
       void startMusic()
-        .catch(() => emit('failed'))
+        .catch(() => emitStatus('failed'))
         .finally(() => {
           isStarting = false
           // A pause or a release may have come while MusicKit was starting.

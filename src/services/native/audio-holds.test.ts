@@ -23,7 +23,7 @@ function setUpHolds(platform: 'ios' | 'android', activate = async () => {}) {
 }
 
 const getSessionOptions = () => jest.mocked(AudioManager.setAudioSessionOptions).mock.lastCall?.[0]
-const getKeeperPlayer = () => jest.mocked(createAudioPlayer).mock.results[0]?.value
+const getKeepAlivePlayer = () => jest.mocked(createAudioPlayer).mock.results[0]?.value
 
 afterEach(() => jest.clearAllMocks())
 
@@ -61,8 +61,8 @@ it('returns to the playback category when activation fails', async () => {
 it('plays silence on iOS while listening, so that the app is not suspended', async () => {
   await setUpHolds('ios').hold('listening')
 
-  expect(getKeeperPlayer()).toMatchObject({ volume: 0, loop: true })
-  expect(getKeeperPlayer().pause).not.toHaveBeenCalled()
+  expect(getKeepAlivePlayer()).toMatchObject({ volume: 0, loop: true })
+  expect(getKeepAlivePlayer().pause).not.toHaveBeenCalled()
 })
 
 it('runs the Android foreground service for as long as listening is held', async () => {

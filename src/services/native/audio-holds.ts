@@ -57,7 +57,7 @@ export interface AudioHolds {
 /** The part of the audio session that serves the microphone, the monitor and music. */
 export function createAudioHolds(activate: () => Promise<void>): AudioHolds {
   const holds = new Set<{ use: AudioUse }>()
-  let keeperPlayer: AudioPlayer | undefined
+  let keepAlivePlayer: AudioPlayer | undefined
 
   const isHeld = (use: AudioUse) => [...holds].some((hold) => hold.use === use)
 
@@ -70,17 +70,17 @@ export function createAudioHolds(activate: () => Promise<void>): AudioHolds {
 
   // expo-audio deactivates the iOS session when its last started player is released, which would
   // stop the microphone at the end of a timer.
-  function startKeeperPlayer() {
-    keeperPlayer ??= createAudioPlayer(findBundledSoundAsset('white-noise'), {
+  function startKeepAlivePlayer() {
+    keepAlivePlayer ??= createAudioPlayer(findBundledSoundAsset('white-noise'), {
       keepAudioSessionActive: true,
       allowsExternalPlayback: false,
     })
-    keeperPlayer.volume = 0
-    keeperPlayer.loop = true
-    keeperPlayer.play()
+    keepAlivePlayer.volume = 0
+    keepAlivePlayer.loop = true
+    keepAlivePlayer.play()
     // While it plays, iOS does not suspend a locked Remote whose monitor is reconnecting, or a
     // locked Hub whose timer has to stop the music.
-    if (!isHeld('listening') && !isHeld('music')) keeperPlayer.pause()
+    if (!isHeld('listening') && !isHeld('music')) keepAlivePlayer.pause()
   }
 
   return {
@@ -90,14 +90,14 @@ export function createAudioHolds(activate: () => Promise<void>): AudioHolds {
       const notification = Platform.OS === 'android' ? NOTIFICATIONS[use] : undefined
       const wasHeld = isHeld(use)
 
-      function release() {
+      function releaseHold() {
         if (!holds.delete(hold) || isHeld(use)) return
         notification?.hide().catch(captureException)
         if (use === 'recording' || use === 'music') applyCategory()
         if (holds.size > 0) return
-        keeperPlayer?.pause()
-        keeperPlayer?.release()
-        keeperPlayer = undefined
+        keepAlivePlayer?.pause()
+        keepAlivePlayer?.release()
+        keepAlivePlayer = undefined
       }
 
       holds.add(hold)
@@ -105,14 +105,14 @@ export function createAudioHolds(activate: () => Promise<void>): AudioHolds {
         applyCategory()
         if (Platform.OS === 'ios') {
           await activate()
-          startKeeperPlayer()
+          startKeepAlivePlayer()
         }
         if (!wasHeld) await notification?.show()
       } catch (error) {
-        release()
+        releaseHold()
         throw error
       }
-      return release
+      return releaseHold
     },
   }
 }

@@ -22,22 +22,22 @@ export function createAudioSession(): NativeAudioSession {
   let isConfigured = false
   let isLockScreenShown = false
 
-  function emit(event: AudioSessionEvent): void {
+  function emitEvent(event: AudioSessionEvent): void {
     listeners.forEach((listener) => listener(event))
   }
 
   // iOS keeps sending a speaker's button presses after the lock-screen controls are removed.
   function emitButtonPress(type: 'playRequested' | 'pauseRequested'): void {
-    if (isLockScreenShown) emit({ type })
+    if (isLockScreenShown) emitEvent({ type })
   }
 
   function emitSystemVolume({ systemVolume }: AudioRoute): void {
-    emit({ type: 'systemVolumeChanged', systemVolume })
+    emitEvent({ type: 'systemVolumeChanged', systemVolume })
   }
 
   function reportRoute(): void {
     audioRouteModule.getRoute().then((route) => {
-      emit({ type: 'outputChanged', output: route.output })
+      emitEvent({ type: 'outputChanged', output: route.output })
       emitSystemVolume(route)
     }, captureException)
   }
@@ -46,10 +46,10 @@ export function createAudioSession(): NativeAudioSession {
     const subscriptions = [
       audioRouteModule.addListener('onRouteChange', reportRoute),
       AudioManager.addSystemEventListener('interruption', ({ type }) =>
-        emit({ type: type === 'began' ? 'interruptionBegan' : 'interruptionEnded' }),
+        emitEvent({ type: type === 'began' ? 'interruptionBegan' : 'interruptionEnded' }),
       ),
       AudioManager.addSystemEventListener('volumeChange', ({ value }) =>
-        emit({ type: 'systemVolumeChanged', systemVolume: value }),
+        emitEvent({ type: 'systemVolumeChanged', systemVolume: value }),
       ),
       PlaybackNotificationManager.addEventListener('playbackNotificationPlay', () =>
         emitButtonPress('playRequested'),
@@ -67,7 +67,7 @@ export function createAudioSession(): NativeAudioSession {
     }
   }
 
-  async function configure(): Promise<void> {
+  async function configureSession(): Promise<void> {
     // `mixWithOthers` stops expo-audio from requesting Android's audio focus, which it would take
     // from react-native-audio-api. The iOS category that this sets is replaced on activation.
     await setAudioModeAsync({
@@ -80,7 +80,7 @@ export function createAudioSession(): NativeAudioSession {
   }
 
   async function activate(): Promise<void> {
-    if (!isConfigured) await configure()
+    if (!isConfigured) await configureSession()
     // react-native-audio-api does not report a refused focus request on Android.
     if (Platform.OS === 'android' && (await audioRouteModule.isCallOrAlarmActive())) {
       throw new Error('Cannot request the audio focus while a call or an alarm is active.')

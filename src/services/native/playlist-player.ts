@@ -24,7 +24,7 @@ export function createPlaylistPlayer(pendingSources: Promise<AudioSource[]>): So
   let isReleased = false
   let requestedVolume = 0
 
-  function emit(status: SoundPlayerStatus) {
+  function emitStatus(status: SoundPlayerStatus) {
     listeners.forEach((listener) => listener(status))
   }
 
@@ -36,19 +36,19 @@ export function createPlaylistPlayer(pendingSources: Promise<AudioSource[]>): So
     const status = getPlaylistStatus(event)
     // expo-audio resumes by itself on an Android media button.
     if (status === 'playing' && !isPlayRequested) playlist?.pause()
-    else emit(status)
+    else emitStatus(status)
   }
 
   function openPlaylist(sources: AudioSource[]) {
     if (isReleased) return
-    if (sources.length === 0) return emit('failed')
+    if (sources.length === 0) return emitStatus('failed')
     playlist = createAudioPlaylist({ sources, loop: 'all', updateInterval: STATUS_INTERVAL_MS })
     subscription = playlist.addListener('playlistStatusUpdate', handleStatus)
     applyVolume()
     if (isPlayRequested) playlist.play()
   }
 
-  pendingSources.then(openPlaylist).catch(() => emit('failed'))
+  pendingSources.then(openPlaylist).catch(() => emitStatus('failed'))
 
   return {
     play() {

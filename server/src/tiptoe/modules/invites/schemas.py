@@ -11,11 +11,11 @@ from tiptoe.core.text import normalize_code
 CODE_ALPHABET = "ABCDEFGHJKMNPRSTVWXYZ3479"
 CODE_LENGTH = 8
 
-_LOOK_ALIKES = str.maketrans("2568U", "ZSGBV")
+_CONFUSABLE_CHARACTERS = str.maketrans("2568U", "ZSGBV")
 
 
-def _replace_look_alikes(code: str) -> str:
-    return code.translate(_LOOK_ALIKES)
+def _replace_confusable_characters(code: str) -> str:
+    return code.translate(_CONFUSABLE_CHARACTERS)
 
 
 class InviteProposal(Schema):
@@ -28,7 +28,7 @@ class InviteRedemption(Schema):
         str,
         Field(pattern=f"^[0-9A-Z]{{{CODE_LENGTH}}}$"),
         BeforeValidator(normalize_code),
-        AfterValidator(_replace_look_alikes),
+        AfterValidator(_replace_confusable_characters),
     ]
 
 

@@ -40,7 +40,7 @@ def _get_status(claim: Claim, now: datetime) -> ClaimStatus:
     return ClaimStatus.EXPIRED if is_pending and claim.expires_at <= now else claim.status
 
 
-async def _lock_vacant_nursery(
+async def _lock_unpaired_nursery(
     db: AsyncSession, owner_id: UUID, nursery_id: UUID, now: datetime
 ) -> Nursery:
     await lock_owner(db, owner_id)
@@ -55,7 +55,7 @@ async def _link_hub(db: AsyncSession, hub: Hub, claim: Claim, now: datetime) -> 
     if claim.nursery_id is None:
         nursery = await create_nursery(db, claim.user_id, claim.nursery_name, now)
     else:
-        nursery = await _lock_vacant_nursery(db, claim.user_id, claim.nursery_id, now)
+        nursery = await _lock_unpaired_nursery(db, claim.user_id, claim.nursery_id, now)
         nursery.name = claim.nursery_name
     hub.nursery_id = claim.nursery_id = nursery.id
     hub.reported_revision = NO_REVISION
@@ -69,7 +69,7 @@ async def _require_confirmable(db: AsyncSession, claim: Claim, now: datetime) ->
     if claim.nursery_id is None:
         await require_nursery_capacity(db, claim.user_id, now)
     else:
-        await _lock_vacant_nursery(db, claim.user_id, claim.nursery_id, now)
+        await _lock_unpaired_nursery(db, claim.user_id, claim.nursery_id, now)
     # A second claimant must not replace the request that someone is about to approve.
     other_claims = select(Claim).where(
         match_pending_claim(claim.hub_id, now), Claim.user_id != claim.user_id

@@ -36,7 +36,7 @@ STORE_REPORT = (
     )
     .returning(Hub.nursery_id, Hub.published_revision)
 )
-_STORE_REPORT_ALONE = PreparedStatement(STORE_REPORT)
+_STORE_REPORT_STATEMENT = PreparedStatement(STORE_REPORT)
 
 _HUB = ModelReader(Hub)
 _SELECT_NURSERY_HUB = PreparedStatement(
@@ -71,7 +71,7 @@ async def load_playback_state(statements: StatementPool, nursery_id: UUID) -> Pl
 async def store_report(
     statements: StatementPool,
     report: PlaybackReport,
-    statement: PreparedStatement = _STORE_REPORT_ALONE,
+    statement: PreparedStatement = _STORE_REPORT_STATEMENT,
     **extra_parameters: object,
 ) -> PlaybackStateEvent | None:
     """Returns the event to publish, or None for an out-of-date report or an unpaired Hub.

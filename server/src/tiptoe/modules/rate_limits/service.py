@@ -38,7 +38,7 @@ COUNT_HIT = (
     )
     .returning(RateLimitCounter.hit_count, RateLimitCounter.expires_at)
 )
-_COUNT_HIT_ALONE = PreparedStatement(COUNT_HIT.returning(SKIP_COMMIT_FLUSH))
+_COUNT_HIT_STATEMENT = PreparedStatement(COUNT_HIT.returning(SKIP_COMMIT_FLUSH))
 
 
 def build_hit_parameters(limit: RateLimit, subject: object, now: datetime) -> dict[str, object]:
@@ -59,6 +59,6 @@ async def enforce_rate_limit(context: AppContext, limit: RateLimit, subject: obj
     """Counts a hit that no rollback undoes. Call it before opening a database session."""
     now = context.now()
     parameters = build_hit_parameters(limit, subject, now)
-    [counter] = await context.database.statements.fetch(_COUNT_HIT_ALONE, **parameters)
+    [counter] = await context.database.statements.fetch(_COUNT_HIT_STATEMENT, **parameters)
     if counter["hit_count"] > limit.max_count:
         raise create_rate_limit_error(limit, counter["expires_at"] - now)
