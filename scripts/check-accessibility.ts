@@ -39,19 +39,18 @@ async function findAxeViolations(page: Page, fixtureId: string): Promise<string[
     )
 }
 
+/** Selects and measures in one task, so that a list cannot unmount a row in between. */
 function findSmallTargets(page: Page): Promise<string[]> {
-  return page
-    .locator(CONTROL_SELECTOR)
-    .evaluateAll(
-      (controls: HTMLElement[], minimumSize) =>
-        controls
-          .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < minimumSize)
-          .map(
-            ({ ariaLabel, textContent, offsetWidth, offsetHeight }) =>
-              `target-size: "${ariaLabel ?? textContent}" is ${offsetWidth} x ${offsetHeight}`,
-          ),
-      sizes.target,
-    )
+  return page.evaluate(
+    ({ selector, minimumSize }) =>
+      [...document.querySelectorAll<HTMLElement>(selector)]
+        .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < minimumSize)
+        .map(
+          ({ ariaLabel, textContent, offsetWidth, offsetHeight }) =>
+            `target-size: "${ariaLabel ?? textContent}" is ${offsetWidth} x ${offsetHeight}`,
+        ),
+    { selector: CONTROL_SELECTOR, minimumSize: sizes.target },
+  )
 }
 
 async function checkFixtures(

@@ -17,7 +17,7 @@ import { LIST_WINDOW_SIZE, spacing } from '@/theme/tokens'
 import type { Night } from './insights-model'
 import { NightCard } from './NightCard'
 
-const INITIAL_CARD_COUNT = 6
+const INITIAL_CARD_COUNT = 5
 
 export type InsightsViewProps = {
   isOwner: boolean

@@ -9,7 +9,7 @@ import type { Night } from './insights-model'
 const MARKER_SIZE = 7
 const LABEL_WIDTH = 72
 /** Alerts closer together than this share of the axis are drawn as one marker. */
-const MARKER_STEP_PCT = 1
+const MARKER_STEP_PCT = 2
 
 function formatHour(timeMs: number): string {
   return new Date(timeMs).toLocaleTimeString(undefined, { hour: 'numeric' })
