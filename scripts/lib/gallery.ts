@@ -19,6 +19,9 @@ export const DEVICES = {
 
 export type Device = (typeof DEVICES)[keyof typeof DEVICES]
 
+/** A busy machine needs more than Playwright's default of 30 s to evaluate the whole bundle. */
+const LOAD_TIMEOUT_MS = 120_000
+
 const PAGE_HTML = `<!doctype html>
 <html lang="en"><meta charset="utf-8"><title>Tiptoe gallery</title>
 <meta name="viewport" content="width=device-width, initial-scale=1, minimum-scale=1">
@@ -109,7 +112,7 @@ export async function openGallery(
     console.error(error.stack)
     process.exitCode = 1
   })
-  await page.goto(url)
+  await page.goto(url, { timeout: LOAD_TIMEOUT_MS })
   await page.addStyleTag({ content: `body * { text-size-adjust: ${fontScale * 100}% }` })
   return page
 }
