@@ -4,6 +4,7 @@ import type {
   RoutineDetails,
   UserSession,
 } from '@/api/generated/types.gen'
+import { SAMPLE_NURSERY } from '@/remote/nursery-status.samples'
 
 export const USER_SESSION: UserSession = {
   token: 'user-token',
@@ -17,20 +18,7 @@ export const USER_SESSION: UserSession = {
 
 export const HUB_SESSION: HubSession = { token: 'hub-token', hubId: 'hub-1' }
 
-export const NURSERY: NurseryDetails = {
-  id: 'nursery-1',
-  name: 'Nursery A',
-  role: 'owner',
-  fadeSec: 60,
-  volumeLimit: 1,
-  autoSootheEnabled: false,
-  goToSoundId: null,
-  cryAlertsEnabled: false,
-  crySensitivity: 'med',
-  insightsEnabled: false,
-  hasHub: true,
-  limits: { maxTimerMin: 30, isAllNightAllowed: false, isMusicAllowed: false, maxNurseryCount: 1 },
-}
+export const NURSERY: NurseryDetails = { ...SAMPLE_NURSERY, name: 'Nursery A' }
 
 export const ROUTINE: RoutineDetails = {
   id: 'routine-1',

@@ -1,9 +1,12 @@
-import { ApiError } from './api-error'
+import { ApiError, getErrorCode } from './api-error'
 import type { ErrorCode } from './generated/types.gen'
 
 const UNEXPECTED_MESSAGE = 'Something went wrong. Try again.'
 const HUB_UNREACHABLE_MESSAGE = "Couldn't reach the Hub"
 const UPDATE_MESSAGE = 'That didn’t work. Update Tiptoe and try again.'
+
+/** The server checks a name's length, since it can count an emoji as one character. */
+export const INVALID_NAME_MESSAGE = 'Use a name of 1 to 30 characters.'
 
 export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   invalidRequest: 'Check what you entered and try again.',
@@ -90,4 +93,9 @@ export function getErrorMessage(error: unknown): string {
   }
   // A newer server can send a code that this build does not know.
   return ERROR_MESSAGES[error.code] ?? UNEXPECTED_MESSAGE
+}
+
+/** For a request whose only typed field is a name. */
+export function getNameErrorMessage(error: unknown): string {
+  return getErrorCode(error) === 'invalidRequest' ? INVALID_NAME_MESSAGE : getErrorMessage(error)
 }

@@ -1,5 +1,7 @@
+import { millisecondsInMinute } from 'date-fns/constants'
+
 const CLOCK_JUMP_THRESHOLD_MS = 1000
-const MAX_SAMPLE_AGE_MS = 5 * 60_000
+const MAX_SAMPLE_AGE_MS = 5 * millisecondsInMinute
 /** A sample can be off by half its round trip, so a slow one is replaced soon. */
 const SLOW_ROUND_TRIP_MS = 500
 const MAX_SLOW_SAMPLE_AGE_MS = 10_000

@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants'
+
 import type { MusicKind, MusicQuery } from '@/api/generated/types.gen'
 import type { MusicService } from '@/services/music'
 
@@ -9,7 +11,7 @@ import { selectMusicPage } from './music-page'
 /** Reading a large library can outlast a request. The retry then finds the result. */
 const MAX_INDEX_AGE_MS = 30_000
 /** Time for a parent to walk to the Hub. */
-const ACCESS_REQUEST_TIMEOUT_MS = 10 * 60_000
+const ACCESS_REQUEST_TIMEOUT_MS = 10 * millisecondsInMinute
 
 /** Answers the pages that Remotes ask for, and asks on the Hub's screen for missing access. */
 export function createMusicServer(music: MusicService, index: MusicIndex): HubExtension {

@@ -7,6 +7,7 @@ import numpy as np
 import pytest
 from scipy import signal
 
+from tests.support.seam import find_seam_defects
 from tiptoe.synthesis.bundled import BUNDLED_LOOPS, BUNDLED_SOUNDS
 from tiptoe.synthesis.catalog import CATALOG_LOOPS, CATALOG_SOUNDS
 from tiptoe.synthesis.encoding import decode_audio
@@ -17,7 +18,6 @@ from tiptoe.synthesis.loudness import (
     measure_true_peak,
 )
 from tiptoe.synthesis.samples import SAMPLE_RATE
-from tiptoe.synthesis.seam import find_seam_defects
 
 BUNDLED_DIRECTORY = Path(__file__).parents[3] / "assets" / "sounds"
 LOOP_IDS = [recipe.id for recipe in (*BUNDLED_LOOPS, *CATALOG_LOOPS)]

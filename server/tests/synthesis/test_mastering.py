@@ -1,10 +1,10 @@
 import numpy as np
 import pytest
 
+from tests.support.seam import find_seam_defects
 from tiptoe.synthesis.encoding import InvalidAudioError, encode_wav
 from tiptoe.synthesis.mastering import master_recording
 from tiptoe.synthesis.samples import count_samples
-from tiptoe.synthesis.seam import find_seam_defects
 
 NOISE = np.random.default_rng(1).normal(0, 0.02, count_samples(12))
 

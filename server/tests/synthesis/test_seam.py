@@ -1,8 +1,8 @@
 import numpy as np
 import pytest
 
+from tests.support.seam import find_seam_defects
 from tiptoe.synthesis.samples import count_samples
-from tiptoe.synthesis.seam import find_seam_defects
 
 
 @pytest.fixture

@@ -1,7 +1,6 @@
 import { useState } from 'react'
 
-import { getErrorCode } from '@/api/api-error'
-import { getErrorMessage } from '@/api/error-messages'
+import { getNameErrorMessage } from '@/api/error-messages'
 import { Button } from '@/components/ui/button'
 import { Sheet } from '@/components/ui/sheet'
 import { TextField } from '@/components/ui/text-field'
@@ -16,12 +15,6 @@ export type NameSheetProps = {
   error: unknown
   onSave: (name: string) => void
   onClose: () => void
-}
-
-/** The server checks the length, since it can count an emoji as one character. */
-function getNameErrorMessage(error: unknown): string {
-  const isInvalid = getErrorCode(error) === 'invalidRequest'
-  return isInvalid ? 'Use a name of 1 to 30 characters.' : getErrorMessage(error)
 }
 
 /** Keeps an unsaved name while it is closed, until `savedName` changes. */

@@ -1,6 +1,7 @@
 import { getErrorCode } from '@/api/api-error'
 import { getErrorMessage } from '@/api/error-messages'
 import type { Generation } from '@/api/generated/types.gen'
+import { formatPercent } from '@/lib/format-percent'
 
 const MIN_MOOD_LENGTH = 5
 
@@ -36,5 +37,5 @@ export function formatCredits(creditCount: number): string {
 }
 
 export function formatProgress({ progress }: Generation): string {
-  return progress === 0 ? 'Getting ready…' : `Composing… ${Math.round(progress * 100)}%`
+  return progress === 0 ? 'Getting ready…' : `Composing… ${formatPercent(progress)}`
 }

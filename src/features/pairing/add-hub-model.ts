@@ -1,5 +1,5 @@
 import { ApiError } from '@/api/api-error'
-import { getErrorMessage } from '@/api/error-messages'
+import { getErrorMessage, INVALID_NAME_MESSAGE } from '@/api/error-messages'
 import type { ClaimStatus } from '@/api/generated/types.gen'
 
 import { PAIRING_CODE_LENGTH } from './pairing-code'
@@ -16,13 +16,11 @@ export type AddHubErrors = {
 const FREE_NURSERY_COUNT = 1
 
 const CODE_MESSAGE = 'Enter the 4 digits shown on the Hub.'
-const NAME_MESSAGE = 'Use a name of 1 to 30 characters.'
 
-/** Finds missing input. The server checks the name's length, since it can count emoji as one. */
 export function findMissingInput(code: string, name: string): AddHubErrors | null {
   const errors = {
     code: code.length < PAIRING_CODE_LENGTH ? CODE_MESSAGE : undefined,
-    name: name.trim() === '' ? NAME_MESSAGE : undefined,
+    name: name.trim() === '' ? INVALID_NAME_MESSAGE : undefined,
   }
   return errors.code || errors.name ? errors : null
 }
@@ -36,7 +34,8 @@ export function getClaimErrors(error: unknown): AddHubErrors {
   if (error.code === 'nurseryLimitReached') {
     return { form: message, isLocked: error.details.maxNurseryCount === FREE_NURSERY_COUNT }
   }
-  if (error.code === 'invalidRequest' && 'body.name' in error.details) return { name: NAME_MESSAGE }
+  if (error.code === 'invalidRequest' && 'body.name' in error.details)
+    return { name: INVALID_NAME_MESSAGE }
   return { form: message }
 }
 

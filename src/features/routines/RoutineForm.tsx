@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { Keyboard } from 'react-native'
 import { shallow } from 'zustand/shallow'
 
+import { INVALID_NAME_MESSAGE } from '@/api/error-messages'
 import { createRoutine, deleteRoutine, updateRoutine } from '@/api/generated/sdk.gen'
 import type { RoutineDetails, RoutineFields } from '@/api/generated/types.gen'
 import { getLoadError } from '@/api/load-error'
@@ -16,13 +17,7 @@ import { useSounds, useSoundTitles } from '@/remote/use-sounds'
 import { selectLiveNursery, useLiveNurseryStore } from '@/stores/live-nursery-store'
 
 import { RoutineEditorView } from './RoutineEditorView'
-import {
-  createDraft,
-  getSaveErrors,
-  NAME_MESSAGE,
-  type RoutineErrors,
-  upsertRoutine,
-} from './routines-model'
+import { createDraft, getSaveErrors, type RoutineErrors, upsertRoutine } from './routines-model'
 import { SoundPickerSheet } from './SoundPickerSheet'
 import { useDiscardGuard } from './use-discard-guard'
 import { useChangeRoutineList } from './use-routines'
@@ -73,7 +68,7 @@ export function RoutineForm({ routine }: { routine: RoutineDetails | undefined }
   }
 
   function saveDraft() {
-    if (draft.name.trim() === '') return setErrors({ name: NAME_MESSAGE })
+    if (draft.name.trim() === '') return setErrors({ name: INVALID_NAME_MESSAGE })
     setErrors({})
     save.mutate(draft, { onSuccess: closeEditor })
   }

@@ -1,5 +1,5 @@
 import { ApiError } from '@/api/api-error'
-import { getErrorMessage } from '@/api/error-messages'
+import { getErrorMessage, INVALID_NAME_MESSAGE } from '@/api/error-messages'
 import type {
   CommandAction,
   NurseryDetails,
@@ -16,8 +16,6 @@ export type GetSoundTitle = (soundId: string) => string
 
 /** `form` holds an error that belongs to no field. */
 export type RoutineErrors = { name?: string; form?: string }
-
-export const NAME_MESSAGE = 'Use a name of 1 to 30 characters.'
 
 /** The sound, then the settings: for example "Night rain" and "60 min · 30% volume". */
 export function describeRoutine(
@@ -61,10 +59,9 @@ export function createDraft(
   }
 }
 
-/** The server checks the name's length, since it can count an emoji as one character. */
 export function getSaveErrors(error: unknown): RoutineErrors {
   const isNameInvalid = error instanceof ApiError && 'body.name' in error.details
-  return isNameInvalid ? { name: NAME_MESSAGE } : { form: getErrorMessage(error) }
+  return isNameInvalid ? { name: INVALID_NAME_MESSAGE } : { form: getErrorMessage(error) }
 }
 
 /** Replaces or appends `saved`, as the server does: at most one routine is `isQuick`. */

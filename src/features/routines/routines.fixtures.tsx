@@ -1,3 +1,4 @@
+import { INVALID_NAME_MESSAGE } from '@/api/error-messages'
 import type { RoutineDetails } from '@/api/generated/types.gen'
 import { BUNDLED_SOUNDS, findBundledSound } from '@/lib/bundled-sounds'
 import { defineFixtures, noop } from '@/lib/fixtures'
@@ -11,7 +12,7 @@ import { createSampleLullabies } from '@/remote/sound.samples'
 
 import { QuickTimerSettingView } from './QuickTimerSettingView'
 import { RoutineEditorView, type RoutineEditorViewProps } from './RoutineEditorView'
-import { createDraft, NAME_MESSAGE } from './routines-model'
+import { createDraft } from './routines-model'
 import { RoutinesView, type RoutinesViewProps } from './RoutinesView'
 import { ScheduleFields } from './ScheduleFields'
 import { SoundPickerSheet, type SoundPickerSheetProps } from './SoundPickerSheet'
@@ -126,7 +127,7 @@ export const routineEditor = defineFixtures(
       },
     },
     lapsedPlan: { ...saved, nursery: SAMPLE_NURSERY, pendingRequest: 'save' },
-    missingName: { ...blank, errors: { name: NAME_MESSAGE } },
+    missingName: { ...blank, errors: { name: INVALID_NAME_MESSAGE } },
     failedSave: {
       ...saved,
       draft: { ...BEDTIME, name: LONGEST_NAME, timerMin: null, allNight: true },

@@ -1,8 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useState } from 'react'
 
-import { getErrorCode } from '@/api/api-error'
-import { getErrorMessage } from '@/api/error-messages'
+import { getErrorMessage, getNameErrorMessage } from '@/api/error-messages'
 import {
   deleteSoundMutation,
   listSoundsOptions,
@@ -14,11 +13,6 @@ import { useServices } from '@/services/services-context'
 import { EditLullabyView } from './EditLullabyView'
 
 type EditLullabyContainerProps = { sound: SoundSummary; onClose: () => void }
-
-function getRenameMessage(error: unknown): string {
-  const isInvalid = getErrorCode(error) === 'invalidRequest'
-  return isInvalid ? 'Use a name of 1 to 30 characters.' : getErrorMessage(error)
-}
 
 export function EditLullabyContainer({ sound, onClose }: EditLullabyContainerProps) {
   const { dialogs } = useServices()
@@ -58,7 +52,7 @@ export function EditLullabyContainer({ sound, onClose }: EditLullabyContainerPro
     <EditLullabyView
       title={title}
       pendingChange={rename.isPending ? 'rename' : deletion.isPending ? 'delete' : null}
-      renameError={rename.error && getRenameMessage(rename.error)}
+      renameError={rename.error && getNameErrorMessage(rename.error)}
       deleteError={deletion.error && getErrorMessage(deletion.error)}
       onTitleChange={setTitle}
       onSave={() => rename.mutate({ path, body: { title } })}

@@ -1,3 +1,4 @@
+import { INVALID_NAME_MESSAGE } from '@/api/error-messages'
 import { BUNDLED_SOUNDS } from '@/lib/bundled-sounds'
 import { defineFixtures, noop } from '@/lib/fixtures'
 import { SAMPLE_STATUSES } from '@/remote/nursery-status.samples'
@@ -93,7 +94,7 @@ const editing: EditLullabyViewProps = {
 export const editLullaby = defineFixtures(EditLullabyView, {
   editing,
   saving: { ...editing, title: LONGEST_TITLE, pendingChange: 'rename' },
-  invalidName: { ...editing, title: '', renameError: 'Use a name of 1 to 30 characters.' },
+  invalidName: { ...editing, title: '', renameError: INVALID_NAME_MESSAGE },
   deleteFailed: {
     ...editing,
     deleteError: 'Couldn’t connect. Check your connection and try again.',

@@ -15,8 +15,6 @@ from tiptoe.synthesis.samples import (
 
 TARGET_LUFS = -23.0
 MAX_TRUE_PEAK_DBTP = -2.0
-MAX_PHONE_SPEAKER_LOSS_DB = 10.0
-MAX_STEADY_RISE_LU = 3.0
 MAX_RISE_LU = 8.0
 
 _ABSOLUTE_GATE_LUFS = -70.0

@@ -13,11 +13,10 @@ import numpy as np
 
 from tiptoe.synthesis.music.modes import Mode
 from tiptoe.synthesis.music.notation import parse_chord
-from tiptoe.synthesis.music.score import OCTAVE, Chord, Note, Tune
+from tiptoe.synthesis.music.score import OCTAVE, PHRASE_BAR_COUNT, Chord, Note, Tune
 
 PERIOD_BAR_COUNT = 8
 
-_PHRASE_BAR_COUNT = 4
 _MOTIF_BAR_COUNT = 2
 _PITCH_RANGE = range(55, 77)
 # The beam keeps lines that end on every pitch, so that it cannot run into a dead end.
@@ -75,11 +74,11 @@ def _create_slots(
 ) -> list[_Slot]:
     rhythms = _choose_rhythms(beats_per_bar, rng)
     first_indices = list(accumulate(map(len, rhythms), initial=0))
-    contour_offsets = [rng.uniform(-1, 1) * _MAX_CONTOUR_OFFSET for _ in range(_PHRASE_BAR_COUNT)]
+    contour_offsets = [rng.uniform(-1, 1) * _MAX_CONTOUR_OFFSET for _ in range(PHRASE_BAR_COUNT)]
     targets = np.add(contour, contour_offsets * 2)
     slots = []
     for bar, (rhythm, chord) in enumerate(zip(rhythms, chords, strict=True)):
-        is_repeat = _PHRASE_BAR_COUNT <= bar < _PHRASE_BAR_COUNT + _MOTIF_BAR_COUNT
+        is_repeat = PHRASE_BAR_COUNT <= bar < PHRASE_BAR_COUNT + _MOTIF_BAR_COUNT
         is_closing = bar == PERIOD_BAR_COUNT - 1 and chord.pitch_classes[0] == 0
         for index, beat_count in enumerate(rhythm):
             offset = sum(rhythm[:index])
@@ -98,7 +97,7 @@ def _create_slots(
                     chord=chord,
                     pitch_costs=pitch_costs,
                     repeated_index=(
-                        first_indices[bar - _PHRASE_BAR_COUNT] + index if is_repeat else None
+                        first_indices[bar - PHRASE_BAR_COUNT] + index if is_repeat else None
                     ),
                     imitated_index=index if bar == _MOTIF_BAR_COUNT and index > 0 else None,
                 )

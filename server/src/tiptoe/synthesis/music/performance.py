@@ -6,11 +6,11 @@ import numpy as np
 
 from tiptoe.synthesis.music.arrangement import ArrangedNote, Arrangement, Role
 from tiptoe.synthesis.music.instruments import Instrument
+from tiptoe.synthesis.music.score import PHRASE_BAR_COUNT
 from tiptoe.synthesis.samples import Samples, convert_db_to_gain
 
 _LEAD_IN_SEC = 0.25
 _TEMPO_GRID_BEATS = 0.25
-_PHRASE_BAR_COUNT = 4
 _CLOSING_BEAT_COUNT = 4
 _ROLE_LEVELS_DB: dict[Role, float] = {"melody": 0, "harmony": -8, "accompaniment": -8, "bass": -6.5}
 # The melody sounds slightly ahead of the other voices, as it does under a player's hands.
@@ -36,7 +36,7 @@ class NoteEvent:
 
 def _compute_phrase_arch(arrangement: Arrangement, beats: Samples) -> Samples:
     """Return 0 at the boundaries of each phrase and 1 in its middle."""
-    phrase_beat_count = _PHRASE_BAR_COUNT * arrangement.beats_per_bar
+    phrase_beat_count = PHRASE_BAR_COUNT * arrangement.beats_per_bar
     section_starts = np.array([0, *arrangement.section_end_beats])
     start_beats = section_starts[np.searchsorted(section_starts, beats, "right") - 1]
     arch: Samples = np.sin(np.pi * (beats - start_beats) / phrase_beat_count) ** 2

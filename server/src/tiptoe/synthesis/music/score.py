@@ -4,6 +4,7 @@ from dataclasses import dataclass, replace
 from statistics import median_low
 
 OCTAVE = 12
+PHRASE_BAR_COUNT = 4
 
 
 @dataclass(frozen=True)
