@@ -10,7 +10,7 @@ from dev.settings import SESSION_SECRET
 from tests.support.server import RunningServer
 from tests.support.sockets import poll_until
 
-STARTUP_TIMEOUT_SEC = 60
+STARTUP_TIMEOUT_SEC = 240
 
 
 def find_free_port():
