@@ -58,7 +58,7 @@ export function createExpectedSound(initialConfig: HubConfig, getWallTime: () =>
     if (shouldFadeIn) fadeInStartTime = getWallTime()
   }
 
-  function play() {
+  function expectPlayback() {
     if (sound.mode === 'playing') return
     setRemainingMs(sound.mode === 'paused' ? pausedRemainingMs : chosenTimerMs)
     sound.mode = 'playing'
@@ -66,7 +66,7 @@ export function createExpectedSound(initialConfig: HubConfig, getWallTime: () =>
     silenceTime = -Infinity
   }
 
-  function silence(mode: 'paused' | 'idle') {
+  function expectSilence(mode: 'paused' | 'idle') {
     if (sound.mode === 'idle' || sound.mode === mode) return
     pausedRemainingMs = getRemainingMs()
     sound.mode = mode
@@ -99,13 +99,13 @@ export function createExpectedSound(initialConfig: HubConfig, getWallTime: () =>
     switch (action.type) {
       case 'play':
         if (action.soundId) selectSound(action.soundId)
-        return play()
+        return expectPlayback()
       case 'resume':
-        return play()
+        return expectPlayback()
       case 'pause':
-        return silence('paused')
+        return expectSilence('paused')
       case 'stop':
-        return silence('idle')
+        return expectSilence('idle')
       case 'next': {
         const index = BUNDLED_SOUNDS.findIndex(({ id }) => id === sound.soundId)
         return selectSound((BUNDLED_SOUNDS[index + 1] ?? BUNDLED_SOUNDS[0]).id)

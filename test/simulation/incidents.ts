@@ -60,7 +60,7 @@ export function createIncidents({ simulation, server, hub, remotes, log }: Incid
     if (random.hasChance(0.3)) hardware.emit({ type: 'playRequested' })
   }
 
-  function breakPlayer() {
+  function injectPlayerFault() {
     const player = hardware.players.at(-1)
     if (!player?.isPlaying) return
     const fault = random.pickItem<PlayerFault>(['paused', 'failed', 'dead'])
@@ -132,9 +132,9 @@ export function createIncidents({ simulation, server, hub, remotes, log }: Incid
     hub.runtime.setDuckingGain(expected.duckingGain)
   }
 
-  function cry() {
+  function injectCry() {
     simulation.recordEvent('cry')
-    hub.hearCry()
+    hub.simulateCryDetection()
   }
 
   return {
@@ -142,7 +142,7 @@ export function createIncidents({ simulation, server, hub, remotes, log }: Incid
     failRemoteLink: () => beginLinkFault(random.pickItem(remotes).phone.link),
     interruptAudio,
     changeRoute,
-    breakPlayer,
+    injectPlayerFault,
     restartHub,
     shiftHubClock,
     shiftRemoteClock,
@@ -151,6 +151,6 @@ export function createIncidents({ simulation, server, hub, remotes, log }: Incid
     changeSettings,
     tapHub,
     toggleListen,
-    cry,
+    injectCry,
   }
 }

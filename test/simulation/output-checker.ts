@@ -100,8 +100,8 @@ export function createOutputChecker(simulation: Simulation, expected: ExpectedSo
       const expectedLevel = expected.getLevel()
       checkExcess(level, expectedLevel)
       if (hardware.players.some(({ isDead }) => isDead)) deadPlayerSeenMs = loop.nowMs
-      const isExcused = hardware.isInterrupted || getSettledMs() < 0
-      if (!isExcused) checkPresence(level, expectedLevel, hardware.players)
+      const isSilenceAllowed = hardware.isInterrupted || getSettledMs() < 0
+      if (!isSilenceAllowed) checkPresence(level, expectedLevel, hardware.players)
       if (hardware.players.length > MAX_PLAYER_COUNT) simulation.reportViolation('Player leak')
       previousLevel = level
     },

@@ -9,7 +9,7 @@ const NIGHT_HOUR_COUNT = 12
 const MAX_EPISODE_GAP_MS = 70 * MINUTE_MS
 const SCREEN_CHECK_INTERVAL_MS = 2 * SECOND_MS
 /** Long enough for most faults to end and the screens to be compared afterwards. */
-const LINGER_MS = 45 * SECOND_MS
+const SETTLE_DURATION_MS = 45 * SECOND_MS
 const SKIP_MARGIN_MS = 15 * SECOND_MS
 
 interface NightOptions {
@@ -66,11 +66,11 @@ export async function simulateNight(
     for (const remote of remotes.filter(() => random.hasChance(0.6))) {
       remote.open(random.hasChance(0.25))
       scheduleSome(6, () => () => remote.sendAction(pickAction(random)))
-      loop.schedule(remote.close, durationMs + LINGER_MS)
+      loop.schedule(remote.close, durationMs + SETTLE_DURATION_MS)
     }
     scheduleSome(6, () => random.pickItem(incidents))
     checkScreens()
-    loop.schedule(() => waitForEpisode(loop.nowMs + pickGapMs()), durationMs + LINGER_MS)
+    loop.schedule(() => waitForEpisode(loop.nowMs + pickGapMs()), durationMs + SETTLE_DURATION_MS)
   }
 
   function waitForEpisode(startMs: number) {

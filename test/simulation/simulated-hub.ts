@@ -140,7 +140,7 @@ export function createSimulatedHub(
       hub.runtime?.dispatch(command)
     },
 
-    hearCry() {
+    simulateCryDetection() {
       isCrying = true
       hub.runtime?.store.setState((state) => ({ cryDetectionCount: state.cryDetectionCount + 1 }))
       isCrying = false

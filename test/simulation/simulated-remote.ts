@@ -122,8 +122,8 @@ export function createSimulatedRemote(
       if (loop.nowMs - sentMs > MAX_COMMAND_DURATION_MS) {
         simulation.reportViolation(`Command ${tag} was pending for ${loop.nowMs - sentMs} ms`)
       }
-      const isUndisturbed = wasHealthy && isHealthy() && hub.disruptedMs < sentMs
-      if (outcome === 'unreachable' && isUndisturbed) {
+      const isFaultFree = wasHealthy && isHealthy() && hub.disruptedMs < sentMs
+      if (outcome === 'unreachable' && isFaultFree) {
         simulation.reportViolation(`Command ${tag} failed on a healthy network`)
       }
     },
@@ -137,8 +137,9 @@ export function createSimulatedRemote(
         hub.phone.link.getFaultEndMs(),
         clockShiftedMs,
       )
-      const isLongGone = !hub.runtime && loop.nowMs - lastContactMs > MAX_OFFLINE_DETECTION_MS
-      if (isLongGone && status.reachability === 'online') {
+      const isOfflineDetectionDue =
+        !hub.runtime && loop.nowMs - lastContactMs > MAX_OFFLINE_DETECTION_MS
+      if (isOfflineDetectionDue && status.reachability === 'online') {
         simulation.reportViolation('Remote shows a closed Hub as online')
       }
     },

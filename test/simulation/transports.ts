@@ -25,7 +25,7 @@ export interface SimulatedWebSocket {
 export function openWebSocket({ link, server, runTask }: TransportOptions): SimulatedWebSocket {
   const sendUp = link.openStream()
   const sendDown = link.openStream()
-  const deliver = (task: () => void) => sendDown(() => runTask(task))
+  const deliverTask = (task: () => void) => sendDown(() => runTask(task))
   let connection: ReturnType<RelayServer['acceptSocket']> | undefined
 
   const webSocket: SimulatedWebSocket = {
@@ -33,10 +33,10 @@ export function openWebSocket({ link, server, runTask }: TransportOptions): Simu
     close: () => sendUp(() => connection?.close()),
   }
   sendUp(() => {
-    deliver(() => webSocket.onopen?.())
+    deliverTask(() => webSocket.onopen?.())
     connection = server.acceptSocket({
-      send: (data) => deliver(() => webSocket.onmessage?.({ data })),
-      close: () => deliver(() => webSocket.onclose?.()),
+      send: (data) => deliverTask(() => webSocket.onmessage?.({ data })),
+      close: () => deliverTask(() => webSocket.onclose?.()),
     })
   })
   return webSocket
