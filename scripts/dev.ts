@@ -30,7 +30,9 @@ async function main(): Promise<void> {
   await assertPortIsFree(serverPort, 'PORT')
   await assertPortIsFree(previewPort, 'PREVIEW_PORT')
   const server = await startDevServer({ port: serverPort })
-  const bundler = spawn(process.execPath, [EXPO_CLI_PATH, 'start', '--port', String(previewPort)], {
+  const polyfillPath = require.resolve('./lib/promise-with-resolvers.js')
+  const nodeArguments = ['--require', polyfillPath, EXPO_CLI_PATH]
+  const bundler = spawn(process.execPath, [...nodeArguments, 'start', '--port', `${previewPort}`], {
     cwd: PREVIEW_PROJECT_DIRECTORY,
     env: {
       ...process.env,
