@@ -33,6 +33,8 @@ async def run_synthesis_task(
         stdout=asyncio.subprocess.PIPE,
         # The decoder reads uploads, so it gets none of the server's secrets.
         env={"OPENBLAS_NUM_THREADS": "1", "PYTHONPATH": os.pathsep.join(sys.path)},
+        # Ctrl-C then reaches only the server, which ends the worker during its shutdown.
+        process_group=0,
     )
     assert process.stdin is not None
     assert process.stdout is not None
