@@ -23,9 +23,7 @@ def _create_wander(rng: Generator, size: int, rate_hz: float) -> Samples:
     return _interpolate(rng.standard_normal(2 + round(size * rate_hz / TRAINING_RATE)), size)
 
 
-def _compute_harmonic_gains(
-    rng: Generator, timbre: Generator, voice: Voice, pitch_hz: Samples
-) -> Samples:
+def _compute_harmonic_gains(timbre: Generator, voice: Voice, pitch_hz: Samples) -> Samples:
     """Return (harmonic, sample) gains of a tilted source through the voice's formants."""
     count = min(_MAX_HARMONIC_COUNT, int(_MAX_PARTIAL_HZ / pitch_hz.min()) + 1)
     harmonics = np.arange(1, count + 1)[:, np.newaxis]
@@ -37,7 +35,6 @@ def _compute_harmonic_gains(
         center_hz = _interpolate(timbre.uniform(0.85, 1.15) * np.array(path_hz), step_count)
         resonance += 1 / (1 + ((frequencies_hz - center_hz) / timbre.uniform(120, 320)) ** 2)
     ripple = timbre.lognormal(0, 0.4, (_MAX_HARMONIC_COUNT, 1))[:count]
-    ripple = ripple * np.exp(_interpolate(rng.normal(0, 0.35, (7, count)), step_count).T)
     gains = resonance * ripple * harmonics**-tilt * (frequencies_hz < _MAX_PARTIAL_HZ)
     return np.repeat(gains.astype(np.float32), _CONTROL_STEP, axis=1)[:, : len(pitch_hz)]
 
@@ -54,9 +51,9 @@ def _synthesize_call(rng: Generator, timbre: Generator, voice: Voice) -> Samples
 
     envelope = np.minimum(1, np.minimum(time, time[::-1] / 2) / timbre.uniform(0.01, 0.08))
     envelope *= 1 + timbre.uniform(*voice.tremolo) * modulation
-    envelope *= np.exp((0.18 + 8 * jitter) * _create_wander(rng, size, 7))
+    envelope *= np.exp((0.1 + 8 * jitter) * _create_wander(rng, size, 7))
     breathiness = timbre.uniform(*voice.breathiness)
-    gains = _compute_harmonic_gains(rng, timbre, voice, pitch_hz)
+    gains = _compute_harmonic_gains(timbre, voice, pitch_hz)
     phase = (2 * np.pi * np.cumsum(pitch_hz) / TRAINING_RATE % (2 * np.pi)).astype(np.float32)
     harmonics = np.arange(1, len(gains) + 1, dtype=np.float32)[:, np.newaxis]
     tone = (gains * np.sin(harmonics * phase)).sum(axis=0)

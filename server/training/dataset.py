@@ -24,19 +24,10 @@ _CLIP_FRAME_COUNT = _CLIP_SEC * FRAME_RATE
 _VOICED_CATEGORIES = {"adult_speech", "child_speech", "dog", "rooster", "sneezing", "music"}
 _EQUALIZER_BASIS = np.cos(np.outer(np.arange(1, 7), np.linspace(0, np.pi, BAND_COUNT)))
 _EQUALIZER_SPREAD_DB = np.array([5, 3.5, 2.5, 2, 1.5, 1.5])
-# Reflections in a room filter like a comb, which can make noise look harmonic.
-_MAX_RIPPLE_DB = 2.5
 
 # Probability that an example comes from each pool.
 CRY_SHARES = {"cry": 0.37, "synthesized_cry": 0.02}
-OTHER_SHARES = {
-    "home": 0.13,
-    "voiced": 0.13,
-    "ambient": 0.02,
-    "calls": 0.13,
-    "product": 0.1,
-    "altered_cry": 0.1,
-}
+OTHER_SHARES = {"home": 0.16, "voiced": 0.18, "ambient": 0.03, "calls": 0.15, "product": 0.09}
 
 
 @dataclass
@@ -45,12 +36,10 @@ class Pool:
 
     clips: list[Samples]
     errors: Samples
-    # The lower this is, the more strongly errors decide which clips are chosen.
-    base_weight: float = 0.15
 
     def choose_index(self, rng: Generator) -> int:
-        candidates = rng.integers(len(self.clips), size=24)
-        weights = self.base_weight + self.errors[candidates]
+        candidates = rng.integers(len(self.clips), size=8)
+        weights = 0.15 + self.errors[candidates]
         return int(rng.choice(candidates, p=weights / weights.sum()))
 
 
@@ -89,7 +78,7 @@ def create_pools(
     recordings: dict[str, list[Samples]] = {"cry": [], "home": [], "voiced": [], "ambient": []}
     for clip in clips:
         recordings[_get_pool_name(clip)].append(clip.load_samples(TRAINING_RATE))
-    voices = [*OTHER_VOICES.values(), *2 * [OTHER_VOICES["cat_meow"]]]
+    voices = [*OTHER_VOICES.values(), *(OTHER_VOICES[name] for name in ("cat", "cat", "crow"))]
     calls = (synthesize_calls(rng, voice, _CLIP_SEC) for voice in voices for _ in range(60))
     cries = (synthesize_calls(rng, CRY, _CLIP_SEC) for _ in range(120))
     pools = {
@@ -103,23 +92,7 @@ def create_pools(
         "lullabies": _create_pool(rng, _cut_excerpts(rng, lullabies, 24), 1, (0.8, 1.25)),
     }
     product_clips = pools["loops"].clips + pools["lullabies"].clips
-    return pools | {
-        "product": Pool(product_clips, np.zeros(len(product_clips)), base_weight=0.02),
-        "altered_cry": _create_altered_cries(rng, recordings["cry"], pools["cry"]),
-    }
-
-
-def _create_altered_cries(rng: Generator, cries: Sequence[Samples], cry_pool: Pool) -> Pool:
-    """Return negatives with the texture of real cries: too low, too high, or reversed in time.
-
-    Without them the network takes any real animal's call for a cry, since it has heard few.
-    """
-    clips = [
-        *_create_pool(rng, cries, 2, (0.45, 0.62)).clips,
-        *_create_pool(rng, cries, 3, (1.6, 2.3)).clips,
-        *(power[::-1] for power in cry_pool.clips[::3]),
-    ]
-    return Pool(clips, np.zeros(len(clips)), base_weight=1)
+    return pools | {"product": Pool(product_clips, np.zeros(len(product_clips)))}
 
 
 def _get_pool_name(clip: Clip) -> str:
@@ -135,7 +108,6 @@ def _crop_and_equalize(rng: Generator, power: Samples) -> Samples:
     steps = np.arange(_CLIP_FRAME_COUNT) * rng.uniform(0.8, 1.25)
     cropped = power.take(rng.integers(len(power)) + steps.astype(int), axis=0, mode="wrap")
     gains_db = rng.normal(0, _EQUALIZER_SPREAD_DB) @ _EQUALIZER_BASIS
-    gains_db += rng.normal(0, rng.uniform(0, _MAX_RIPPLE_DB), BAND_COUNT)
     cropped *= (10 ** (gains_db / 10)).astype(np.float32)
     normalized: Samples = cropped / (cropped.mean() + np.float32(1e-14))
     return normalized

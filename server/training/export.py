@@ -12,15 +12,13 @@ from torch.nn.utils import fuse_conv_bn_eval
 from training.audio import DETECTOR_RATE, TRAINING_RATE, read_wav, resample, write_wav
 from training.calls import synthesize_calls
 from training.features import BAND_COUNT
-from training.network import LOGIT_BOUND, SCORE_WINDOW_SIZE, CryNetwork
+from training.network import CONTRAST_PENALTY, LOGIT_BOUND, SCORE_WINDOW_SIZE, CryNetwork
 from training.validation import extract_features, score_features
 from training.voices import CRY
 
 _APP_DIRECTORY = Path(__file__).parents[2]
 _MODEL_PATH = _APP_DIRECTORY / "src/cry/generated/model.json"
 _REFERENCE_DIRECTORY = _APP_DIRECTORY / "test/cry/generated"
-# Chosen for a cry that scores well above every threshold, as end-to-end tests need.
-_REFERENCE_SEED = 9
 
 
 def _list_values(tensor: Tensor) -> list[float]:
@@ -52,6 +50,7 @@ def export_model(network: CryNetwork, thresholds: dict[str, float]) -> None:
         "thresholds": thresholds,
         "logitBound": LOGIT_BOUND,
         "scoreWindowSize": SCORE_WINDOW_SIZE,
+        "contrastPenalty": CONTRAST_PENALTY,
         "layers": layers,
         "head": {"weights": _list_values(network.head.weight), "bias": network.head.bias.item()},
     }
@@ -60,7 +59,7 @@ def export_model(network: CryNetwork, thresholds: dict[str, float]) -> None:
 
 def export_reference(network: CryNetwork) -> None:
     cry_path = _REFERENCE_DIRECTORY / "synthesized-cry.wav"
-    cry = synthesize_calls(np.random.default_rng(_REFERENCE_SEED), CRY, duration_sec=6)
+    cry = synthesize_calls(np.random.default_rng(2), CRY, duration_sec=6)
     write_wav(cry_path, resample(cry, TRAINING_RATE, DETECTOR_RATE))
     scores = score_features(network, extract_features(read_wav(cry_path)))
     _write_json(_REFERENCE_DIRECTORY / "scores.json", [round(x, 4) for x in scores.tolist()])

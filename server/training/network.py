@@ -1,5 +1,6 @@
 """The classifier. src/cry/conv-layer.ts runs the exported layers one frame at a time."""
 
+import math
 from dataclasses import dataclass
 
 import torch
@@ -9,6 +10,7 @@ from torch.nn import functional
 LOGIT_BOUND = 5
 # Logits arrive at 10 Hz, so a score covers 4 s.
 SCORE_WINDOW_SIZE = 40
+CONTRAST_PENALTY = 0.3
 
 
 @dataclass(frozen=True)
@@ -69,7 +71,20 @@ class CryNetwork(nn.Module):
         return LOGIT_BOUND * torch.tanh(logits / LOGIT_BOUND)
 
 
-def compute_scores(logits: Tensor) -> Tensor:
+def average_logits(logits: Tensor, window_size: int) -> Tensor:
     """Return the moving mean of logits; the time before the start counts as no cry."""
-    padded = functional.pad(logits, (SCORE_WINDOW_SIZE - 1, 0), value=-LOGIT_BOUND)
-    return functional.avg_pool1d(padded, SCORE_WINDOW_SIZE, stride=1)
+    padded = functional.pad(logits, (window_size - 1, 0), value=-LOGIT_BOUND)
+    return functional.avg_pool1d(padded, window_size, stride=1)
+
+
+def compute_scores(logits: Tensor, features: Tensor) -> Tensor:
+    """Return the mean logit less a penalty for the window's peak level above the noise floor.
+
+    A masker lowers the logits of cries and other sounds alike. It lowers that contrast too,
+    so the penalty lets one threshold serve both quiet and masked rooms.
+    """
+    stride = math.prod(shape.time_stride for shape in HIDDEN_SHAPES)
+    contrasts = features[:, 0, stride - 1 :: stride].mean(dim=2)
+    padded = functional.pad(contrasts, (SCORE_WINDOW_SIZE - 1, 0))
+    peak_contrasts = functional.max_pool1d(padded, SCORE_WINDOW_SIZE, stride=1)
+    return average_logits(logits, SCORE_WINDOW_SIZE) - CONTRAST_PENALTY * peak_contrasts

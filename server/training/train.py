@@ -13,7 +13,7 @@ from training.audio import DETECTOR_RATE, TRAINING_RATE
 from training.corpus import list_clips
 from training.dataset import Pool, create_batch, create_pools
 from training.export import export_model, export_reference
-from training.network import CryNetwork, compute_scores
+from training.network import CryNetwork, average_logits
 from training.product_sounds import load_sounds
 from training.validation import choose_thresholds, print_rates, score_conditions
 
@@ -21,7 +21,8 @@ _BATCH_SIZE = 32
 _LEARNING_RATE = 6e-3
 _WEIGHT_DECAY = 0.05
 _STEP_LOSS_WEIGHT = 0.15
-# Runs of 5,500 and 10,000 steps had lower recall on the validation split.
+_LOSS_WINDOW_SIZE = 30
+# At 10,000 steps the network memorized its negatives and took unseen animals for cries.
 _DEFAULT_STEP_COUNT = 2_500
 
 
@@ -31,7 +32,7 @@ def _compute_loss(logits: Tensor, labels: Tensor) -> tuple[Tensor, Tensor]:
     A cry's label says nothing about when it occurs, so only the clip's highest score is
     trained. A non-cry label holds for every step.
     """
-    clip_scores = compute_scores(logits).amax(dim=1)
+    clip_scores = average_logits(logits, _LOSS_WINDOW_SIZE).amax(dim=1)
     clip_loss = functional.binary_cross_entropy_with_logits(clip_scores, labels)
     step_loss = (functional.softplus(logits).mean(dim=1) * (1 - labels)).mean()
     return clip_loss + _STEP_LOSS_WEIGHT * step_loss, clip_scores.detach().sigmoid()

@@ -17,7 +17,7 @@ from training.network import CryNetwork, compute_scores
 # Share of non-cry clips detected in the worst condition. Medium keeps a margin below its 2% limit.
 FALSE_DETECTION_RATES = {"low": 0.005, "med": 0.015, "high": 0.04}
 # Above the highest score that `npm run cry:soak` reports for the product's own sounds.
-_MIN_THRESHOLD = 0.55
+_MIN_THRESHOLD = 0.4
 
 
 @dataclass(frozen=True)
@@ -32,7 +32,8 @@ def extract_features(samples: Samples) -> Samples:
 
 def score_features(network: CryNetwork, features: Samples) -> Samples:
     with torch.no_grad():
-        scores: Samples = compute_scores(network.eval()(torch.from_numpy(features)))[0].numpy()
+        inputs = torch.from_numpy(features)
+        scores: Samples = compute_scores(network.eval()(inputs), inputs)[0].numpy()
     return scores
 
 

@@ -32,7 +32,6 @@ class Voice:
 
 _OPEN_VOWEL = ((700, 850, 750), (1300, 1500, 1300), (2800, 2800, 2800))
 _MEOW = ((700, 1300, 1500, 1100, 750), (2800, 2500, 2200, 1800, 1400), (3600, 3500, 3200))
-_PLATEAU = (-0.22, 0, 0.04, 0.03, 0, -0.04, -0.09, -0.16)
 _ARCH = (-0.2, 0.05, 0.05, -0.05, -0.3)
 
 CRY = Voice(
@@ -57,55 +56,14 @@ OTHER_VOICES = {
         contour_spread=0.1,
         jitter=(0.002, 0.008),
     ),
-    "cat_meow": Voice(
-        pitch_hz=(420, 820),
-        duration_sec=(0.45, 1.2),
-        pause_sec=(0.35, 1.2),
-        contour=_PLATEAU,
-        formants_hz=_MEOW,
-        contour_spread=0.03,
-        pitch_spread=0.08,
-        tilt=(0, 0.9),
-        jitter=(0.003, 0.016),
-    ),
-    "kitten": Voice(
-        pitch_hz=(600, 1100),
-        duration_sec=(0.3, 1),
-        pause_sec=(0.3, 1.2),
-        contour=_PLATEAU,
-        formants_hz=_MEOW,
-        pitch_spread=0.08,
-        tilt=(0, 0.8),
-        jitter=(0.005, 0.025),
-    ),
     "cat_yowl": Voice(
-        pitch_hz=(260, 620),
-        duration_sec=(1.2, 4),
-        pause_sec=(0.3, 1.5),
-        contour=_PLATEAU,
+        pitch_hz=(220, 600),
+        duration_sec=(1.2, 3),
+        pause_sec=(0.4, 1.5),
+        contour=_ARCH,
         formants_hz=_MEOW,
-        contour_spread=0.07,
-        pitch_spread=0.1,
-        tilt=(0.3, 1.6),
-        jitter=(0.004, 0.02),
-    ),
-    "frog": Voice(
-        pitch_hz=(250, 700),
-        duration_sec=(0.15, 0.5),
-        pause_sec=(0.15, 0.9),
-        contour=(-0.3, 0, 0),
-        formants_hz=_OPEN_VOWEL,
-        tremolo=(0, 0.6),
-    ),
-    "creak": Voice(
-        pitch_hz=(200, 900),
-        duration_sec=(0.3, 1.5),
-        pause_sec=(0, 1),
-        contour=(0,) * 9,
-        formants_hz=((1100, 1100), (2600, 2600)),
-        contour_spread=0.1,
-        pitch_spread=0.25,
-        tilt=(-0.3, 0.5),
+        contour_spread=0.12,
+        tilt=(0.8, 2),
     ),
     "crow": Voice(
         pitch_hz=(280, 650),

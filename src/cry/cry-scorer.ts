@@ -1,5 +1,5 @@
 import { ConvLayer } from './conv-layer'
-import { FeatureExtractor, HOP_SIZE, WINDOW_SIZE } from './feature-extractor'
+import { FeatureExtractor, HOP_SIZE, measureContrast, WINDOW_SIZE } from './feature-extractor'
 import model from './generated/model.json'
 
 /** Scores a stream of samples ten times a second. All buffers are allocated at construction. */
@@ -8,6 +8,7 @@ export class CryScorer {
   private readonly layers = model.layers.map((parameters) => new ConvLayer(parameters))
   private readonly window = new Float32Array(WINDOW_SIZE)
   private readonly logits = new Float64Array(model.scoreWindowSize).fill(-model.logitBound)
+  private readonly contrasts = new Float64Array(model.scoreWindowSize)
   private sampleCount = 0
 
   /** Returns the highest score reached within `samples`, or -Infinity if none was due. */
@@ -31,12 +32,14 @@ export class CryScorer {
     this.extractor.reset()
     this.layers.forEach((layer) => layer.reset())
     this.logits.fill(-model.logitBound)
+    this.contrasts.fill(0)
     this.sampleCount = 0
   }
 
   private scoreWindow(): number {
-    const { layers, logits } = this
-    let frame: Float32Array | null = this.extractor.extractFeatures(this.window)
+    const { layers, logits, contrasts } = this
+    const features = this.extractor.extractFeatures(this.window)
+    let frame: Float32Array | null = features
     for (let index = 0; frame && index < layers.length; index++) {
       frame = layers[index]!.processFrame(frame)
     }
@@ -44,9 +47,16 @@ export class CryScorer {
 
     logits.copyWithin(0, 1)
     logits[logits.length - 1] = computeLogit(frame)
-    let sum = 0
-    for (let index = 0; index < logits.length; index++) sum += logits[index]!
-    return sum / logits.length
+    contrasts.copyWithin(0, 1)
+    contrasts[contrasts.length - 1] = measureContrast(features)
+    let logitSum = 0
+    let peakContrast = 0
+    for (let index = 0; index < logits.length; index++) {
+      logitSum += logits[index]!
+      peakContrast = Math.max(peakContrast, contrasts[index]!)
+    }
+    // A playing sound lowers both terms, so one threshold serves quiet and masked rooms.
+    return logitSum / logits.length - model.contrastPenalty * peakContrast
   }
 }
 
