@@ -34,7 +34,8 @@ async def run_synthesis_task(
         # The decoder reads uploads, so it gets none of the server's secrets.
         env={"OPENBLAS_NUM_THREADS": "1", "PYTHONPATH": os.pathsep.join(sys.path)},
         # Ctrl-C then reaches only the server, which ends the worker during its shutdown.
-        process_group=0,
+        # uvloop, which the production entry runs on, rejects `process_group`.
+        start_new_session=True,
     )
     assert process.stdin is not None
     assert process.stdout is not None
