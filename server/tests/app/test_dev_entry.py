@@ -2,7 +2,7 @@ import socket
 
 import pytest
 
-from dev.__main__ import StartupError, serve
+from dev.__main__ import StartupError, run_server
 
 
 @pytest.fixture
@@ -16,7 +16,7 @@ async def test_unreachable_database_is_explained_in_one_line(bound_socket):
     port = bound_socket.getsockname()[1]
 
     with pytest.raises(StartupError, match=r"\ACannot use the PostgreSQL.*DATABASE_URL.*\Z"):
-        await serve(f"postgresql://postgres@127.0.0.1:{port}/tiptoe")
+        await run_server(f"postgresql://postgres@127.0.0.1:{port}/tiptoe")
 
 
 async def test_busy_port_is_explained_in_one_line(database_url, bound_socket, monkeypatch):
@@ -25,4 +25,4 @@ async def test_busy_port_is_explained_in_one_line(database_url, bound_socket, mo
     monkeypatch.setenv("PORT", str(bound_socket.getsockname()[1]))
 
     with pytest.raises(StartupError, match=r"\ACannot listen.*PORT.*\Z"):
-        await serve(database_url)
+        await run_server(database_url)
