@@ -25,7 +25,7 @@ const random = createRandom(1)
 for (const fileName of fileNames) {
   const sound = readMonoWav(path.join(directory, fileName), CRY_SAMPLE_RATE)
   let maxScore = -Infinity
-  for (let heardCount = 0; heardCount < sampleCount; heardCount += sound.length) {
+  for (let processedCount = 0; processedCount < sampleCount; processedCount += sound.length) {
     maxScore = Math.max(maxScore, scorer.processSamples(simulateRoom(sound, random)))
   }
   // High has the lowest threshold, so a pass holds for every sensitivity.

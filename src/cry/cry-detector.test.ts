@@ -79,8 +79,8 @@ describe('createCryDetector', () => {
   })
 
   it.each(BUNDLED_LOOP_FILE_NAMES)('stays quiet while %s plays', (fileName) => {
-    const heard = simulateRoom(readBundledLoop(fileName), createRandom(1))
+    const roomSamples = simulateRoom(readBundledLoop(fileName), createRandom(1))
 
-    expect(createCryDetector({ sensitivity: 'high' }).processSamples(heard)).toBe(false)
+    expect(createCryDetector({ sensitivity: 'high' }).processSamples(roomSamples)).toBe(false)
   })
 })

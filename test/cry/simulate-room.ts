@@ -21,16 +21,17 @@ export function simulateRoom(loop: Float32Array, random: () => number): Float32A
   const { length } = loop
   const start = Math.floor(random() * length)
   const volume = 10 ** (-1.5 * random())
-  const heard = new Float32Array(length)
-  for (let index = 0; index < length; index++) heard[index] = MICROPHONE_NOISE * (random() - 0.5)
+  const roomSamples = new Float32Array(length)
+  for (let index = 0; index < length; index++)
+    roomSamples[index] = MICROPHONE_NOISE * (random() - 0.5)
   for (let path = 0; path <= REFLECTION_COUNT; path++) {
     const delay = Math.floor(random() * MAX_REFLECTION_SEC * CRY_SAMPLE_RATE)
     let source = (start + length - delay) % length
     const gain = path === 0 ? volume : volume * (random() - 0.5)
     for (let index = 0; index < length; index++) {
-      heard[index]! += gain * loop[source++]!
+      roomSamples[index]! += gain * loop[source++]!
       if (source === length) source = 0
     }
   }
-  return heard
+  return roomSamples
 }
