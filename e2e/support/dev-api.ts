@@ -7,7 +7,8 @@ import type { StackAddresses } from './device'
 type Entitlement = { tier: 'free' | 'monthly' | 'lifetime'; credits?: number; expiresAt?: string }
 
 export function getStackAddresses(): StackAddresses {
-  const { E2E_API_URL: apiUrl, E2E_PREVIEW_URL: previewUrl } = process.env
+  const apiUrl = process.env.E2E_API_URL
+  const previewUrl = process.env.E2E_PREVIEW_URL
   if (!apiUrl || !previewUrl) throw new Error('E2E_API_URL and E2E_PREVIEW_URL must be set')
   return { apiUrl, previewUrl }
 }

@@ -3,7 +3,7 @@ import type { ExpectedSound } from './expected-sound'
 import { SECOND_MS, type Simulation } from './simulation'
 
 /** A player's start and one ramp. */
-export const TRANSITION_MS = 2 * SECOND_MS
+const TRANSITION_MS = 2 * SECOND_MS
 const TIMER_TOLERANCE_MS = SECOND_MS
 /** Half a second of the steepest fade, which the app may notice at its next tick. */
 const LEVEL_TOLERANCE = 0.055
@@ -14,8 +14,6 @@ const INAUDIBLE_LEVEL = 0.011
 /** A player that dies without an event takes this much longer to notice. */
 const DEAD_PLAYER_GRACE_MS = 3 * SECOND_MS
 const MAX_PLAYER_COUNT = 8
-
-export type OutputChecker = ReturnType<typeof createOutputChecker>
 
 /** Compares what comes out of the speaker with `expected`. */
 export function createOutputChecker(simulation: Simulation, expected: ExpectedSound) {

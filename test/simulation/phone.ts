@@ -7,8 +7,6 @@ import type { RelayServer } from './relay-server'
 import { HOUR_MS, type Simulation } from './simulation'
 import { createFetch, openWebSocket, type SimulatedWebSocket } from './transports'
 
-export type Phone = ReturnType<typeof createPhone>
-
 export interface AppProcess<Exports> {
   exports: Exports
   runTask(task: () => void): void

@@ -9,7 +9,7 @@ const MAX_PROPOSAL_COUNT = 5
 /** `expiresAtMs` is on this device's clock, which may differ from the server's. */
 export type LivePairingCode = { code: string; expiresAtMs: number }
 
-export function generatePairingCode(): string {
+function generatePairingCode(): string {
   // 32 random bits make the bias of the remainder about two in a million.
   const [value = 0] = getRandomValues(new Uint32Array(1))
   return String(value % 10 ** PAIRING_CODE_LENGTH).padStart(PAIRING_CODE_LENGTH, '0')

@@ -23,7 +23,7 @@ export function createButtons(actions: QuickAction[], addStepMin: number): Quick
 }
 
 /** For a surface with no Hub to control. */
-export function createNotice(headline: string, advice: string): SurfaceContent {
+function createNotice(headline: string, advice: string): SurfaceContent {
   const { background, fill, text, secondaryText } = colors
   return {
     title: 'Tiptoe',
