@@ -18,8 +18,8 @@ import {
 import { type ResolvedRoutine, resolveQuickTimer, resolveRoutine } from './resolve-routine'
 import { skipStart } from './schedule'
 import {
-  applyFadeDuration,
   advanceTimer,
+  applyFadeDuration,
   applyLimits,
   getAddableMs,
   limitTimer,

@@ -1,6 +1,6 @@
 import { AlertSettingsContainer } from '@/features/alerts/AlertSettingsContainer'
-import { QuickTimerSettingContainer } from '@/features/routines/QuickTimerSettingContainer'
 import { QuickActionSettingsContainer } from '@/features/quick-actions/QuickActionSettingsContainer'
+import { QuickTimerSettingContainer } from '@/features/routines/QuickTimerSettingContainer'
 import { SettingsContainer } from '@/features/settings/SettingsContainer'
 
 export default function SettingsRoute() {
