@@ -129,7 +129,7 @@ it('drops a batch that the server calls invalid', async () => {
 it('ends a period within a minute of when the app was killed', async () => {
   await hub.play()
   await flushSocket()
-  hub.clock.advance(5.5 * 60_000)
+  await hub.advance(5.5 * 60_000)
 
   await hub.restart({ downtimeMs: 3 * 3600_000 })
 
