@@ -3,5 +3,10 @@ import { defineConfig } from '@hey-api/openapi-ts'
 export default defineConfig({
   input: './server/openapi.json',
   output: 'src/api/generated',
-  plugins: ['@hey-api/client-ofetch', '@hey-api/typescript', '@hey-api/sdk', '@tanstack/react-query'],
+  plugins: [
+    '@hey-api/client-ofetch',
+    '@hey-api/typescript',
+    '@hey-api/sdk',
+    '@tanstack/react-query',
+  ],
 })
