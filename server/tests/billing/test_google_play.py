@@ -15,7 +15,7 @@ async def verify_token(user, product_id, token):
     return await verify_receipt(user, "googlePlay", product_id, token)
 
 
-async def subscribe(user, play, **fields):
+async def buy_subscription(user, play, **fields):
     token = play.subscribe(user, **fields)
     (await verify_token(user, "plus_monthly", token)).raise_for_status()
     return token
@@ -45,7 +45,7 @@ async def test_product_is_granted_and_acknowledged_once(user, play):
 
 
 async def test_subscription_is_granted_and_acknowledged(user, play):
-    token = await subscribe(user, play)
+    token = await buy_subscription(user, play)
 
     assert await get_tier_and_credits(user) == ("monthly", 5)
     assert play.acknowledgements == [("plus_monthly", token)]
@@ -91,7 +91,7 @@ async def test_licence_tester_subscription_is_refused_by_default(user, play):
 
 @pytest.mark.parametrize("is_sandbox_allowed", [True])
 async def test_sandbox_setting_accepts_a_licence_tester(user, play):
-    await subscribe(user, play, testPurchase={})
+    await buy_subscription(user, play, testPurchase={})
 
     assert (await get_plan(user))["tier"] == "monthly"
 
@@ -128,11 +128,11 @@ async def test_failed_acknowledgement_makes_the_notification_fail(server, user, 
 
 
 async def test_access_token_is_reused_until_it_expires(user, play, clock):
-    await subscribe(user, play)
-    await subscribe(user, play)
+    await buy_subscription(user, play)
+    await buy_subscription(user, play)
     clock.advance(hours=1)
 
-    await subscribe(user, play)
+    await buy_subscription(user, play)
 
     assert play.access_token_count == 2
 
@@ -155,7 +155,7 @@ async def test_purchase_of_no_account_stays_unacknowledged(server, play):
 
 
 async def test_repeated_renewal_grants_its_credits_once(server, user, play, clock):
-    token = await subscribe(user, play)
+    token = await buy_subscription(user, play)
     clock.advance(days=30)
     play.renew(token)
 
@@ -166,9 +166,9 @@ async def test_repeated_renewal_grants_its_credits_once(server, user, play, cloc
 
 
 async def test_subscribing_again_within_a_period_grants_no_credits(user, play):
-    token = await subscribe(user, play)
+    token = await buy_subscription(user, play)
 
-    await subscribe(user, play, linkedPurchaseToken=token)
+    await buy_subscription(user, play, linkedPurchaseToken=token)
 
     assert await get_tier_and_credits(user) == ("monthly", 5)
 
@@ -184,7 +184,7 @@ async def test_subscribing_again_within_a_period_grants_no_credits(user, play):
     ],
 )
 async def test_subscription_state_decides_the_tier(server, user, play, state, expected_tier):
-    token = await subscribe(user, play)
+    token = await buy_subscription(user, play)
     play.update_subscription(token, state, days_left=7)
 
     await post_play_notification(server, create_subscription_event(token))
@@ -204,7 +204,7 @@ async def test_voided_product_stays_voided(server, user, play, clock):
 
 
 async def test_voided_earlier_period_keeps_the_current_one(server, user, play, clock):
-    token = await subscribe(user, play)
+    token = await buy_subscription(user, play)
     first_order_id = play.get_order_id(token)
     clock.advance(days=30)
     play.renew(token)
