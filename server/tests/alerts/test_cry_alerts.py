@@ -14,6 +14,12 @@ async def alerting_nursery(nursery):
     return nursery
 
 
+async def collect_cry_alerts_on_connect(user):
+    socket = await user.open_socket()
+    await socket.call("clock:sync")
+    return socket.events["cry:alert"]
+
+
 async def test_cry_alerts_and_insights_are_off_by_default(user, nursery):
     [details] = (await user.get("/nurseries")).json()
 
@@ -95,6 +101,40 @@ async def test_delayed_detection_is_dropped(alerting_nursery, hub, user, clock):
     await report_cry(hub, clock.now() - timedelta(seconds=21))
 
     assert await list_push_kinds(user) == []
+
+
+async def test_remote_that_reconnects_gets_the_same_alert(alerting_nursery, hub, user, clock):
+    await report_cry(hub)
+    clock.advance(seconds=30)
+
+    alerts = await collect_cry_alerts_on_connect(user)
+
+    [push] = (await user.get("/dev/pushes", params={"to": user.email})).json()
+    assert [alert["data"] for alert in alerts] == [push["data"]]
+
+
+async def test_expired_cry_alert_is_not_resent(alerting_nursery, hub, user, clock):
+    await report_cry(hub)
+
+    clock.advance(seconds=60)
+
+    assert await collect_cry_alerts_on_connect(user) == []
+
+
+async def test_cry_alert_is_not_resent_after_alerts_are_turned_off(alerting_nursery, hub, user):
+    await report_cry(hub)
+
+    await update_nursery(alerting_nursery, cryAlertsEnabled=False)
+
+    assert await collect_cry_alerts_on_connect(user) == []
+
+
+async def test_cry_alert_is_not_resent_to_other_users(server, alerting_nursery, hub):
+    await report_cry(hub)
+
+    non_member = await server.sign_in_user()
+
+    assert await collect_cry_alerts_on_connect(non_member) == []
 
 
 async def test_failed_delivery_does_not_stop_other_members(

@@ -4,6 +4,7 @@ from tiptoe.adapters.push import AlertKind
 from tiptoe.context import AppContext
 from tiptoe.core.principal import SessionKind
 from tiptoe.modules.alerts import service
+from tiptoe.modules.alerts.cries import store_cry_alert
 from tiptoe.modules.alerts.publisher import send_alerts
 from tiptoe.modules.alerts.schemas import CryDetection
 from tiptoe.modules.rate_limits.service import RateLimit, enforce_rate_limit
@@ -27,8 +28,10 @@ async def receive_cry_detection(
     if nursery_id is None:
         return
     await enforce_rate_limit(context, CRY_ALERTS_PER_NURSERY, nursery_id)
-    async with context.database.connect() as db:
-        alerts = await service.build_member_alerts(db, AlertKind.CRY, [hub_id], context.now())
+    now = context.now()
+    async with context.database.begin() as db:
+        await store_cry_alert(db, nursery_id, now)
+        alerts = await service.build_member_alerts(db, AlertKind.CRY, [hub_id], now)
     await send_alerts(context, alerts)
 
 

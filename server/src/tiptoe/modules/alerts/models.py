@@ -29,3 +29,14 @@ class BatteryPeak(Model):
         ForeignKey("hubs.id", ondelete="CASCADE"), primary_key=True
     )
     battery_pct: Mapped[int]
+
+
+class LatestCryAlert(Model):
+    """Lets a Nursery's latest cry alert be sent again to a phone that was disconnected."""
+
+    __tablename__ = "latest_cry_alerts"
+
+    nursery_id: Mapped[UUID] = mapped_column(
+        ForeignKey("nurseries.id", ondelete="CASCADE"), primary_key=True
+    )
+    sent_at: Mapped[datetime]

@@ -2,10 +2,12 @@ import asyncio
 import logging
 from collections.abc import Iterable
 
-from tiptoe.adapters.push import PushMessage
+from tiptoe.adapters.push import AlertKind, PushMessage
 from tiptoe.context import AppContext
+from tiptoe.modules.alerts.cries import list_latest_cry_alerts
 from tiptoe.modules.alerts.faults import list_lasting_faults
 from tiptoe.modules.alerts.service import Alert, build_alert
+from tiptoe.modules.push.sender import get_event_name
 from tiptoe.modules.push.service import has_device_token
 from tiptoe.realtime.gateway import Connection
 
@@ -24,18 +26,23 @@ async def send_alerts(context: AppContext, alerts: Iterable[Alert]) -> None:
     await asyncio.gather(*(_send_alert(context, alert) for alert in alerts))
 
 
-async def resend_fault_alerts(context: AppContext, remote: Connection) -> None:
-    """A fault alerts only once, so a phone that was disconnected then gets it on connecting."""
+async def resend_alerts(context: AppContext, remote: Connection) -> None:
+    """Sends the unexpired alerts that `remote` may have missed. It drops an id that it has seen."""
     user_id, now = remote.principal.subject_id, context.now()
     async with context.database.connect() as db:
-        faults = await list_lasting_faults(db, user_id, now)
-        if not faults:
+        alerts = [
+            build_alert(AlertKind.CRY, nursery, user_id, cry_alert.sent_at)
+            for cry_alert, nursery in await list_latest_cry_alerts(db, user_id)
+        ] + [
+            build_alert(fault.kind, nursery, user_id, fault.reported_at)
+            for fault, nursery in await list_lasting_faults(db, user_id, now)
+        ]
+        alerts = [alert for alert in alerts if alert.data.expires_at > now]
+        if not alerts:
             return
         # APNs stores an alert until it expires.
         if context.adapters.apns and await has_device_token(db, remote.principal.session_id):
             return
-    for fault, nursery in faults:
-        alert = build_alert(fault.kind, nursery, user_id, fault.reported_at)
-        if alert.data.expires_at > now:
-            message = PushMessage(title=alert.title, body=alert.body, data=alert.data)
-            await context.gateway.emit_to_socket(remote.socket_id, "status:alert", message)
+    for alert in alerts:
+        message = PushMessage(title=alert.title, body=alert.body, data=alert.data)
+        await context.gateway.emit_to_socket(remote.socket_id, get_event_name(message), message)

@@ -9,7 +9,7 @@ from socketio.exceptions import ConnectionRefusedError as HandshakeRefusedError
 from tiptoe.context import AppContext
 from tiptoe.core.error_responses import describe_error
 from tiptoe.core.principal import SessionKind, require_kind
-from tiptoe.modules.alerts.publisher import resend_fault_alerts
+from tiptoe.modules.alerts.publisher import resend_alerts
 from tiptoe.modules.auth.service import load_principal
 from tiptoe.modules.auth.tokens import create_unauthenticated_error, decode_token
 from tiptoe.modules.connections import service
@@ -49,7 +49,7 @@ async def _open_remote(context: AppContext, connection: Connection) -> None:
         events = build_snapshot_events(access.nursery.id, build_state(access.hub, now))
         for name, event in events.items():
             await context.gateway.emit_to_socket(connection.socket_id, name, event)
-    await resend_fault_alerts(context, connection)
+    await resend_alerts(context, connection)
 
 
 _OPENERS = {SessionKind.USER: _open_remote, SessionKind.HUB: _open_hub}

@@ -13,7 +13,7 @@ ACK_TIMEOUT_SEC = 1.5
 MAX_CONCURRENT_LOOKUP_COUNT = 4
 
 
-def _get_event_name(message: PushMessage) -> str:
+def get_event_name(message: PushMessage) -> str:
     return "cry:alert" if message.data and message.data.kind is AlertKind.CRY else "status:alert"
 
 
@@ -37,7 +37,7 @@ class DevicePushSender:
     async def _send_to_device(self, device: service.Device, message: PushMessage) -> None:
         if device.token is None or self._apns is None:
             for socket_id in device.socket_ids:
-                await self._gateway.emit_to_socket(socket_id, _get_event_name(message), message)
+                await self._gateway.emit_to_socket(socket_id, get_event_name(message), message)
             return
         acks = (self._request_ack(socket_id, message) for socket_id in device.socket_ids)
         if any(await asyncio.gather(*acks)):
@@ -48,7 +48,7 @@ class DevicePushSender:
 
     async def _request_ack(self, socket_id: str, message: PushMessage) -> bool:
         try:
-            await self._gateway.call(socket_id, _get_event_name(message), message, ACK_TIMEOUT_SEC)
+            await self._gateway.call(socket_id, get_event_name(message), message, ACK_TIMEOUT_SEC)
         except TimeoutError:
             return False
         return True
