@@ -1,13 +1,11 @@
 import { type ChildProcess, execFileSync, spawn, type StdioOptions } from 'node:child_process'
 import { once } from 'node:events'
-import { setTimeout as sleep } from 'node:timers/promises'
 
 import which from 'which'
 
 import { SERVER_DIRECTORY } from './paths'
+import { waitUntilReady } from './wait-until-ready'
 
-const STARTUP_TIMEOUT_MS = 120_000
-const POLL_INTERVAL_MS = 200
 const POETRY_ARGUMENTS = ['run', 'python', '-m', 'dev']
 
 export type DevServer = {
@@ -17,9 +15,6 @@ export type DevServer = {
 }
 
 type DevServerOptions = { port: number; env?: Record<string, string>; stdio?: StdioOptions }
-
-/** The server exited during start-up, after printing the cause itself. */
-export class ServerExitError extends Error {}
 
 /** Starts the server's dev entry and resolves once it answers its readiness route. */
 export async function startDevServer({ port, env, stdio }: DevServerOptions): Promise<DevServer> {
@@ -38,17 +33,7 @@ export async function startDevServer({ port, env, stdio }: DevServerOptions): Pr
     await exited
   }
 
-  const deadline = Date.now() + STARTUP_TIMEOUT_MS
-  while (!(await isServerReady(url))) {
-    if (child.exitCode !== null) {
-      throw new ServerExitError(`The server exited with status ${child.exitCode}.`)
-    }
-    if (Date.now() > deadline) {
-      await stop()
-      throw new Error(`${url} was not ready within ${STARTUP_TIMEOUT_MS} ms.`)
-    }
-    await sleep(POLL_INTERVAL_MS)
-  }
+  await waitUntilReady(child, `${url}/health/ready`)
   return { url, process: child, stop }
 }
 
@@ -57,9 +42,4 @@ export function dropDatabase(databaseUrl: string): void {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, DATABASE_URL: databaseUrl },
   })
-}
-
-async function isServerReady(url: string): Promise<boolean> {
-  const response = await fetch(`${url}/health/ready`).catch(() => null)
-  return response?.ok ?? false
 }
