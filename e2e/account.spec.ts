@@ -1,17 +1,15 @@
 import { expect, type Page } from '@playwright/test'
 
 import { getOutputVolume } from './support/audio-probe'
+import { confirmDialog, getButton, getVisibleText, openTab, pressRow } from './support/controls'
 import { test } from './support/fixtures'
 import {
   DEFAULT_VOLUME,
-  getButton,
-  getVisibleText,
   NURSERY_NAME,
-  openTab,
+  openFromMore,
   startHub,
   startPlayback,
 } from './support/flows'
-import { confirmDialog, pressRow } from './support/members'
 
 function readStorage(page: Page): Promise<string> {
   return page.evaluate(() => JSON.stringify({ ...sessionStorage }))
@@ -22,11 +20,6 @@ function countCachedFiles(page: Page): Promise<number> {
     const cache = await caches.open(sessionStorage.getItem('fileCacheName') ?? '')
     return (await cache.keys()).length
   })
-}
-
-async function openManageNursery(remote: Page): Promise<void> {
-  await openTab(remote, 'More')
-  await pressRow(remote, 'Manage Nursery')
 }
 
 async function openAccount(remote: Page): Promise<void> {
@@ -45,7 +38,7 @@ test('a replaced Hub is signed out and wipes its cache', async ({
   await pressRow(remote.page, 'Brown noise')
   await expect.poll(() => countCachedFiles(hub.page), { timeout: 30_000 }).toBe(1)
   await getButton(hub.page, 'Pause').click()
-  await openManageNursery(remote.page)
+  await openFromMore(remote.page, 'Manage Nursery')
 
   await pressRow(remote.page, 'Replace Hub')
   await confirmDialog(remote.page, 'Replace')
@@ -60,7 +53,7 @@ test('a replaced Hub is signed out and wipes its cache', async ({
 
 test('deleting a Nursery does not stop its sound', async ({ nursery: { hub, remote } }) => {
   await startPlayback(hub.page, remote.page)
-  await openManageNursery(remote.page)
+  await openFromMore(remote.page, 'Manage Nursery')
 
   await pressRow(remote.page, 'Delete Nursery')
   await confirmDialog(remote.page, 'Delete')

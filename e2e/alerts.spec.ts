@@ -1,12 +1,11 @@
 import { expect } from '@playwright/test'
-import { ofetch } from 'ofetch'
 
 import { getChromiumLaunchOptions } from '../scripts/lib/chromium'
 import { SYNTHESIZED_CRY_PATH } from '../test/cry/synthesized-cry'
-import { getStackAddresses } from './support/dev-api'
+import { getButton, getSwitch, getVisibleText } from './support/controls'
+import { listPushTitles } from './support/dev-api'
 import { test } from './support/fixtures'
-import { getButton, getVisibleText, NURSERY_NAME, openTab } from './support/flows'
-import { pressRow } from './support/members'
+import { NURSERY_NAME, openFromMore } from './support/flows'
 import { enableCapture } from './support/monitor'
 
 test.use({
@@ -15,28 +14,19 @@ test.use({
   ]),
 })
 
-async function listPushTitles(email: string): Promise<string[]> {
-  const pushes = await ofetch<{ title: string }[]>('/dev/pushes', {
-    baseURL: getStackAddresses().apiUrl,
-    query: { to: email },
-  })
-  return pushes.map(({ title }) => title)
-}
-
 test('a cry at the Hub’s microphone is pushed, and its alert opens the monitor', async ({
   nursery: { hub, remote, ownerEmail },
 }) => {
   const title = `Crying in ${NURSERY_NAME}`
   await enableCapture(hub.page, 'Microphone')
-  await openTab(remote.page, 'More')
-  await pressRow(remote.page, 'Settings')
+  await openFromMore(remote.page, 'Settings')
 
-  await remote.page.getByRole('switch', { name: 'Cry alerts' }).click()
+  await getSwitch(remote.page, 'Cry alerts').click()
   await remote.page.getByRole('button', { name: title }).click({ timeout: 60_000 })
 
   expect(await listPushTitles(ownerEmail)).toEqual([title])
   await expect(remote.page).toHaveURL(/\/monitor$/)
-  await expect(remote.page.getByRole('switch', { name: 'Listen' })).toBeVisible()
+  await expect(getSwitch(remote.page, 'Listen')).toBeVisible()
 })
 
 test('an alert that launches the app opens the monitor', async ({ nursery: { remote } }) => {
@@ -48,13 +38,12 @@ test('an alert that launches the app opens the monitor', async ({ nursery: { rem
 
   await remote.page.goto('/')
 
-  await expect(remote.page.getByRole('switch', { name: 'Listen' })).toBeVisible()
+  await expect(getSwitch(remote.page, 'Listen')).toBeVisible()
   await expect(remote.page).toHaveURL(`/nurseries/${nurseryId}/monitor`)
 })
 
 test('a test alert reaches the phone that asked for it', async ({ nursery: { remote } }) => {
-  await openTab(remote.page, 'More')
-  await pressRow(remote.page, 'Settings')
+  await openFromMore(remote.page, 'Settings')
 
   await getButton(remote.page, 'Send a test alert').click()
 

@@ -1,16 +1,23 @@
-import { expect, type Locator, type Page } from '@playwright/test'
-import { lightFormat } from 'date-fns/lightFormat'
+import { expect, type Page } from '@playwright/test'
+import { addMinutes, differenceInSeconds, lightFormat } from 'date-fns'
 
 import { getChromiumLaunchOptions } from '../scripts/lib/chromium'
 import { SYNTHESIZED_CRY_PATH } from '../test/cry/synthesized-cry'
 import { getAudibleSources, getOutputVolume } from './support/audio-probe'
+import {
+  dragSlider,
+  getButton,
+  getSlider,
+  getSwitch,
+  getVisibleText,
+  openTab,
+  pressBack,
+  pressRow,
+} from './support/controls'
 import { dispatchDeviceEvent, shiftWallClock } from './support/device'
 import { test } from './support/fixtures'
-import { getButton, getVisibleText, openTab, startPlayback, waitForVolume } from './support/flows'
-import { pressRow } from './support/members'
-import { enableCapture, getSwitch } from './support/monitor'
-
-const MINUTE_MS = 60_000
+import { openFromMore, startPlayback, waitForVolume } from './support/flows'
+import { enableCapture } from './support/monitor'
 
 test.use({
   launchOptions: getChromiumLaunchOptions([
@@ -18,30 +25,9 @@ test.use({
   ]),
 })
 
-async function openFeature(remote: Page, title: string): Promise<void> {
-  await openTab(remote, 'More')
-  await pressRow(remote, title)
-}
-
 async function returnToPlayer(remote: Page): Promise<void> {
-  await remote.getByLabel(/back$/i).filter({ visible: true }).click()
+  await pressBack(remote)
   await openTab(remote, 'Player')
-}
-
-function getSlider(page: Page, name: string): Locator {
-  return page.getByRole('slider', { name, exact: true }).filter({ visible: true })
-}
-
-/** Drags across the whole track, which takes a slider to its lowest or highest level. */
-async function dragSlider(slider: Locator, direction: 'down' | 'up'): Promise<void> {
-  await slider.hover()
-  const { x, y, width, height } = (await slider.boundingBox())!
-  const [left, right] = [x + 2, x + width - 2]
-  const { mouse } = slider.page()
-  await mouse.move(direction === 'up' ? left : right, y + height / 2)
-  await mouse.down()
-  await mouse.move(direction === 'up' ? right + 15 : left - 15, y + height / 2, { steps: 20 })
-  await mouse.up()
 }
 
 async function getGlowOpacity(hub: Page): Promise<number> {
@@ -54,7 +40,7 @@ test('volume limit: the Hub lowers a playing sound and stays there', async ({
   nursery: { hub, remote },
 }) => {
   await startPlayback(hub.page, remote.page)
-  await openFeature(remote.page, 'Volume limit')
+  await openFromMore(remote.page, 'Volume limit')
 
   await dragSlider(getSlider(remote.page, 'Volume limit'), 'down')
 
@@ -76,7 +62,7 @@ test('bedtime check: the Hub answers in silence, and a fixed fault clears', asyn
   await enableCapture(hub.page, 'Microphone')
   await dispatchDeviceEvent(hub.page, 'tiptoe:battery', { batteryPct: 40, charging: false })
 
-  await openFeature(remote.page, 'Bedtime check')
+  await openFromMore(remote.page, 'Bedtime check')
 
   await expect(getVisibleText(remote.page, 'On battery at 40%. Plug the Hub in.')).toBeVisible()
   await expect(getVisibleText(remote.page, 'White noise is stored on the Hub')).toBeVisible()
@@ -90,7 +76,7 @@ test('bedtime check: the Hub answers in silence, and a fixed fault clears', asyn
 test('auto-soothe: a cry starts the sound with no network, and the Remote says why', async ({
   nursery: { hub, remote },
 }) => {
-  await openFeature(remote.page, 'Auto-soothe')
+  await openFromMore(remote.page, 'Auto-soothe')
   await getSwitch(remote.page, 'Auto-soothe').click()
   await expect(getVisibleText(remote.page, 'Enable the mic on the Hub')).toBeVisible()
   hub.network.cut()
@@ -110,16 +96,16 @@ test('night light: the Hub glows at the chosen brightness and goes out with the 
 }) => {
   const hubRoot = hub.page.locator('html')
   await startPlayback(hub.page, remote.page)
-  await openFeature(remote.page, 'Night light')
+  await openFromMore(remote.page, 'Night light')
 
   await getSwitch(remote.page, 'Night light').click()
   await dragSlider(getSlider(remote.page, 'Brightness'), 'up')
 
   await expect(hubRoot).toHaveAttribute('data-brightness', '1')
   await expect.poll(() => getGlowOpacity(hub.page)).toBe(1)
-  await shiftWallClock(hub.page, 29.25 * MINUTE_MS)
+  await shiftWallClock(hub.page, { minutes: 29, seconds: 15 })
   await expect.poll(() => getGlowOpacity(hub.page)).toBeLessThan(0.8)
-  await shiftWallClock(hub.page, MINUTE_MS)
+  await shiftWallClock(hub.page, { minutes: 1 })
   await expect.poll(() => getGlowOpacity(hub.page)).toBe(0)
   await expect(hubRoot).not.toHaveAttribute('data-brightness')
   await expect(getSwitch(remote.page, 'Night light')).not.toBeChecked()
@@ -128,8 +114,8 @@ test('night light: the Hub glows at the chosen brightness and goes out with the 
 test('schedule: the Player shows what is next, and the Hub starts it with no network', async ({
   nursery: { hub, remote },
 }) => {
-  const startMs = new Date(Date.now() + 10 * MINUTE_MS).setSeconds(0, 0)
-  await openFeature(remote.page, 'Schedule')
+  const startMs = addMinutes(Date.now(), 10).setSeconds(0, 0)
+  await openFromMore(remote.page, 'Schedule')
   await getButton(remote.page, 'New routine').click()
   await remote.page.getByRole('textbox', { name: 'Name' }).fill('Bedtime')
   await getSwitch(remote.page, 'Start on a schedule').click()
@@ -143,7 +129,7 @@ test('schedule: the Player shows what is next, and the Hub starts it with no net
   hub.network.cut()
   expect(await getOutputVolume(hub.page)).toBe(0)
 
-  await shiftWallClock(hub.page, startMs - Date.now() - 2000)
+  await shiftWallClock(hub.page, { seconds: differenceInSeconds(startMs, Date.now()) - 2 })
 
   await expect.poll(() => getAudibleSources(hub.page), { timeout: 30_000 }).toContain('white-noise')
 })

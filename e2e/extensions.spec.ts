@@ -4,9 +4,10 @@ import { expect, type Page } from '@playwright/test'
 import { ofetch } from 'ofetch'
 
 import { getOutputVolume } from './support/audio-probe'
+import { getButton } from './support/controls'
 import { getStackAddresses } from './support/dev-api'
 import { test } from './support/fixtures'
-import { DEFAULT_VOLUME, getButton, startPlayback, waitForHubReport } from './support/flows'
+import { DEFAULT_VOLUME, startPlayback, waitForHubReport } from './support/flows'
 
 type SharedSettings = { defaultNurseryId: string; errorMessages: Record<string, string> }
 

@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test'
 
+import { confirmDialog, getButton, getVisibleText, pressRow } from './support/controls'
 import { createEmailAddress, getStackAddresses } from './support/dev-api'
 import { test } from './support/fixtures'
-import { getButton, getNurseryCard, getVisibleText, signInAsRemote } from './support/flows'
-import { confirmDialog, createInvite, joinNursery, pressRow } from './support/members'
+import { getNurseryCard, signInAsRemote } from './support/flows'
+import { addCaregiver, createInvite, joinNursery } from './support/members'
 
 test('acceptance 7: an invite admits one user and is then no longer valid', async ({
   nursery: { remote },
@@ -63,12 +64,7 @@ test('an invite link opened while signed in joins nothing without a tap', async 
 
 test('a removed caregiver loses the open Player', async ({ nursery: { remote }, createDevice }) => {
   const { page } = await createDevice()
-  const [code] = await Promise.all([
-    createInvite(remote.page),
-    signInAsRemote(page, createEmailAddress()),
-  ])
-  await joinNursery(page, code)
-  await getNurseryCard(page).click()
+  await addCaregiver(remote.page, page)
 
   await pressRow(remote.page, 'Remove')
   await confirmDialog(remote.page, 'Remove')

@@ -1,25 +1,22 @@
 import { expect, type Page } from '@playwright/test'
 
-import { createEmailAddress } from './support/dev-api'
-import type { Device } from './support/device'
-import { test } from './support/fixtures'
 import {
-  DEFAULT_VOLUME,
+  confirmDialog,
   getButton,
-  getNurseryCard,
+  getSwitch,
   getVisibleText,
   openTab,
-  signInAsRemote,
-  startPlayback,
-  waitForVolume,
-} from './support/flows'
-import { confirmDialog, createInvite, joinNursery, pressRow } from './support/members'
+  pressRow,
+} from './support/controls'
+import type { Device } from './support/device'
+import { test } from './support/fixtures'
+import { DEFAULT_VOLUME, openFromMore, startPlayback, waitForVolume } from './support/flows'
+import { addCaregiver } from './support/members'
 import {
   enableCapture,
   getIncomingCounter,
   getLivePill,
   getOpenCapture,
-  getSwitch,
   installMediaProbe,
   isIncomingAudioEnabled,
   setListening,
@@ -34,7 +31,7 @@ async function openMonitor(hub: Page, remote: Page): Promise<void> {
   await expect(getLivePill(remote)).toBeVisible()
 }
 
-/** Stops the device without a goodbye to the server or the peer, as an empty battery does. */
+/** Stops the device without closing its socket or peer connection, as an empty battery does. */
 async function powerOff({ page, network }: Device): Promise<void> {
   network.stall()
   const session = await page.context().newCDPSession(page)
@@ -133,16 +130,6 @@ test('the Hub restores the volume and stops capturing when the listener’s phon
   await waitForVolume(hub.page, DEFAULT_VOLUME)
 })
 
-/** Takes a new phone to the Nursery's Player as a caregiver. The owner ends on Members. */
-async function addCaregiver(owner: Page, caregiver: Page): Promise<void> {
-  const [code] = await Promise.all([
-    createInvite(owner),
-    signInAsRemote(caregiver, createEmailAddress()),
-  ])
-  await joinNursery(caregiver, code)
-  await getNurseryCard(caregiver).click()
-}
-
 test('picture and sound end for a caregiver who is removed while listening', async ({
   nursery: { hub, remote },
   createDevice,
@@ -151,7 +138,7 @@ test('picture and sound end for a caregiver who is removed while listening', asy
   await addCaregiver(remote.page, caregiver.page)
   await openMonitor(hub.page, caregiver.page)
   await setListening(caregiver.page, true)
-  // The caregiver's app hears nothing of the removal, so only the Hub can end the connection.
+  // The caregiver's app receives no removal event, so only the Hub can end the connection.
   caregiver.network.stall()
 
   await pressRow(remote.page, 'Remove')
@@ -190,8 +177,7 @@ test('cry detection listens while the monitor has the microphone too', async ({
   await openMonitor(hub.page, remote.page)
   await setListening(remote.page, true)
 
-  await openTab(remote.page, 'More')
-  await pressRow(remote.page, 'Settings')
+  await openFromMore(remote.page, 'Settings')
   await getSwitch(remote.page, 'Cry alerts').click()
 
   await expect(getVisibleText(remote.page, 'The Hub is listening')).toBeVisible()

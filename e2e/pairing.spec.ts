@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test'
 
+import { getVisibleText } from './support/controls'
 import { createEmailAddress } from './support/dev-api'
 import { test } from './support/fixtures'
 import {
   addHub,
-  getButton,
   getNurseryCard,
-  getVisibleText,
+  pressInHubMenu,
   readPairingCode,
   signInAsRemote,
   startHub,
@@ -27,12 +27,7 @@ test('acceptance 1: a paired Hub appears online with its battery level', async (
 })
 
 test('a 3-second press and a confirmation unpair the Hub', async ({ nursery: { hub, remote } }) => {
-  await hub.page.getByRole('timer').hover()
-  await hub.page.mouse.down()
-  await getButton(hub.page, 'Unpair').waitFor()
-  await hub.page.mouse.up()
-
-  await getButton(hub.page, 'Unpair').click()
+  await pressInHubMenu(hub.page, 'Unpair')
 
   expect(await readPairingCode(hub.page)).toMatch(/^\d{4}$/)
   await expect(getVisibleText(remote.page, 'No Hub in this Nursery')).toBeVisible()

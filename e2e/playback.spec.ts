@@ -1,20 +1,16 @@
 import { expect } from '@playwright/test'
 
 import { getAudibleSources, getOutputVolume, getPlayingAudio } from './support/audio-probe'
+import { getButton, getVisibleText, openTab } from './support/controls'
 import { shiftWallClock } from './support/device'
 import { test } from './support/fixtures'
 import {
   DEFAULT_VOLUME,
-  getButton,
-  getVisibleText,
-  openTab,
   readSecondsLeft,
   startPlayback,
   waitForHubReport,
   waitForVolume,
 } from './support/flows'
-
-const MINUTE_MS = 60_000
 
 test('acceptance 2: Play on the Remote plays white noise on the Hub', async ({
   nursery: { hub, remote },
@@ -32,15 +28,15 @@ test('acceptance 3: the volume declines in the last minute and the sound stops o
 }) => {
   await startPlayback(hub.page, remote.page)
 
-  await shiftWallClock(hub.page, 29 * MINUTE_MS)
+  await shiftWallClock(hub.page, { minutes: 29 })
   await expect(getVisibleText(remote.page, 'Fading out')).toBeVisible()
   await expect.poll(() => getOutputVolume(hub.page)).toBeLessThan(DEFAULT_VOLUME * 0.95)
 
-  await shiftWallClock(hub.page, MINUTE_MS / 2)
+  await shiftWallClock(hub.page, { seconds: 30 })
   await expect.poll(() => getOutputVolume(hub.page)).toBeLessThan(DEFAULT_VOLUME / 2)
   expect(await getOutputVolume(hub.page)).toBeGreaterThan(0)
 
-  await shiftWallClock(hub.page, MINUTE_MS / 2)
+  await shiftWallClock(hub.page, { seconds: 30 })
   await expect.poll(() => getPlayingAudio(hub.page), { timeout: 3_000 }).toEqual([])
   await expect(getButton(remote.page, 'Play')).toBeVisible()
 })
@@ -53,7 +49,7 @@ test('acceptance 9: Resume after a pause on the Hub keeps the remaining time', a
   await expect(getVisibleText(remote.page, 'Paused on Hub')).toBeVisible()
   await expect.poll(() => getPlayingAudio(hub.page)).toEqual([])
   const pausedSeconds = await readSecondsLeft(remote.page)
-  await shiftWallClock(hub.page, 10 * MINUTE_MS)
+  await shiftWallClock(hub.page, { minutes: 10 })
   // Socket.IO takes a forward clock jump for a missed ping and reconnects.
   await waitForHubReport(hub.page, remote.page)
 
@@ -101,7 +97,7 @@ test('Stop in the timer sheet ends the sound', async ({ nursery: { hub, remote }
 test('a Remote with a wrong clock shows the right time left', async ({
   nursery: { hub, remote },
 }) => {
-  await shiftWallClock(remote.page, -120 * MINUTE_MS)
+  await shiftWallClock(remote.page, { minutes: -120 })
   await getButton(hub.page, 'Play').click()
 
   await expect(remote.page.getByTestId('time-left')).toHaveText(/^29:\d\d$/)

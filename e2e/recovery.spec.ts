@@ -1,16 +1,10 @@
 import { expect } from '@playwright/test'
 
 import { getOutputVolume } from './support/audio-probe'
+import { getButton, getVisibleText } from './support/controls'
 import { dispatchDeviceEvent } from './support/device'
 import { test } from './support/fixtures'
-import {
-  DEFAULT_VOLUME,
-  getButton,
-  getVisibleText,
-  startPlayback,
-  waitForHubReport,
-  waitForVolume,
-} from './support/flows'
+import { DEFAULT_VOLUME, startPlayback, waitForHubReport, waitForVolume } from './support/flows'
 
 test('the sound continues and both devices reconnect when the router restarts', async ({
   nursery: { hub, remote },

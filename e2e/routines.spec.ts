@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test'
 
 import { getAudibleSources } from './support/audio-probe'
+import { getButton, getVisibleText, openTab, pressBack } from './support/controls'
 import { test } from './support/fixtures'
-import { getButton, getVisibleText, openTab } from './support/flows'
 
 async function startNewRoutine(remote: Page, name: string): Promise<void> {
   await openTab(remote, 'Routines')
@@ -31,13 +31,12 @@ test('leaving the routine editor asks before it discards a typed name', async ({
   nursery: { remote },
 }) => {
   await startNewRoutine(remote.page, 'Nap')
-  const backLink = remote.page.getByLabel(/back$/i).filter({ visible: true })
 
-  await backLink.click()
+  await pressBack(remote.page)
   await getButton(remote.page, 'Keep editing').click()
   await expect(remote.page.getByRole('textbox', { name: 'Name' })).toHaveValue('Nap')
 
-  await backLink.click()
+  await pressBack(remote.page)
   await getButton(remote.page, 'Discard').click()
   await expect(getVisibleText(remote.page, 'No routines yet')).toBeVisible()
 })

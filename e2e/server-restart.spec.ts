@@ -2,16 +2,10 @@ import { expect } from '@playwright/test'
 
 import { type RestartableServer, startTestServer } from '../scripts/lib/test-stack'
 import { getOutputVolume } from './support/audio-probe'
+import { getButton, getVisibleText } from './support/controls'
 import { getStackAddresses } from './support/dev-api'
 import { test as baseTest } from './support/fixtures'
-import {
-  DEFAULT_VOLUME,
-  getButton,
-  getVisibleText,
-  startPlayback,
-  waitForHubReport,
-  waitForVolume,
-} from './support/flows'
+import { DEFAULT_VOLUME, startPlayback, waitForHubReport, waitForVolume } from './support/flows'
 
 const test = baseTest.extend<{ server: RestartableServer }>({
   // A server of the test's own, because other workers are using the shared one.

@@ -2,9 +2,10 @@ import { expect, type Page } from '@playwright/test'
 import { ofetch } from 'ofetch'
 
 import { getAudibleSources, getOutputVolume } from './support/audio-probe'
+import { getButton, getVisibleText, openTab } from './support/controls'
 import { getStackAddresses, setEntitlement } from './support/dev-api'
 import { test } from './support/fixtures'
-import { DEFAULT_VOLUME, getButton, getVisibleText, openTab, waitForVolume } from './support/flows'
+import { DEFAULT_VOLUME, waitForVolume } from './support/flows'
 
 /** Synthesis runs at low priority, so a busy machine slows it most. */
 const SYNTHESIS_TIMEOUT_MS = 120_000

@@ -5,7 +5,7 @@ import { expect, type Page } from '@playwright/test'
 import getPort from 'get-port'
 import which from 'which'
 
-import { openTab } from '../e2e/support/flows'
+import { openTab } from '../e2e/support/controls'
 import {
   enableCapture,
   getConnectionStats,

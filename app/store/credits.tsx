@@ -1,1 +1,5 @@
-export { CreditPacksContainer as default } from '@/features/billing/CreditPacksContainer'
+import { CreditPacksContainer } from '@/features/billing/CreditPacksContainer'
+
+export default function CreditPacksRoute() {
+  return <CreditPacksContainer />
+}

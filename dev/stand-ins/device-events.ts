@@ -7,7 +7,7 @@ import type { FakeBilling } from '../../test/fakes/billing'
  * What a test or the browser console can simulate, for example:
  * `dispatchEvent(new CustomEvent('tiptoe:audio', { detail: { type: 'interruptionBegan' } }))`
  */
-type DeviceEvents = {
+export type DeviceEvents = {
   'tiptoe:audio': AudioSessionEvent
   'tiptoe:battery': BatteryStatus
   /** How the following purchases end. `purchased` also approves the pending ones. */

@@ -34,3 +34,11 @@ export async function setEntitlement(email: string, entitlement: Entitlement): P
     body: { email, ...entitlement },
   })
 }
+
+export async function listPushTitles(email: string): Promise<string[]> {
+  const pushes = await ofetch<{ title: string }[]>('/dev/pushes', {
+    baseURL: getStackAddresses().apiUrl,
+    query: { to: email },
+  })
+  return pushes.map(({ title }) => title)
+}

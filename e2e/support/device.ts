@@ -1,5 +1,7 @@
 import type { Browser, Page } from '@playwright/test'
+import { type Duration, milliseconds } from 'date-fns'
 
+import type { DeviceEvents } from '../../dev/stand-ins/device-events'
 import { installAudioProbe } from './audio-probe'
 import { createNetworkLink, type NetworkLink } from './network-link'
 
@@ -30,18 +32,23 @@ export async function openDevice(browser: Browser, stack: StackAddresses): Promi
   }
 }
 
-/** Moves the page's wall clock by `offsetMs`, as a person changing the phone's time does. */
-export async function shiftWallClock(page: Page, offsetMs: number): Promise<void> {
+/** Moves the page's wall clock, as a person changing the phone's time does. */
+export async function shiftWallClock(page: Page, duration: Duration): Promise<void> {
   await page.evaluate((offset) => {
     const getNow = Date.now
     Date.now = () => getNow() + offset
-  }, offsetMs)
+  }, milliseconds(duration))
 }
 
 /** Sends an event to the preview's stand-ins, such as an interruption or a battery level. */
-export async function dispatchDeviceEvent(page: Page, name: string, detail: object): Promise<void> {
+export async function dispatchDeviceEvent<Name extends keyof DeviceEvents>(
+  page: Page,
+  name: Name,
+  detail: DeviceEvents[Name],
+): Promise<void> {
   await page.evaluate(
-    (event) => window.dispatchEvent(new CustomEvent(event.name, { detail: event.detail })),
+    (event: { name: string; detail: unknown }) =>
+      window.dispatchEvent(new CustomEvent(event.name, { detail: event.detail })),
     { name, detail },
   )
 }

@@ -1,27 +1,30 @@
 import { expect, type Locator, type Page } from '@playwright/test'
 
 import { getOutputVolume } from './audio-probe'
+import { getButton, getVisibleText, openTab, pressRow } from './controls'
 import { getSignInCode } from './dev-api'
 import { dispatchDeviceEvent } from './device'
 
 export const NURSERY_NAME = 'Nursery A'
 export const DEFAULT_VOLUME = 0.5
 
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true }).filter({ visible: true })
-}
-
-/** Screens under the top one stay mounted, so text is looked up among visible elements only. */
-export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true })
-}
-
 export function getNurseryCard(page: Page, name = NURSERY_NAME): Locator {
   return page.getByRole('button', { name: new RegExp(`^${name},`) })
 }
 
-export async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name, exact: true }).click()
+/** Opens a screen that the More tab lists, starting from any tab of the Nursery. */
+export async function openFromMore(remote: Page, title: string): Promise<void> {
+  await openTab(remote, 'More')
+  await pressRow(remote, title)
+}
+
+/** Holds the Hub's screen until its menu opens, and presses the button `name` in it. */
+export async function pressInHubMenu(hub: Page, name: string): Promise<void> {
+  await hub.getByRole('timer').hover()
+  await hub.mouse.down()
+  await getButton(hub, name).waitFor()
+  await hub.mouse.up()
+  await getButton(hub, name).click()
 }
 
 export async function signInAsRemote(page: Page, email: string): Promise<void> {

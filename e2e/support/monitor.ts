@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test'
 
-import { getButton, getVisibleText } from './flows'
+import { getSwitch, getVisibleText } from './controls'
+import { pressInHubMenu } from './flows'
 
 declare global {
   interface Window {
@@ -73,10 +74,6 @@ export function isIncomingAudioEnabled(page: Page): Promise<boolean | undefined>
   )
 }
 
-export function getSwitch(page: Page, name: string): Locator {
-  return page.getByRole('switch', { name, exact: true })
-}
-
 export function getLivePill(remote: Page): Locator {
   return getVisibleText(remote, /^Live$/)
 }
@@ -86,11 +83,7 @@ export async function enableCapture(
   hub: Page,
   ...devices: ('Camera' | 'Microphone')[]
 ): Promise<void> {
-  await hub.getByRole('timer').hover()
-  await hub.mouse.down()
-  await getButton(hub, 'Camera and mic').waitFor()
-  await hub.mouse.up()
-  await getButton(hub, 'Camera and mic').click()
+  await pressInHubMenu(hub, 'Camera and mic')
   for (const device of devices) {
     await getSwitch(hub, device).click()
     await expect(getSwitch(hub, device)).toBeChecked({ timeout: 15_000 })
