@@ -38,7 +38,6 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   nurseryNotFound: 'This Nursery is no longer available.',
   ownerRequired: 'Only the Nursery’s owner can do that.',
   nurseryLimitReached: 'Your plan has no room for another Nursery.',
-  nurseryHasHub: 'This Nursery already has a Hub. Unpair that one first.',
 
   inviteInvalid: 'Invite no longer valid',
   inviteCodeTaken: 'Couldn’t create the invite. Try again.',

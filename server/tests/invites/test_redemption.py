@@ -1,4 +1,5 @@
 import asyncio
+from uuid import uuid4
 
 import pytest
 
@@ -8,6 +9,7 @@ from tiptoe.modules.invites.router import REDEMPTIONS_PER_USER
 from tiptoe.modules.members import service as member_service
 
 CODE = "ABCDEF34"
+REDEMPTION_ID = str(uuid4())
 
 
 @pytest.fixture
@@ -43,18 +45,42 @@ async def test_code_is_accepted_as_people_type_it(invitee, typed_code):
 
 
 async def test_used_code_is_invalid_for_another_user(server, invitee):
-    await redeem_invite(invitee, CODE)
+    await redeem_invite(invitee, CODE, id=REDEMPTION_ID)
 
-    response = await redeem_invite(await server.sign_in_user(), CODE)
+    response = await redeem_invite(await server.sign_in_user(), CODE, id=REDEMPTION_ID)
 
     assert get_error_code(response) == "inviteInvalid"
 
 
-async def test_removed_caregiver_cannot_rejoin_with_the_same_code(user, invitee, nursery):
+async def test_used_code_is_invalid_when_its_user_enters_it_again(invitee):
     await redeem_invite(invitee, CODE)
-    await user.request("DELETE", f"{nursery.path}/members/{invitee.id}")
 
     response = await redeem_invite(invitee, CODE)
+
+    assert get_error_code(response) == "inviteInvalid"
+
+
+async def test_retried_redemption_returns_the_joined_nursery(invitee, nursery):
+    await redeem_invite(invitee, CODE, id=REDEMPTION_ID)
+
+    response = await redeem_invite(invitee, CODE, id=REDEMPTION_ID)
+
+    assert response.json()["id"] == nursery.id
+
+
+async def test_concurrent_copies_of_a_redemption_all_succeed(invitee):
+    responses = await asyncio.gather(
+        *(redeem_invite(invitee, CODE, id=REDEMPTION_ID) for _ in range(3))
+    )
+
+    assert [response.status_code for response in responses] == [200] * 3
+
+
+async def test_removed_caregiver_cannot_rejoin_with_the_same_code(user, invitee, nursery):
+    await redeem_invite(invitee, CODE, id=REDEMPTION_ID)
+    await user.request("DELETE", f"{nursery.path}/members/{invitee.id}")
+
+    response = await redeem_invite(invitee, CODE, id=REDEMPTION_ID)
 
     assert get_error_code(response) == "inviteInvalid"
 

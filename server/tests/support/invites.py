@@ -12,8 +12,8 @@ async def create_invite(nursery, code=None):
     return (await propose_invite(nursery, code)).raise_for_status().json()
 
 
-async def redeem_invite(user, code):
-    return await user.post("/invites/redeem", {"code": code})
+async def redeem_invite(user, code, **fields):
+    return await user.post("/invites/redeem", {"code": code, **fields})
 
 
 async def list_member_ids(nursery):

@@ -41,7 +41,6 @@ class ErrorCode(StrEnum):
     NURSERY_NOT_FOUND = "nurseryNotFound", 404
     OWNER_REQUIRED = "ownerRequired", 403
     NURSERY_LIMIT_REACHED = "nurseryLimitReached", 403
-    NURSERY_HAS_HUB = "nurseryHasHub", 409
 
     INVITE_INVALID = "inviteInvalid", 400
     INVITE_CODE_TAKEN = "inviteCodeTaken", 409

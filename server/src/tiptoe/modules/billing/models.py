@@ -27,3 +27,12 @@ class StoreTransaction(Model):
     reported_at: Mapped[datetime | None]
     # Set while the store is to be asked whether this subscription period is still the latest.
     next_poll_at: Mapped[datetime | None] = mapped_column(index=True)
+
+
+class RefundPoll(Model):
+    """The start of the latest poll that read all of a store's refunds."""
+
+    __tablename__ = "refund_polls"
+
+    store: Mapped[Store] = mapped_column(primary_key=True)
+    polled_at: Mapped[datetime]

@@ -22,3 +22,4 @@ class Invite(Model):
     used_by: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), index=True
     )
+    redemption_id: Mapped[UUID | None]

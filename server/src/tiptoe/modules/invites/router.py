@@ -47,7 +47,7 @@ async def redeem_invite(
 ) -> NurseryDetails:
     await enforce_rate_limit(context, REDEMPTIONS_PER_USER, user_id)
     async with context.database.begin() as db:
-        nursery_id = await service.redeem_invite(db, user_id, body.code, context.now())
+        nursery_id = await service.redeem_invite(db, user_id, body, context.now())
         access = await authorize_user(db, user_id, nursery_id, context.now())
     await subscribe_member(context, user_id, nursery_id)
     # Its snapshot gives the new member's open sockets the Nursery's current state.

@@ -1,6 +1,6 @@
 from datetime import datetime
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import AfterValidator, BeforeValidator, Field
 
@@ -24,6 +24,10 @@ class InviteProposal(Schema):
 
 
 class InviteRedemption(Schema):
+    id: UUID = Field(
+        default_factory=uuid4,
+        description="Chosen by the client. A retry repeats it, and gets the same result.",
+    )
     code: Annotated[
         str,
         Field(pattern=f"^[0-9A-Z]{{{CODE_LENGTH}}}$"),

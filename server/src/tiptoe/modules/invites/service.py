@@ -3,15 +3,17 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, select, update
+from sqlalchemy import ColumnElement, and_, delete, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tiptoe.core.errors import ApiError, ErrorCode
 from tiptoe.modules.auth.service import lock_user
 from tiptoe.modules.invites.models import Invite
+from tiptoe.modules.invites.schemas import InviteRedemption
 from tiptoe.modules.members.service import add_caregiver, require_member_capacity
 from tiptoe.modules.nurseries.access import NurseryAccess
+from tiptoe.modules.nurseries.models import Membership
 from tiptoe.modules.nurseries.service import lock_nursery
 
 INVITE_LIFETIME = timedelta(hours=48)
@@ -66,18 +68,26 @@ async def create_invite(
     return invite
 
 
-async def redeem_invite(db: AsyncSession, user_id: UUID, code: str, now: datetime) -> UUID:
+async def redeem_invite(
+    db: AsyncSession, user_id: UUID, redemption: InviteRedemption, now: datetime
+) -> UUID:
     """Returns the joined Nursery's id. A refusal rolls back, which leaves the invite open."""
-    is_redeemable = and_(Invite.code == code, _is_open(now))
-    nursery_id = await db.scalar(select(Invite.nursery_id).where(is_redeemable))
+    has_code = Invite.code == redemption.code
+    is_retry = and_(Invite.used_by == user_id, Invite.redemption_id == redemption.id)
+    nursery_id = await db.scalar(
+        select(Invite.nursery_id).where(has_code, or_(_is_open(now), is_retry))
+    )
     if nursery_id is None:
         raise _create_invalid_error()
     await lock_user(db, user_id)
     await lock_nursery(db, nursery_id)
+    is_member = await db.get(Membership, (nursery_id, user_id)) is not None
+    if is_member and await db.scalar(select(Invite.id).where(has_code, is_retry)):
+        return nursery_id
     invite_id = await db.scalar(
         update(Invite)
-        .where(is_redeemable, Invite.nursery_id == nursery_id)
-        .values(used_by=user_id)
+        .where(has_code, _is_open(now), Invite.nursery_id == nursery_id)
+        .values(used_by=user_id, redemption_id=redemption.id)
         .returning(Invite.id)
     )
     if invite_id is None:

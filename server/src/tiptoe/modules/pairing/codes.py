@@ -48,8 +48,8 @@ async def reserve_code(
 
 async def lock_hub_by_code(
     db: AsyncSession, code: str, now: datetime
-) -> tuple[Hub, CodeReservation]:
-    """A code is live only while its Hub is connected and unpaired."""
+) -> tuple[Hub, CodeReservation] | None:
+    """Returns None unless `code` belongs to a Hub that is connected and unpaired."""
     result = await db.execute(
         select(Hub, CodeReservation)
         .join(CodeReservation)
@@ -57,10 +57,9 @@ async def lock_hub_by_code(
         .with_for_update(of=Hub, key_share=True)
     )
     row = result.one_or_none()
-    if row is not None:
-        hub, reservation = row
-        if reservation.expires_at <= now:
-            raise ApiError(ErrorCode.PAIRING_CODE_EXPIRED, "code has expired.")
-        if get_live_socket_id(hub, now):
-            return hub, reservation
-    raise ApiError(ErrorCode.PAIRING_CODE_INVALID, "No connected Hub shows code.")
+    if row is None:
+        return None
+    hub, reservation = row
+    if reservation.expires_at <= now:
+        raise ApiError(ErrorCode.PAIRING_CODE_EXPIRED, "code has expired.")
+    return (hub, reservation) if get_live_socket_id(hub, now) else None

@@ -30,5 +30,7 @@ class Claim(Model):
         ForeignKey("nurseries.id", ondelete="CASCADE"), index=True
     )
     nursery_name: Mapped[str]
+    # Identifies a retry of the request, which arrives after the code has been released.
+    code: Mapped[str | None]
     status: Mapped[ClaimStatus]
     expires_at: Mapped[datetime]

@@ -9,7 +9,7 @@ from tiptoe.modules.hubs.models import Hub
 from tiptoe.modules.nurseries.publisher import publish_hub_change, subscribe_member
 from tiptoe.modules.pairing.models import Claim
 from tiptoe.modules.pairing.schemas import ClaimStatus, PairRequestEvent
-from tiptoe.modules.pairing.service import match_pending_claim
+from tiptoe.modules.pairing.service import ClaimOutcome, match_pending_claim
 
 _SELECT_PENDING_CLAIMS = PreparedStatement(
     select(
@@ -34,9 +34,11 @@ async def push_pending_claim(context: AppContext, hub_id: UUID) -> None:
         await context.gateway.emit_to_socket(record["socket_id"], "pair:request", event)
 
 
-async def publish_claim(context: AppContext, claim: Claim) -> None:
+async def publish_claim(context: AppContext, outcome: ClaimOutcome) -> None:
+    claim = outcome.claim
     if claim.status is ClaimStatus.AWAITING_CONFIRMATION:
         await push_pending_claim(context, claim.hub_id)
     elif claim.status is ClaimStatus.LINKED and claim.nursery_id:
+        await context.gateway.disconnect(outcome.revoked_socket_ids)
         await subscribe_member(context, claim.user_id, claim.nursery_id)
         await publish_hub_change(context, claim.nursery_id)

@@ -47,11 +47,12 @@ async def propose_pairing_code(
 async def claim_hub(
     context: ContextDep, request: Request, user_id: UserIdDep, body: ClaimRequest
 ) -> ClaimResult:
+    """A retry of a request that linked the Hub gets the same result."""
     await enforce_rate_limit(context, CLAIMS_PER_USER, user_id)
     async with context.database.begin() as db:
-        claim = await service.claim_hub(db, user_id, body, get_network_id(request), context.now())
-        result = await service.build_claim_result(db, claim, context.now())
-    await publish_claim(context, claim)
+        outcome = await service.claim_hub(db, user_id, body, get_network_id(request), context.now())
+        result = await service.build_claim_result(db, outcome.claim, context.now())
+    await publish_claim(context, outcome)
     return result
 
 
@@ -67,8 +68,8 @@ async def decide_claim(
     context: ContextDep, hub_id: HubIdDep, claim_id: ClaimIdPath, body: ClaimDecision
 ) -> None:
     async with context.database.begin() as db:
-        claim = await service.decide_claim(db, hub_id, claim_id, body.is_approved, context.now())
-    await publish_claim(context, claim)
+        outcome = await service.decide_claim(db, hub_id, claim_id, body.is_approved, context.now())
+    await publish_claim(context, outcome)
 
 
 @router.post("/unpair", status_code=204)

@@ -34,7 +34,7 @@ class ClaimRequest(Schema):
     name: Name
     nursery_id: UUID | None = Field(
         default=None,
-        description="An owned Nursery without a Hub, to attach to instead of creating one.",
+        description="An owned Nursery to use instead of a new one. Linking revokes its old Hub.",
     )
 
 

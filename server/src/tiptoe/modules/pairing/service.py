@@ -1,5 +1,6 @@
 """Claims. Transactions lock the Hub first and the owner second."""
 
+from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -16,13 +17,21 @@ from tiptoe.modules.nurseries.service import (
     create_nursery,
     lock_owner,
     require_nursery_capacity,
+    revoke_hubs,
 )
-from tiptoe.modules.pairing.codes import lock_hub_by_code, release_code
+from tiptoe.modules.pairing.codes import CODE_LIFETIME, lock_hub_by_code, release_code
 from tiptoe.modules.pairing.models import Claim
 from tiptoe.modules.pairing.schemas import ClaimRequest, ClaimResult, ClaimStatus
 from tiptoe.modules.playback.service import get_min_revision
 
 CLAIM_LIFETIME = timedelta(minutes=2)
+
+
+@dataclass(frozen=True)
+class ClaimOutcome:
+    claim: Claim
+    # The sockets of the Hub that the claimed one replaced, to disconnect after the commit.
+    revoked_socket_ids: list[str] = field(default_factory=list)
 
 
 def match_pending_claim(
@@ -40,28 +49,30 @@ def _get_status(claim: Claim, now: datetime) -> ClaimStatus:
     return ClaimStatus.EXPIRED if is_pending and claim.expires_at <= now else claim.status
 
 
-async def _lock_unpaired_nursery(
+async def _lock_owned_nursery(
     db: AsyncSession, owner_id: UUID, nursery_id: UUID, now: datetime
 ) -> Nursery:
     await lock_owner(db, owner_id)
     access = await authorize_user(db, owner_id, nursery_id, now)
     require_owner(access)
-    if access.hub is not None:
-        raise ApiError(ErrorCode.NURSERY_HAS_HUB, f"Nursery {nursery_id} has a Hub already.")
     return access.nursery
 
 
-async def _link_hub(db: AsyncSession, hub: Hub, claim: Claim, now: datetime) -> None:
+async def _link_hub(db: AsyncSession, hub: Hub, claim: Claim, now: datetime) -> list[str]:
+    """Revokes the Nursery's previous Hub, and returns its socket ids."""
+    revoked_socket_ids = []
     if claim.nursery_id is None:
         nursery = await create_nursery(db, claim.user_id, claim.nursery_name, now)
     else:
-        nursery = await _lock_unpaired_nursery(db, claim.user_id, claim.nursery_id, now)
+        nursery = await _lock_owned_nursery(db, claim.user_id, claim.nursery_id, now)
+        revoked_socket_ids = await revoke_hubs(db, Hub.nursery_id == nursery.id)
         nursery.name = claim.nursery_name
     hub.nursery_id = claim.nursery_id = nursery.id
     hub.reported_revision = NO_REVISION
     hub.published_revision = max(hub.published_revision, get_min_revision(now))
     claim.status = ClaimStatus.LINKED
     await release_code(db, hub.id)
+    return revoked_socket_ids
 
 
 async def _require_confirmable(db: AsyncSession, claim: Claim, now: datetime) -> None:
@@ -69,7 +80,7 @@ async def _require_confirmable(db: AsyncSession, claim: Claim, now: datetime) ->
     if claim.nursery_id is None:
         await require_nursery_capacity(db, claim.user_id, now)
     else:
-        await _lock_unpaired_nursery(db, claim.user_id, claim.nursery_id, now)
+        await _lock_owned_nursery(db, claim.user_id, claim.nursery_id, now)
     # A second claimant must not replace the request that someone is about to approve.
     other_claims = select(Claim).where(
         match_pending_claim(claim.hub_id, now), Claim.user_id != claim.user_id
@@ -78,21 +89,43 @@ async def _require_confirmable(db: AsyncSession, claim: Claim, now: datetime) ->
         raise ApiError(ErrorCode.PAIRING_CLAIM_PENDING, "Another claim awaits the Hub's decision.")
 
 
+async def _load_retried_claim(
+    db: AsyncSession, user_id: UUID, request: ClaimRequest, now: datetime
+) -> Claim:
+    """Returns the claim that an identical request linked lately, unless its Hub has left since."""
+    claim = await db.scalar(
+        select(Claim)
+        .filter_by(
+            user_id=user_id, code=request.code, nursery_name=request.name, status=ClaimStatus.LINKED
+        )
+        .join(Hub, and_(Hub.id == Claim.hub_id, Hub.nursery_id == Claim.nursery_id))
+        .where(Claim.expires_at > now - CODE_LIFETIME)
+    )
+    if claim is None:
+        raise ApiError(ErrorCode.PAIRING_CODE_INVALID, "No connected Hub shows code.")
+    return claim
+
+
 async def claim_hub(
     db: AsyncSession, user_id: UUID, request: ClaimRequest, network_id: str | None, now: datetime
-) -> Claim:
+) -> ClaimOutcome:
     """Links at once from the Hub's own network. From any other, the Hub has to confirm."""
-    hub, reservation = await lock_hub_by_code(db, request.code, now)
+    match = await lock_hub_by_code(db, request.code, now)
+    if match is None:
+        return ClaimOutcome(await _load_retried_claim(db, user_id, request, now))
+    hub, reservation = match
     claim = Claim(
         hub_id=hub.id,
         user_id=user_id,
         nursery_id=request.nursery_id,
         nursery_name=request.name,
+        code=request.code,
         status=ClaimStatus.AWAITING_CONFIRMATION,
         expires_at=now + CLAIM_LIFETIME,
     )
+    revoked_socket_ids = []
     if network_id is not None and network_id == reservation.network_id:
-        await _link_hub(db, hub, claim, now)
+        revoked_socket_ids = await _link_hub(db, hub, claim, now)
     else:
         await _require_confirmable(db, claim, now)
     await db.execute(
@@ -100,7 +133,7 @@ async def claim_hub(
     )
     db.add(claim)
     await db.flush()
-    return claim
+    return ClaimOutcome(claim, revoked_socket_ids)
 
 
 async def load_claim(db: AsyncSession, claim_id: UUID, condition: ColumnElement[bool]) -> Claim:
@@ -113,20 +146,19 @@ async def load_claim(db: AsyncSession, claim_id: UUID, condition: ColumnElement[
 
 async def decide_claim(
     db: AsyncSession, hub_id: UUID, claim_id: UUID, is_approved: bool, now: datetime
-) -> Claim:
+) -> ClaimOutcome:
     """Repeating a decision changes nothing."""
     hub = await lock_hub(db, hub_id)
     claim = await load_claim(db, claim_id, Claim.hub_id == hub_id)
     status = _get_status(claim, now)
     if status is (ClaimStatus.LINKED if is_approved else ClaimStatus.DECLINED):
-        return claim
+        return ClaimOutcome(claim)
     if status is not ClaimStatus.AWAITING_CONFIRMATION:
         raise ApiError(ErrorCode.PAIRING_CLAIM_CLOSED, f"Claim {claim_id} has status '{status}'.")
     if is_approved:
-        await _link_hub(db, hub, claim, now)
-    else:
-        claim.status = ClaimStatus.DECLINED
-    return claim
+        return ClaimOutcome(claim, await _link_hub(db, hub, claim, now))
+    claim.status = ClaimStatus.DECLINED
+    return ClaimOutcome(claim)
 
 
 async def build_claim_result(db: AsyncSession, claim: Claim, now: datetime) -> ClaimResult:
