@@ -1,6 +1,7 @@
 """Accepts the unsigned receipts of the preview's fake Billing."""
 
-from datetime import timedelta
+from collections.abc import AsyncIterator
+from datetime import datetime, timedelta
 
 from pydantic import ValidationError
 
@@ -42,6 +43,14 @@ class FakeStoreClient:
 
     async def fetch_subscription(self, purchase_id: str) -> None:
         """No fake subscription renews."""
+
+    async def list_refunds(
+        self, since: datetime, now: datetime
+    ) -> AsyncIterator[VerifiedTransaction]:
+        """No fake transaction is refunded."""
+        refunds: list[VerifiedTransaction] = []
+        for refund in refunds:
+            yield refund
 
     async def acknowledge(self, transaction: VerifiedTransaction) -> None:
         """No fake transaction needs it."""

@@ -137,6 +137,27 @@ async def test_access_token_is_reused_until_it_expires(user, play, clock):
     assert play.access_token_count == 2
 
 
+async def test_invalidated_access_token_is_replaced(user, play):
+    await buy_subscription(user, play)
+    play.access_token = None
+    token = play.buy_product("credits_5", user)
+    await verify_token(user, "credits_5", token)
+
+    response = await verify_token(user, "credits_5", token)
+
+    assert response.status_code == 200
+
+
+async def test_subscription_bought_again_in_google_play_reaches_its_account(server, user, play):
+    context = {"expiredExternalAccountIdentifiers": {"obfuscatedExternalAccountId": user.id}}
+    token = play.subscribe(buyer=None, outOfAppPurchaseContext=context)
+
+    await post_play_notification(server, create_subscription_event(token))
+
+    assert await get_tier_and_credits(user) == ("monthly", 5)
+    assert play.acknowledgements == [("plus_monthly", token)]
+
+
 async def test_notification_grants_and_acknowledges_without_the_app(server, user, play):
     token = play.buy_product("credits_20", user)
 

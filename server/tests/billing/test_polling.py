@@ -82,7 +82,9 @@ async def test_poll_is_repeated_after_an_outage(user, app_store, subscription, p
 
 
 @pytest.mark.parametrize("is_sandbox_allowed", [True])
-async def test_sandbox_renewal_is_recorded(user, app_store, poll_after):
+@pytest.mark.parametrize("is_app_released", [True, False])
+async def test_sandbox_renewal_is_recorded(user, app_store, poll_after, is_app_released):
+    app_store.is_app_released = is_app_released
     transaction = app_store.create_transaction("plus_monthly", user, environment="Sandbox")
     await verify_transaction(user, app_store, transaction)
     app_store.set_status(app_store.renew(transaction))
@@ -98,7 +100,7 @@ async def test_only_the_latest_period_is_polled_again(app_store, subscription, p
 
     await poll_after(days=1)
 
-    assert app_store.status_request_count == 2
+    assert app_store.request_count == 2
 
 
 async def test_polling_ends_after_the_billing_retry_period(app_store, subscription, poll_after):
@@ -106,4 +108,4 @@ async def test_polling_ends_after_the_billing_retry_period(app_store, subscripti
 
     await poll_after(days=1)
 
-    assert app_store.status_request_count == 1
+    assert app_store.request_count == 1

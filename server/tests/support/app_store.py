@@ -1,5 +1,6 @@
 """Signs data as the App Store does, with a certificate chain and an OCSP responder of its own."""
 
+import json
 from base64 import b64encode
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
@@ -15,6 +16,8 @@ from cryptography.hazmat.primitives.asymmetric import ec
 from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 from cryptography.x509 import ocsp
 
+from tiptoe.adapters.stores.interface import convert_to_epoch_ms
+
 BUNDLE_ID = "app.tiptoe.mobile"
 APP_ID = 1234567890
 INTERMEDIATE_OID = "1.2.840.113635.100.6.2.1"
@@ -22,6 +25,10 @@ LEAF_OID = "1.2.840.113635.100.6.11.1"
 API_KEY = ec.generate_private_key(ec.SECP256R1())
 API_KEY_PEM = API_KEY.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption())
 TRANSACTION_NOT_FOUND = 4040010
+START_DATE_TOO_FAR_IN_PAST = 4000012
+HISTORY_PATH = "/inApps/v1/notifications/history"
+HISTORY_PAGE_SIZE = 20
+HISTORY_DAYS = {"Production": 180, "Sandbox": 30}
 
 
 @dataclass
@@ -72,23 +79,21 @@ def create_signer(name, issuer=None, *, marker_oid=None, ocsp_url=None):
     return Signer(key, builder.sign(issuer_key, hashes.SHA256()))
 
 
-def to_epoch_ms(time):
-    return int(time.timestamp() * 1000)
-
-
 class MockAppStore:
     def __init__(self, clock):
         self._clock = clock
         self.is_responder_available = True
         self.is_leaf_revoked = False
         self.is_api_available = True
-        self.status_request_count = 0
+        self.is_app_released = True
+        self.request_count = 0
         self._statuses = {}
+        self._history = []
 
     def create_api(self, environment):
         """Returns Apple's own client, whose requests this mock answers without a socket."""
         api = AsyncAppStoreServerAPIClient(API_KEY_PEM, "key", "issuer", BUNDLE_ID, environment)
-        api.http_client = httpx.AsyncClient(transport=httpx.MockTransport(self._get_statuses))
+        api.http_client = httpx.AsyncClient(transport=httpx.MockTransport(self._handle_request))
         return api
 
     def set_status(self, transaction, status=1, **fields):
@@ -100,11 +105,45 @@ class MockAppStore:
             "signedTransactionInfo": self.sign(transaction),
         } | fields
 
-    def _get_statuses(self, request):
-        self.status_request_count += 1
+    def lose_notification(self, notification_type, transaction, **data):
+        """Adds a notification to the history without sending it."""
+        item = self.create_notification(notification_type, transaction, **data)
+        self._history.append(
+            (transaction["environment"], notification_type, self.get_time_ms(), item)
+        )
+
+    def _handle_request(self, request):
+        self.request_count += 1
+        environment = "Sandbox" if "sandbox" in request.url.host else "Production"
         if not self.is_api_available:
             return httpx.Response(503)
-        environment = "Sandbox" if "sandbox" in request.url.host else "Production"
+        if environment == "Production" and not self.is_app_released:
+            return httpx.Response(401, text="Unauthenticated")
+        if request.url.path == HISTORY_PATH:
+            return self._get_history(request, environment)
+        return self._get_statuses(request, environment)
+
+    def _get_history(self, request, environment):
+        query = json.loads(request.content)
+        if query["startDate"] < self.get_time_ms(days=-HISTORY_DAYS[environment]):
+            error = {"errorCode": START_DATE_TOO_FAR_IN_PAST, "errorMessage": "Too early."}
+            return httpx.Response(400, json=error)
+        items = [
+            item
+            for item_environment, notification_type, time_ms, item in self._history
+            if (item_environment, notification_type) == (environment, query["notificationType"])
+            and query["startDate"] <= time_ms <= query["endDate"]
+        ]
+        start_index = int(request.url.params.get("paginationToken", 0))
+        end_index = start_index + HISTORY_PAGE_SIZE
+        page = {
+            "notificationHistory": items[start_index:end_index],
+            "hasMore": end_index < len(items),
+            "paginationToken": str(end_index),
+        }
+        return httpx.Response(200, json=page)
+
+    def _get_statuses(self, request, environment):
         purchase_id = request.url.path.removeprefix("/inApps/v1/subscriptions/")
         item = self._statuses.get((environment, purchase_id))
         if item is None:
@@ -158,7 +197,7 @@ class MockAppStore:
         return jwt.encode(payload, signing_key, "ES256", headers={"x5c": x5c})
 
     def get_time_ms(self, **offset):
-        return to_epoch_ms(self._clock.now() + timedelta(**offset))
+        return convert_to_epoch_ms(self._clock.now() + timedelta(**offset))
 
     def create_transaction(self, product_id, buyer, **fields):
         transaction_id = uuid4().hex

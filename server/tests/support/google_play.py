@@ -10,6 +10,7 @@ from aiohttp import web
 from cryptography.hazmat.primitives import serialization
 
 from tests.support.id_tokens import SIGNING_KEY, handle_keys_request, sign_id_token
+from tiptoe.adapters.stores.interface import convert_to_epoch_ms
 
 PACKAGE_NAME = "app.tiptoe.mobile"
 SERVICE_ACCOUNT = "billing@project.example.com"
@@ -17,7 +18,7 @@ NOTIFICATION_URL = "https://api.example.com/store-notifications/googlePlay"
 PRIVATE_KEY_PEM = SIGNING_KEY.private_bytes(
     serialization.Encoding.PEM, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
 ).decode()
-ACCESS_TOKEN = "access-token"
+VOIDED_PAGE_SIZE = 2
 PURCHASES_PATH = f"/androidpublisher/v3/applications/{PACKAGE_NAME}/purchases"
 
 
@@ -26,12 +27,15 @@ class MockGooglePlay:
         self._clock = clock
         self.purchases = {}
         self.acknowledgements = []
+        self.access_token = None
         self.access_token_count = 0
         self.is_available = True
         self.can_acknowledge = True
+        self._voided = []
         self.routes = [
             web.get("/keys", handle_keys_request),
             web.post("/token", self._issue_access_token),
+            web.get(PURCHASES_PATH + "/voidedpurchases", self._list_voided),
             web.get(PURCHASES_PATH + "/{resource}/tokens/{token}", self._get_purchase),
             web.post(
                 PURCHASES_PATH + "/{resource}/{product}/tokens/{token}:acknowledge",
@@ -52,13 +56,39 @@ class MockGooglePlay:
         assert form["grant_type"] == "urn:ietf:params:oauth:grant-type:jwt-bearer"
         assert claims["scope"] == "https://www.googleapis.com/auth/androidpublisher"
         self.access_token_count += 1
-        return web.json_response({"access_token": ACCESS_TOKEN, "expires_in": 3599})
+        self.access_token = uuid4().hex
+        return web.json_response({"access_token": self.access_token, "expires_in": 3599})
 
-    def _find_purchase(self, request, subscription_resource):
+    def _check_request(self, request):
         if not self.is_available:
             raise web.HTTPServiceUnavailable
-        if request.headers.get("Authorization") != f"Bearer {ACCESS_TOKEN}":
+        if request.headers.get("Authorization") != f"Bearer {self.access_token}":
             raise web.HTTPUnauthorized
+
+    async def _list_voided(self, request):
+        self._check_request(request)
+        start_time_ms = int(request.query["startTime"])
+        if start_time_ms < convert_to_epoch_ms(self._clock.now() - timedelta(days=30)):
+            raise web.HTTPBadRequest
+        items = [
+            item
+            for item in self._voided
+            if int(item["voidedTimeMillis"]) >= start_time_ms
+            and (request.query["type"] == "1" or not self._is_subscription(item["purchaseToken"]))
+        ]
+        start_index = int(request.query.get("token", 0))
+        end_index = start_index + VOIDED_PAGE_SIZE
+        # Google leaves out the fields that are empty.
+        page = {"voidedPurchases": items[start_index:end_index]} if items else {}
+        if end_index < len(items):
+            page["tokenPagination"] = {"nextPageToken": str(end_index)}
+        return web.json_response(page)
+
+    def _is_subscription(self, token):
+        return "lineItems" in self.purchases.get(token, {})
+
+    def _find_purchase(self, request, subscription_resource):
+        self._check_request(request)
         purchase = self.purchases.get(request.match_info["token"])
         is_subscription = request.match_info["resource"] == subscription_resource
         if purchase is None or is_subscription != ("lineItems" in purchase):
@@ -108,6 +138,11 @@ class MockGooglePlay:
     def renew(self, token):
         self.purchases[token]["lineItems"][0]["latestSuccessfulOrderId"] += "..0"
         self.update_subscription(token, "ACTIVE", days_left=30)
+
+    def void(self, token, **fields):
+        """Lists the purchase as voided without sending a notification."""
+        voided_time_ms = str(convert_to_epoch_ms(self._clock.now()))
+        self._voided.append({"purchaseToken": token, "voidedTimeMillis": voided_time_ms} | fields)
 
     def get_order_id(self, token):
         return self.purchases[token]["lineItems"][0]["latestSuccessfulOrderId"]

@@ -1,13 +1,12 @@
 """Verifies StoreKit 2 transactions, Server Notifications V2 and subscription statuses."""
 
 import asyncio
-from collections.abc import Callable
+from collections.abc import AsyncIterator, Callable
 from dataclasses import replace
 from datetime import UTC, datetime
 from functools import partial
 
-import httpx
-from appstoreserverlibrary.api_client import APIException, AsyncAppStoreServerAPIClient
+from appstoreserverlibrary.api_client import AsyncAppStoreServerAPIClient
 from appstoreserverlibrary.models.Data import Data
 from appstoreserverlibrary.models.Environment import Environment
 from appstoreserverlibrary.models.JWSTransactionDecodedPayload import JWSTransactionDecodedPayload
@@ -20,12 +19,14 @@ from appstoreserverlibrary.signed_data_verifier import (
 )
 from pydantic import ValidationError
 
+from tiptoe.adapters.stores.app_store_api import AppStoreApi
 from tiptoe.adapters.stores.interface import (
     ProductId,
     Store,
     VerifiedTransaction,
     create_sandbox_error,
     parse_product_id,
+    skip_invalid_report,
 )
 from tiptoe.core.errors import ApiError, ErrorCode
 from tiptoe.core.schemas import Schema
@@ -62,9 +63,10 @@ class AppStoreClient:
 
         self._production = create_verifier(Environment.PRODUCTION)
         self._sandbox = create_verifier(Environment.SANDBOX) if is_sandbox_allowed else None
-        self._apis = [create_api(Environment.PRODUCTION)]
+        clients = [create_api(Environment.PRODUCTION)]
         if is_sandbox_allowed:
-            self._apis.append(create_api(Environment.SANDBOX))
+            clients.append(create_api(Environment.SANDBOX))
+        self._api = AppStoreApi(clients)
 
     async def verify_receipt(self, product_id: ProductId, receipt: str) -> VerifiedTransaction:
         transaction = await self._run_verifier(partial(_decode_receipt, receipt))
@@ -82,11 +84,16 @@ class AppStoreClient:
         return await self._run_verifier(partial(_decode_notification, notification.signed_payload))
 
     async def fetch_subscription(self, purchase_id: str) -> VerifiedTransaction | None:
-        for api in self._apis:
-            for item in await _fetch_statuses(api, purchase_id):
-                if item.originalTransactionId == purchase_id:
-                    return await self._run_verifier(partial(_decode_status, item))
-        return None
+        status = await self._api.find_subscription_status(purchase_id)
+        return await self._run_verifier(partial(_decode_status, status))
+
+    async def list_refunds(
+        self, since: datetime, now: datetime
+    ) -> AsyncIterator[VerifiedTransaction]:
+        async for jws in self._api.list_refund_notifications(since, now):
+            with skip_invalid_report(Store.APP_STORE):
+                if transaction := await self._run_verifier(partial(_decode_notification, jws)):
+                    yield transaction
 
     async def acknowledge(self, transaction: VerifiedTransaction) -> None:
         """The App Store has no acknowledgement: the app finishes the transaction."""
@@ -114,23 +121,6 @@ class AppStoreClient:
         if status is VerificationStatus.INVALID_ENVIRONMENT and self._sandbox is None:
             return create_sandbox_error()
         return ApiError(ErrorCode.RECEIPT_INVALID, f"The signed data was refused: {status.name}.")
-
-
-async def _fetch_statuses(
-    api: AsyncAppStoreServerAPIClient, purchase_id: str
-) -> list[LastTransactionsItem]:
-    """Returns none for a `purchase_id` of another environment."""
-    try:
-        response = await api.get_all_subscription_statuses(purchase_id)
-    except APIException as error:
-        if error.http_status_code == httpx.codes.NOT_FOUND:
-            return []
-        message = f"The App Store Server API answered with HTTP {error.http_status_code}."
-        raise ApiError(ErrorCode.STORE_UNAVAILABLE, message) from None
-    except httpx.HTTPError as error:
-        message = f"The App Store Server API did not answer: {type(error).__name__}."
-        raise ApiError(ErrorCode.STORE_UNAVAILABLE, message) from None
-    return [item for group in response.data or [] for item in group.lastTransactions or []]
 
 
 def _decode_receipt(jws: str, verifier: SignedDataVerifier) -> VerifiedTransaction | None:

@@ -1,5 +1,6 @@
 """Verifies Google Play purchase tokens and real-time developer notifications."""
 
+from collections.abc import AsyncIterator
 from dataclasses import replace
 from datetime import UTC, datetime
 
@@ -12,8 +13,9 @@ from tiptoe.adapters.stores.interface import (
     VerifiedTransaction,
     create_sandbox_error,
     parse_product_id,
+    skip_invalid_report,
 )
-from tiptoe.adapters.stores.play_api import PlayApi
+from tiptoe.adapters.stores.play_api import PlayApi, VoidedPurchase
 from tiptoe.core.clock import Clock
 from tiptoe.core.errors import ApiError, ErrorCode
 from tiptoe.core.schemas import Schema
@@ -41,8 +43,7 @@ class _PurchaseEvent(Schema):
     purchase_token: str
 
 
-class _VoidedEvent(_PurchaseEvent):
-    order_id: str
+class _VoidedEvent(VoidedPurchase):
     product_type: int
 
 
@@ -86,13 +87,20 @@ class GooglePlayClient:
             notification = _Notification.model_validate_json(data)
         except ValidationError:
             raise ApiError(ErrorCode.INVALID_REQUEST, "The body is no Play notification.") from None
-        try:
+        # Any error response makes Pub/Sub deliver the message again, for days.
+        with skip_invalid_report(Store.GOOGLE_PLAY):
             return await self._fetch_notified_transaction(notification)
-        except ApiError as error:
-            # Any error response makes Pub/Sub deliver the message again, for days.
-            if error.code is ErrorCode.STORE_UNAVAILABLE:
-                raise
-            return None
+        return None
+
+    async def list_refunds(
+        self, since: datetime, now: datetime
+    ) -> AsyncIterator[VerifiedTransaction]:
+        # A voided purchase does not state its product type.
+        purchases = await self._api.list_voided_purchases(since, includes_subscriptions=True)
+        products = await self._api.list_voided_purchases(since, includes_subscriptions=False)
+        for voided in purchases:
+            with skip_invalid_report(Store.GOOGLE_PLAY):
+                yield await self._fetch_voided(voided, is_subscription=voided not in products)
 
     async def acknowledge(self, transaction: VerifiedTransaction) -> None:
         resource = "subscriptions" if transaction.product_id is ProductId.MONTHLY else "products"
@@ -107,18 +115,24 @@ class GooglePlayClient:
         if event := notification.one_time_product_notification:
             return await self._fetch_product(event.purchase_token)
         if voided := notification.voided_purchase_notification:
-            if voided.product_type == _VOIDED_SUBSCRIPTION_TYPE:
-                latest_period = await self.fetch_subscription(voided.purchase_token)
-                transaction = replace(latest_period, transaction_id=voided.order_id)
-            else:
-                transaction = await self._fetch_product(voided.purchase_token)
-            return replace(
-                transaction,
-                is_revoked=True,
-                reported_at=_FINAL_REPORT_TIME,
-                needs_acknowledgement=False,
-            )
+            is_subscription = voided.product_type == _VOIDED_SUBSCRIPTION_TYPE
+            return await self._fetch_voided(voided, is_subscription=is_subscription)
         return None
+
+    async def _fetch_voided(
+        self, voided: VoidedPurchase, *, is_subscription: bool
+    ) -> VerifiedTransaction:
+        if is_subscription:
+            latest_period = await self.fetch_subscription(voided.purchase_token)
+            transaction = replace(latest_period, transaction_id=voided.order_id)
+        else:
+            transaction = await self._fetch_product(voided.purchase_token)
+        return replace(
+            transaction,
+            is_revoked=True,
+            reported_at=_FINAL_REPORT_TIME,
+            needs_acknowledgement=False,
+        )
 
     async def _fetch_product(self, purchase_token: str) -> VerifiedTransaction:
         now = self._clock.now()
@@ -161,7 +175,7 @@ class GooglePlayClient:
             transaction_id=order_id,
             purchase_id=purchase_token,
             product_id=_require_product_id(item.product_id),
-            account_token=purchase.external_account_identifiers.obfuscated_external_account_id,
+            account_token=purchase.account_id,
             quantity=0 if is_period_reissued else 1,
             expires_at=item.expiry_time if is_entitled else min(item.expiry_time, now),
             reported_at=now,

@@ -1,9 +1,17 @@
+import logging
+from collections.abc import AsyncIterator, Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from typing import Protocol
 
 from tiptoe.core.errors import ApiError, ErrorCode
+
+# Google Play and Apple's sandbox keep 30 days.
+MAX_REFUND_HISTORY = timedelta(days=29)
+
+logger = logging.getLogger(__name__)
 
 
 class Store(StrEnum):
@@ -56,12 +64,30 @@ class StoreClient(Protocol):
     async def fetch_subscription(self, purchase_id: str) -> VerifiedTransaction | None:
         """Returns the subscription's latest period, or None if the store reports none."""
 
+    def list_refunds(self, since: datetime, now: datetime) -> AsyncIterator[VerifiedTransaction]:
+        """Yields the refunds and their reversals. `since` is within `MAX_REFUND_HISTORY`."""
+
     async def acknowledge(self, transaction: VerifiedTransaction) -> None:
         """Confirms the delivery of a transaction that has `needs_acknowledgement`."""
 
 
 def parse_product_id(value: str | None) -> ProductId | None:
     return next((product_id for product_id in ProductId if product_id == value), None)
+
+
+def convert_to_epoch_ms(time: datetime) -> int:
+    return int(time.timestamp() * 1000)
+
+
+@contextmanager
+def skip_invalid_report(store: Store) -> Iterator[None]:
+    """Logs and suppresses an `ApiError` that a retry would only repeat."""
+    try:
+        yield
+    except ApiError as error:
+        if error.code is ErrorCode.STORE_UNAVAILABLE:
+            raise
+        logger.warning("Skipped a report of store '%s': %s: %s", store, error.code, error.message)
 
 
 def create_sandbox_error() -> ApiError:

@@ -5,8 +5,9 @@ from datetime import datetime, timedelta
 
 import httpx
 import jwt
-from pydantic import BaseModel, ConfigDict, SecretStr
+from pydantic import BaseModel, ConfigDict, Field, SecretStr
 
+from tiptoe.adapters.stores.interface import convert_to_epoch_ms
 from tiptoe.core.clock import Clock
 from tiptoe.core.errors import ApiError, ErrorCode
 from tiptoe.core.schemas import Schema
@@ -62,13 +63,42 @@ class _AccountIdentifiers(Schema):
     obfuscated_external_account_id: str | None = None
 
 
+class _OutOfAppContext(Schema):
+    expired_external_account_identifiers: _AccountIdentifiers = _AccountIdentifiers()
+
+
 class SubscriptionPurchase(Schema):
     line_items: list[_SubscriptionLineItem]
     subscription_state: str
     acknowledgement_state: str | None = None
     linked_purchase_token: str | None = None
     external_account_identifiers: _AccountIdentifiers = _AccountIdentifiers()
+    out_of_app_purchase_context: _OutOfAppContext = _OutOfAppContext()
     test_purchase: dict[str, object] | None = None
+
+    @property
+    def account_id(self) -> str | None:
+        """A subscription bought again in Google Play has only the expired one's account id."""
+        expired_identifiers = self.out_of_app_purchase_context.expired_external_account_identifiers
+        return (
+            self.external_account_identifiers.obfuscated_external_account_id
+            or expired_identifiers.obfuscated_external_account_id
+        )
+
+
+class VoidedPurchase(Schema):
+    purchase_token: str
+    # Absent for a product that was bought with a promo code.
+    order_id: str = ""
+
+
+class _TokenPagination(Schema):
+    next_page_token: str | None = None
+
+
+class _VoidedPurchasePage(Schema):
+    voided_purchases: list[VoidedPurchase] = Field(default_factory=list)
+    token_pagination: _TokenPagination = _TokenPagination()
 
 
 class PlayApi:
@@ -96,19 +126,45 @@ class PlayApi:
         body = await self._get("subscriptionsv2", purchase_token)
         return SubscriptionPurchase.model_validate_json(body)
 
+    async def list_voided_purchases(
+        self, start: datetime, *, includes_subscriptions: bool
+    ) -> list[VoidedPurchase]:
+        """Lists up to the present: Google refuses an `endTime` that is ahead of its own clock."""
+        url = httpx.URL(
+            f"{self._purchases_url}/voidedpurchases",
+            params={"startTime": convert_to_epoch_ms(start), "type": int(includes_subscriptions)},
+        )
+        purchases: list[VoidedPurchase] = []
+        while True:
+            response = _require_success(await self._call("GET", str(url)))
+            page = _VoidedPurchasePage.model_validate_json(response.content)
+            purchases += page.voided_purchases
+            if not page.token_pagination.next_page_token:
+                return purchases
+            url = url.copy_set_param("token", page.token_pagination.next_page_token)
+
     async def acknowledge(self, resource: str, product_id: str, purchase_token: str) -> None:
         """`resource` is `products` or `subscriptions`."""
         url = f"{self._purchases_url}/{resource}/{product_id}/tokens/{purchase_token}:acknowledge"
-        _require_success(await self._send("POST", url, await self._authorize(), json={}))
+        _require_success(await self._call("POST", url, json={}))
 
     async def _get(self, resource: str, purchase_token: str) -> bytes:
         if not _PURCHASE_TOKEN.fullmatch(purchase_token):
             raise ApiError(ErrorCode.RECEIPT_INVALID, "The purchase token is malformed.")
         url = f"{self._purchases_url}/{resource}/tokens/{purchase_token}"
-        response = await self._send("GET", url, await self._authorize())
+        response = await self._call("GET", url)
         if response.status_code in _UNKNOWN_TOKEN_STATUSES:
             raise ApiError(ErrorCode.RECEIPT_INVALID, "Google Play has no such purchase token.")
         return _require_success(response).content
+
+    async def _call(
+        self, method: str, url: str, json: dict[str, str] | None = None
+    ) -> httpx.Response:
+        response = await self._send(method, url, await self._authorize(), json=json)
+        if response.status_code == httpx.codes.UNAUTHORIZED:
+            # Google can invalidate an access token before it expires.
+            self._access_token_expires_at = self._clock.now()
+        return response
 
     async def _authorize(self) -> dict[str, str]:
         now = self._clock.now()

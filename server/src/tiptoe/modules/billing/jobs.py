@@ -4,6 +4,7 @@ from tiptoe.context import AppContext
 from tiptoe.core.errors import ApiError
 from tiptoe.modules.billing.models import StoreTransaction
 from tiptoe.modules.billing.polling import claim_due_periods, stop_polling
+from tiptoe.modules.billing.refunds import poll_store_refunds
 from tiptoe.modules.billing.reports import apply_unclaimed_report, log_store_errors
 from tiptoe.scheduler import Job
 
@@ -28,5 +29,14 @@ async def poll_subscriptions(context: AppContext) -> None:
             await _poll_subscription(context, period)
 
 
-# Claiming a period is atomic, so no lock has to be held while the stores answer.
-JOBS = [Job(poll_subscriptions, interval_sec=15, is_exclusive=False)]
+async def poll_refunds(context: AppContext) -> None:
+    for store in context.adapters.stores:
+        with suppress(ApiError), log_store_errors(store):
+            await poll_store_refunds(context, store)
+
+
+JOBS = [
+    # Claiming a period is atomic, so no lock has to be held while the stores answer.
+    Job(poll_subscriptions, interval_sec=15, is_exclusive=False),
+    Job(poll_refunds, interval_sec=600),
+]
