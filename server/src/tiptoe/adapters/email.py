@@ -7,11 +7,16 @@ import aiosmtplib
 
 from tiptoe.core.settings import Settings
 
-SMTP_TIMEOUT_SEC = 8
+# The app waits 8 s for the response.
+SMTP_TIMEOUT_SEC = 6
 
 
 class EmailDeliveryError(Exception):
-    pass
+    """The message names only the cause's type: the SMTP server's reply may quote the recipient."""
+
+
+class RecipientRefusedError(EmailDeliveryError):
+    """The SMTP server works, and does not deliver to this address."""
 
 
 class EmailSender(Protocol):
@@ -47,6 +52,8 @@ class SmtpEmailSender:
                     use_tls=settings.smtp_security == "tls",
                     start_tls=settings.smtp_security == "starttls",
                 )
+        # The second is raised for a non-ASCII address, by a server without SMTPUTF8.
+        except (aiosmtplib.SMTPRecipientsRefused, aiosmtplib.SMTPNotSupported) as error:
+            raise RecipientRefusedError(type(error).__name__) from None
         except (aiosmtplib.SMTPException, OSError) as error:
-            # The SMTP server's reply may quote the recipient, so only the error type is kept.
             raise EmailDeliveryError(type(error).__name__) from None

@@ -33,9 +33,14 @@ def format_code_email(code: str) -> tuple[str, str]:
     )
 
 
-async def issue_code(db: AsyncSession, email: str, secret: SecretStr, now: datetime) -> str:
-    """Returns a new code for `email`, which replaces any earlier one."""
-    code = f"{secrets.randbelow(1_000_000):06d}"
+def generate_code() -> str:
+    return f"{secrets.randbelow(1_000_000):06d}"
+
+
+async def store_code(
+    db: AsyncSession, email: str, code: str, secret: SecretStr, now: datetime
+) -> None:
+    """Replaces any earlier code of `email`."""
     values = {
         "code_hash": _hash_code(email, code, secret),
         "attempt_count": 0,
@@ -46,7 +51,6 @@ async def issue_code(db: AsyncSession, email: str, secret: SecretStr, now: datet
         .values(email=email, **values)
         .on_conflict_do_update(index_elements=[EmailCode.email], set_=values)
     )
-    return code
 
 
 async def count_attempt(db: AsyncSession, email: str, now: datetime) -> None:

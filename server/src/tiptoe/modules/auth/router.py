@@ -1,11 +1,12 @@
 import logging
 from datetime import timedelta
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 
-from tiptoe.adapters.email import EmailDeliveryError
+from tiptoe.adapters.email import EmailDeliveryError, RecipientRefusedError
 from tiptoe.context import ContextDep
 from tiptoe.core.errors import ApiError, ErrorCode
+from tiptoe.core.network import get_address_key
 from tiptoe.core.principal import SessionKind, require_kind
 from tiptoe.modules.auth import email_codes, service
 from tiptoe.modules.auth.dependencies import PrincipalDep, UserIdDep
@@ -25,7 +26,7 @@ from tiptoe.modules.entitlements.service import load_plan
 from tiptoe.modules.hubs.service import create_hub, delete_hub
 from tiptoe.modules.nurseries.publisher import publish_hub_change
 from tiptoe.modules.rate_limits.dependencies import limit_by_address
-from tiptoe.modules.rate_limits.service import RateLimit, enforce_rate_limit
+from tiptoe.modules.rate_limits.service import RateLimit, enforce_rate_limit, refund_hit
 
 logger = logging.getLogger(__name__)
 
@@ -41,19 +42,23 @@ router = APIRouter(tags=["auth"])
 @router.post(
     "/auth/email/request", status_code=204, dependencies=[limit_by_address(CODES_PER_ADDRESS)]
 )
-async def request_email_code(context: ContextDep, body: EmailCodeRequest) -> None:
+async def request_email_code(context: ContextDep, request: Request, body: EmailCodeRequest) -> None:
     await enforce_rate_limit(context, CODES_PER_EMAIL, body.email)
-    async with context.database.connect() as db:
-        code = await email_codes.issue_code(
-            db, body.email, context.settings.session_secret, context.now()
-        )
+    code = email_codes.generate_code()
     try:
         await context.adapters.email_sender.send(body.email, *email_codes.format_code_email(code))
     except EmailDeliveryError as error:
         logger.error("The sign-in email was not delivered: %s", error)
+        await refund_hit(context, CODES_PER_EMAIL, body.email)
+        if not isinstance(error, RecipientRefusedError):
+            await refund_hit(context, CODES_PER_ADDRESS, get_address_key(request))
         raise ApiError(
             ErrorCode.EMAIL_DELIVERY_FAILED, "The SMTP server did not accept the message."
         ) from error
+    # Stored last, so that a failed resend leaves the code that was delivered valid.
+    async with context.database.connect() as db:
+        secret = context.settings.session_secret
+        await email_codes.store_code(db, body.email, code, secret, context.now())
 
 
 @router.post("/auth/email/verify", dependencies=[limit_by_address(ATTEMPTS_PER_ADDRESS)])

@@ -5,7 +5,7 @@ import math
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import bindparam, case
+from sqlalchemy import bindparam, case, update
 from sqlalchemy.dialects.postgresql import insert
 
 from tiptoe.context import AppContext
@@ -41,8 +41,12 @@ COUNT_HIT = (
 _COUNT_HIT_STATEMENT = PreparedStatement(COUNT_HIT.returning(SKIP_COMMIT_FLUSH))
 
 
+def _build_key(limit: RateLimit, subject: object) -> str:
+    return hashlib.sha256(f"{limit.name}:{subject}".encode()).hexdigest()
+
+
 def build_hit_parameters(limit: RateLimit, subject: object, now: datetime) -> dict[str, object]:
-    key = hashlib.sha256(f"{limit.name}:{subject}".encode()).hexdigest()
+    key = _build_key(limit, subject)
     return {"hit_key": key, "hit_at": now, "window_end": now + limit.window}
 
 
@@ -62,3 +66,13 @@ async def enforce_rate_limit(context: AppContext, limit: RateLimit, subject: obj
     [counter] = await context.database.statements.fetch(_COUNT_HIT_STATEMENT, **parameters)
     if counter["hit_count"] > limit.max_count:
         raise create_rate_limit_error(limit, counter["expires_at"] - now)
+
+
+async def refund_hit(context: AppContext, limit: RateLimit, subject: object) -> None:
+    """Undoes `enforce_rate_limit` for a request that failed through no fault of its caller."""
+    async with context.database.connect() as db:
+        await db.execute(
+            update(RateLimitCounter)
+            .where(RateLimitCounter.key == _build_key(limit, subject))
+            .values(hit_count=RateLimitCounter.hit_count - 1)
+        )
