@@ -132,12 +132,32 @@ async def test_token_survives_a_refused_provider_key(apns, hub, clock):
     assert len(apns.accepted) == 1
 
 
-async def test_server_error_is_retried(apns, hub):
-    apns.queued_errors = [(503, "ServiceUnavailable")]
+@pytest.mark.parametrize("error", [(503, "ServiceUnavailable"), (400, "IdleTimeout")])
+async def test_transient_error_is_retried(apns, hub, error):
+    apns.queued_errors = [error]
 
     await report_cry(hub)
 
     assert len(apns.accepted) == 1
+
+
+async def test_expired_provider_token_is_replaced_for_the_retry(apns, hub, clock):
+    await report_cry(hub)
+    clock.advance(minutes=25)
+    apns.queued_errors = [(403, "ExpiredProviderToken")]
+
+    await report_cry(hub)
+
+    assert len({request.headers["authorization"] for request in apns.accepted}) == 2
+
+
+async def test_refused_device_token_is_logged_by_reason_only(apns, hub, caplog):
+    apns.queued_errors = [(400, "DeviceTokenNotForTopic")]
+
+    await report_cry(hub)
+
+    assert "DeviceTokenNotForTopic" in caplog.text
+    assert DEVICE_TOKEN not in caplog.text
 
 
 async def test_token_ends_with_its_session(apns, hub, user):

@@ -14,6 +14,7 @@ from tiptoe.core.settings import Settings
 # APNs refuses a provider token older than 60 minutes, and renewals less than 20 minutes apart.
 PROVIDER_TOKEN_LIFETIME = timedelta(minutes=40)
 REQUEST_TIMEOUT_SEC = 5
+# Apple asks for 15 minutes before a retry of a 5xx, by when every alert has expired.
 MAX_ATTEMPT_COUNT = 2
 
 _DEAD_TOKEN_REASONS = {"BadDeviceToken", "DeviceTokenNotForTopic", "ExpiredToken", "Unregistered"}
@@ -98,9 +99,14 @@ class ApnsClient:
                 continue
             reason = response.json()["reason"]
             if reason in _DEAD_TOKEN_REASONS:
+                # A wrong APNS_URL or IOS_BUNDLE_ID shows nowhere else.
+                logger.warning("APNs refused a device token with reason %s.", reason)
                 return ApnsOutcome.DEAD_TOKEN
             logger.error("APNs refused a notification with reason %s.", reason)
-            break
+            if reason == "ExpiredProviderToken":
+                self._provider_token = None
+            elif reason != "IdleTimeout":
+                break
         return ApnsOutcome.FAILED
 
     async def close(self) -> None:
