@@ -31,12 +31,12 @@ def _normalize_email(value: object) -> object:
 
 
 def create_text_validator(min_length: int, max_length: int) -> AfterValidator:
-    """Trims single-line text and bounds its length in user-perceived characters."""
+    """Collapses whitespace to single spaces, and bounds the length in perceived characters."""
 
     def validate_text(value: str) -> str:
         if len(value) > MAX_INPUT_LENGTH:
             raise ValueError(f"must have at most {max_length} characters")
-        text = unicodedata.normalize("NFC", value).strip()
+        text = " ".join(unicodedata.normalize("NFC", value).split())
         if _CONTROL_CHARACTER.search(text):
             raise ValueError("must not contain control characters")
         length = len(_GRAPHEME.findall(text)) if _VISIBLE_CHARACTER.search(text) else 0

@@ -2,7 +2,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
 from tiptoe.core.schemas import Schema
 from tiptoe.core.text import create_text_validator
@@ -12,7 +12,6 @@ MAX_MOOD_LENGTH = 200
 
 Mood = Annotated[
     str,
-    AfterValidator(lambda text: " ".join(text.split())),
     create_text_validator(MIN_MOOD_LENGTH, MAX_MOOD_LENGTH),
     Field(description=f"{MIN_MOOD_LENGTH} to {MAX_MOOD_LENGTH} user-perceived characters."),
 ]
