@@ -108,6 +108,15 @@ describe('restoreAppState', () => {
     expect(useSessionStore.getState().session).toBeNull()
   })
 
+  it('reports a keychain that cannot be read', async () => {
+    const error = new Error('The keychain is locked')
+    jest.spyOn(services.secureStorage, 'getItem').mockRejectedValue(error)
+
+    await launchApp()
+
+    expect(services.reportError).toHaveBeenCalledWith(error)
+  })
+
   it('restores the last fetched Nurseries after a refetch has failed', async () => {
     const queryClient = await launchAppWithFetchedNurseries()
     stubApi({})

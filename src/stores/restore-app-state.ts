@@ -28,15 +28,15 @@ export function connectHttpClient(apiUrl: string): void {
  * function that stops storing the lists and retrying sign-outs.
  */
 export async function restoreAppState(
-  { apiUrl, secureStorage, storage }: Services,
+  { apiUrl, reportError, secureStorage, storage }: Services,
   queryClient: QueryClient,
 ): Promise<() => void> {
   connectHttpClient(apiUrl)
   await Promise.all([
-    restoreStore(useSessionStore, secureStorage),
-    restoreStore(usePendingInviteStore, secureStorage),
-    restoreStore(useRevocationStore, secureStorage),
-    restoreStore(useSettingsStore, storage),
+    restoreStore(useSessionStore, secureStorage, reportError),
+    restoreStore(usePendingInviteStore, secureStorage, reportError),
+    restoreStore(useRevocationStore, secureStorage, reportError),
+    restoreStore(useSettingsStore, storage, reportError),
   ])
 
   const ownerId = getOwnerId(useSessionStore.getState().session)

@@ -1,10 +1,10 @@
-import { createJSONStorage, type PersistOptions, type PersistStorage } from 'zustand/middleware'
+import { createJSONStorage, type PersistOptions } from 'zustand/middleware'
 
 import type { KeyValueStorage } from '@/services/key-value-storage'
 
 type PersistedStore<State> = {
   persist: {
-    setOptions: (options: { storage: PersistStorage<State> | undefined }) => void
+    setOptions: (options: Pick<PersistOptions<State>, 'onRehydrateStorage' | 'storage'>) => void
     rehydrate: () => Promise<void> | void
   }
 }
@@ -19,11 +19,20 @@ export function createPersistOptions<State>(name: string, version: number): Pers
   }
 }
 
-/** Loads the store from `storage` and saves every later change there. */
+/**
+ * Loads the store from `storage` and saves every later change there. After a failed read the store
+ * keeps its initial state, and `reportError` gets the error, which `rehydrate` does not reject with.
+ */
 export async function restoreStore<State>(
   store: PersistedStore<State>,
   storage: KeyValueStorage,
+  reportError?: (error: unknown) => void,
 ): Promise<void> {
-  store.persist.setOptions({ storage: createJSONStorage(() => storage) })
+  store.persist.setOptions({
+    storage: createJSONStorage(() => storage),
+    onRehydrateStorage: () => (_state, error) => {
+      if (error) reportError?.(error)
+    },
+  })
   await store.persist.rehydrate()
 }
