@@ -1,4 +1,4 @@
-import { createServerClock } from './server-clock'
+import { createServerClock, type ServerClock } from './server-clock'
 
 const SERVER_TIME_MS = Date.parse('2027-01-01T20:00:00Z')
 const HOUR_MS = 3_600_000
@@ -19,6 +19,11 @@ async function createMeasuredClock(roundTripMs = 100) {
     return new Date(SERVER_TIME_MS + roundTripMs / 2).toISOString()
   })
   return { clock, device, advanceTime }
+}
+
+/** The lower and upper bound of the server time, relative to `SERVER_TIME_MS`. */
+function getBoundsMs(clock: ServerClock) {
+  return [clock.getMinServerNow() - SERVER_TIME_MS, clock.getMaxServerNow() - SERVER_TIME_MS]
 }
 
 describe('createServerClock', () => {
@@ -48,12 +53,31 @@ describe('createServerClock', () => {
     expect(clock.isStale()).toBe(true)
   })
 
-  it('counts a jump that is too small to make it stale as error', async () => {
+  it('keeps its bounds when the wall clock is set back', async () => {
     const { clock, device } = await createMeasuredClock(100)
 
     device.wallTimeMs -= 900
 
-    expect(clock.getMaxErrorMs()).toBe(950)
+    expect(getBoundsMs(clock)).toEqual([50, 150])
+  })
+
+  it('raises only its upper bound after a forward jump, which may be sleep', async () => {
+    const { clock, device } = await createMeasuredClock(100)
+
+    device.wallTimeMs += 900
+
+    expect(getBoundsMs(clock)).toEqual([50, 1050])
+  })
+
+  it('is stale when the device slept during the round trip', async () => {
+    const { clock, device } = await createMeasuredClock()
+
+    await clock.measure(async () => {
+      device.wallTimeMs += 5000
+      return new Date(SERVER_TIME_MS).toISOString()
+    })
+
+    expect(clock.isStale()).toBe(true)
   })
 
   it('is stale after five minutes', async () => {

@@ -6,13 +6,16 @@ const MAX_SAMPLE_AGE_MS = 5 * millisecondsInMinute
 const SLOW_ROUND_TRIP_MS = 500
 const MAX_SLOW_SAMPLE_AGE_MS = 10_000
 
+/** Times are in epoch milliseconds. */
 export type ServerClock = {
   /** Server time minus device time. Zero until the first measurement. */
   getOffsetMs: () => number
-  /** The estimated server time in epoch milliseconds. */
+  /** The best estimate of the server time. */
   getServerNow: () => number
-  /** How far `getServerNow` can be off: half the last round trip, plus any clock jump since. */
-  getMaxErrorMs: () => number
+  /** A time that the server has certainly reached. */
+  getMinServerNow: () => number
+  /** A time that the server has certainly not passed. */
+  getMaxServerNow: () => number
   /** True before the first measurement, after the device's clock jumped, and when it is old. */
   isStale: () => boolean
   /** Takes a new sample. `fetchServerTime` resolves to an ISO 8601 time. */
@@ -21,49 +24,56 @@ export type ServerClock = {
   addListener: (listener: () => void) => void
 }
 
+/** The device's times are those of the request, so that a jump during the round trip is seen. */
 type Sample = {
-  offsetMs: number
+  serverTimeMs: number
   wallTimeMs: number
   monotonicTimeMs: number
-  maxAgeMs: number
-  maxErrorMs: number
+  roundTripMs: number
 }
 
 export function createServerClock(
-  now: () => number = () => Date.now(),
-  monotonicNow: () => number = () => performance.now(),
+  getNow: () => number = () => Date.now(),
+  getMonotonicMs: () => number = () => performance.now(),
 ): ServerClock {
   const listeners: (() => void)[] = []
   let sample: Sample | null = null
 
-  const getOffsetMs = () => sample?.offsetMs ?? 0
-  const getAgeMs = ({ monotonicTimeMs }: Sample) => monotonicNow() - monotonicTimeMs
-  const getJumpMs = (current: Sample) => Math.abs(now() - current.wallTimeMs - getAgeMs(current))
+  const getWallElapsedMs = ({ wallTimeMs }: Sample) => getNow() - wallTimeMs
+  const getMonotonicElapsedMs = ({ monotonicTimeMs }: Sample) => getMonotonicMs() - monotonicTimeMs
+  const getAgeMs = (current: Sample) => getMonotonicElapsedMs(current) - current.roundTripMs
+
+  function getOffsetMs() {
+    if (!sample) return 0
+    return Math.round(sample.serverTimeMs - sample.roundTripMs / 2 - sample.wallTimeMs)
+  }
 
   return {
     addListener: (listener) => void listeners.push(listener),
     getOffsetMs,
-    getServerNow: () => now() + getOffsetMs(),
-    getMaxErrorMs: () => (sample ? sample.maxErrorMs + getJumpMs(sample) : Infinity),
+    getServerNow: () => getNow() + getOffsetMs(),
+    getMinServerNow: () => (sample ? sample.serverTimeMs + getAgeMs(sample) : -Infinity),
+
+    getMaxServerNow() {
+      if (!sample) return Infinity
+      // The monotonic clock stops while the device sleeps, so a forward jump may be real time.
+      return sample.serverTimeMs + Math.max(getMonotonicElapsedMs(sample), getWallElapsedMs(sample))
+    },
 
     isStale() {
       if (!sample) return true
-      return getAgeMs(sample) > sample.maxAgeMs || getJumpMs(sample) > CLOCK_JUMP_THRESHOLD_MS
+      const isSlow = sample.roundTripMs > SLOW_ROUND_TRIP_MS
+      const maxAgeMs = isSlow ? MAX_SLOW_SAMPLE_AGE_MS : MAX_SAMPLE_AGE_MS
+      const jumpMs = Math.abs(getWallElapsedMs(sample) - getMonotonicElapsedMs(sample))
+      return getAgeMs(sample) > maxAgeMs || jumpMs > CLOCK_JUMP_THRESHOLD_MS
     },
 
     async measure(fetchServerTime) {
-      const sentAtMs = monotonicNow()
+      const wallTimeMs = getNow()
+      const monotonicTimeMs = getMonotonicMs()
       const serverTimeMs = Date.parse(await fetchServerTime())
-      const monotonicTimeMs = monotonicNow()
-      const wallTimeMs = now()
-      const roundTripMs = monotonicTimeMs - sentAtMs
-      sample = {
-        offsetMs: Math.round(serverTimeMs + roundTripMs / 2 - wallTimeMs),
-        wallTimeMs,
-        monotonicTimeMs,
-        maxErrorMs: roundTripMs / 2,
-        maxAgeMs: roundTripMs > SLOW_ROUND_TRIP_MS ? MAX_SLOW_SAMPLE_AGE_MS : MAX_SAMPLE_AGE_MS,
-      }
+      const roundTripMs = getMonotonicMs() - monotonicTimeMs
+      sample = { serverTimeMs, wallTimeMs, monotonicTimeMs, roundTripMs }
       listeners.forEach((listener) => listener())
     },
   }

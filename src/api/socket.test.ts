@@ -156,6 +156,29 @@ describe('openSocket', () => {
     expect(onBackoffElapsed).not.toHaveBeenCalled()
   })
 
+  it('sends a bound ack on the connection that it was bound to', async () => {
+    const connection = openTestSocket()
+    await waitForEvent(connection, 'connect')
+    const acknowledge = jest.fn()
+
+    connection.bindAck(acknowledge)('answer')
+
+    expect(acknowledge).toHaveBeenCalledWith('answer')
+  })
+
+  it('drops a bound ack after a reconnection', async () => {
+    const connection = openTestSocket()
+    await waitForEvent(connection, 'connect')
+    const acknowledge = jest.fn()
+    const boundAck = connection.bindAck(acknowledge)
+    server.disconnectSockets(true)
+    await waitForEvent(connection, 'connect')
+
+    boundAck('answer')
+
+    expect(acknowledge).not.toHaveBeenCalled()
+  })
+
   it('takes no sample from a refused time request', async () => {
     server.removeAllListeners('connection')
     server.on('connection', (socket) => {
@@ -171,7 +194,7 @@ describe('openSocket', () => {
 
   it("measures the server's time again after the device's clock jumps", async () => {
     let deviceTimeMs = 0
-    const connection = openTestSocket({ now: () => deviceTimeMs })
+    const connection = openTestSocket({ getNow: () => deviceTimeMs })
     await waitForEvent(connection, 'connect')
     await connection.refreshClock()
 

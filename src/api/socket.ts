@@ -8,7 +8,7 @@ import { createServerClock, type ServerClock } from './server-clock'
 const RECONNECT_DELAY_MS = 1000
 const MAX_RECONNECT_DELAY_MS = 5000
 const RESPONSE_TIMEOUT_MS = 8000
-/** A command that is the first to meet a forward clock jump fails, so jumps are looked for often. */
+/** The first emit after a forward clock jump closes the connection, which must not be a command's. */
 const CLOCK_CHECK_INTERVAL_MS = 250
 
 type EventMap = Record<string, (...args: never[]) => void>
@@ -19,8 +19,8 @@ type SocketOptions = {
   /** The server no longer accepts `token`. The connection is closed for good by then. */
   onSessionRefused: () => void
   /** The device's wall clock, in epoch milliseconds. */
-  now?: () => number
-  monotonicNow?: () => number
+  getNow?: () => number
+  getMonotonicMs?: () => number
   reconnectDelayMs?: number
   responseTimeoutMs?: number
 }
@@ -36,6 +36,11 @@ export type SocketConnection<ServerEvents extends EventMap, ClientEvents extends
     name: Name,
     ...args: Parameters<ClientEvents[Name]>
   ) => void
+  /**
+   * Call on receipt of an event that is answered asynchronously. The result drops the answer once
+   * that connection has ended: ack ids restart with each one, so it would answer another request.
+   */
+  bindAck: <Args extends unknown[]>(acknowledge: (...args: Args) => void) => (...args: Args) => void
   close: () => void
 }
 
@@ -44,8 +49,8 @@ export function openSocket<ServerEvents extends EventMap, ClientEvents extends E
   apiUrl,
   token,
   onSessionRefused,
-  now,
-  monotonicNow,
+  getNow,
+  getMonotonicMs,
   reconnectDelayMs = RECONNECT_DELAY_MS,
   responseTimeoutMs = RESPONSE_TIMEOUT_MS,
 }: SocketOptions): SocketConnection<ServerEvents, ClientEvents> {
@@ -57,7 +62,7 @@ export function openSocket<ServerEvents extends EventMap, ClientEvents extends E
     reconnectionDelay: reconnectDelayMs,
     reconnectionDelayMax: MAX_RECONNECT_DELAY_MS,
   })
-  const clock = createServerClock(now, monotonicNow)
+  const clock = createServerClock(getNow, getMonotonicMs)
   let pendingMeasurement: Promise<void> | null = null
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined
   let rejectionCount = 0
@@ -72,7 +77,7 @@ export function openSocket<ServerEvents extends EventMap, ClientEvents extends E
     reconnectTimer = setTimeout(reconnectSocket, delayMs)
   }
 
-  // Socket.IO reconnects after a transport failure, but not after the server turned it away.
+  // Socket.IO reconnects after a transport failure, but not after the server rejected or closed it.
   function handleRejection() {
     const delayMs = Math.min(reconnectDelayMs * 2 ** rejectionCount++, MAX_RECONNECT_DELAY_MS)
     scheduleReconnect(delayMs * (0.5 + Math.random()))
@@ -90,7 +95,7 @@ export function openSocket<ServerEvents extends EventMap, ClientEvents extends E
     pendingMeasurement ??= clock
       .measure(fetchServerTime)
       .catch(() => {
-        // The connection is dead or refused, and pings would take longer to tell.
+        // The connection is dead or refused, which the ping timeout would detect later.
         if (socket.connected) reconnectSocket()
       })
       .finally(() => {
@@ -109,7 +114,7 @@ export function openSocket<ServerEvents extends EventMap, ClientEvents extends E
     // Socket.IO has no timeout of its own for a handshake that the server never answers.
     scheduleReconnect(responseTimeoutMs)
   })
-  // Pings arrive even while Android holds back the timers of an app in the background.
+  // Pings arrive even while Android suspends the timers of an app in the background.
   socket.io.on('ping', refreshClock)
 
   socket.on('connect', () => {
@@ -154,6 +159,12 @@ export function openSocket<ServerEvents extends EventMap, ClientEvents extends E
     refreshClock,
     emitIfConnected(name, ...args) {
       if (socket.connected) socket.emit<string>(name, ...args)
+    },
+    bindAck(acknowledge) {
+      const connectionId = socket.id
+      return (...args) => {
+        if (socket.id === connectionId) acknowledge(...args)
+      }
     },
     close,
   }

@@ -79,7 +79,7 @@ export function createCommandHandler({
     const serverClock = hubSocket.clock
     // Without a valid offset, nothing shows that the deadline is still ahead.
     if (serverClock.isStale()) return 0
-    return Date.parse(deadline) - serverClock.getServerNow() - serverClock.getMaxErrorMs()
+    return Date.parse(deadline) - serverClock.getMaxServerNow()
   }
 
   return async function handleCommand(command) {

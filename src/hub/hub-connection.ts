@@ -76,10 +76,13 @@ export function openHubConnection(
   socket.on('hub:config', handleConfig)
   socket.on('pair:request', handlePairingRequest)
   socket.on('command', (command, acknowledge) => {
-    handleCommand(command).then(acknowledge, reportError)
+    handleCommand(command).then(hubSocket.bindAck(acknowledge), reportError)
   })
-  // A change of the Hub's clock moves the end time that Remotes show.
-  hubSocket.clock.addListener(() => void reporter.reportChange())
+  // A change of the Hub's clock moves the end time, in the Hub's state or on the wire.
+  hubSocket.clock.addListener(() => {
+    engine.tick()
+    void reporter.reportChange()
+  })
 
   const unsubscribe = store.subscribe((state, previous) => {
     if (state.device !== previous.device) sendDeviceStatus()

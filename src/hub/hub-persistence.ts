@@ -1,11 +1,12 @@
 import { shallow } from 'zustand/vanilla/shallow'
 
+import { INITIAL_PLAYBACK } from '@/playback/playback-state'
 import type { HubState, HubStore } from '@/stores/hub-store'
 
-import type { HubDependencies } from './hub-dependencies'
+import { createHubRecord, type HubRecordDependencies } from './hub-record'
 
 const STORAGE_KEY = 'hub'
-/** Raise it, and convert older records in `loadHubState`, when `StoredState` changes shape. */
+/** Raise it, and convert older records in `loadHubState`, when a stored field changes shape. */
 const STORAGE_VERSION = 1
 
 const STORED_KEYS = [
@@ -22,51 +23,38 @@ const STORED_KEYS = [
 
 type StoredState = Pick<HubState, (typeof STORED_KEYS)[number]>
 
-interface StoredRecord {
-  version: number
-  hubId: string
-  state: StoredState
+function createStateRecord(dependencies: HubRecordDependencies) {
+  return createHubRecord<{ state: StoredState }>(STORAGE_KEY, STORAGE_VERSION, dependencies)
 }
 
 function selectStoredState(state: HubState): StoredState {
   return Object.fromEntries(STORED_KEYS.map((key) => [key, state[key]])) as StoredState
 }
 
-/** Resolves to undefined when the record is missing, unreadable or from another device session. */
-export async function loadHubState({
-  hubId,
-  storage,
-  reportError,
-}: HubDependencies): Promise<StoredState | undefined> {
-  try {
-    const record: StoredRecord | null = JSON.parse((await storage.getItem(STORAGE_KEY)) ?? 'null')
-    return record?.version === STORAGE_VERSION && record.hubId === hubId ? record.state : undefined
-  } catch (error) {
-    reportError(error)
-    return undefined
-  }
+export async function loadHubState(
+  dependencies: HubRecordDependencies,
+): Promise<StoredState | undefined> {
+  const state = (await createStateRecord(dependencies).load())?.state
+  // A field that was added to `playback` after the record was written takes its initial value.
+  return state && { ...state, playback: { ...INITIAL_PLAYBACK, ...state.playback } }
 }
 
 /**
  * Saves after every change. Changes made in one synchronous run share a write, so a command's
  * effect is never stored without its id.
  */
-export function persistHubState(
-  store: HubStore,
-  { hubId, storage, reportError }: HubDependencies,
-): () => void {
+export function persistHubState(store: HubStore, dependencies: HubRecordDependencies): () => void {
+  const record = createStateRecord(dependencies)
   let isSaveScheduled = false
 
   function saveState() {
     isSaveScheduled = false
-    const state = selectStoredState(store.getState())
-    const record: StoredRecord = { version: STORAGE_VERSION, hubId, state }
-    return storage.setItem(STORAGE_KEY, JSON.stringify(record))
+    return record.save({ state: selectStoredState(store.getState()) })
   }
 
   return store.subscribe((state, previous) => {
     if (isSaveScheduled || shallow(selectStoredState(state), selectStoredState(previous))) return
     isSaveScheduled = true
-    Promise.resolve().then(saveState).catch(reportError)
+    void Promise.resolve().then(saveState)
   })
 }

@@ -5,6 +5,7 @@ import { selectCanPair, selectHubScreen } from '@/stores/hub-store'
 import { startTestHub, type TestHub, waitUntil } from '../../test/start-test-hub'
 
 const MINUTE_MS = 60_000
+const ACK_PACKET_TYPE = '3'
 
 let hub: TestHub
 
@@ -123,6 +124,21 @@ describe('a network outage', () => {
 
     expect(hub.getReportedPlayback().soundId).toBe('heartbeat')
   })
+})
+
+it('does not ack a command on a later connection than the one that delivered it', async () => {
+  hub.speaker.startStatuses.set('white-noise', 'loading')
+  void hub.sendCommand({ type: 'play' })
+  await waitUntil(() => hub.getPlayback().status === 'playing')
+  await hub.setNetwork('offline')
+  await hub.setNetwork('online')
+  const packets: string[] = []
+  getServerSocket().conn.on('data', (packet) => packets.push(packet))
+
+  await hub.advance(2500)
+  await waitUntil(() => hub.getReportedPlayback().isInterrupted)
+
+  expect(packets.filter((packet) => packet.startsWith(ACK_PACKET_TYPE))).toEqual([])
 })
 
 describe('a new configuration', () => {

@@ -105,6 +105,20 @@ it('starts idle when the stored state is corrupt', async () => {
   expect(hub.getPlayback().status).toBe('idle')
 })
 
+it('opens a record that was stored without pendingSoundId', async () => {
+  const storage = createMemoryStorage()
+  hub = await startTestHub({ storage })
+  await hub.play('night-rain')
+  const playback = hub.getPlayback()
+  const record = JSON.parse((await storage.getItem('hub'))!)
+  delete record.state.playback.pendingSoundId
+  await storage.setItem('hub', JSON.stringify(record))
+
+  await hub.restart()
+
+  expect(hub.getPlayback()).toEqual(playback)
+})
+
 it('keeps playing when the state cannot be saved', async () => {
   const error = new Error('The disk is full')
   hub = await startTestHub({

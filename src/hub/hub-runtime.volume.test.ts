@@ -164,6 +164,15 @@ describe('the sleep timer', () => {
     expect(hub.speaker.getOutputVolume()).toBeCloseTo(0.5 * (15 / 60))
   })
 
+  it('begins the fade on time when that falls between two ticks', async () => {
+    await hub.play()
+    hub.clock.shiftWallClock(28 * MINUTE_MS + 300)
+
+    hub.clock.advance(hub.getPlayback().endsAt! - MINUTE_MS - hub.clock.getNow() + 50)
+
+    expect(hub.getPlayback().status).toBe('fading')
+  })
+
   it('stops the player when the time is up', async () => {
     hub.runtime.dispatch({ type: 'play' })
     await hub.advance(0)

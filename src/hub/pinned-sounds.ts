@@ -5,5 +5,6 @@ import type { HubState } from '@/stores/hub-store'
 export function selectPinnedSoundIds({ playback, config }: HubState): string[] {
   const { routines, goToSoundId } = config ?? EMPTY_ROUTINE_CONFIG
   const savedSoundIds = [GO_TO, ...routines.map(({ soundId }) => soundId)]
-  return [playback.soundId, ...savedSoundIds.map((id) => resolveSoundId(id, goToSoundId))]
+  const chosenSoundId = playback.pendingSoundId ?? playback.soundId
+  return [chosenSoundId, ...savedSoundIds.map((id) => resolveSoundId(id, goToSoundId))]
 }

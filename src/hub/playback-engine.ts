@@ -1,6 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow'
 
 import { DEFAULT_SOUND_ID } from '@/lib/bundled-sounds'
+import { clamp } from '@/lib/clamp'
 import { getCommandRefusal, type PlaybackRefusal } from '@/playback/get-command-refusal'
 import type {
   AutomaticStart,
@@ -11,11 +12,13 @@ import type {
 import { type ActionOrigin, FREE_LIMITS, isPlaybackActive } from '@/playback/playback-state'
 import { reducePlayback } from '@/playback/reduce-playback'
 import { EMPTY_ROUTINE_CONFIG } from '@/playback/resolve-routine'
+import { getTimeUntilFadeMs } from '@/playback/sleep-timer'
 import type { NowPlaying } from '@/services/audio-session'
 import type { HubStore } from '@/stores/hub-store'
 
 import { createAudioMixer } from './audio-mixer'
 import { createAudioSupervisor } from './audio-supervisor'
+import { createClockCompensator } from './clock-compensation'
 import type { HubDependencies } from './hub-dependencies'
 import { openSoundPlayer } from './open-sound-player'
 import { isRunAbandoned, recordActivity } from './run-activity'
@@ -50,6 +53,7 @@ export function startPlaybackEngine(
 ): PlaybackEngine {
   const { audioSession, clock, soundLibrary } = dependencies
   const getPlayback = () => store.getState().playback
+  const compensateClockChange = createClockCompensator(store, clock)
   const handover = createStreamHandover(dependencies)
   const mixer = createAudioMixer({
     initialSoundId: getPlayback().soundId,
@@ -111,8 +115,8 @@ export function startPlaybackEngine(
   }
 
   function switchToDownloadedFile() {
-    const soundId = handover.takeRecoveredSoundId(getPlayback())
-    if (soundId) applyAction({ type: 'soundRecovered', soundId })
+    const downloadEvent = handover.getDownloadEvent(getPlayback())
+    if (downloadEvent) applyAction(downloadEvent)
     const status = mixer.getChannel().getStatus()
     if (handover.isFileDue(getPlayback(), status, supervisor.getHealth())) replacePlayer()
   }
@@ -122,9 +126,8 @@ export function startPlaybackEngine(
     if (mixer.getChannel().isUnresponsive()) replacePlayer()
     const health = supervisor.getHealth()
     if (health === 'failed' && getPlayback().soundId !== DEFAULT_SOUND_ID) {
-      handover.recordFailure(mixer.getChannel().getStatus())
       soundLibrary.reportFailure(getPlayback().soundId)
-      applyAction({ type: 'soundFailed' })
+      applyAction(handover.recordFailure(mixer.getChannel().getStatus()))
     } else if (health !== 'starting') {
       applyAction({ type: 'setInterrupted', isInterrupted: health !== 'playing' })
     }
@@ -139,14 +142,15 @@ export function startPlaybackEngine(
 
   function getTickDelayMs() {
     const playback = getPlayback()
-    if (mixer.isRamping() || playback.status === 'fading' || playback.isFadingIn)
-      return RAMP_TICK_MS
+    if (mixer.isRamping() || playback.isFadingIn) return RAMP_TICK_MS
     if (!isPlaybackActive(playback)) return null
-    return supervisor.getHealth() === 'playing' ? STEADY_TICK_MS : RECOVERY_TICK_MS
+    const maxDelayMs = supervisor.getHealth() === 'playing' ? STEADY_TICK_MS : RECOVERY_TICK_MS
+    return clamp(getTimeUntilFadeMs(playback, clock.getNow()), RAMP_TICK_MS, maxDelayMs)
   }
 
   function tick() {
     if (isDisposed) return
+    compensateClockChange()
     // An unpaired Hub shows no Resume button, so its pause is final.
     const isPauseFinal = store.getState().config === null && getPlayback().status === 'paused'
     const isAbandoned = isRunAbandoned(store.getState(), clock.getNow())
@@ -189,6 +193,7 @@ export function startPlaybackEngine(
   return {
     dispatch(command, origin) {
       if (isDisposed) return null
+      compensateClockChange()
       const refusal = getCommandRefusal(getPlayback(), command, getContext(origin))
       applyAction(command, origin)
       tick()

@@ -4,12 +4,7 @@ import type { PlaybackState } from '@/playback/playback-state'
 /** Converts the Hub's times to server time. `serverOffsetMs` is server time minus Hub time. */
 export function serializePlayback(state: PlaybackState, serverOffsetMs: number): WirePlaybackState {
   const formatServerTime = (timeMs: number) => new Date(timeMs + serverOffsetMs).toISOString()
-  const {
-    isFadingIn: _isFadingIn,
-
-    skippedStartIds: _ids,
-    ...shared
-  } = state
+  const { isFadingIn: _isFadingIn, skippedStartIds: _skippedStartIds, ...shared } = state
   return {
     ...shared,
     silencedAt: state.silencedAt === null ? null : formatServerTime(state.silencedAt),

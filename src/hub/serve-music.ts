@@ -48,9 +48,10 @@ export function createMusicServer(music: MusicService, index: MusicIndex): HubEx
     }
 
     function handleQuery(query: MusicQuery, acknowledge: (answer: MusicAnswer) => void) {
-      answerQuery(query).then(acknowledge, (error: unknown) => {
+      const sendAnswer = hubSocket.bindAck(acknowledge)
+      answerQuery(query).then(sendAnswer, (error: unknown) => {
         reportError(error)
-        acknowledge({ errorCode: 'musicUnavailable' })
+        sendAnswer({ errorCode: 'musicUnavailable' })
       })
     }
 

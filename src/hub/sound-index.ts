@@ -1,17 +1,11 @@
 import type { SoundDetails } from '@/api/generated/types.gen'
-import type { Services } from '@/services/services'
+
+import { createHubRecord, type HubRecordDependencies } from './hub-record'
 
 const STORAGE_KEY = 'hub-sounds'
 const STORAGE_VERSION = 1
 
-interface StoredRecord {
-  version: number
-  hubId: string
-  sounds: SoundDetails[]
-}
-
-export interface SoundIndexDependencies extends Pick<Services, 'reportError' | 'storage'> {
-  hubId: string
+export interface SoundIndexDependencies extends HubRecordDependencies {
   fetchSounds(): Promise<SoundDetails[]>
 }
 
@@ -24,34 +18,26 @@ export interface SoundIndex {
   isStale(): boolean
   /** Never rejects. */
   refresh(): Promise<void>
-  /** Empties the list, and discards the responses that are still on their way. */
+  /** Empties the list, and discards the responses that are still in flight. */
   clear(): void
 }
 
-export async function loadSoundIndex({
-  hubId,
-  fetchSounds,
-  reportError,
-  storage,
-}: SoundIndexDependencies): Promise<SoundIndex> {
-  let sounds: SoundDetails[] | null = null
+export async function loadSoundIndex(dependencies: SoundIndexDependencies): Promise<SoundIndex> {
+  const record = createHubRecord<{ sounds: SoundDetails[] }>(
+    STORAGE_KEY,
+    STORAGE_VERSION,
+    dependencies,
+  )
+  let sounds = (await record.load())?.sounds ?? null
   let isStale = false
   let requestCount = 0
   let appliedRequestNumber = 0
-
-  try {
-    const record: StoredRecord | null = JSON.parse((await storage.getItem(STORAGE_KEY)) ?? 'null')
-    if (record?.version === STORAGE_VERSION && record.hubId === hubId) sounds = record.sounds
-  } catch (error) {
-    reportError(error)
-  }
 
   function setSounds(nextSounds: SoundDetails[], requestNumber: number) {
     sounds = nextSounds
     isStale = false
     appliedRequestNumber = requestNumber
-    const record: StoredRecord = { version: STORAGE_VERSION, hubId, sounds }
-    storage.setItem(STORAGE_KEY, JSON.stringify(record)).catch(reportError)
+    void record.save({ sounds })
   }
 
   return {
@@ -61,7 +47,7 @@ export async function loadSoundIndex({
     async refresh() {
       requestCount += 1
       const requestNumber = requestCount
-      const fetchedSounds = await fetchSounds().catch(() => null)
+      const fetchedSounds = await dependencies.fetchSounds().catch(() => null)
       if (requestNumber <= appliedRequestNumber) return
       if (fetchedSounds) setSounds(fetchedSounds, requestNumber)
       else isStale = true

@@ -78,6 +78,9 @@ export function createSoundSync({
       if (state.playback !== previous.playback) scheduleCacheSync()
     })
     const stopHeartbeat = startHeartbeat(hubSocket, clock, () => {
+      // The Hub waits for this download for less time than the usual retry delay.
+      const { pendingSoundId } = store.getState().playback
+      if (pendingSoundId !== null) retryTimesMs.delete(pendingSoundId)
       if (index.isStale() && store.getState().connection === 'online') syncIndex()
       else void downloadNextSound()
     })

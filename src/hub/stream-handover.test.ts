@@ -1,16 +1,22 @@
 import { SAMPLE_CATALOG, SAMPLE_LULLABIES } from '@/remote/sound.samples'
 
-import { createFakeFileCache } from '../../test/fakes/file-cache'
+import { createFakeFileCache, type FakeFileCache } from '../../test/fakes/file-cache'
 import { createMemoryStorage } from '../../test/fakes/memory-storage'
-import { startTestHub, type TestHub } from '../../test/start-test-hub'
+import { getLargestStep, startTestHub, type TestHub, waitUntil } from '../../test/start-test-hub'
 import { loadServerSoundLibrary } from './server-sound-library'
 
 let hub: TestHub
+let fileCache: FakeFileCache
 let finishDownload = () => {}
+let failDownload = () => {}
 
 beforeEach(async () => {
-  const fileCache = createFakeFileCache()
-  fileCache.transfer = () => new Promise((resolve) => (finishDownload = resolve))
+  fileCache = createFakeFileCache()
+  fileCache.transfer = () =>
+    new Promise((resolve, reject) => {
+      finishDownload = resolve
+      failDownload = reject
+    })
   const { soundLibrary, syncSounds } = await loadServerSoundLibrary({
     apiUrl: '',
     hubId: 'hub-1',
@@ -75,8 +81,55 @@ describe('a sound whose stream was too slow to start', () => {
 
   async function finishDownloadAndSettle() {
     finishDownload()
-    await hub.advance(3000)
+    return hub.advance(3000)
   }
+
+  it('is reported as pending while white noise plays', async () => {
+    await waitUntil(() => hub.getReportedPlayback().soundId === 'white-noise')
+
+    expect(hub.getReportedPlayback()).toMatchObject({
+      failedSoundTitle: 'Fan',
+      pendingSoundId: 'fan',
+    })
+  })
+
+  it('is crossfaded in at a constant level', async () => {
+    const volumes = await finishDownloadAndSettle()
+
+    expect(getLargestStep([0.5, ...volumes])).toBeLessThan(0.02)
+  })
+
+  it('is downloaded again when the first request times out', async () => {
+    failDownload()
+    await hub.advance(10_000)
+
+    await finishDownloadAndSettle()
+
+    expect(hub.speaker.getPlayingSoundIds()).toEqual(['fan'])
+  })
+
+  it('plays on Resume when its file arrived during a pause', async () => {
+    hub.runtime.dispatch({ type: 'pause' })
+    await finishDownloadAndSettle()
+
+    await hub.play()
+
+    expect(hub.speaker.getPlayingSoundIds()).toEqual(['fan'])
+  })
+
+  it('does not start when its file arrives after a stop', async () => {
+    hub.runtime.dispatch({ type: 'stop' })
+
+    await finishDownloadAndSettle()
+
+    expect(hub.speaker.getPlayingSoundIds()).toEqual([])
+  })
+
+  it('is reported as failed after a minute', async () => {
+    await hub.advance(60_000)
+
+    expect(hub.getPlayback()).toMatchObject({ failedSoundTitle: 'Fan', pendingSoundId: null })
+  })
 
   it('replaces white noise when its file arrives, under the same timer', async () => {
     const { soundId, endsAt } = hub.getPlayback()
@@ -102,4 +155,19 @@ describe('a sound whose stream was too slow to start', () => {
 
     expect(hub.speaker.getPlayingSoundIds()).toEqual(['white-noise'])
   })
+})
+
+it('plays a slow sound whose download was queued behind another', async () => {
+  await hub.configure({ goToSoundId: 'crickets' })
+  await hub.advance(100)
+  hub.speaker.startStatuses.set('fan', 'loading')
+  await hub.play('fan')
+  await hub.advance(6000)
+  hub.speaker.startStatuses.clear()
+  fileCache.transfer = async () => {}
+
+  finishDownload()
+  await hub.advance(3000)
+
+  expect(hub.speaker.getPlayingSoundIds()).toEqual(['fan'])
 })

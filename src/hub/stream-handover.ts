@@ -1,3 +1,4 @@
+import type { PlaybackEvent } from '@/playback/playback-action'
 import { isPlaybackActive, type PlaybackState } from '@/playback/playback-state'
 import type { SoundPlayer, SoundPlayerStatus } from '@/services/sound-player'
 
@@ -7,7 +8,7 @@ import type { HubDependencies } from './hub-dependencies'
 /** Every lullaby ends in more near-silence than this. */
 const QUIET_ENDING_MS = 1500
 /** After this long, a change of sound would no longer be the answer to a tap. */
-const MAX_RECOVERY_DELAY_MS = 60_000
+const DOWNLOAD_WAIT_MS = 60_000
 
 /** Decides when a streamed sound moves to its downloaded file, which no network fault can stall. */
 export interface StreamHandover {
@@ -15,10 +16,10 @@ export interface StreamHandover {
   trackPlayer(soundId: string, player: SoundPlayer): void
   /** Call on every tick. True when the player should be replaced now. */
   isFileDue(playback: PlaybackState, status: SoundPlayerStatus, health: AudioHealth): boolean
-  /** Call before white noise replaces the sound. */
-  recordFailure(status: SoundPlayerStatus): void
-  /** Returns, once, the sound whose stream was too slow and whose file has since arrived. */
-  takeRecoveredSoundId(playback: PlaybackState): string | null
+  /** Call when the player has failed. Returns the event that replaces it with white noise. */
+  recordFailure(status: SoundPlayerStatus): PlaybackEvent
+  /** The event that ends the wait for `playback.pendingSoundId`, or null while there is none. */
+  getDownloadEvent(playback: PlaybackState): PlaybackEvent | null
 }
 
 export function createStreamHandover({
@@ -27,7 +28,7 @@ export function createStreamHandover({
 }: Pick<HubDependencies, 'clock' | 'soundLibrary'>): StreamHandover {
   let stream: { soundId: string; player: SoundPlayer; isLullaby: boolean } | null = null
   let hasStreamPlayed = false
-  let lateSound: { soundId: string; deadlineMs: number } | null = null
+  let downloadDeadlineMs = -Infinity
 
   const hasFile = (soundId: string) => soundLibrary.findSource(soundId)?.type === 'file'
 
@@ -48,17 +49,14 @@ export function createStreamHandover({
     },
     recordFailure(status) {
       // A stream that the player refused would be refused as a file too.
-      const deadlineMs = clock.getMonotonicMs() + MAX_RECOVERY_DELAY_MS
-      lateSound = stream && status !== 'failed' ? { soundId: stream.soundId, deadlineMs } : null
+      if (stream === null || status === 'failed') return { type: 'soundFailed' }
+      downloadDeadlineMs = clock.getMonotonicMs() + DOWNLOAD_WAIT_MS
+      return { type: 'streamTimedOut' }
     },
-    takeRecoveredSoundId(playback) {
-      if (lateSound === null) return null
-      const { soundId, deadlineMs } = lateSound
-      const isFallbackPlaying = isPlaybackActive(playback) && playback.failedSoundTitle !== null
-      const isExpected = isFallbackPlaying && clock.getMonotonicMs() <= deadlineMs
-      if (isExpected && !hasFile(soundId)) return null
-      lateSound = null
-      return isExpected ? soundId : null
+    getDownloadEvent({ pendingSoundId }) {
+      if (pendingSoundId === null) return null
+      if (hasFile(pendingSoundId)) return { type: 'downloadFinished', soundId: pendingSoundId }
+      return clock.getMonotonicMs() > downloadDeadlineMs ? { type: 'downloadTimedOut' } : null
     },
   }
 }

@@ -28,12 +28,12 @@ describe('startSoothing', () => {
     ])
   })
 
-  it('does not stay silent when the clock is set back during the rise', () => {
+  it('restarts the fade-in when the clock is before its start', () => {
     const nowMs = -MINUTE_MS
 
     const state = applyActions([{ type: 'tick' }], { nowMs }, applyActions([SOOTHE]))
 
-    expect(getFadeInGain(state, nowMs)).toBe(1)
+    expect(getFadeInGain(state, nowMs + FADE_IN_MS / 2)).toBe(0.5)
   })
 
   it('replaces music that would start at full volume', () => {

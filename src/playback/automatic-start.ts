@@ -34,10 +34,11 @@ export function getFadeInGain({ isFadingIn, startedAt }: PlaybackState, nowMs: n
   return isFadingIn && startedAt !== null ? clamp((nowMs - startedAt) / FADE_IN_MS, 0, 1) : 1
 }
 
-/** Also ends the fade-in when the clock is set back, which would otherwise keep it silent. */
+/** Restarts a fade-in whose `startedAt` is in the future, which would otherwise keep it silent. */
 export function advanceFadeIn(state: PlaybackState, nowMs: number): PlaybackState {
   if (!state.isFadingIn) return state
-  const elapsedMs = nowMs - (state.startedAt ?? -Infinity)
-  const isFadingIn = isPlaybackActive(state) && elapsedMs >= 0 && elapsedMs < FADE_IN_MS
-  return { ...state, isFadingIn }
+  if (!isPlaybackActive(state) || getFadeInGain(state, nowMs) === 1) {
+    return { ...state, isFadingIn: false }
+  }
+  return (state.startedAt ?? nowMs) > nowMs ? { ...state, startedAt: nowMs } : state
 }

@@ -18,7 +18,7 @@ export function setNightLight(
   }
 }
 
-/** Auto-soothe's timer is excluded: nobody chose it, so it must not put out a light left on. */
+/** Auto-soothe's timer is excluded: nobody chose it, so it must not turn off a light that was left on. */
 export function isLightFollowingTimer(
   state: Partial<Pick<PlaybackState, 'isLightTimed' | 'startReason' | 'status'>>,
 ): boolean {

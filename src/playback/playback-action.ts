@@ -22,11 +22,14 @@ export type AutomaticStart =
   { type: 'startScheduled'; routineId: string } | { type: 'startSoothing' }
 
 /** What the Hub observes. */
-type PlaybackEvent =
+export type PlaybackEvent =
   | { type: 'tick' }
   | { type: 'setInterrupted'; isInterrupted: boolean }
   | { type: 'soundFailed' }
-  | { type: 'soundRecovered'; soundId: string }
+  /** Like `soundFailed`, for a stream that is too slow and whose download may still finish. */
+  | { type: 'streamTimedOut' }
+  | { type: 'downloadFinished'; soundId: string }
+  | { type: 'downloadTimedOut' }
 
 export type PlaybackAction = PlaybackCommand | AutomaticStart | PlaybackEvent
 

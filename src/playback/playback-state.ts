@@ -14,6 +14,8 @@ export interface PlaybackState {
   soundTitle: string
   /** Set while white noise replaces a sound that would not play. */
   failedSoundTitle: string | null
+  /** That sound's id, for as long as the Hub will switch to it when its download finishes. */
+  pendingSoundId: string | null
   /** Never above `volumeLimit`. */
   volume: number
   volumeLimit: number
@@ -73,6 +75,7 @@ export const INITIAL_PLAYBACK: PlaybackState = {
   soundId: DEFAULT_SOUND_ID,
   soundTitle: BUNDLED_SOUNDS[0].title,
   failedSoundTitle: null,
+  pendingSoundId: null,
   volume: 0.5,
   volumeLimit: NO_VOLUME_LIMIT,
   timerMin: DEFAULT_TIMER_MIN,

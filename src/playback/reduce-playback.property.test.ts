@@ -1,5 +1,6 @@
 import fc from 'fast-check'
 
+import { PLAYBACK_CONTEXT } from '../../test/apply-actions'
 import { commandArbitrary } from '../../test/playback-arbitraries'
 import { getEffectiveVolume } from './get-effective-volume'
 import { getRemainingMs } from './get-remaining-ms'
@@ -11,7 +12,6 @@ import {
   type PlaybackState,
 } from './playback-state'
 import { reducePlayback } from './reduce-playback'
-import { EMPTY_ROUTINE_CONFIG } from './resolve-routine'
 
 const MINUTE_MS = 60_000
 
@@ -44,14 +44,7 @@ const scenarioArbitrary = fc
     let nowMs = 0
     const createContext = ({ elapsedMs, ...settings }: typeof lastStep) => {
       nowMs += elapsedMs
-      return {
-        ...settings,
-        nowMs,
-        volumeLimit: 1,
-        routineConfig: EMPTY_ROUTINE_CONFIG,
-        getNextSoundId: (soundId: string) => `after-${soundId}`,
-        getSoundTitle: () => null,
-      }
+      return { ...PLAYBACK_CONTEXT, ...settings, nowMs }
     }
     const state = history.reduce(
       (previous, [step, action]) => reducePlayback(previous, action, createContext(step)),

@@ -1,9 +1,9 @@
+import { PLAYBACK_CONTEXT } from '../../test/apply-actions'
 import { getCommandRefusal } from './get-command-refusal'
 import { getRemainingMs } from './get-remaining-ms'
 import type { PlaybackAction, PlaybackContext } from './playback-action'
 import { FREE_LIMITS, INITIAL_PLAYBACK, type PlaybackState } from './playback-state'
 import { reducePlayback } from './reduce-playback'
-import { EMPTY_ROUTINE_CONFIG } from './resolve-routine'
 
 const MINUTE_MS = 60_000
 const TICK = { type: 'tick' } as const
@@ -13,17 +13,7 @@ const TWO_HOURS = { type: 'setTimer', timerMin: 120, allNight: false } as const
 const FREE_PLAN = { limits: FREE_LIMITS }
 
 function createContext(minute: number, overrides: Partial<PlaybackContext> = {}): PlaybackContext {
-  return {
-    nowMs: minute * MINUTE_MS,
-    origin: 'remote',
-    limits: { maxTimerMin: 180, isAllNightAllowed: true, isMusicAllowed: true },
-    volumeLimit: 1,
-    routineConfig: EMPTY_ROUTINE_CONFIG,
-    fadeSec: 60,
-    getNextSoundId: (soundId) => `after-${soundId}`,
-    getSoundTitle: () => null,
-    ...overrides,
-  }
+  return { ...PLAYBACK_CONTEXT, nowMs: minute * MINUTE_MS, ...overrides }
 }
 
 function reduceAt(

@@ -104,8 +104,12 @@ function applyAction(
       return setInterrupted(state, action.isInterrupted && isPlaybackActive(state))
     case 'soundFailed':
       return fallBackToDefaultSound(state)
-    case 'soundRecovered':
+    case 'streamTimedOut':
+      return { ...fallBackToDefaultSound(state), pendingSoundId: state.soundId }
+    case 'downloadFinished':
       return selectSound(state, action.soundId)
+    case 'downloadTimedOut':
+      return { ...state, pendingSoundId: null }
     case 'tick':
       return state
   }
@@ -122,7 +126,7 @@ function claimRun(state: PlaybackState): PlaybackState {
 
 function selectSound(state: PlaybackState, soundId: string): PlaybackState {
   const soundTitle = soundId === state.soundId ? state.soundTitle : UNKNOWN_SOUND_TITLE
-  return { ...state, soundId, soundTitle, failedSoundTitle: null }
+  return { ...state, soundId, soundTitle, failedSoundTitle: null, pendingSoundId: null }
 }
 
 function fallBackToDefaultSound(state: PlaybackState): PlaybackState {

@@ -1,4 +1,5 @@
 import { ROUTINE } from '../../test/api-samples'
+import { PLAYBACK_CONTEXT } from '../../test/apply-actions'
 import { getCommandRefusal } from './get-command-refusal'
 import type { PlaybackContext } from './playback-action'
 import { FREE_LIMITS, INITIAL_PLAYBACK } from './playback-state'
@@ -11,17 +12,7 @@ const QUICK_ROUTINE = { ...ROUTINE, id: 'quick', soundId: 'heartbeat', isQuick: 
 const CONFIG = { routines: [ROUTINE, QUICK_ROUTINE], goToSoundId: null }
 
 function createContext(overrides: Partial<PlaybackContext> = {}): PlaybackContext {
-  return {
-    nowMs: 0,
-    origin: 'remote',
-    limits: { maxTimerMin: 180, isAllNightAllowed: true, isMusicAllowed: true },
-    fadeSec: 60,
-    volumeLimit: 1,
-    routineConfig: CONFIG,
-    getNextSoundId: (soundId) => soundId,
-    getSoundTitle: () => null,
-    ...overrides,
-  }
+  return { ...PLAYBACK_CONTEXT, routineConfig: CONFIG, ...overrides }
 }
 
 const started = reducePlayback(INITIAL_PLAYBACK, START, createContext())

@@ -9,6 +9,7 @@ export function stopPlayback(state: PlaybackState): PlaybackState {
   return {
     ...state,
     status: 'idle',
+    pendingSoundId: null,
     endsAt: null,
     remainingMs: null,
     durationMs: null,
@@ -55,12 +56,16 @@ export function getAddableMs(remainingMs: number, minutes: number, limits: Playb
   return Math.max(0, Math.min(minutes * millisecondsInMinute, availableMs))
 }
 
+/** Zero or negative inside the fade, and infinite without a timer. */
+export function getTimeUntilFadeMs(state: PlaybackState, nowMs: number): number {
+  return (getRemainingMs(state, nowMs) ?? Infinity) - state.fadeSec * millisecondsInSecond
+}
+
 /** Derives `playing`, `fading` or `idle` from the time left. */
 export function advanceTimer(state: PlaybackState, nowMs: number): PlaybackState {
   if (!isPlaybackActive(state)) return state
-  const remainingMs = getRemainingMs(state, nowMs) ?? Infinity
-  if (remainingMs === 0) return stopPlayback(state)
-  const isInsideFade = remainingMs <= state.fadeSec * millisecondsInSecond
+  if (getRemainingMs(state, nowMs) === 0) return stopPlayback(state)
+  const isInsideFade = getTimeUntilFadeMs(state, nowMs) <= 0
   const status = isInsideFade && hasVolumeControl(state.soundId) ? 'fading' : 'playing'
   return status === state.status ? state : { ...state, status }
 }

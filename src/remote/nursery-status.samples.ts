@@ -106,6 +106,9 @@ export const SAMPLE_STATUSES = {
   soundFailed: createSampleStatus({
     playback: { soundId: 'white-noise', failedSoundTitle: 'Rain on the roof' },
   }),
+  soundPending: createSampleStatus({
+    playback: { soundId: 'white-noise', failedSoundTitle: 'Fan', pendingSoundId: 'fan' },
+  }),
   muted: createSampleStatus({ hub: { isMuted: true, output: 'speaker' } }),
   lowBattery: createSampleStatus({
     hub: { batteryPct: 14, charging: false, output: 'streaming' },

@@ -14,8 +14,8 @@ describe('reachability', () => {
   it.each([
     [30_000, 'online'],
     [30_001, 'hubOffline'],
-  ])('after %d ms without a heartbeat is %s', (silenceMs, expected) => {
-    const status = createSampleStatus({ hub: { lastSeenAt: getSampleTime(-silenceMs) } })
+  ])('after %d ms without a heartbeat is %s', (heartbeatAgeMs, expected) => {
+    const status = createSampleStatus({ hub: { lastSeenAt: getSampleTime(-heartbeatAgeMs) } })
 
     expect(status.reachability).toBe(expected)
   })
@@ -24,7 +24,7 @@ describe('reachability', () => {
     expect(createSampleStatus({ hub: { online: false } }).reachability).toBe('hubOffline')
   })
 
-  it('does not blame the Hub for silence while this phone is disconnected', () => {
+  it('is phoneOffline, not hubOffline, while this phone is disconnected', () => {
     const status = createSampleStatus({
       connectionStatus: 'disconnected',
       hub: { lastSeenAt: getSampleTime(-HOUR_MS) },
@@ -99,6 +99,8 @@ it.each([
   ['fading', 'Fading out'],
   ['allNight', 'All Night'],
   ['interrupted', 'Interrupted'],
+  ['soundFailed', 'Couldn’t play Rain on the roof'],
+  ['soundPending', 'Downloading Fan'],
   ['muted', 'Hub is muted'],
   ['hubOffline', 'May still be playing'],
   ['endedWhileOffline', 'Status unknown'],

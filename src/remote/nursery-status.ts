@@ -6,7 +6,7 @@ import { getRemainingMs } from '@/playback/get-remaining-ms'
 import { INITIAL_PLAYBACK, isPlaybackActive } from '@/playback/playback-state'
 import type { ConnectionStatus, LiveNursery } from '@/stores/live-nursery-store'
 
-const HUB_SILENCE_TIMEOUT_MS = 30_000
+const HEARTBEAT_TIMEOUT_MS = 30_000
 const LOW_BATTERY_PCT = 20
 
 /** Only `online` means that the rest of a `NurseryStatus` is current. */
@@ -45,8 +45,8 @@ function getReachability(input: NurseryStatusInput, lastSeenAtMs: number | null)
   if (connectionStatus === 'disconnected') return 'phoneOffline'
   if (connectionStatus === 'connecting' || !live.isSynchronized) return 'connecting'
   if (!live.hub) return 'unpaired'
-  const isSilent = lastSeenAtMs === null || nowMs - lastSeenAtMs > HUB_SILENCE_TIMEOUT_MS
-  return live.hub.online && !isSilent ? 'online' : 'hubOffline'
+  const isHeartbeatOverdue = lastSeenAtMs === null || nowMs - lastSeenAtMs > HEARTBEAT_TIMEOUT_MS
+  return live.hub.online && !isHeartbeatOverdue ? 'online' : 'hubOffline'
 }
 
 function getTimerRemainingMs(playback: PlaybackState, serverNowMs: number): number | null {
@@ -54,7 +54,7 @@ function getTimerRemainingMs(playback: PlaybackState, serverNowMs: number): numb
     return playback.timerMin === null ? null : playback.timerMin * millisecondsInMinute
   }
   // `serverNowMs` ticks once a second, so a state that just arrived can be newer than it.
-  // By no more than that: `updatedAt` lies far ahead after the Hub's clock was set back.
+  // The upper bound ignores an `updatedAt` that a change of the Hub's clock put in the future.
   const updatedAtMs = Date.parse(playback.updatedAt)
   return getRemainingMs(
     playback,

@@ -71,6 +71,15 @@ it('sends a deadline in server time that falls before its own timeout', async ()
   expect(requests[0]?.body).toMatchObject({ deadline: '2020-05-01T20:00:04.000Z' })
 })
 
+it('keeps the full deadline after the clock was set back by less than a second', async () => {
+  jest.setSystemTime(Date.now() - 900)
+  const requests = stubApi({ [ROUTE]: createSuccess })
+
+  await postCommand('a', { type: 'pause' })
+
+  expect(requests[0]?.body).toMatchObject({ deadline: '2020-05-01T20:00:04.000Z' })
+})
+
 it.each([
   ['before the socket has connected', resetLiveNurseries],
   ['after the clock has jumped', () => jest.setSystemTime(Date.now() + 3_600_000)],

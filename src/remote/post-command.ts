@@ -26,12 +26,17 @@ function waitForFirstAttempt(attempt: Promise<CommandResult>): Promise<CommandRe
 }
 
 /** A widget or shortcut, which has its own token and no socket to measure server time. */
-type ExtensionCaller = { token: string; serverNowMs: number }
+type ExtensionCaller = {
+  token: string
+  serverNowMs: number
+  /** The time since the tap, which counts towards the timeout and the deadline. */
+  tapAgeMs?: number
+}
 
 /** A time that the server has certainly reached, so that no deadline falls later than intended. */
 async function getMinServerNow(nurseryId: string, signal: AbortSignal): Promise<number> {
   const { clock } = useLiveNurseryStore.getState()
-  if (clock && !clock.isStale()) return clock.getServerNow() - clock.getMaxErrorMs()
+  if (clock && !clock.isStale()) return clock.getMinServerNow()
   const { data } = await getNurseryState({ path: { nurseryId }, signal, throwOnError: true })
   return Date.parse(data.serverTime)
 }
@@ -42,9 +47,10 @@ export async function postCommand(
   action: CommandAction,
   extension?: ExtensionCaller,
 ): Promise<CommandResult> {
-  const deadlineMs = performance.now() + HUB_DEADLINE_MS
+  const tapAgeMs = extension?.tapAgeMs ?? 0
+  const deadlineMs = performance.now() + HUB_DEADLINE_MS - tapAgeMs
   const controller = new AbortController()
-  const timeout = setTimeout(() => controller.abort(), COMMAND_TIMEOUT_MS)
+  const timeout = setTimeout(() => controller.abort(), COMMAND_TIMEOUT_MS - tapAgeMs)
 
   async function postAttempt(body: CommandRequest): Promise<CommandResult> {
     const { data } = await requestCommand({

@@ -153,8 +153,7 @@ export function createExpectedSound(initialConfig: HubConfig, getWallTime: () =>
         pausedRemainingMs = Infinity
         chosenTimerMs = limitTimerMs(chosenTimerMs)
       }
-      const fadeInAgeMs = getWallTime() - fadeInStartTime
-      const isFadingIn = sound.mode === 'playing' && fadeInAgeMs >= 0 && fadeInAgeMs < FADE_IN_MS
+      const isFadingIn = sound.mode === 'playing' && getWallTime() - fadeInStartTime < FADE_IN_MS
       if (!isFadingIn) fadeInStartTime = -Infinity
       const configuredFadeMs = config.fadeSec * SECOND_MS
       const isOutsideFades = getRemainingMs() >= Math.max(fadeMs, configuredFadeMs)
@@ -166,6 +165,15 @@ export function createExpectedSound(initialConfig: HubConfig, getWallTime: () =>
       sound.advance()
       applyAction(action)
       sound.advance()
+    },
+
+    /** Call before the change. Setting the clock forward lets time pass; setting it back does not. */
+    changeClock(offsetMs: number) {
+      sound.advance()
+      if (offsetMs >= 0) return
+      endTime += offsetMs
+      fadeInStartTime += offsetMs
+      silenceTime += offsetMs
     },
 
     setConfig(nextConfig: HubConfig) {

@@ -25,8 +25,17 @@ interface IncidentTargets {
 export function createIncidents({ simulation, server, hub, remotes, log }: IncidentTargets) {
   const { loop, random } = simulation
   const { hardware, checker, expected } = hub
+  let clockShift = { offsetMs: 0, readByMs: 0 }
   const pickDurationMs = (maxLongMs: number) =>
     random.getInteger(500, random.hasChance(0.8) ? 25 * SECOND_MS : maxLongMs)
+
+  /**
+   * The latest jump of the Hub's clock, until its next tick or heartbeat. No app can compensate for
+   * a jump if it is killed, or the clock jumps the other way, before it has read the clock.
+   */
+  function getUnreadClockShiftMs() {
+    return loop.nowMs <= clockShift.readByMs ? clockShift.offsetMs : 0
+  }
 
   function beginLinkFault(link: NetworkLink) {
     if (link.getFault()) return
@@ -72,7 +81,7 @@ export function createIncidents({ simulation, server, hub, remotes, log }: Incid
   }
 
   function restartHub() {
-    if (!hub.runtime) return
+    if (!hub.runtime || getUnreadClockShiftMs() < 0) return
     const downtimeMs = pickDurationMs(40 * MINUTE_MS)
     simulation.recordEvent('Hub app killed', { downtimeMs })
     hub.kill()
@@ -82,8 +91,11 @@ export function createIncidents({ simulation, server, hub, remotes, log }: Incid
   function shiftHubClock() {
     if (!hub.runtime) return
     const offsetMs = pickClockShiftMs(random)
+    if (offsetMs * getUnreadClockShiftMs() < 0) return
     simulation.recordEvent('Hub clock jump', offsetMs)
-    expected.advance()
+    const readIntervalMs = expected.mode === 'playing' ? SECOND_MS : PING_INTERVAL_MS
+    clockShift = { offsetMs, readByMs: loop.nowMs + readIntervalMs }
+    expected.changeClock(offsetMs)
     // Socket.IO reconnects after a forward jump, but after a short one only at its next ping.
     const isShortForwardJump = offsetMs > 0 && offsetMs < 2 * PING_INTERVAL_MS
     const reconnectionMs = loop.nowMs + (isShortForwardJump ? PING_INTERVAL_MS : 0)

@@ -5,7 +5,7 @@ import { SECOND_MS, type Simulation } from './simulation'
 /** A player's start and one ramp. */
 const TRANSITION_MS = 2 * SECOND_MS
 const TIMER_TOLERANCE_MS = SECOND_MS
-/** Half a second of the steepest fade, which the app may notice at its next tick. */
+/** About half a second of the steepest fade. */
 const LEVEL_TOLERANCE = 0.055
 /** A ramp crosses the whole range in a second, possibly on top of a fade. */
 const MAX_LEVEL_RATE_PER_MS = 0.0012

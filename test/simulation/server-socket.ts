@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto'
+
 import type { EventLoop } from './event-loop'
 
 export const PING_INTERVAL_MS = 10_000
@@ -51,7 +53,7 @@ export function createServerSocket(loop: EventLoop, wire: Wire, handlers: Socket
       pingTimer = loop.schedule(sendPing, PING_INTERVAL_MS)
     } else if (type === '40') {
       handlers.onConnect(payload.token)
-      sendPacket('40', { sid: 'socket' })
+      sendPacket('40', { sid: randomUUID() })
     } else if (type === '42') {
       const answer = handlers.onEvent(payload[0], payload[1] as never)
       if (ackId) sendPacket(`43${ackId}`, answer ? [answer] : [])

@@ -58,17 +58,17 @@ export async function simulateNight(
   /** Commands and incidents come in bursts, because their interleavings are what breaks. */
   function startEpisode() {
     const durationMs = random.pickItem([2, 10, 40]) * SECOND_MS
-    const scheduleSome = (maxCount: number, pickCallback: () => () => void) => {
+    const scheduleRandomEvents = (maxCount: number, pickCallback: () => () => void) => {
       for (let count = random.getInteger(0, maxCount); count > 0; count--) {
         loop.schedule(pickCallback(), random.getInteger(1, durationMs))
       }
     }
     for (const remote of remotes.filter(() => random.hasChance(0.6))) {
       remote.open(random.hasChance(0.25))
-      scheduleSome(6, () => () => remote.sendAction(pickAction(random)))
+      scheduleRandomEvents(6, () => () => remote.sendAction(pickAction(random)))
       loop.schedule(remote.close, durationMs + SETTLE_DURATION_MS)
     }
-    scheduleSome(6, () => random.pickItem(incidents))
+    scheduleRandomEvents(6, () => random.pickItem(incidents))
     checkScreens()
     loop.schedule(() => waitForEpisode(loop.nowMs + pickGapMs()), durationMs + SETTLE_DURATION_MS)
   }

@@ -59,7 +59,7 @@ export function createSimulatedHub(
     return isFirst && scheduledTime <= phone.getWallTime()
   }
 
-  function onAutomaticStart(action: PlaybackCommand | AutomaticStart) {
+  function handleAutomaticStart(action: PlaybackCommand | AutomaticStart) {
     simulation.recordEvent(action.type)
     const { autoSootheEnabled, cryAlertsEnabled } = expected.getConfig()
     const isJustified =
@@ -77,7 +77,7 @@ export function createSimulatedHub(
     }
   }
 
-  function onStoreChange(state: HubState, previous: HubState) {
+  function handleStoreChange(state: HubState, previous: HubState) {
     if (state.config && state.config !== previous.config) {
       expected.setConfig(state.config)
       unpromptedUpdateCount = 0
@@ -122,8 +122,8 @@ export function createSimulatedHub(
         audioSession: hardware.audioSession,
         createSoundPlayer: hardware.createSoundPlayer,
         reportError: (error) => simulation.reportViolation(`The Hub reported ${error}`),
-        onStoreChange,
-        onAutomaticStart,
+        onStoreChange: handleStoreChange,
+        onAutomaticStart: handleAutomaticStart,
       })
     },
 

@@ -74,10 +74,7 @@ export function createSimulatedRemote(
     const isActivityMatch =
       status.isPlaying === isPlaying &&
       playback?.isInterrupted === (isPlaying && hardware.isInterrupted)
-    simulation.eventCounts.set(
-      'screen compared',
-      (simulation.eventCounts.get('screen compared') ?? 0) + 1,
-    )
+    simulation.countEvent('screen compared')
     if (isMatch && (isActivityMatch || isNearEnd)) return
     const shown = JSON.stringify({ reachability, ...status, playback })
     const expectedText = JSON.stringify({ ...expected, remainingMs: expected.getRemainingMs() })

@@ -17,6 +17,8 @@ export interface Simulation {
   trace: string[]
   /** The true time in epoch milliseconds, which is also the server's. */
   getTime(): number
+  countEvent(name: string): void
+  /** Counts the event and adds it to `trace`. */
   recordEvent(name: string, details?: unknown): void
   /** Keeps the first violation, which ends the night. */
   reportViolation(message: string): void
@@ -33,8 +35,11 @@ export function createSimulation(seed: number): Simulation {
     trace: [],
     violation: null,
     getTime: () => NIGHT_START_TIME + loop.nowMs,
-    recordEvent(name, details) {
+    countEvent(name) {
       simulation.eventCounts.set(name, (simulation.eventCounts.get(name) ?? 0) + 1)
+    },
+    recordEvent(name, details) {
+      simulation.countEvent(name)
       simulation.trace.push(`${formatTime()} ${name} ${JSON.stringify(details) ?? ''}`)
       if (simulation.trace.length > MAX_TRACE_LENGTH) simulation.trace.shift()
     },

@@ -23,6 +23,12 @@ it('names the sound that white noise has replaced', () => {
   expect(getPlayerNotices(status)).toMatchObject([{ title: 'Couldn’t play Fan' }])
 })
 
+it('says that white noise is temporary while the chosen sound downloads', () => {
+  expect(getPlayerNotices(SAMPLE_STATUSES.soundPending)).toMatchObject([
+    { title: 'Downloading Fan', message: 'The Hub uses white noise until it’s ready.' },
+  ])
+})
+
 it('does not report an offline Hub as muted', () => {
   const status = createSampleStatus({ hub: { online: false, isMuted: true } })
 

@@ -2,6 +2,7 @@ import type { CommandAction } from '@/api/generated/types.gen'
 import { formatClockTime, formatCountdown, formatPastTime } from '@/lib/format-time'
 import { MAX_SOOTHE_TRY_COUNT } from '@/playback/auto-soothe'
 import { hasVolumeControl } from '@/playback/music-sound'
+import { describeFailedSound } from '@/remote/describe-playback'
 import type { NurseryStatus } from '@/remote/nursery-status'
 
 export interface PlayerNotice {
@@ -47,13 +48,14 @@ export function getPlayerNotices(status: NurseryStatus): PlayerNotice[] {
     notices.push({ kind: 'pausedOnHub', title: 'Paused on Hub' })
   }
   if (playback?.isInterrupted) {
-    const message = 'Often a call or alarm. The Hub keeps trying.'
+    const message = 'A call, an alarm or slow Wi-Fi. The Hub keeps trying.'
     notices.push({ kind: 'interrupted', title: 'The sound is interrupted', message })
   }
   if (playback?.failedSoundTitle && playback.status !== 'idle') {
-    const title = `Couldn’t play ${playback.failedSoundTitle}`
-    const message = 'The Hub switched to white noise. Choose the sound again to retry.'
-    notices.push({ kind: 'soundFailed', title, message })
+    const message = playback.pendingSoundId
+      ? 'The Hub uses white noise until it’s ready.'
+      : 'The Hub switched to white noise. Choose the sound again to retry.'
+    notices.push({ kind: 'soundFailed', title: describeFailedSound(playback), message })
   }
   if (playback?.isTimerShortened) {
     const title = `This routine plays for ${playback.timerMin} min`

@@ -66,6 +66,9 @@ class PlaybackState(Schema):
     failed_sound_title: SoundTitle | None = Field(
         default=None, description="Set while white noise replaces a sound that would not play."
     )
+    pending_sound_id: SoundId | None = Field(
+        default=None, description="That sound, while the Hub waits for its download to play it."
+    )
     volume: Volume
     volume_limit: VolumeLimit = Field(
         default=NO_VOLUME_LIMIT, description="The limit that the Hub is applying."
