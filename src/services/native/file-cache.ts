@@ -1,11 +1,13 @@
 import { Directory, File, Paths } from 'expo-file-system'
 
+import { backupExclusionModule } from '../../../modules/backup-exclusion'
 import type { CachedFile, FileCache } from '../file-cache'
 
 /** The system may empty `Paths.cache` at any time, which a Hub without a network cannot repair. */
 function openSoundsDirectory(): Directory {
   const directory = new Directory(Paths.document, 'sounds')
   directory.create({ idempotent: true })
+  backupExclusionModule?.excludeFromBackup(directory.uri)
   return directory
 }
 
