@@ -2,11 +2,16 @@ import { createAudioPlayer } from 'expo-audio'
 import { Platform } from 'react-native'
 import { AudioManager, PlaybackNotificationManager } from 'react-native-audio-api'
 
+import { monitorAudioModule } from '../../../modules/monitor-audio'
 import { createAudioHolds } from './audio-holds'
 
 jest.mock('@sentry/react-native', () => ({ captureException: jest.fn() }))
 jest.mock('../../../modules/monitor-audio', () => ({
-  monitorAudioModule: { setWakeLockHeld: jest.fn(), startHeadlessTask: jest.fn() },
+  monitorAudioModule: {
+    setWakeLockHeld: jest.fn(),
+    startHeadlessTask: jest.fn(),
+    setMicrophoneServiceRunning: jest.fn(async () => {}),
+  },
 }))
 jest.mock('./bundled-sound-assets', () => ({ findBundledSoundAsset: () => 1 }))
 jest.mock('expo-audio', () => ({
@@ -72,4 +77,16 @@ it('runs the Android foreground service for as long as listening is held', async
 
   expect(PlaybackNotificationManager.show).toHaveBeenCalledTimes(1)
   expect(PlaybackNotificationManager.hide).toHaveBeenCalledTimes(1)
+})
+
+it('runs the Android microphone service from the first recorder to the last', async () => {
+  const { hold } = setUpHolds('android')
+  const releaseFirst = await hold('recording')
+  const releaseSecond = await hold('recording')
+
+  releaseFirst()
+  releaseSecond()
+
+  const { calls } = jest.mocked(monitorAudioModule.setMicrophoneServiceRunning).mock
+  expect(calls).toEqual([[true], [false]])
 })

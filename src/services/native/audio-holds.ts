@@ -1,12 +1,9 @@
 import { captureException } from '@sentry/react-native'
 import { type AudioPlayer, createAudioPlayer } from 'expo-audio'
 import { Platform } from 'react-native'
-import {
-  AudioManager,
-  PlaybackNotificationManager,
-  RecordingNotificationManager,
-} from 'react-native-audio-api'
+import { AudioManager, PlaybackNotificationManager } from 'react-native-audio-api'
 
+import { monitorAudioModule } from '../../../modules/monitor-audio'
 import type { AudioSession, AudioUse } from '../audio-session'
 import { startBackgroundTimers, stopBackgroundTimers } from './background-timers'
 import { findBundledSoundAsset } from './bundled-sound-assets'
@@ -25,15 +22,15 @@ const RECORDING_OPTIONS: SessionOptions = {
   iosOptions: ['defaultToSpeaker', 'allowBluetoothA2DP', 'allowAirPlay'],
 }
 
-/** On Android a notification runs the foreground service, with the type that its use needs. */
-const NOTIFICATIONS: Partial<Record<AudioUse, Record<'show' | 'hide', () => Promise<void>>>> = {
+/** Android needs a foreground service of the right type for each use. */
+const SERVICES: Partial<Record<AudioUse, Record<'start' | 'stop', () => Promise<void>>>> = {
+  // react-native-audio-api's own recording notification has a button that pauses the recorder.
   recording: {
-    show: () =>
-      RecordingNotificationManager.show({ title: 'Tiptoe', contentText: 'The microphone is on' }),
-    hide: () => RecordingNotificationManager.hide(),
+    start: () => monitorAudioModule.setMicrophoneServiceRunning(true),
+    stop: () => monitorAudioModule.setMicrophoneServiceRunning(false),
   },
   listening: {
-    async show() {
+    async start() {
       await PlaybackNotificationManager.show({
         title: 'Listen is on',
         artist: 'Tiptoe',
@@ -42,7 +39,7 @@ const NOTIFICATIONS: Partial<Record<AudioUse, Record<'show' | 'hide', () => Prom
       // Reconnecting depends on timers.
       await startBackgroundTimers('listening')
     },
-    async hide() {
+    async stop() {
       await Promise.all([stopBackgroundTimers('listening'), PlaybackNotificationManager.hide()])
     },
   },
@@ -87,12 +84,12 @@ export function createAudioHolds(activate: () => Promise<void>): AudioHolds {
     applyCategory,
     async hold(use) {
       const hold = { use }
-      const notification = Platform.OS === 'android' ? NOTIFICATIONS[use] : undefined
+      const service = Platform.OS === 'android' ? SERVICES[use] : undefined
       const wasHeld = isHeld(use)
 
       function releaseHold() {
         if (!holds.delete(hold) || isHeld(use)) return
-        notification?.hide().catch(captureException)
+        service?.stop().catch(captureException)
         if (use === 'recording' || use === 'music') applyCategory()
         if (holds.size > 0) return
         keepAlivePlayer?.pause()
@@ -107,7 +104,7 @@ export function createAudioHolds(activate: () => Promise<void>): AudioHolds {
           await activate()
           startKeepAlivePlayer()
         }
-        if (!wasHeld) await notification?.show()
+        if (!wasHeld) await service?.start()
       } catch (error) {
         releaseHold()
         throw error
