@@ -88,6 +88,8 @@ describe('events', () => {
     ['volumeChange', { value: 0.4 }, { type: 'systemVolumeChanged', systemVolume: 0.4 }],
     ['playbackNotificationPlay', {}, { type: 'playRequested' }],
     ['playbackNotificationPause', {}, { type: 'pauseRequested' }],
+    ['onNotificationButton', { button: 'play' }, { type: 'playRequested' }],
+    ['onNotificationButton', { button: 'pause' }, { type: 'pauseRequested' }],
   ])('translates %s %j', async (name, payload, expected) => {
     const { session, listener } = await setUpSession()
     session.setNowPlaying(NOW_PLAYING)

@@ -45,6 +45,9 @@ export function createAudioSession(): NativeAudioSession {
   function startObserving(): () => void {
     const subscriptions = [
       audioRouteModule.addListener('onRouteChange', reportRoute),
+      audioRouteModule.addListener('onNotificationButton', ({ button }) =>
+        emitButtonPress(button === 'play' ? 'playRequested' : 'pauseRequested'),
+      ),
       AudioManager.addSystemEventListener('interruption', ({ type }) =>
         emitEvent({ type: type === 'began' ? 'interruptionBegan' : 'interruptionEnded' }),
       ),
