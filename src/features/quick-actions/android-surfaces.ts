@@ -24,8 +24,8 @@ import {
 import { fetchState, sendAction, type SurfaceTarget } from './surface-requests'
 import type { SurfaceSettings } from './surface-settings'
 
-/** A tap that waited longer for the app to start is refused, so that no sound starts unexpectedly. */
-const MAX_TAP_AGE_MS = 5000
+/** An older tap leaves too little of its 5 s for a command. QuickActionTask.kt has the same value. */
+const MAX_TAP_AGE_MS = 3000
 const FAILURE_DURATION_MS = millisecondsInMinute
 const REFRESH_INTERVAL_MS = 15 * millisecondsInMinute
 const MIN_REFRESH_DELAY_MS = 5000
@@ -104,14 +104,15 @@ export function createAndroidSurfaces(
       await refreshSurfaces()
     }
 
-    if (Date.now() - request.requestedAtMs > MAX_TAP_AGE_MS) {
+    const tapAgeMs = Date.now() - request.requestedAtMs
+    if (tapAgeMs >= MAX_TAP_AGE_MS) {
       return showFailure('Tiptoe was slow to start. Try again.', { content: pendingContent })
     }
 
     failure = null
     const requestNumber = ++requestCount
     const [result] = await Promise.allSettled([
-      sendAction(action, target),
+      sendAction(action, target, tapAgeMs),
       showSnapshot({ content: replaceStatus(pendingContent, 'Sending…', 'secondaryText') }),
     ])
     if (result.status === 'rejected') {

@@ -25,10 +25,12 @@ export async function fetchState({ settings, nursery }: SurfaceTarget): Promise<
 export async function sendAction(
   action: QuickAction,
   target: SurfaceTarget,
+  tapAgeMs: number,
 ): Promise<NurseryState> {
   const result = await postCommand(target.nursery.id, createCommand(action, target), {
     token: target.settings.token,
     serverNowMs: Date.now() + useQuickActionStore.getState().clockOffsetMs,
+    tapAgeMs,
   })
   saveServerTime(result.serverTime)
   return result

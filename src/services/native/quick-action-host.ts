@@ -8,7 +8,7 @@ import {
 } from 'react-native-android-widget'
 
 import { quickActionsModule } from '../../../modules/quick-actions'
-import type { AndroidHost, AppleHost, QuickActionHost } from '../quick-action-host'
+import type { AndroidHost, AppleHost, QuickActionHost, SurfaceRequest } from '../quick-action-host'
 import { NurseryWidget } from './NurseryWidget'
 
 const WIDGET_NAME = 'NurseryWidget'
@@ -23,7 +23,13 @@ const appleHost: AppleHost = {
 const androidHost: AndroidHost = {
   platform: 'android',
   registerHandler(handler) {
-    AppRegistry.registerHeadlessTask('QuickActionTask', () => handler)
+    function handleTask({ tapId, ...request }: SurfaceRequest & { tapId: number }) {
+      const isUnreported = quickActionsModule.claimTap(tapId)
+      // A shortcut's outcome is a toast, which must not appear twice.
+      return handler({ ...request, isShortcut: request.isShortcut && isUnreported })
+    }
+
+    AppRegistry.registerHeadlessTask('QuickActionTask', () => handleTask)
     // Called when a widget is added, resized or removed. Taps arrive as `QuickActionTask`.
     registerWidgetTaskHandler(() =>
       handler({ action: 'refresh', isShortcut: false, requestedAtMs: Date.now() }),
