@@ -110,6 +110,12 @@ function checkAndroidSurfaces(): void {
   assert.doesNotMatch(moduleManifest, /android:exported="true"/)
 }
 
+function checkScannersDisabled(): void {
+  assertContains('android/gradle.properties', 'expo.camera.barcode-scanner-enabled=false')
+  assertContains('android/gradle.properties', 'expo.camera.document-scanner-enabled=false')
+}
+
 checkAppleTargets()
 checkAndroidSurfaces()
+checkScannersDisabled()
 console.log(`${APPLE_TARGETS.length} Apple targets and the Android widget are as expected.`)
