@@ -24,6 +24,8 @@ export interface HubDeviceStatus extends BatteryStatus {
   isCameraAvailable: boolean
   isMicrophoneAvailable: boolean
   cryDetection: CryDetectionStatus
+  /** The monitor has lowered the sound. */
+  isDucked?: boolean
   autoSoothe?: AutoSootheStatus
   upcomingStarts?: UpcomingStart[]
 }
