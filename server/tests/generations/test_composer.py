@@ -36,3 +36,10 @@ async def test_cancelled_composition_writes_nothing(tmp_path):
 async def test_crashed_process_raises(tmp_path):
     with pytest.raises(SynthesisError, match="exited with status 1"):
         await run_synthesis_task("catalog", "unknown", tmp_path / "sound")
+
+
+async def test_traceback_of_a_crash_goes_into_the_error_and_not_to_stderr(tmp_path, capfd):
+    with pytest.raises(SynthesisError, match="Traceback"):
+        await run_synthesis_task("catalog", "unknown", tmp_path / "sound")
+
+    assert capfd.readouterr().err == ""

@@ -31,6 +31,8 @@ async def run_synthesis_task(
         *(sys.executable, "-m", "tiptoe.synthesis.worker", task, argument, str(output_path)),
         stdin=asyncio.subprocess.PIPE,
         stdout=asyncio.subprocess.PIPE,
+        # Inherited, it would put plain text between the JSON lines of the server's log.
+        stderr=asyncio.subprocess.PIPE,
         # The decoder reads uploads, so it gets none of the server's secrets.
         env={"OPENBLAS_NUM_THREADS": "1", "PYTHONPATH": os.pathsep.join(sys.path)},
         # Ctrl-C then reaches only the server, which ends the worker during its shutdown.
@@ -39,6 +41,8 @@ async def run_synthesis_task(
     )
     assert process.stdin is not None
     assert process.stdout is not None
+    assert process.stderr is not None
+    error_output = asyncio.create_task(process.stderr.read())
     try:
         server_niceness = os.getpriority(os.PRIO_PROCESS, 0)
         os.setpriority(os.PRIO_PROCESS, process.pid, server_niceness + NICENESS)
@@ -53,8 +57,9 @@ async def run_synthesis_task(
                         raise InvalidAudioError(reason)
                     case {"result": dict(result)}:
                         return result
-            raise SynthesisError(f"task={task} exited with status {await process.wait()}")
+            status, stderr = await process.wait(), (await error_output).decode(errors="replace")
+            raise SynthesisError(f"task={task} exited with status {status}: {stderr}")
     finally:
         with contextlib.suppress(ProcessLookupError):
             process.kill()
-        await process.wait()
+        await asyncio.gather(process.wait(), error_output)
