@@ -1,6 +1,7 @@
 """Override `settings` or `adapters` in a test module to change the `server` that it gets."""
 
 import asyncio
+import gc
 import os
 from ipaddress import ip_network
 from urllib.parse import urlsplit
@@ -24,6 +25,12 @@ from tiptoe.core.database import Model
 
 # These start PostgreSQL and Redis themselves, and run only when named: `npm run check:faults`.
 collect_ignore = ["faults"]
+
+
+def pytest_collection_finish():
+    """Each test builds an app. Scanning the imported modules for garbage took 10% of its CPU."""
+    gc.freeze()
+    gc.set_threshold(50_000)
 
 
 @pytest.fixture(scope="session")
