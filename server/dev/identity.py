@@ -14,7 +14,7 @@ class FakeIdToken(Schema):
 
 
 class FakeIdentityVerifier:
-    async def verify(self, id_token: str) -> VerifiedIdentity:
+    async def verify_token(self, id_token: str) -> VerifiedIdentity:
         try:
             token = FakeIdToken.model_validate_json(id_token)
         except ValidationError:

@@ -52,5 +52,5 @@ class FakeStoreClient:
         for refund in refunds:
             yield refund
 
-    async def acknowledge(self, transaction: VerifiedTransaction) -> None:
+    async def acknowledge_purchase(self, transaction: VerifiedTransaction) -> None:
         """No fake transaction needs it."""

@@ -24,7 +24,7 @@ async def start_grace_period(server, app_store, transaction):
         "DID_FAIL_TO_RENEW",
         transaction,
         status=BILLING_GRACE_STATUS,
-        signedRenewalInfo=app_store.sign(renewal_info),
+        signedRenewalInfo=app_store.sign_payload(renewal_info),
     )
 
 
@@ -37,7 +37,7 @@ async def test_purchase_is_granted_without_the_app(server, user, app_store):
 
 
 async def test_renewal_grants_its_credits_once(server, user, app_store, clock):
-    renewal = app_store.renew(await buy_from_app_store(user, app_store, "plus_monthly"))
+    renewal = app_store.create_renewal(await buy_from_app_store(user, app_store, "plus_monthly"))
     clock.advance(days=31)
 
     await notify_from_app_store(server, app_store, "DID_RENEW", renewal)
@@ -50,7 +50,9 @@ async def test_renewal_grants_its_credits_once(server, user, app_store, clock):
 async def test_late_expiry_of_an_earlier_period_keeps_the_renewal(server, user, app_store, clock):
     transaction = await buy_from_app_store(user, app_store, "plus_monthly")
     clock.advance(days=31)
-    await notify_from_app_store(server, app_store, "DID_RENEW", app_store.renew(transaction))
+    await notify_from_app_store(
+        server, app_store, "DID_RENEW", app_store.create_renewal(transaction)
+    )
 
     await notify_from_app_store(server, app_store, "EXPIRED", transaction)
 
@@ -92,13 +94,13 @@ async def test_expiry_ends_the_grace_period(server, user, app_store, clock):
 async def test_refund_takes_back_access_and_credits(server, user, app_store, product_id):
     transaction = await buy_from_app_store(user, app_store, product_id)
 
-    await notify_from_app_store(server, app_store, "REFUND", app_store.refund(transaction))
+    await notify_from_app_store(server, app_store, "REFUND", app_store.create_refund(transaction))
 
     assert await get_tier_and_credits(user) == ("free", 0)
 
 
 async def test_repeated_refund_leaves_later_credits(server, user, app_store):
-    refund = app_store.refund(await buy_from_app_store(user, app_store, "credits_20"))
+    refund = app_store.create_refund(await buy_from_app_store(user, app_store, "credits_20"))
     await user.set_entitlement("free", credits=3)
     await notify_from_app_store(server, app_store, "REFUND", refund)
     await buy_from_app_store(user, app_store, "credits_5")
@@ -111,7 +113,7 @@ async def test_repeated_refund_leaves_later_credits(server, user, app_store):
 async def test_reversed_refund_returns_only_what_was_taken(server, user, app_store, clock):
     transaction = await buy_from_app_store(user, app_store, "plus_lifetime")
     await user.set_entitlement("lifetime", credits=3)
-    await notify_from_app_store(server, app_store, "REFUND", app_store.refund(transaction))
+    await notify_from_app_store(server, app_store, "REFUND", app_store.create_refund(transaction))
     clock.advance(days=1)
 
     await notify_from_app_store(server, app_store, "REFUND_REVERSED", transaction)
@@ -125,7 +127,7 @@ async def test_purchase_notice_that_arrives_after_its_refund_grants_nothing(
     transaction = app_store.create_transaction("plus_lifetime", user)
     purchase_notification = app_store.create_notification("ONE_TIME_CHARGE", transaction)
     clock.advance(hours=1)
-    await notify_from_app_store(server, app_store, "REFUND", app_store.refund(transaction))
+    await notify_from_app_store(server, app_store, "REFUND", app_store.create_refund(transaction))
 
     (await post_app_store_notification(server, purchase_notification)).raise_for_status()
 
@@ -134,7 +136,7 @@ async def test_purchase_notice_that_arrives_after_its_refund_grants_nothing(
 
 async def test_receipt_from_before_a_refund_grants_nothing(server, user, app_store):
     transaction = await buy_from_app_store(user, app_store, "plus_lifetime")
-    await notify_from_app_store(server, app_store, "REFUND", app_store.refund(transaction))
+    await notify_from_app_store(server, app_store, "REFUND", app_store.create_refund(transaction))
 
     await verify_transaction(user, app_store, transaction)
 
@@ -160,7 +162,7 @@ async def test_lifetime_refund_falls_back_to_a_running_subscription(server, user
     await buy_from_app_store(user, app_store, "plus_monthly")
     lifetime = await buy_from_app_store(user, app_store, "plus_lifetime")
 
-    await notify_from_app_store(server, app_store, "REFUND", app_store.refund(lifetime))
+    await notify_from_app_store(server, app_store, "REFUND", app_store.create_refund(lifetime))
 
     assert await get_tier_and_credits(user) == ("monthly", 5)
 

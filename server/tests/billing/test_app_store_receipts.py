@@ -37,7 +37,7 @@ async def test_response_has_the_new_plan(user, app_store):
 
 
 async def test_signed_product_overrides_the_claimed_product(user, app_store):
-    receipt = app_store.sign(app_store.create_transaction("credits_5", user))
+    receipt = app_store.sign_payload(app_store.create_transaction("credits_5", user))
 
     await verify_receipt(user, "appStore", "plus_lifetime", receipt)
 
@@ -54,7 +54,7 @@ async def test_expired_subscription_is_reported_as_inactive(user, app_store, clo
 
 
 async def test_refunded_transaction_grants_nothing(user, app_store):
-    transaction = app_store.refund(app_store.create_transaction("plus_lifetime", user))
+    transaction = app_store.create_refund(app_store.create_transaction("plus_lifetime", user))
 
     await verify_transaction(user, app_store, transaction)
 
@@ -71,7 +71,7 @@ async def test_refunded_transaction_grants_nothing(user, app_store):
     ],
 )
 async def test_transaction_of_another_app_or_environment_is_refused(user, app_store, fields):
-    receipt = app_store.sign(app_store.create_transaction("plus_lifetime", user, **fields))
+    receipt = app_store.sign_payload(app_store.create_transaction("plus_lifetime", user, **fields))
 
     response = await verify_receipt(user, "appStore", "plus_lifetime", receipt)
 
@@ -100,7 +100,7 @@ async def test_chain_from_another_root_is_refused(user, app_store, clock):
 
 async def test_signature_by_a_key_other_than_the_leaf_is_refused(user, app_store):
     transaction = app_store.create_transaction("plus_lifetime", user)
-    receipt = app_store.sign(transaction, key=app_store.intermediate.key)
+    receipt = app_store.sign_payload(transaction, key=app_store.intermediate.key)
 
     response = await verify_receipt(user, "appStore", "plus_lifetime", receipt)
 

@@ -16,7 +16,7 @@ async def verify_token(user, product_id, token):
 
 
 async def buy_subscription(user, play, **fields):
-    token = play.subscribe(user, **fields)
+    token = play.buy_subscription(user, **fields)
     (await verify_token(user, "plus_monthly", token)).raise_for_status()
     return token
 
@@ -84,7 +84,7 @@ async def test_licence_tester_product_is_refused_by_default(user, play):
 
 
 async def test_licence_tester_subscription_is_refused_by_default(user, play):
-    token = play.subscribe(user, testPurchase={})
+    token = play.buy_subscription(user, testPurchase={})
 
     assert get_error_code(await verify_token(user, "plus_monthly", token)) == "receiptInvalid"
 
@@ -150,7 +150,7 @@ async def test_invalidated_access_token_is_replaced(user, play):
 
 async def test_subscription_bought_again_in_google_play_reaches_its_account(server, user, play):
     context = {"expiredExternalAccountIdentifiers": {"obfuscatedExternalAccountId": user.id}}
-    token = play.subscribe(buyer=None, outOfAppPurchaseContext=context)
+    token = play.buy_subscription(buyer=None, outOfAppPurchaseContext=context)
 
     await post_play_notification(server, create_subscription_event(token))
 
@@ -168,7 +168,7 @@ async def test_notification_grants_and_acknowledges_without_the_app(server, user
 
 
 async def test_purchase_of_no_account_stays_unacknowledged(server, play):
-    event = create_subscription_event(play.subscribe(buyer=None))
+    event = create_subscription_event(play.buy_subscription(buyer=None))
 
     response = await post_play_notification(server, event)
 
@@ -178,7 +178,7 @@ async def test_purchase_of_no_account_stays_unacknowledged(server, play):
 async def test_repeated_renewal_grants_its_credits_once(server, user, play, clock):
     token = await buy_subscription(user, play)
     clock.advance(days=30)
-    play.renew(token)
+    play.renew_subscription(token)
 
     await post_play_notification(server, create_subscription_event(token))
     await post_play_notification(server, create_subscription_event(token))
@@ -228,7 +228,7 @@ async def test_voided_earlier_period_keeps_the_current_one(server, user, play, c
     token = await buy_subscription(user, play)
     first_order_id = play.get_order_id(token)
     clock.advance(days=30)
-    play.renew(token)
+    play.renew_subscription(token)
     await post_play_notification(server, create_subscription_event(token))
 
     await post_play_notification(server, create_voided_event(token, 1, first_order_id))

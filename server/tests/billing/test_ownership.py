@@ -105,13 +105,15 @@ async def test_renewal_reaches_the_account_that_restored_it(server, user, app_st
     await verify_transaction(new_user, app_store, transaction)
     clock.advance(days=30)
 
-    await notify_from_app_store(server, app_store, "DID_RENEW", app_store.renew(transaction))
+    await notify_from_app_store(
+        server, app_store, "DID_RENEW", app_store.create_renewal(transaction)
+    )
 
     assert await get_tier_and_credits(new_user) == ("monthly", 5)
 
 
 async def test_period_paid_with_no_account_grants_its_credits_on_restore(server, user, app_store):
-    renewal = app_store.renew(await buy_from_app_store(user, app_store, "plus_monthly"))
+    renewal = app_store.create_renewal(await buy_from_app_store(user, app_store, "plus_monthly"))
     new_user = await recreate_account(server, user)
     await notify_from_app_store(server, app_store, "DID_RENEW", renewal)
 
@@ -128,7 +130,9 @@ async def test_resubscribing_from_another_account_grants_that_account(
     other_user = await server.sign_in_user()
 
     await verify_transaction(
-        other_user, app_store, app_store.renew(transaction) | {"appAccountToken": other_user.id}
+        other_user,
+        app_store,
+        app_store.create_renewal(transaction) | {"appAccountToken": other_user.id},
     )
 
     assert await get_tier_and_credits(other_user) == ("monthly", 5)

@@ -40,7 +40,7 @@ async def test_refund_reaches_a_caregivers_remote(
     socket = await caregiver.open_socket()
     await socket.discard_events()
 
-    await notify_from_app_store(server, app_store, "REFUND", app_store.refund(subscription))
+    await notify_from_app_store(server, app_store, "REFUND", app_store.create_refund(subscription))
 
     assert await socket.receive("nursery:changed") == {"nurseryId": nursery.id}
 

@@ -31,7 +31,7 @@ async def test_app_store_renewal_is_recorded_before_the_period_ends(
     user, app_store, subscription, poll_after, clock
 ):
     await poll_after(days=29, hours=20)
-    app_store.set_status(app_store.renew(subscription))
+    app_store.set_status(app_store.create_renewal(subscription))
 
     await poll_after(hours=2, minutes=1)
     clock.advance(hours=3)
@@ -40,10 +40,10 @@ async def test_app_store_renewal_is_recorded_before_the_period_ends(
 
 
 async def test_play_renewal_is_recorded(user, play, poll_after, clock):
-    token = play.subscribe(user)
+    token = play.buy_subscription(user)
     await verify_receipt(user, "googlePlay", "plus_monthly", token)
     clock.advance(days=30)
-    play.renew(token)
+    play.renew_subscription(token)
 
     await poll_after(seconds=1)
 
@@ -55,7 +55,7 @@ async def test_grace_period_is_recorded(user, app_store, subscription, poll_afte
         "environment": "Production",
         "gracePeriodExpiresDate": app_store.get_time_ms(days=46),
     }
-    app_store.set_status(subscription, status=4, signedRenewalInfo=app_store.sign(renewal))
+    app_store.set_status(subscription, status=4, signedRenewalInfo=app_store.sign_payload(renewal))
 
     await poll_after(days=31)
 
@@ -63,7 +63,7 @@ async def test_grace_period_is_recorded(user, app_store, subscription, poll_afte
 
 
 async def test_refund_is_recorded_within_a_day(user, app_store, subscription, poll_after):
-    app_store.set_status(app_store.refund(subscription), status=5)
+    app_store.set_status(app_store.create_refund(subscription), status=5)
 
     await poll_after(days=1)
 
@@ -71,7 +71,7 @@ async def test_refund_is_recorded_within_a_day(user, app_store, subscription, po
 
 
 async def test_poll_is_repeated_after_an_outage(user, app_store, subscription, poll_after):
-    app_store.set_status(app_store.renew(subscription))
+    app_store.set_status(app_store.create_renewal(subscription))
     app_store.is_api_available = False
     await poll_after(days=30)
     app_store.is_api_available = True
@@ -87,7 +87,7 @@ async def test_sandbox_renewal_is_recorded(user, app_store, poll_after, is_app_r
     app_store.is_app_released = is_app_released
     transaction = app_store.create_transaction("plus_monthly", user, environment="Sandbox")
     await verify_transaction(user, app_store, transaction)
-    app_store.set_status(app_store.renew(transaction))
+    app_store.set_status(app_store.create_renewal(transaction))
 
     await poll_after(days=31)
 
@@ -95,7 +95,7 @@ async def test_sandbox_renewal_is_recorded(user, app_store, poll_after, is_app_r
 
 
 async def test_only_the_latest_period_is_polled_again(app_store, subscription, poll_after):
-    app_store.set_status(app_store.renew(subscription))
+    app_store.set_status(app_store.create_renewal(subscription))
     await poll_after(days=30)
 
     await poll_after(days=1)

@@ -24,14 +24,14 @@ def poll_after(server, clock):
 
 async def refund_from_app_store(user, app_store, product_id="plus_lifetime"):
     transaction = await buy_from_app_store(user, app_store, product_id)
-    app_store.lose_notification("REFUND", app_store.refund(transaction))
+    app_store.lose_notification("REFUND", app_store.create_refund(transaction))
     return transaction
 
 
 async def refund_from_play(user, play, product_id="plus_lifetime"):
     token = play.buy_product(product_id, user)
     (await verify_receipt(user, "googlePlay", product_id, token)).raise_for_status()
-    play.void(token)
+    play.void_purchase(token)
 
 
 @pytest.mark.parametrize("product_id", ["plus_lifetime", "credits_20"])
@@ -53,9 +53,9 @@ async def test_play_refund_is_recorded(user, play, poll_after, product_id):
 
 
 async def test_play_refund_of_a_subscription_period_is_recorded(user, play, poll_after):
-    token = play.subscribe(user)
+    token = play.buy_subscription(user)
     await verify_receipt(user, "googlePlay", "plus_monthly", token)
-    play.void(token, orderId=play.get_order_id(token))
+    play.void_purchase(token, orderId=play.get_order_id(token))
 
     await poll_after(minutes=1)
 
@@ -85,7 +85,7 @@ async def test_refund_that_is_listed_again_leaves_later_credits(user, play, poll
 async def test_app_store_refund_on_a_later_page_is_recorded(user, app_store, poll_after):
     unsold_transaction = app_store.create_transaction("unknown_product", user)
     for _ in range(HISTORY_PAGE_SIZE):
-        app_store.lose_notification("REFUND", app_store.refund(unsold_transaction))
+        app_store.lose_notification("REFUND", app_store.create_refund(unsold_transaction))
     await refund_from_app_store(user, app_store)
 
     await poll_after(minutes=1)
@@ -113,7 +113,7 @@ async def test_invalid_app_store_notification_holds_up_no_other(user, app_store,
 
 
 async def test_unknown_play_token_holds_up_no_other(user, play, poll_after):
-    play.void("unknown-token")
+    play.void_purchase("unknown-token")
     await refund_from_play(user, play)
 
     await poll_after(minutes=1)
@@ -157,7 +157,7 @@ async def test_sandbox_refund_is_recorded_before_the_apps_release(user, app_stor
     app_store.is_app_released = False
     transaction = app_store.create_transaction("plus_lifetime", user, environment="Sandbox")
     await verify_transaction(user, app_store, transaction)
-    app_store.lose_notification("REFUND", app_store.refund(transaction))
+    app_store.lose_notification("REFUND", app_store.create_refund(transaction))
 
     await poll_after(minutes=1)
 

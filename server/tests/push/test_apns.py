@@ -168,7 +168,7 @@ async def test_token_ends_with_its_session(apns, hub, user):
     assert apns.request_count == 0
 
 
-async def test_token_moves_to_the_phone_s_next_user(server, apns, hub):
+async def test_token_moves_to_the_phones_next_user(server, apns, hub):
     await register_token(await server.sign_in_user(), DEVICE_TOKEN.upper())
 
     await report_cry(hub)
@@ -176,7 +176,7 @@ async def test_token_moves_to_the_phone_s_next_user(server, apns, hub):
     assert apns.request_count == 0
 
 
-async def test_new_token_replaces_the_session_s_previous_one(apns, hub, user):
+async def test_new_token_replaces_the_sessions_previous_one(apns, hub, user):
     await register_token(user, "cd" * 32)
 
     await report_cry(hub)

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.clients import get_error_code
+from tests.support.invites import create_invite, redeem_invite
 from tests.support.lullabies import create_lullaby
 
 
@@ -65,9 +66,7 @@ async def test_lullaby_falls_back_when_its_owner_deletes_the_account(caregiver, 
 
 async def test_leaving_keeps_the_lullaby_in_other_nurseries(nursery, other_routines):
     caregiver = other_routines.client
-    code = "ABCDEFGH"
-    await nursery.owner.post("/invites", {"nurseryId": nursery.id, "code": code})
-    (await caregiver.post("/invites/redeem", {"code": code})).raise_for_status()
+    (await redeem_invite(caregiver, (await create_invite(nursery))["code"])).raise_for_status()
     lullaby = await save_lullaby(other_routines, caregiver)
 
     await caregiver.post(f"{nursery.path}/leave")

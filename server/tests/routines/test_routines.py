@@ -121,7 +121,6 @@ async def test_hubs_refusal_of_a_deleted_routine_reaches_the_remote(user, nurser
 
 async def test_replacement_hub_receives_the_routines(server, user, nursery, routines):
     routine = await routines.create()
-    await user.request("DELETE", f"{nursery.path}/hub")
     new_hub = await server.connect_hub()
 
     await user.pair(new_hub, nurseryId=nursery.id)

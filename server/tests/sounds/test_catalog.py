@@ -9,6 +9,7 @@ from tiptoe.modules.sounds.jobs import prerender_catalog
 from tiptoe.synthesis.catalog import CATALOG_SOUNDS
 
 AUDIO = b"0123456789"
+CATALOG_RECIPES = {recipe.id: recipe for recipe in CATALOG_SOUNDS}
 
 
 class FakeRenderer:
@@ -18,7 +19,7 @@ class FakeRenderer:
         self.can_finish = asyncio.Event()
         self.can_finish.set()
 
-    async def render(self, task, sound_id, output_path):
+    async def run_task(self, task, sound_id, output_path):
         self.sound_ids.append(sound_id)
         output_path.write_bytes(AUDIO)
         await self.can_finish.wait()
@@ -29,14 +30,14 @@ class FakeRenderer:
 @pytest.fixture
 def renderer(monkeypatch):
     renderer = FakeRenderer()
-    monkeypatch.setattr(catalog, "run_synthesis_task", renderer.render)
+    monkeypatch.setattr(catalog, "run_synthesis_task", renderer.run_task)
     return renderer
 
 
 async def test_catalog_is_listed_before_anything_is_rendered(user, settings):
     sounds = (await user.get("/sounds")).json()
 
-    assert {sound["id"] for sound in sounds} == {recipe.id for recipe in CATALOG_SOUNDS}
+    assert {sound["id"] for sound in sounds} == CATALOG_RECIPES.keys()
     assert list(settings.media_directory.iterdir()) == []
 
 
@@ -47,7 +48,7 @@ def test_every_recipe_renders_the_file_that_is_served():
 
 
 async def test_requested_sound_is_rendered_by_a_child_process(server):
-    expected_audio = next(r for r in CATALOG_SOUNDS if r.id == "pink-noise").render_file()
+    expected_audio = CATALOG_RECIPES["pink-noise"].render_file()
 
     response = await server.anonymous.get("/sounds/pink-noise/audio", timeout=120)
 

@@ -82,7 +82,7 @@ class MockApns:
         errors = [(status, reason) for is_valid, status, reason in checks if not is_valid]
         return errors[0] if errors else self._find_token_error(headers.get("authorization", ""))
 
-    def _respond(self, connection, stream_id, headers, body):
+    def _send_response(self, connection, stream_id, headers, body):
         self.request_count += 1
         error = self.queued_errors.pop(0) if self.queued_errors else self._find_error(headers, body)
         if error is None:
@@ -106,6 +106,8 @@ class MockApns:
                     case events.DataReceived():
                         streams[event.stream_id][1].extend(event.data)
                     case events.StreamEnded():
-                        self._respond(connection, event.stream_id, *streams.pop(event.stream_id))
+                        self._send_response(
+                            connection, event.stream_id, *streams.pop(event.stream_id)
+                        )
             writer.write(connection.data_to_send())
         writer.close()

@@ -102,7 +102,7 @@ class MockAppStore:
         self._statuses[transaction["environment"], purchase_id] = {
             "originalTransactionId": purchase_id,
             "status": status,
-            "signedTransactionInfo": self.sign(transaction),
+            "signedTransactionInfo": self.sign_payload(transaction),
         } | fields
 
     def lose_notification(self, notification_type, transaction, **data):
@@ -189,7 +189,7 @@ class MockAppStore:
         )
         return web.Response(body=response.public_bytes(Encoding.DER))
 
-    def sign(self, payload, key=None):
+    def sign_payload(self, payload, key=None):
         chain = [self.leaf, self.intermediate, self.root]
         x5c = [b64encode(item.certificate.public_bytes(Encoding.DER)).decode() for item in chain]
         payload = {"signedDate": self.get_time_ms()} | payload
@@ -215,14 +215,14 @@ class MockAppStore:
             transaction["expiresDate"] = self.get_time_ms(days=30)
         return transaction | fields
 
-    def renew(self, transaction):
+    def create_renewal(self, transaction):
         return transaction | {
             "transactionId": uuid4().hex,
             "webOrderLineItemId": uuid4().hex,
             "expiresDate": transaction["expiresDate"] + 30 * 86_400_000,
         }
 
-    def refund(self, transaction):
+    def create_refund(self, transaction):
         return transaction | {"revocationDate": self.get_time_ms(), "revocationReason": 0}
 
     def create_notification(self, notification_type, transaction=None, **data):
@@ -231,5 +231,9 @@ class MockAppStore:
         if environment == "Production":
             data.setdefault("appAppleId", APP_ID)
         if transaction:
-            data["signedTransactionInfo"] = self.sign(transaction)
-        return {"signedPayload": self.sign({"notificationType": notification_type, "data": data})}
+            data["signedTransactionInfo"] = self.sign_payload(transaction)
+        return {
+            "signedPayload": self.sign_payload(
+                {"notificationType": notification_type, "data": data}
+            )
+        }

@@ -35,11 +35,11 @@ class MockGooglePlay:
         self.routes = [
             web.get("/keys", handle_keys_request),
             web.post("/token", self._issue_access_token),
-            web.get(PURCHASES_PATH + "/voidedpurchases", self._list_voided),
+            web.get(PURCHASES_PATH + "/voidedpurchases", self._list_voided_purchases),
             web.get(PURCHASES_PATH + "/{resource}/tokens/{token}", self._get_purchase),
             web.post(
                 PURCHASES_PATH + "/{resource}/{product}/tokens/{token}:acknowledge",
-                self._acknowledge,
+                self._acknowledge_purchase,
             ),
         ]
 
@@ -65,7 +65,7 @@ class MockGooglePlay:
         if request.headers.get("Authorization") != f"Bearer {self.access_token}":
             raise web.HTTPUnauthorized
 
-    async def _list_voided(self, request):
+    async def _list_voided_purchases(self, request):
         self._check_request(request)
         start_time_ms = int(request.query["startTime"])
         if start_time_ms < convert_to_epoch_ms(self._clock.now() - timedelta(days=30)):
@@ -98,7 +98,7 @@ class MockGooglePlay:
     async def _get_purchase(self, request):
         return web.json_response(self._find_purchase(request, "subscriptionsv2"))
 
-    async def _acknowledge(self, request):
+    async def _acknowledge_purchase(self, request):
         if not self.can_acknowledge:
             raise web.HTTPServiceUnavailable
         purchase = self._find_purchase(request, "subscriptions")
@@ -120,7 +120,7 @@ class MockGooglePlay:
         }
         return self._add_purchase(purchase | fields)
 
-    def subscribe(self, buyer, **fields):
+    def buy_subscription(self, buyer, **fields):
         """Returns the purchase token."""
         item = {"productId": "plus_monthly", "latestSuccessfulOrderId": f"GPA.{uuid4().hex}"}
         identifiers = {"obfuscatedExternalAccountId": buyer.id} if buyer else {}
@@ -135,11 +135,11 @@ class MockGooglePlay:
         expiry_time = self._clock.now() + timedelta(days=days_left)
         purchase["lineItems"][0]["expiryTime"] = expiry_time.isoformat()
 
-    def renew(self, token):
+    def renew_subscription(self, token):
         self.purchases[token]["lineItems"][0]["latestSuccessfulOrderId"] += "..0"
         self.update_subscription(token, "ACTIVE", days_left=30)
 
-    def void(self, token, **fields):
+    def void_purchase(self, token, **fields):
         """Lists the purchase as voided without sending a notification."""
         voided_time_ms = str(convert_to_epoch_ms(self._clock.now()))
         self._voided.append({"purchaseToken": token, "voidedTimeMillis": voided_time_ms} | fields)

@@ -10,7 +10,7 @@ async def verify_receipt(user, store, product_id, receipt):
 
 
 async def verify_transaction(user, app_store, transaction):
-    receipt = app_store.sign(transaction)
+    receipt = app_store.sign_payload(transaction)
     return await verify_receipt(user, "appStore", transaction["productId"], receipt)
 
 

@@ -28,13 +28,13 @@ class AppleTokenClient:
     async def exchange_code(self, authorization_code: str) -> str:
         """Returns the refresh token. A code works once, for five minutes."""
         form = {"grant_type": "authorization_code", "code": authorization_code}
-        refresh_token: str = (await self._post("/auth/token", form)).json()["refresh_token"]
+        refresh_token: str = (await self._post_form("/auth/token", form)).json()["refresh_token"]
         return refresh_token
 
     async def revoke_token(self, refresh_token: str) -> None:
         """Also succeeds for a token that is already invalid."""
         form = {"token": refresh_token, "token_type_hint": "refresh_token"}
-        await self._post("/auth/revoke", form)
+        await self._post_form("/auth/revoke", form)
 
     def _create_client_secret(self) -> str:
         now = self._clock.now()
@@ -48,7 +48,7 @@ class AppleTokenClient:
         headers = {"kid": self._settings.apple_sign_in_key_id}
         return jwt.encode(claims, self._private_key, "ES256", headers=headers)
 
-    async def _post(self, path: str, form: dict[str, str]) -> httpx.Response:
+    async def _post_form(self, path: str, form: dict[str, str]) -> httpx.Response:
         credentials = {
             "client_id": self._settings.ios_bundle_id,
             "client_secret": self._create_client_secret(),

@@ -20,7 +20,7 @@ class RecipientRefusedError(EmailDeliveryError):
 
 
 class EmailSender(Protocol):
-    async def send(self, recipient: str, subject: str, body: str) -> None:
+    async def send_email(self, recipient: str, subject: str, body: str) -> None:
         """Raises `EmailDeliveryError` when the message was not accepted."""
 
 
@@ -28,7 +28,7 @@ class SmtpEmailSender:
     def __init__(self, settings: Settings) -> None:
         self._settings = settings
 
-    async def send(self, recipient: str, subject: str, body: str) -> None:
+    async def send_email(self, recipient: str, subject: str, body: str) -> None:
         settings = self._settings
         _, sender_address = parseaddr(settings.smtp_sender)
         message = EmailMessage()

@@ -31,7 +31,7 @@ class IdTokenVerifier:
         self._issuers = issuers
         self._audience = audience
 
-    async def verify(self, token: str) -> IdTokenClaims:
+    async def verify_token(self, token: str) -> IdTokenClaims:
         """Checks the signature, issuer, audience and expiry."""
         try:
             key = await asyncio.to_thread(self._keys.get_signing_key_from_jwt, token)

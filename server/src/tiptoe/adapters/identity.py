@@ -23,7 +23,7 @@ class VerifiedIdentity:
 
 
 class IdentityVerifier(Protocol):
-    async def verify(self, id_token: str) -> VerifiedIdentity:
+    async def verify_token(self, id_token: str) -> VerifiedIdentity:
         """Raises `ApiError` when `id_token` is not valid for this app."""
 
 
@@ -33,8 +33,8 @@ class AppleIdentityVerifier:
             keys_url=keys_url, issuers=[APPLE_ISSUER], audience=bundle_id
         )
 
-    async def verify(self, id_token: str) -> VerifiedIdentity:
-        claims = await self._tokens.verify(id_token)
+    async def verify_token(self, id_token: str) -> VerifiedIdentity:
+        claims = await self._tokens.verify_token(id_token)
         email = claims.email if claims.email_verified else None
         return VerifiedIdentity(claims.sub, claims.nonce, email)
 
@@ -45,8 +45,8 @@ class GoogleIdentityVerifier:
             keys_url=keys_url, issuers=GOOGLE_ISSUERS, audience=client_id
         )
 
-    async def verify(self, id_token: str) -> VerifiedIdentity:
-        claims = await self._tokens.verify(id_token)
+    async def verify_token(self, id_token: str) -> VerifiedIdentity:
+        claims = await self._tokens.verify_token(id_token)
         # Google checks another provider's address only once; it may have a new owner since.
         is_hosted_by_google = claims.hd is not None or (claims.email or "").endswith("@gmail.com")
         email = claims.email if claims.email_verified and is_hosted_by_google else None

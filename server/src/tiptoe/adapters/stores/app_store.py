@@ -95,7 +95,7 @@ class AppStoreClient:
                 if transaction := await self._run_verifier(partial(_decode_notification, jws)):
                     yield transaction
 
-    async def acknowledge(self, transaction: VerifiedTransaction) -> None:
+    async def acknowledge_purchase(self, transaction: VerifiedTransaction) -> None:
         """The App Store has no acknowledgement: the app finishes the transaction."""
 
     async def _run_verifier(

@@ -23,14 +23,16 @@ class AppStoreApi:
         self._clients = clients
 
     async def find_subscription_status(self, purchase_id: str) -> LastTransactionsItem | None:
-        async with aclosing(self._query(partial(_fetch_statuses, purchase_id))) as statuses:
+        async with aclosing(
+            self._query_environments(partial(_fetch_statuses, purchase_id))
+        ) as statuses:
             return await anext(statuses, None)
 
     def list_refund_notifications(self, start: datetime, end: datetime) -> AsyncGenerator[str]:
         """Yields each `signedPayload` that Apple sent or tried to send."""
-        return self._query(partial(_fetch_refund_notifications, start, end))
+        return self._query_environments(partial(_fetch_refund_notifications, start, end))
 
-    async def _query(
+    async def _query_environments(
         self, fetch_items: Callable[[AsyncAppStoreServerAPIClient], Awaitable[list[ItemT]]]
     ) -> AsyncGenerator[ItemT]:
         """Raises only after the last environment, because production answers every request

@@ -79,7 +79,7 @@ class GooglePlayClient:
     async def verify_notification(
         self, body: bytes, bearer_token: str | None
     ) -> VerifiedTransaction | None:
-        claims = await self._push_tokens.verify(bearer_token or "")
+        claims = await self._push_tokens.verify_token(bearer_token or "")
         if not claims.email_verified or claims.email != self._push_account:
             raise ApiError(ErrorCode.ID_TOKEN_INVALID, "The token is of another service account.")
         try:
@@ -100,11 +100,15 @@ class GooglePlayClient:
         products = await self._api.list_voided_purchases(since, includes_subscriptions=False)
         for voided in purchases:
             with skip_invalid_report(Store.GOOGLE_PLAY):
-                yield await self._fetch_voided(voided, is_subscription=voided not in products)
+                yield await self._fetch_voided_transaction(
+                    voided, is_subscription=voided not in products
+                )
 
-    async def acknowledge(self, transaction: VerifiedTransaction) -> None:
+    async def acknowledge_purchase(self, transaction: VerifiedTransaction) -> None:
         resource = "subscriptions" if transaction.product_id is ProductId.MONTHLY else "products"
-        await self._api.acknowledge(resource, transaction.product_id, transaction.purchase_id)
+        await self._api.acknowledge_purchase(
+            resource, transaction.product_id, transaction.purchase_id
+        )
 
     async def _fetch_notified_transaction(
         self, notification: _Notification
@@ -116,10 +120,10 @@ class GooglePlayClient:
             return await self._fetch_product(event.purchase_token)
         if voided := notification.voided_purchase_notification:
             is_subscription = voided.product_type == _VOIDED_SUBSCRIPTION_TYPE
-            return await self._fetch_voided(voided, is_subscription=is_subscription)
+            return await self._fetch_voided_transaction(voided, is_subscription=is_subscription)
         return None
 
-    async def _fetch_voided(
+    async def _fetch_voided_transaction(
         self, voided: VoidedPurchase, *, is_subscription: bool
     ) -> VerifiedTransaction:
         if is_subscription:

@@ -67,7 +67,7 @@ class StoreClient(Protocol):
     def list_refunds(self, since: datetime, now: datetime) -> AsyncIterator[VerifiedTransaction]:
         """Yields the refunds and their reversals. `since` is within `MAX_REFUND_HISTORY`."""
 
-    async def acknowledge(self, transaction: VerifiedTransaction) -> None:
+    async def acknowledge_purchase(self, transaction: VerifiedTransaction) -> None:
         """Confirms the delivery of a transaction that has `needs_acknowledgement`."""
 
 

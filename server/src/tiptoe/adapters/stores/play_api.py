@@ -120,10 +120,12 @@ class PlayApi:
         self._access_token_expires_at = clock.now()
 
     async def get_product(self, purchase_token: str) -> ProductPurchase:
-        return ProductPurchase.model_validate_json(await self._get("productsv2", purchase_token))
+        return ProductPurchase.model_validate_json(
+            await self._get_purchase("productsv2", purchase_token)
+        )
 
     async def get_subscription(self, purchase_token: str) -> SubscriptionPurchase:
-        body = await self._get("subscriptionsv2", purchase_token)
+        body = await self._get_purchase("subscriptionsv2", purchase_token)
         return SubscriptionPurchase.model_validate_json(body)
 
     async def list_voided_purchases(
@@ -136,37 +138,41 @@ class PlayApi:
         )
         purchases: list[VoidedPurchase] = []
         while True:
-            response = _require_success(await self._call("GET", str(url)))
+            response = _require_success(await self._send_authorized_request("GET", str(url)))
             page = _VoidedPurchasePage.model_validate_json(response.content)
             purchases += page.voided_purchases
             if not page.token_pagination.next_page_token:
                 return purchases
             url = url.copy_set_param("token", page.token_pagination.next_page_token)
 
-    async def acknowledge(self, resource: str, product_id: str, purchase_token: str) -> None:
+    async def acknowledge_purchase(
+        self, resource: str, product_id: str, purchase_token: str
+    ) -> None:
         """`resource` is `products` or `subscriptions`."""
         url = f"{self._purchases_url}/{resource}/{product_id}/tokens/{purchase_token}:acknowledge"
-        _require_success(await self._call("POST", url, json={}))
+        _require_success(await self._send_authorized_request("POST", url, json={}))
 
-    async def _get(self, resource: str, purchase_token: str) -> bytes:
+    async def _get_purchase(self, resource: str, purchase_token: str) -> bytes:
         if not _PURCHASE_TOKEN.fullmatch(purchase_token):
             raise ApiError(ErrorCode.RECEIPT_INVALID, "The purchase token is malformed.")
         url = f"{self._purchases_url}/{resource}/tokens/{purchase_token}"
-        response = await self._call("GET", url)
+        response = await self._send_authorized_request("GET", url)
         if response.status_code in _UNKNOWN_TOKEN_STATUSES:
             raise ApiError(ErrorCode.RECEIPT_INVALID, "Google Play has no such purchase token.")
         return _require_success(response).content
 
-    async def _call(
+    async def _send_authorized_request(
         self, method: str, url: str, json: dict[str, str] | None = None
     ) -> httpx.Response:
-        response = await self._send(method, url, await self._authorize(), json=json)
+        response = await self._send_request(
+            method, url, await self._get_authorization_header(), json=json
+        )
         if response.status_code == httpx.codes.UNAUTHORIZED:
             # Google can invalidate an access token before it expires.
             self._access_token_expires_at = self._clock.now()
         return response
 
-    async def _authorize(self) -> dict[str, str]:
+    async def _get_authorization_header(self) -> dict[str, str]:
         now = self._clock.now()
         if now >= self._access_token_expires_at:
             claims = {
@@ -180,14 +186,14 @@ class PlayApi:
                 "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
                 "assertion": jwt.encode(claims, self._signing_key, "RS256"),
             }
-            response = await self._send("POST", self._key.token_uri, {}, form=form)
+            response = await self._send_request("POST", self._key.token_uri, {}, form=form)
             grant = _require_success(response).json()
             self._access_token = grant["access_token"]
             lifetime = timedelta(seconds=grant["expires_in"])
             self._access_token_expires_at = now + lifetime - ACCESS_TOKEN_MARGIN
         return {"Authorization": f"Bearer {self._access_token}"}
 
-    async def _send(
+    async def _send_request(
         self,
         method: str,
         url: str,

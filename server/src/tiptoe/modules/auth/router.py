@@ -45,8 +45,9 @@ router = APIRouter(tags=["auth"])
 async def request_email_code(context: ContextDep, request: Request, body: EmailCodeRequest) -> None:
     await enforce_rate_limit(context, CODES_PER_EMAIL, body.email)
     code = email_codes.generate_code()
+    subject, text = email_codes.format_code_email(code)
     try:
-        await context.adapters.email_sender.send(body.email, *email_codes.format_code_email(code))
+        await context.adapters.email_sender.send_email(body.email, subject, text)
     except EmailDeliveryError as error:
         logger.error("The sign-in email was not delivered: %s", error)
         await refund_hit(context, CODES_PER_EMAIL, body.email)

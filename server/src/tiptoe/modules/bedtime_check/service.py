@@ -4,18 +4,13 @@ from tiptoe.context import AppContext
 from tiptoe.core.errors import ApiError, ErrorCode
 from tiptoe.core.schemas import Schema
 from tiptoe.modules.bedtime_check.schemas import BedtimeReport
-from tiptoe.modules.hubs.presence import get_live_socket_id
-from tiptoe.modules.nurseries.access import NurseryAccess
+from tiptoe.modules.nurseries.access import NurseryAccess, require_hub, require_hub_socket_id
 
 
 async def fetch_bedtime_report(context: AppContext, access: NurseryAccess) -> BedtimeReport:
     """Asks the Hub itself. A stored heartbeat would not prove that it can take a command."""
-    hub = access.hub
-    if hub is None:
-        raise ApiError(ErrorCode.HUB_NOT_PAIRED, f"Nursery {access.nursery.id} has no Hub.")
-    socket_id = get_live_socket_id(hub, context.now())
-    if socket_id is None:
-        raise ApiError(ErrorCode.HUB_UNREACHABLE, f"Hub {hub.id} is offline.")
+    hub = require_hub(access)
+    socket_id = require_hub_socket_id(hub, context.now())
     timeout_sec = context.settings.command_timeout_sec
     try:
         ack = await context.gateway.call(socket_id, "bedtime:check", Schema(), timeout_sec)

@@ -41,4 +41,4 @@ async def apply_unclaimed_report(
     transaction = await apply_report(context, report, claimant_id=None)
     # Left unacknowledged, a purchase that no account has received is refunded by the store.
     if report.needs_acknowledgement and transaction.user_id:
-        await client.acknowledge(report)
+        await client.acknowledge_purchase(report)

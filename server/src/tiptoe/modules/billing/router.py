@@ -40,7 +40,7 @@ async def verify_purchase(
     if report.needs_acknowledgement:
         # The grant stands. The store's notification and the app's next launch both retry this.
         with suppress(ApiError), log_store_errors(body.store):
-            await client.acknowledge(report)
+            await client.acknowledge_purchase(report)
     if transaction.user_id != user_id:
         raise ApiError(
             ErrorCode.PURCHASE_OWNED_BY_ANOTHER_ACCOUNT, "The transaction belongs to another User."

@@ -8,7 +8,6 @@ from tiptoe.context import AppContext
 from tiptoe.core.errors import ApiError, ErrorCode
 from tiptoe.core.principal import SessionKind
 from tiptoe.modules.auth.models import User
-from tiptoe.modules.hubs.presence import get_live_socket_id
 from tiptoe.modules.monitor.schemas import (
     MonitorAnswer,
     MonitorGrant,
@@ -22,7 +21,12 @@ from tiptoe.modules.monitor.schemas import (
     MonitorRefusal,
 )
 from tiptoe.modules.monitor.service import build_ice_servers
-from tiptoe.modules.nurseries.access import authorize_session, find_reachable_hubs
+from tiptoe.modules.nurseries.access import (
+    authorize_session,
+    find_reachable_hubs,
+    require_hub,
+    require_hub_socket_id,
+)
 from tiptoe.modules.rate_limits.service import RateLimit, enforce_rate_limit
 from tiptoe.realtime.gateway import Connection
 from tiptoe.socket_events import SocketEvent
@@ -34,12 +38,7 @@ async def _authorize_remote(context: AppContext, remote: Connection, nursery_id:
     """Returns the id of the socket of the Nursery's Hub."""
     statements, now = context.database.statements, context.now()
     access = await authorize_session(statements, remote.principal.session_id, nursery_id, now)
-    if access.hub is None:
-        raise ApiError(ErrorCode.HUB_NOT_PAIRED, f"Nursery {nursery_id} has no Hub.")
-    hub_socket_id = get_live_socket_id(access.hub, now)
-    if hub_socket_id is None:
-        raise ApiError(ErrorCode.HUB_UNREACHABLE, f"The Hub of Nursery {nursery_id} is offline.")
-    return hub_socket_id
+    return require_hub_socket_id(require_hub(access), now)
 
 
 async def _filter_viewers(context: AppContext, hub: Connection, viewer_ids: list[str]) -> list[str]:

@@ -5,10 +5,9 @@ from pydantic import TypeAdapter, ValidationError
 from tiptoe.context import AppContext
 from tiptoe.core.errors import ApiError, ErrorCode
 from tiptoe.modules.hubs.models import Hub
-from tiptoe.modules.hubs.presence import get_live_socket_id
 from tiptoe.modules.hubs.schemas import HubPlatform
 from tiptoe.modules.music.schemas import MusicPage, MusicQuery, MusicRefusal
-from tiptoe.modules.nurseries.access import NurseryAccess
+from tiptoe.modules.nurseries.access import NurseryAccess, require_hub, require_hub_socket_id
 
 _REPLY_ADAPTER: TypeAdapter[MusicPage | MusicRefusal] = TypeAdapter(MusicPage | MusicRefusal)
 
@@ -16,17 +15,14 @@ _REPLY_ADAPTER: TypeAdapter[MusicPage | MusicRefusal] = TypeAdapter(MusicPage | 
 def require_music_hub(access: NurseryAccess) -> Hub:
     if not access.limits.is_music_allowed:
         raise ApiError(ErrorCode.MUSIC_LOCKED, "The owner's plan has isMusicAllowed=false.")
-    if access.hub is None:
-        raise ApiError(ErrorCode.HUB_NOT_PAIRED, f"Nursery {access.nursery.id} has no Hub.")
-    if access.hub.platform is not HubPlatform.PHONE:
+    hub = require_hub(access)
+    if hub.platform is not HubPlatform.PHONE:
         raise ApiError(ErrorCode.MUSIC_NEEDS_PHONE, "Music needs a Hub with platform=phone.")
-    return access.hub
+    return hub
 
 
 async def fetch_music_page(context: AppContext, hub: Hub, query: MusicQuery) -> MusicPage:
-    socket_id = get_live_socket_id(hub, context.now())
-    if socket_id is None:
-        raise ApiError(ErrorCode.HUB_UNREACHABLE, f"Hub {hub.id} is offline.")
+    socket_id = require_hub_socket_id(hub, context.now())
     timeout_sec = context.settings.command_timeout_sec
     try:
         ack = await context.gateway.call(socket_id, "music:list", query, timeout_sec)

@@ -18,6 +18,7 @@ from tiptoe.modules.entitlements.models import Entitlement
 from tiptoe.modules.entitlements.schemas import PlanLimits
 from tiptoe.modules.entitlements.service import get_limits
 from tiptoe.modules.hubs.models import Hub
+from tiptoe.modules.hubs.presence import get_live_socket_id
 from tiptoe.modules.nurseries.models import Membership, Nursery
 from tiptoe.modules.nurseries.schemas import Role
 
@@ -130,3 +131,16 @@ async def find_reachable_hubs(db: AsyncSession, socket_ids: list[str]) -> set[tu
 def require_owner(access: NurseryAccess) -> None:
     if access.role is not Role.OWNER:
         raise ApiError(ErrorCode.OWNER_REQUIRED, "Only the Nursery's owner may do this.")
+
+
+def require_hub(access: NurseryAccess) -> Hub:
+    if access.hub is None:
+        raise ApiError(ErrorCode.HUB_NOT_PAIRED, f"Nursery {access.nursery.id} has no Hub.")
+    return access.hub
+
+
+def require_hub_socket_id(hub: Hub, now: datetime) -> str:
+    socket_id = get_live_socket_id(hub, now)
+    if socket_id is None:
+        raise ApiError(ErrorCode.HUB_UNREACHABLE, f"Hub {hub.id} is offline.")
+    return socket_id

@@ -36,7 +36,7 @@ async def sign_in_with_platform(context: ContextDep, body: PlatformSignIn) -> Us
             ErrorCode.PLATFORM_NOT_CONFIGURED,
             f"The server has no settings for the provider '{body.provider}'.",
         )
-    identity = await verifier.verify(body.id_token)
+    identity = await verifier.verify_token(body.id_token)
     now = context.now()
     async with context.database.begin() as db:
         await service.consume_nonce(db, identity.nonce, now)

@@ -6,19 +6,9 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from tiptoe.context import ContextDep
 from tiptoe.core.errors import ApiError, ErrorCode
-from tiptoe.core.principal import Principal, SessionKind, require_kind
-from tiptoe.modules.auth.dependencies import PrincipalDep
 from tiptoe.modules.playback.schemas import SoundId
 
 SoundIdPath = Annotated[SoundId, Path(alias="soundId")]
-
-
-async def get_listener(principal: PrincipalDep) -> Principal:
-    require_kind(principal.kind, {SessionKind.USER, SessionKind.HUB})
-    return principal
-
-
-ListenerDep = Annotated[Principal, Depends(get_listener)]
 
 
 async def require_admin_token(

@@ -4,13 +4,13 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Query, Request, Response
 
 from tiptoe.context import ContextDep
-from tiptoe.modules.auth.dependencies import UncheckedSessionIdDep, UserIdDep
+from tiptoe.modules.auth.dependencies import PrincipalDep, UncheckedSessionIdDep, UserIdDep
 from tiptoe.modules.auth.service import load_principal
 from tiptoe.modules.rate_limits.dependencies import limit_by_address
 from tiptoe.modules.rate_limits.service import RateLimit, enforce_rate_limit
 from tiptoe.modules.sounds import service
 from tiptoe.modules.sounds.catalog import SYNTHESIZED_SOUNDS, render_if_missing
-from tiptoe.modules.sounds.dependencies import ListenerDep, SoundIdPath, require_admin_token
+from tiptoe.modules.sounds.dependencies import SoundIdPath, require_admin_token
 from tiptoe.modules.sounds.grants import GRANT_PATTERN, verify_grant
 from tiptoe.modules.sounds.publisher import complete_sound_deletion, publish_sound_change
 from tiptoe.modules.sounds.schemas import SoundDetails, SoundUpdate
@@ -33,22 +33,22 @@ admin_router = APIRouter(
 
 
 @router.get("")
-async def list_sounds(context: ContextDep, listener: ListenerDep) -> list[SoundDetails]:
+async def list_sounds(context: ContextDep, principal: PrincipalDep) -> list[SoundDetails]:
     """The catalog by category, then lullabies, newest first: a user's own, or a Hub's members'."""
     async with context.database.connect() as db:
-        sounds = await service.list_sounds(db, listener)
+        sounds = await service.list_sounds(db, principal)
     secret = context.settings.session_secret
-    return [service.build_details(sound, listener.session_id, secret) for sound in sounds]
+    return [service.build_details(sound, principal.session_id, secret) for sound in sounds]
 
 
 @router.get("/{soundId}")
 async def get_sound(
-    context: ContextDep, listener: ListenerDep, sound_id: SoundIdPath
+    context: ContextDep, principal: PrincipalDep, sound_id: SoundIdPath
 ) -> SoundDetails:
     """Also finds a co-member's lullaby, for its title. Its `audioUrl` refuses the caller."""
     async with context.database.connect() as db:
-        sound = await service.load_sound(db, listener, sound_id)
-    return service.build_details(sound, listener.session_id, context.settings.session_secret)
+        sound = await service.load_sound(db, principal, sound_id)
+    return service.build_details(sound, principal.session_id, context.settings.session_secret)
 
 
 @router.get(

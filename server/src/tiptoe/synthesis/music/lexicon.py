@@ -72,7 +72,9 @@ THEMES = (
 )
 
 # Group number n + 1 matches THEMES[n].
-_THEME_PATTERN = regex.compile("|".join(f"({_create_terms_pattern(t.terms)})" for t in THEMES))
+_THEME_PATTERN = regex.compile(
+    "|".join(f"({_create_terms_pattern(theme.terms)})" for theme in THEMES)
+)
 _NEGATION = {name: _create_terms_pattern(terms) for name, terms in _LEXICON["negation"].items()}
 _FILLERS = f"(?: ?{_NEGATION['fillers']})* ?"
 _NEGATION_BEFORE = regex.compile(f"{_NEGATION['before']}{_FILLERS}$")
