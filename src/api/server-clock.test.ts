@@ -80,6 +80,12 @@ describe('createServerClock', () => {
     expect(clock.isStale()).toBe(true)
   })
 
+  it('is stale when the app was suspended during the round trip', async () => {
+    const { clock } = await createMeasuredClock(HOUR_MS)
+
+    expect(clock.isStale()).toBe(true)
+  })
+
   it('is stale after five minutes', async () => {
     const { clock, advanceTime } = await createMeasuredClock()
 

@@ -24,7 +24,7 @@ export type ServerClock = {
   addListener: (listener: () => void) => void
 }
 
-/** The device's times are those of the request, so that a jump during the round trip is seen. */
+/** The device's times are the request's, so a jump or suspension in the round trip makes it stale. */
 type Sample = {
   serverTimeMs: number
   wallTimeMs: number
@@ -41,7 +41,6 @@ export function createServerClock(
 
   const getWallElapsedMs = ({ wallTimeMs }: Sample) => getNow() - wallTimeMs
   const getMonotonicElapsedMs = ({ monotonicTimeMs }: Sample) => getMonotonicMs() - monotonicTimeMs
-  const getAgeMs = (current: Sample) => getMonotonicElapsedMs(current) - current.roundTripMs
 
   function getOffsetMs() {
     if (!sample) return 0
@@ -52,7 +51,11 @@ export function createServerClock(
     addListener: (listener) => void listeners.push(listener),
     getOffsetMs,
     getServerNow: () => getNow() + getOffsetMs(),
-    getMinServerNow: () => (sample ? sample.serverTimeMs + getAgeMs(sample) : -Infinity),
+
+    getMinServerNow() {
+      if (!sample) return -Infinity
+      return sample.serverTimeMs + getMonotonicElapsedMs(sample) - sample.roundTripMs
+    },
 
     getMaxServerNow() {
       if (!sample) return Infinity
@@ -64,8 +67,9 @@ export function createServerClock(
       if (!sample) return true
       const isSlow = sample.roundTripMs > SLOW_ROUND_TRIP_MS
       const maxAgeMs = isSlow ? MAX_SLOW_SAMPLE_AGE_MS : MAX_SAMPLE_AGE_MS
-      const jumpMs = Math.abs(getWallElapsedMs(sample) - getMonotonicElapsedMs(sample))
-      return getAgeMs(sample) > maxAgeMs || jumpMs > CLOCK_JUMP_THRESHOLD_MS
+      const ageMs = getMonotonicElapsedMs(sample)
+      const jumpMs = Math.abs(getWallElapsedMs(sample) - ageMs)
+      return ageMs > maxAgeMs || jumpMs > CLOCK_JUMP_THRESHOLD_MS
     },
 
     async measure(fetchServerTime) {
