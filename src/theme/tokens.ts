@@ -115,9 +115,15 @@ export const spacing = { xs: 4, sm: 8, row: 12, md: 16, screen: 20, lg: 24, xl: 
 
 export const radius = { thumbnail: 10, button: 14, card: 16, artwork: 24, full: 999 } as const
 
-export const sizes = { target: 44, button: 52, playButton: 88, contentMaxWidth: 520 } as const
+export const sizes = {
+  target: 44,
+  button: 52,
+  playButton: 88,
+  contentMaxWidth: 520,
+  wideContentMaxWidth: 1120,
+} as const
 
-/** The viewport heights of a list that stay mounted. Rows hold drawings of many paths, so it is low. */
+/** A list's `windowSize`, in viewport heights. It is low because rows contain SVG with many paths. */
 export const LIST_WINDOW_SIZE = 5
 
 export const DISABLED_OPACITY = 0.45
@@ -127,10 +133,6 @@ export const TINT_OPACITY = 0.12
 
 /** Appends an alpha channel to a `#rrggbb` colour. */
 export function applyOpacity(color: string, opacity: number): string {
-  return (
-    color +
-    Math.round(opacity * 255)
-      .toString(16)
-      .padStart(2, '0')
-  )
+  const alpha = Math.round(opacity * 255)
+  return color + alpha.toString(16).padStart(2, '0')
 }

@@ -22,6 +22,12 @@ export function NameSheet({ savedName, isSaving, error, onSave, ...sheetProps }:
   const [draft, setDraft] = useState({ savedName, name: savedName })
   if (draft.savedName !== savedName) setDraft({ savedName, name: savedName })
   const { name } = draft
+  const [submittedName, setSubmittedName] = useState(savedName)
+
+  function submitName() {
+    setSubmittedName(name)
+    onSave(name)
+  }
 
   return (
     <Sheet {...sheetProps} isPadded>
@@ -30,14 +36,15 @@ export function NameSheet({ savedName, isSaving, error, onSave, ...sheetProps }:
         autoComplete="off"
         autoFocus
         enterKeyHint="done"
-        error={error ? getNameErrorMessage(error) : null}
+        error={error && name === submittedName ? getNameErrorMessage(error) : null}
         hint="Up to 30 characters."
         onChangeText={(text) => setDraft({ savedName, name: text })}
-        onSubmitEditing={() => onSave(name)}
+        onSubmitEditing={submitName}
         readOnly={isSaving}
+        submitBehavior="submit"
         value={name}
       />
-      <Button label="Save" isPending={isSaving} onPress={() => onSave(name)} />
+      <Button label="Save" isPending={isSaving} onPress={submitName} />
     </Sheet>
   )
 }

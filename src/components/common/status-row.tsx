@@ -5,6 +5,7 @@ import { View } from 'react-native'
 
 import { ListRow } from '@/components/ui/list-row'
 import { useToneColor } from '@/components/ui/pill'
+import { useChangeAnnouncement } from '@/components/ui/use-announcement'
 
 const TONE_ICONS = { neutral: CircleEllipsis, success: CircleCheck, warning: TriangleAlert }
 
@@ -13,6 +14,8 @@ export type StatusRowProps = { title: string; message: string; tone: keyof typeo
 export function StatusRow({ title, message, tone }: StatusRowProps) {
   const Icon = TONE_ICONS[tone]
   const color = useToneColor(tone)
+  useChangeAnnouncement(title)
+
   return (
     <View role="status">
       <ListRow leading={<Icon color={color} size={20} />} title={title} subtitle={message} />

@@ -19,7 +19,7 @@ type BannerProps = {
 
 export function Banner({ title, message, icon: Icon, tone = 'neutral', action }: BannerProps) {
   const iconColor = useToneColor(tone)
-  useAnnouncement(title)
+  useAnnouncement(message ? `${title}. ${message}` : title)
 
   return (
     <View role="status" style={[useCardStyle(), styles.banner]}>

@@ -15,6 +15,8 @@ type CodeFieldProps = {
   onChange: (code: string) => void
   /** Called when an edit results in a new code of full length. */
   onComplete?: (code: string) => void
+  /** Called for the keyboard's return key. */
+  onSubmit?: () => void
   kind?: CodeKind
   error?: string | null
   hint?: string
@@ -29,6 +31,7 @@ export function CodeField({
   value,
   onChange,
   onComplete,
+  onSubmit,
   kind = 'digits',
   error,
   hint,
@@ -55,8 +58,8 @@ export function CodeField({
       <View>
         <View aria-hidden style={[styles.cells, isDense && styles.denseCells]}>
           {Array.from({ length }, (_, index) => {
-            const restingColor = error ? colors.danger : colors.ring
-            const borderColor = index === activeIndex && !error ? colors.text : restingColor
+            const validColor = index === activeIndex ? colors.text : colors.ring
+            const borderColor = error ? colors.danger : validColor
             return (
               <View
                 key={index}
@@ -84,11 +87,13 @@ export function CodeField({
           autoCorrect={false}
           autoFocus={autoFocus}
           caretHidden
+          enterKeyHint={onSubmit && 'done'}
           inputMode={kind === 'digits' ? 'numeric' : 'text'}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           onBlur={() => setIsFocused(false)}
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
+          onSubmitEditing={onSubmit}
           readOnly={isDisabled}
           selectionColor="transparent"
           style={styles.input}

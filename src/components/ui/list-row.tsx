@@ -19,6 +19,8 @@ type ListRowProps = Partial<Omit<PressableProps, 'children' | 'style'>> & {
   /** Replaces the chevron of a pressable row; `null` leaves the slot empty. */
   trailing?: ReactNode
   isDestructive?: boolean
+  /** Truncates `title` and `subtitle`, for text of unbounded length. */
+  maxLineCount?: number
 }
 
 export function ListRow({
@@ -29,6 +31,7 @@ export function ListRow({
   leading,
   trailing,
   isDestructive = false,
+  maxLineCount,
   ...pressableProps
 }: ListRowProps) {
   const { colors } = useTheme()
@@ -42,8 +45,14 @@ export function ListRow({
       {Icon && <Icon color={isDestructive ? colors.danger : colors.secondaryText} size={20} />}
       {leading}
       <View style={styles.text}>
-        <Text color={isDestructive ? 'danger' : 'text'}>{title}</Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        <Text color={isDestructive ? 'danger' : 'text'} numberOfLines={maxLineCount}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={maxLineCount}>
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
       {value ? (
         <Text color="secondaryText" numberOfLines={1} style={styles.value}>

@@ -4,6 +4,7 @@ it.each([
   ['spaces', ' 482 913\n'],
   ['a dash', '482-913'],
   ['a sentence with other numbers', 'Valid for 10 minutes: 482913.'],
+  ['a sentence and two halves', 'Valid for 10 minutes: 482 913'],
   ['full-width digits', '４８２９１３'],
   ['Arabic digits', '٤٨٢٩١٣'],
   ['Persian digits', '۴۸۲۹۱۳'],
@@ -15,6 +16,7 @@ it.each([
 
 it.each([
   ['lower case and a dash', 'k7mw-4qxd'],
+  ['a sentence and two halves', 'Join Nursery A on Tiptoe with the code K7MW-4QXD.'],
   ['a link', 'Join me: tiptoe://join?code=K7MW4QXD'],
 ])('reads an alphanumeric code from text with %s', (_description, text) => {
   expect(parseCode(text, 8, 'alphanumeric')).toBe('K7MW4QXD')

@@ -9,14 +9,15 @@ function convertToAsciiDigit(character: string): string {
   return zero === undefined ? character : String(codePoint - zero)
 }
 
-/** Returns the code in typed or pasted `text`, such as "482 913" or "Your code is 482913." */
+/**
+ * Returns the code in typed or pasted `text`, such as "482 913" or "Your code is 482913."
+ * `length` must be even, because a code may be written in two halves.
+ */
 export function parseCode(text: string, length: number, kind: CodeKind): string {
   const normalizedText = text.normalize('NFKC').replace(/\D/g, convertToAsciiDigit)
-  const wholeCodePattern = new RegExp(
-    `\\b[${kind === 'digits' ? '0-9' : '0-9A-Z'}]{${length}}\\b`,
-    'g',
-  )
-  const wholeCode = normalizedText.match(wholeCodePattern)?.at(-1)
-  const otherCharacters = kind === 'digits' ? /\D/g : /[^0-9A-Z]/g
-  return wholeCode ?? normalizedText.toUpperCase().replace(otherCharacters, '').slice(0, length)
+  const alphabet = kind === 'digits' ? '0-9' : '0-9A-Z'
+  const halfPattern = `[${alphabet}]{${length / 2}}`
+  const codePattern = new RegExp(`\\b${halfPattern}[- ]?${halfPattern}\\b`, 'g')
+  const codeText = normalizedText.match(codePattern)?.at(-1) ?? normalizedText.toUpperCase()
+  return codeText.replace(new RegExp(`[^${alphabet}]`, 'g'), '').slice(0, length)
 }

@@ -39,7 +39,7 @@ export function Pressable({
   const [isPressed, setIsPressed] = useState(false)
   const isMotionReduced = useIsMotionReduced()
 
-  function showPressed(isNowPressed: boolean) {
+  function setPressedState(isNowPressed: boolean) {
     setIsPressed(isNowPressed)
     if (!isMotionReduced) {
       Animated.spring(scale, { ...SPRING, toValue: isNowPressed ? pressedScale : 1 }).start()
@@ -57,11 +57,11 @@ export function Pressable({
         onPress?.(event)
       }}
       onPressIn={(event) => {
-        showPressed(true)
+        setPressedState(true)
         onPressIn?.(event)
       }}
       onPressOut={(event) => {
-        showPressed(false)
+        setPressedState(false)
         onPressOut?.(event)
       }}
       style={[

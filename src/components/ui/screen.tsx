@@ -4,9 +4,10 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { sizes, spacing } from '@/theme/tokens'
+import { useIsWide } from '@/theme/use-is-wide'
 import { useTheme } from '@/theme/use-theme'
 
-import { Text } from './text'
+import { ScreenTitle } from './screen-title'
 
 type ScreenProps = {
   /** A large title, for a screen that has no navigation header. */
@@ -15,6 +16,8 @@ type ScreenProps = {
   action?: ReactNode
   /** Set when a navigation header above the screen already covers the top inset. */
   hasHeader?: boolean
+  /** Lets a grid or a picture use the width of a tablet. `footer` keeps the default width. */
+  isWide?: boolean
   /** Stays below the content, and above the keyboard and the tab bar. */
   footer?: ReactNode
   /** Turn off when the content holds its own list. */
@@ -28,6 +31,7 @@ export function Screen({
   title,
   action,
   hasHeader = false,
+  isWide = false,
   footer,
   isScrollable = true,
   refresh,
@@ -37,10 +41,12 @@ export function Screen({
   const { colors } = useTheme()
   // Inside a tab navigator, the bottom inset accounts for the tab bar.
   const insets = useSafeAreaInsets()
+  const isWindowWide = useIsWide()
   const [footerHeight, setFooterHeight] = useState(0)
   const bottomPadding = footer ? spacing.sm : insets.bottom + spacing.md
   const columnStyle = [
     styles.column,
+    isWide && isWindowWide && styles.wideColumn,
     styles.content,
     { paddingBottom: bottomPadding },
     contentStyle,
@@ -48,14 +54,7 @@ export function Screen({
 
   const content = (
     <>
-      {title ? (
-        <View style={styles.titleRow}>
-          <Text variant="title" style={styles.fill}>
-            {title}
-          </Text>
-          {action}
-        </View>
-      ) : null}
+      {title ? <ScreenTitle title={title} action={action} /> : null}
       {children}
     </>
   )
@@ -119,12 +118,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     width: '100%',
   },
-  content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.sm },
-  titleRow: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: spacing.md,
-    minHeight: sizes.target,
+  wideColumn: {
+    maxWidth: sizes.wideContentMaxWidth + 2 * spacing.xl,
+    paddingHorizontal: spacing.xl,
   },
+  content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.sm },
   footer: { gap: spacing.sm, paddingVertical: spacing.sm },
 })

@@ -16,6 +16,9 @@ export function LoadingState({ label = 'Loading' }: { label?: string }) {
   return (
     <View accessible role="progressbar" aria-label={label} aria-busy style={styles.state}>
       <Spinner size="large" />
+      <Text color="secondaryText" isCentered>
+        {label}
+      </Text>
     </View>
   )
 }
