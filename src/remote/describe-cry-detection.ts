@@ -59,3 +59,13 @@ const TEXTS: Record<CryDetectionStatus | Exclude<Reachability, 'online'>, CryDet
 export function describeCryDetection({ reachability, hub }: NurseryStatus): CryDetectionText {
   return TEXTS[reachability === 'online' ? (hub?.cryDetection ?? 'off') : reachability]
 }
+
+/** Returns a warning when an online Hub should detect crying and does not, and otherwise null. */
+export function findCryDetectionFault(status: NurseryStatus): CryDetectionText | null {
+  const text = describeCryDetection(status)
+  if (status.reachability !== 'online' || text.tone !== 'warning') return null
+  // The title for `unavailable` is an instruction, which needs the context of the alert settings.
+  return status.hub?.cryDetection === 'paused'
+    ? text
+    : { ...text, title: 'The Hub can’t hear crying' }
+}

@@ -3,6 +3,7 @@ import { useNow } from '@/lib/use-now'
 import { selectLiveNursery, useLiveNurseryStore } from '@/stores/live-nursery-store'
 import { usePendingActions } from '@/stores/pending-command-store'
 
+import { announcePlayback } from './announce-playback'
 import { getNurseryStatus, type NurseryStatus } from './nursery-status'
 import { sendCommand } from './send-command'
 
@@ -24,9 +25,13 @@ export function useNurseryStatus({ id, hasHub }: NurseryDetails): NurseryStatus 
 }
 
 export function useNurseryControl(nursery: NurseryDetails): NurseryControl {
+  async function sendAndAnnounce(action: CommandAction) {
+    if (await sendCommand(nursery.id, action)) announcePlayback(nursery, action.type)
+  }
+
   return {
     status: useNurseryStatus(nursery),
     pendingActions: usePendingActions(nursery.id),
-    onCommand: (action) => void sendCommand(nursery.id, action),
+    onCommand: (action) => void sendAndAnnounce(action),
   }
 }

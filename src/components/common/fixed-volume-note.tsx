@@ -2,7 +2,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone'
 
 import { Banner } from '@/components/ui/banner'
 
-/** Stands where a volume slider would, for music that the Hub can neither lower nor fade. */
+/** Explains the missing volume slider, for music that the Hub can neither lower nor fade. */
 export function FixedVolumeNote({ hasVolumeLimit = false }: { hasVolumeLimit?: boolean }) {
   return (
     <Banner

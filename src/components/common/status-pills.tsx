@@ -2,11 +2,13 @@ import BatteryCharging from 'lucide-react-native/icons/battery-charging'
 import BatteryFull from 'lucide-react-native/icons/battery-full'
 import BatteryLow from 'lucide-react-native/icons/battery-low'
 import BatteryMedium from 'lucide-react-native/icons/battery-medium'
+import MicOff from 'lucide-react-native/icons/mic-off'
 import type { ComponentProps } from 'react'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 
 import type { HubStatus } from '@/api/generated/types.gen'
 import { Pill } from '@/components/ui/pill'
+import { findCryDetectionFault } from '@/remote/describe-cry-detection'
 import { isBatteryLow, type NurseryStatus, type Reachability } from '@/remote/nursery-status'
 
 import { AUDIO_OUTPUTS } from './audio-outputs'
@@ -40,6 +42,15 @@ export function getStatusPills(
   if (reachability !== 'online' || !hub) return [reachabilityPill]
   const outputPills = hasOutput ? [AUDIO_OUTPUTS[hub.output]] : []
   return [reachabilityPill, ...getBatteryPills(hub), ...outputPills]
+}
+
+/** For a surface that has no room for the fault's banner. */
+export function getCryDetectionPills(status: NurseryStatus): StatusPill[] {
+  if (!findCryDetectionFault(status)) return []
+  const isPaused = status.hub?.cryDetection === 'paused'
+  return [
+    { label: isPaused ? 'Cry alerts paused' : 'Can’t hear crying', icon: MicOff, tone: 'warning' },
+  ]
 }
 
 type StatusPillsProps = { pills: StatusPill[]; style?: StyleProp<ViewStyle> }

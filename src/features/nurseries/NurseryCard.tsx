@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import type { NurseryDetails } from '@/api/generated/types.gen'
 import { SoundArtwork } from '@/components/artwork/sound-artwork'
 import { PlayPauseButton } from '@/components/common/play-pause-button'
-import { getStatusPills, StatusPills } from '@/components/common/status-pills'
+import { getCryDetectionPills, getStatusPills, StatusPills } from '@/components/common/status-pills'
 import { useStatusColor } from '@/components/common/use-status-color'
 import { Button } from '@/components/ui/button'
 import { useCardStyle } from '@/components/ui/card'
@@ -31,7 +31,9 @@ export function NurseryCard({ nursery, onOpen, onPairHub, ...control }: NurseryC
   const isPlaying = isConfirmedPlaying(status)
   const isPaired = status.reachability !== 'unpaired'
   const summary = getCardSummary(status)
-  const pills = isPaired ? getStatusPills(status, { hasOutput: false }) : []
+  const pills = isPaired
+    ? [...getStatusPills(status, { hasOutput: false }), ...getCryDetectionPills(status)]
+    : []
   const pillLabels = pills.map((pill) => pill.accessibilityLabel ?? pill.label)
 
   // The buttons are siblings of the card's own, because a screen reader cannot reach nested ones.
@@ -75,11 +77,11 @@ export function NurseryCard({ nursery, onOpen, onPairHub, ...control }: NurseryC
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radius.card + CARD_PADDING, padding: CARD_PADDING },
+  card: { borderRadius: radius.card + CARD_PADDING, flexGrow: 1, padding: CARD_PADDING },
   artwork: { aspectRatio: 2.45, borderRadius: radius.card },
   details: { gap: 2, padding: spacing.row, paddingBottom: spacing.sm },
   playButtonInset: { paddingRight: PLAY_BUTTON_SIZE + spacing.md },
   pills: { paddingTop: spacing.sm },
   playButton: { bottom: spacing.lg, position: 'absolute', right: spacing.md },
-  pair: { marginTop: spacing.xs },
+  pair: { marginTop: 'auto' },
 })

@@ -23,7 +23,7 @@ export function NurseryListContainer({ renderAdvice }: NurseryListContainerProps
       nurseries={query.data}
       errorMessage={query.isError ? getErrorMessage(query.error) : null}
       isRetrying={query.isFetching}
-      renderCard={(nursery) => <NurseryCardContainer key={nursery.id} nursery={nursery} />}
+      renderCard={(nursery) => <NurseryCardContainer nursery={nursery} />}
       onRetry={() => void query.refetch()}
       onJoin={() => router.push('/join')}
       onOpenAccount={() => router.push('/account')}

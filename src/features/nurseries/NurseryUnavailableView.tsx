@@ -14,7 +14,7 @@ type NurseryUnavailableViewProps = {
 
 export function NurseryUnavailableView(props: NurseryUnavailableViewProps) {
   return (
-    <Screen>
+    <Screen isWide>
       <NurseryHeader name="Nursery" onBack={props.onBack} />
       <UnavailableReason {...props} />
     </Screen>

@@ -2,6 +2,7 @@ import type { NurseryDetails } from '@/api/generated/types.gen'
 import { defineFixtures, noop } from '@/lib/fixtures'
 import type { NurseryStatus } from '@/remote/nursery-status'
 import {
+  createSampleStatus,
   LONGEST_NURSERY_NAME,
   SAMPLE_NURSERY,
   SAMPLE_PAID_NURSERY,
@@ -24,7 +25,6 @@ function createListProps(
     isRetrying: false,
     renderCard: (nursery) => (
       <NurseryCard
-        key={nursery.id}
         nursery={nursery}
         status={statusByName[nursery.name] ?? SAMPLE_STATUSES.connecting}
         pendingActions={[]}
@@ -52,6 +52,10 @@ export const nurseryList = defineFixtures(NurseryListView, {
   twoNurseries: createListProps({ 'Upstairs room': playing, 'Twins’ room': lowBattery }),
   locked: createListProps({ 'Upstairs room': pausedOnHub }, SAMPLE_NURSERY),
   hubProblems: createListProps({ 'Upstairs room': hubOffline, 'Twins’ room': unpaired }),
+  cryDetectionFaults: createListProps({
+    'Upstairs room': createSampleStatus({ hub: { cryDetection: 'lost' } }),
+    'Twins’ room': createSampleStatus({ hub: { cryDetection: 'paused' } }),
+  }),
   phoneOffline: createListProps({ 'Upstairs room': phoneOffline }),
   largeData: createListProps({
     Attic: muted,

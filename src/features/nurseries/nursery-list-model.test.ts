@@ -6,15 +6,19 @@ import {
 
 import { getAddAvailability, getCardSummary } from './nursery-list-model'
 
-const shared = { ...SAMPLE_PAID_NURSERY, role: 'caregiver' } as const
+const joinedNursery = { ...SAMPLE_PAID_NURSERY, role: 'caregiver' } as const
 
 it.each([
   ['no Nursery', [], 'available'],
   ['one Nursery on the free plan', [SAMPLE_NURSERY], 'locked'],
   ['one Nursery on a paid plan', [SAMPLE_PAID_NURSERY], 'available'],
   ['five Nurseries', Array(5).fill(SAMPLE_PAID_NURSERY), 'full'],
-  ['only a Nursery that someone else owns', [shared], 'available'],
-  ['a free Nursery and a paid one that someone else owns', [SAMPLE_NURSERY, shared], 'locked'],
+  ['only a Nursery that someone else owns', [joinedNursery], 'available'],
+  [
+    'a free Nursery and a paid one that someone else owns',
+    [SAMPLE_NURSERY, joinedNursery],
+    'locked',
+  ],
 ])('with %s, adding is as the plan allows', (_situation, nurseries, expected) => {
   expect(getAddAvailability(nurseries)).toBe(expected)
 })

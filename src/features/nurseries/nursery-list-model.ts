@@ -10,10 +10,10 @@ export type AddAvailability = 'available' | 'locked' | 'full'
 
 /** Only owned Nurseries count, and their limits are those of the user's own plan. */
 export function getAddAvailability(nurseries: NurseryDetails[]): AddAvailability {
-  const owned = nurseries.filter(({ role }) => role === 'owner')
-  if (owned.length >= MAX_NURSERY_COUNT) return 'full'
-  const planLimit = Math.max(1, ...owned.map(({ limits }) => limits.maxNurseryCount))
-  return owned.length < planLimit ? 'available' : 'locked'
+  const ownedNurseries = nurseries.filter(({ role }) => role === 'owner')
+  if (ownedNurseries.length >= MAX_NURSERY_COUNT) return 'full'
+  const planLimit = Math.max(1, ...ownedNurseries.map(({ limits }) => limits.maxNurseryCount))
+  return ownedNurseries.length < planLimit ? 'available' : 'locked'
 }
 
 /** The Nursery whose Player opens at launch, if there is only one to choose from. */

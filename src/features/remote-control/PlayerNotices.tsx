@@ -2,6 +2,7 @@ import Baby from 'lucide-react-native/icons/baby'
 import CirclePause from 'lucide-react-native/icons/circle-pause'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import Lock from 'lucide-react-native/icons/lock'
+import MicOff from 'lucide-react-native/icons/mic-off'
 import PhoneCall from 'lucide-react-native/icons/phone-call'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import VolumeX from 'lucide-react-native/icons/volume-x'
@@ -9,11 +10,12 @@ import WifiOff from 'lucide-react-native/icons/wifi-off'
 
 import { Banner } from '@/components/ui/banner'
 
-import type { PlayerNotice } from './player-model'
+import type { PlayerNotice } from './player-notices'
 
 const APPEARANCES = {
   phoneOffline: { icon: CloudOff, tone: 'warning' },
   hubOffline: { icon: WifiOff, tone: 'danger' },
+  cryDetectionFault: { icon: MicOff, tone: 'warning' },
   pausedOnHub: { icon: CirclePause, tone: 'warning' },
   interrupted: { icon: PhoneCall, tone: 'warning' },
   soundFailed: { icon: TriangleAlert, tone: 'warning' },

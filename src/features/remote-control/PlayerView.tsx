@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import type { NurseryDetails } from '@/api/generated/types.gen'
 import { Illustration } from '@/components/artwork/illustration'
@@ -8,33 +8,23 @@ import { FixedVolumeNote } from '@/components/common/fixed-volume-note'
 import { NurseryHeader } from '@/components/common/nursery-header'
 import { getStatusPills, StatusPills } from '@/components/common/status-pills'
 import { useStatusColor } from '@/components/common/use-status-color'
-import { ProgressBar } from '@/components/ui/progress-bar'
-import { Screen } from '@/components/ui/screen'
+import { MediaScreen } from '@/components/ui/media-screen'
 import { EmptyState, LoadingState } from '@/components/ui/states'
-import { Text } from '@/components/ui/text'
 import { VolumeSlider } from '@/components/ui/volume-slider'
 import { hasVolumeControl, isMusicSound } from '@/playback/music-sound'
 import { isConfirmedPlaying } from '@/remote/nursery-status'
-import { getSoundTitle } from '@/remote/sound-title'
 import type { GoToControl } from '@/remote/use-go-to-sound'
 import type { NurseryControl } from '@/remote/use-nursery-control'
-import { radius, spacing } from '@/theme/tokens'
+import { spacing } from '@/theme/tokens'
 import { useIsCompact } from '@/theme/use-is-compact'
+import { useIsLandscape } from '@/theme/use-is-landscape'
 
 import { GoToButton } from './GoToButton'
-import {
-  getPlayerNotices,
-  getPlayerSubtitle,
-  getTimeLeftText,
-  getTimerProgress,
-  isActionPending,
-} from './player-model'
+import { NowPlaying } from './NowPlaying'
+import { isActionPending } from './player-model'
+import { getPlayerNotices } from './player-notices'
 import { PlayerNotices } from './PlayerNotices'
-import { TimerChip } from './TimerChip'
 import { TransportControls } from './TransportControls'
-
-/** Below this, as on a phone in landscape, the artwork would push Play under the tab bar. */
-const MIN_HEIGHT_FOR_ARTWORK = 480
 
 export type PlayerViewProps = NurseryControl & {
   nursery: NurseryDetails
@@ -50,31 +40,51 @@ export type PlayerViewProps = NurseryControl & {
 }
 
 export function PlayerView(props: PlayerViewProps) {
-  const { nursery, status, onBack } = props
-  const isCompact = useIsCompact()
+  const { nursery, status, pendingActions } = props
+  const isLandscape = useIsLandscape()
+  const isUnpaired = status.reachability === 'unpaired'
+  const isLoading = status.reachability === 'connecting' && !status.playback
+  const hasControls = !isUnpaired && !isLoading
+
+  const nowPlaying = (
+    <NowPlaying
+      status={status}
+      isTimerPending={isActionPending(pendingActions, 'setTimer')}
+      onOpenTimer={props.onOpenTimer}
+    />
+  )
 
   return (
-    <Screen contentStyle={isCompact ? styles.compactContent : styles.content}>
+    <MediaScreen
+      controls={
+        hasControls && (
+          <>
+            {isLandscape && nowPlaying}
+            <PlayerControls {...props} />
+          </>
+        )
+      }
+    >
       <View style={styles.header}>
-        <NurseryHeader name={nursery.name} onBack={onBack} />
+        <NurseryHeader name={nursery.name} onBack={props.onBack} />
         <StatusPills pills={getStatusPills(status, { hasOutput: true })} style={styles.pills} />
       </View>
-      <PlayerContent {...props} isCompact={isCompact} />
-    </Screen>
+      {isUnpaired && <UnpairedState {...props} />}
+      {isLoading && <LoadingState label="Checking the Hub" />}
+      {hasControls && <NoticesAndArtwork {...props} />}
+      {hasControls && !isLandscape && nowPlaying}
+    </MediaScreen>
   )
 }
 
-function PlayerContent(props: PlayerViewProps & { isCompact: boolean }) {
-  const { status, pendingActions, isCompact, onCommand, onVolumeChange } = props
-  const color = useStatusColor(status)
-  const notices = getPlayerNotices(status)
-  const { height } = useWindowDimensions()
-  const isArtworkHidden = height < MIN_HEIGHT_FOR_ARTWORK || (isCompact && notices.length > 0)
+function NoticesAndArtwork(props: PlayerViewProps) {
+  const { nursery, status, pendingActions, onCommand } = props
+  const isCompact = useIsCompact()
+  const isLandscape = useIsLandscape()
+  const notices = getPlayerNotices(status, nursery.cryAlertsEnabled)
+  const isVolumeFixed = !hasVolumeControl(status.soundId)
+  const isArtworkHidden = isCompact && !isLandscape && (notices.length > 0 || isVolumeFixed)
 
-  if (status.reachability === 'unpaired') return <UnpairedState {...props} />
-  if (status.reachability === 'connecting' && !status.playback) {
-    return <LoadingState label="Checking the Hub" />
-  }
   return (
     <>
       <PlayerNotices
@@ -82,6 +92,7 @@ function PlayerContent(props: PlayerViewProps & { isCompact: boolean }) {
         isResuming={isActionPending(pendingActions, 'resume')}
         onResume={() => onCommand({ type: 'resume' })}
       />
+      {isVolumeFixed && <FixedVolumeNote hasVolumeLimit={nursery.volumeLimit < 1} />}
       {isArtworkHidden ? (
         <View style={styles.fill} />
       ) : (
@@ -97,46 +108,23 @@ function PlayerContent(props: PlayerViewProps & { isCompact: boolean }) {
           {props.overlay}
         </SoundArtwork>
       )}
-      <View style={!isCompact && styles.details}>
-        <View style={[styles.row, styles.titleRow]}>
-          <View style={[styles.fill, isCompact ? styles.compactTitle : styles.title]}>
-            <Text variant="heading" numberOfLines={2}>
-              {status.playback ? getSoundTitle(status) : 'Sleep sound'}
-            </Text>
-            <Text variant="secondary">{getPlayerSubtitle(status)}</Text>
-          </View>
-          <TimerChip
-            playback={status.playback}
-            isPending={isActionPending(pendingActions, 'setTimer')}
-            onPress={props.onOpenTimer}
-          />
-        </View>
-        <View style={styles.row}>
-          <Text
-            variant="time"
-            color={status.reachability === 'online' ? 'text' : 'secondaryText'}
-            testID="time-left"
-          >
-            {getTimeLeftText(status)}
-          </Text>
-          <ProgressBar
-            label="Time left"
-            value={getTimerProgress(status)}
-            color={color}
-            style={styles.fill}
-          />
-        </View>
-      </View>
+    </>
+  )
+}
+
+function PlayerControls(props: PlayerViewProps) {
+  const { status, pendingActions, onVolumeChange } = props
+  const color = useStatusColor(status)
+
+  return (
+    <>
       <TransportControls
         status={status}
         pendingActions={pendingActions}
         addStepMin={props.addStepMin}
-        onCommand={onCommand}
+        onCommand={props.onCommand}
         onAddTime={props.onAddTime}
       />
-      {!hasVolumeControl(status.soundId) && (
-        <FixedVolumeNote hasVolumeLimit={props.nursery.volumeLimit < 1} />
-      )}
       {status.playback && hasVolumeControl(status.soundId) && (
         <VolumeSlider
           value={status.playback.volume}
@@ -168,16 +156,8 @@ function UnpairedState({ nursery, onPairHub }: PlayerViewProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.row, paddingTop: spacing.xs },
-  compactContent: { gap: spacing.sm, paddingTop: 0 },
   header: { gap: spacing.xs },
   pills: { justifyContent: 'center' },
-  artwork: { borderRadius: radius.artwork, flex: 1, minHeight: 68 },
-  details: { gap: spacing.sm, paddingTop: spacing.xs },
-  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.row },
-  // With large text, the timer moves below the title rather than squeezing it.
-  titleRow: { flexWrap: 'wrap', rowGap: spacing.xs },
-  title: { minWidth: '54%' },
-  compactTitle: { minWidth: '46%' },
+  artwork: { flex: 1, minHeight: 68 },
   fill: { flex: 1 },
 })

@@ -1,10 +1,10 @@
-import Check from 'lucide-react-native/icons/check'
 import Lock from 'lucide-react-native/icons/lock'
 import MoonStar from 'lucide-react-native/icons/moon-star'
 import Square from 'lucide-react-native/icons/square'
 import Timer from 'lucide-react-native/icons/timer'
 
 import { ListRow } from '@/components/ui/list-row'
+import { SelectionMark } from '@/components/ui/selection-mark'
 import { Sheet } from '@/components/ui/sheet'
 import { describeFade, type TimerOption } from '@/remote/timer-model'
 import { useTheme } from '@/theme/use-theme'
@@ -51,7 +51,7 @@ function TimerRow({ option, onPress }: { option: TimerOption; onPress: () => voi
       title={label}
       subtitle={timerMin === null ? 'Plays until you stop it' : undefined}
       icon={timerMin === null ? MoonStar : Timer}
-      trailing={isSelected ? <Check color={colors.success} size={20} /> : padlock}
+      trailing={isSelected ? <SelectionMark isSelected /> : padlock}
       onPress={onPress}
     />
   )

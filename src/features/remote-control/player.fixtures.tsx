@@ -51,6 +51,19 @@ export const player = defineFixtures(
         playback: { status: 'idle', endsAt: null },
       }),
     },
+    microphoneLost: { ...playing, status: createSampleStatus({ hub: { cryDetection: 'lost' } }) },
+    offlineWithCryAlerts: {
+      ...playing,
+      nursery: { ...SAMPLE_NURSERY, cryAlertsEnabled: true },
+      status: SAMPLE_STATUSES.hubOffline,
+    },
+    severalNotices: {
+      ...playing,
+      status: createSampleStatus({
+        hub: { cryDetection: 'unavailable', isMuted: true },
+        playback: { isTimerShortened: true },
+      }),
+    },
     timerShortened: {
       ...playing,
       status: createSampleStatus({ playback: { isTimerShortened: true } }),
