@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 
 import { createSampleStatus } from '@/remote/nursery-status.samples'
 
@@ -15,25 +16,42 @@ const REPORT = {
   hasMicrophoneFailed: false,
 } as const
 
-async function renderMonitor(monitor: Partial<MonitorState>, isAvailable = true) {
-  const hub = { isCameraAvailable: isAvailable, isMicrophoneAvailable: isAvailable }
-  const onTalkHoldChange = jest.fn()
-  await renderWithProviders(
+const LISTENING = {
+  report: { ...REPORT, isListening: true },
+  isListenRequested: true,
+  isAudioLive: true,
+}
+const TALKING = { report: { ...REPORT, isTalking: true }, isTalkHeld: true }
+const CAPTURING_HUB = { isCameraAvailable: true, isMicrophoneAvailable: true }
+
+const announce = jest.mocked(AccessibilityInfo.announceForAccessibility)
+const onTalkHoldChange = jest.fn()
+
+const getTalkButton = () => screen.getByRole('button', { name: 'Hold to talk' })
+
+function createView(
+  monitor: Partial<MonitorState>,
+  status = createSampleStatus({ hub: CAPTURING_HUB }),
+) {
+  return (
     <MonitorView
-      status={createSampleStatus({ hub })}
+      status={status}
       monitor={{ ...INITIAL_MONITOR_STATE, ...monitor }}
       video={null}
       onListenChange={jest.fn()}
       onTalkHoldChange={onTalkHoldChange}
       onSwitchCamera={jest.fn()}
       onOpenSettings={jest.fn()}
-    />,
+    />
   )
-  return { onTalkHoldChange }
+}
+
+function renderMonitor(...parameters: Parameters<typeof createView>) {
+  return renderWithProviders(createView(...parameters))
 }
 
 it('asks for camera and microphone to be enabled on the Hub', async () => {
-  await renderMonitor({}, false)
+  await renderMonitor({}, createSampleStatus())
 
   expect(screen.getByText('Enable camera/mic on the Hub')).toBeOnTheScreen()
 })
@@ -62,10 +80,57 @@ it('says that a listener hears nothing during an outage', async () => {
   expect(screen.getByText('No sound. Reconnecting')).toBeOnTheScreen()
 })
 
-it('lets a screen reader start talking without holding', async () => {
-  const { onTalkHoldChange } = await renderMonitor({ report: REPORT })
+it.each([
+  ['ocean-waves', 'The sound is lowered while you listen'],
+  ['music:device:album:1', 'The sound is lowered while you listen'],
+  ['music:apple:album:1', 'Apple Music can’t be lowered'],
+])('tells a listener what happens to the volume of %s', async (soundId, expectedText) => {
+  await renderMonitor(LISTENING, createSampleStatus({ hub: CAPTURING_HUB, playback: { soundId } }))
 
-  await fireEvent(screen.getByRole('button', { name: 'Hold to talk' }), 'accessibilityAction')
+  expect(screen.getByText(expectedText)).toBeOnTheScreen()
+})
 
-  expect(onTalkHoldChange).toHaveBeenCalledWith(true)
+it('warns when the Hub has lost its microphone', async () => {
+  await renderMonitor({}, createSampleStatus({ hub: { ...CAPTURING_HUB, cryDetection: 'lost' } }))
+
+  expect(screen.getByText('The Hub can’t hear crying')).toBeOnTheScreen()
+})
+
+describe('with a screen reader', () => {
+  describe.each([
+    ['TalkBack', 'accessibilityAction'],
+    ['VoiceOver', 'accessibilityTap'],
+  ])('a double tap in %s', (_screenReader, eventName) => {
+    it('starts talking', async () => {
+      await renderMonitor({ report: REPORT })
+
+      await fireEvent(getTalkButton(), eventName)
+
+      expect(onTalkHoldChange.mock.calls).toEqual([[true]])
+    })
+
+    it('stops talking', async () => {
+      await renderMonitor(TALKING)
+
+      await fireEvent(getTalkButton(), eventName)
+
+      expect(onTalkHoldChange.mock.calls).toEqual([[false]])
+    })
+  })
+
+  it('announces that the microphone is on', async () => {
+    const { rerender } = await renderMonitor({ report: REPORT })
+
+    await rerender(createView(TALKING))
+
+    expect(announce).toHaveBeenLastCalledWith('Microphone on')
+  })
+
+  it('announces that Listen has lost its sound', async () => {
+    const { rerender } = await renderMonitor(LISTENING)
+
+    await rerender(createView({ failure: 'lost', isListenRequested: true }))
+
+    expect(announce).toHaveBeenLastCalledWith('No sound. Reconnecting')
+  })
 })

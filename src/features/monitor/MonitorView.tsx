@@ -2,13 +2,14 @@ import BellOff from 'lucide-react-native/icons/bell-off'
 import Ear from 'lucide-react-native/icons/ear'
 import MicOff from 'lucide-react-native/icons/mic-off'
 import type { ReactNode } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 
 import { Banner } from '@/components/ui/banner'
 import { useCardStyle } from '@/components/ui/card'
-import { Screen } from '@/components/ui/screen'
+import { MediaScreen } from '@/components/ui/media-screen'
 import { SwitchRow } from '@/components/ui/switch-row'
-import { describeCryDetection } from '@/remote/describe-cry-detection'
+import { useChangeAnnouncement } from '@/components/ui/use-announcement'
+import { findCryDetectionFault } from '@/remote/describe-cry-detection'
 import type { NurseryStatus } from '@/remote/nursery-status'
 
 import { getListenControl, getPictureState, getTalkState } from './monitor-model'
@@ -27,24 +28,32 @@ export type MonitorViewProps = {
   onOpenSettings: () => void
 }
 
-/** Below this height the talk button would not fit above the tab bar. */
-const COMPACT_HEIGHT = 660
-
 export function MonitorView({ status, monitor, video, ...callbacks }: MonitorViewProps) {
   const cardStyle = useCardStyle()
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT
-  const areAlertsPaused = status.reachability === 'online' && status.hub?.cryDetection === 'paused'
+  const cryDetectionFault = findCryDetectionFault(status)
+  const listenControl = getListenControl(status, monitor)
+  // Not while talking, because the open microphone would send the announcement to the Hub.
+  useChangeAnnouncement(
+    monitor.isListenRequested && !monitor.isTalkHeld ? listenControl.subtitle : null,
+  )
+
+  const controls = (
+    <>
+      <View style={cardStyle}>
+        <SwitchRow
+          icon={Ear}
+          title="Listen"
+          {...listenControl}
+          onChange={callbacks.onListenChange}
+        />
+      </View>
+      <TalkButton state={getTalkState(monitor)} onHoldChange={callbacks.onTalkHoldChange} />
+    </>
+  )
 
   return (
-    <Screen title="Monitor">
-      <VideoTile
-        picture={getPictureState(status, monitor)}
-        monitor={monitor}
-        video={video}
-        isCompact={isCompact}
-        onSwitchCamera={callbacks.onSwitchCamera}
-      />
-      {areAlertsPaused && <Banner icon={BellOff} {...describeCryDetection(status)} />}
+    <MediaScreen title="Monitor" controls={controls}>
+      {cryDetectionFault && <Banner icon={BellOff} {...cryDetectionFault} />}
       {monitor.talkFailure === 'permissionDenied' && (
         <Banner
           icon={MicOff}
@@ -61,19 +70,12 @@ export function MonitorView({ status, monitor, video, ...callbacks }: MonitorVie
           message="End any call, then try again."
         />
       )}
-      <View style={cardStyle}>
-        <SwitchRow
-          icon={Ear}
-          title="Listen"
-          {...getListenControl(status, monitor)}
-          onChange={callbacks.onListenChange}
-        />
-      </View>
-      <TalkButton
-        isCompact={isCompact}
-        state={getTalkState(monitor)}
-        onHoldChange={callbacks.onTalkHoldChange}
+      <VideoTile
+        picture={getPictureState(status, monitor)}
+        monitor={monitor}
+        video={video}
+        onSwitchCamera={callbacks.onSwitchCamera}
       />
-    </Screen>
+    </MediaScreen>
   )
 }

@@ -11,6 +11,7 @@ import { Spinner } from '@/components/ui/spinner'
 import { Text } from '@/components/ui/text'
 import { useAnnouncement } from '@/components/ui/use-announcement'
 import { radius, spacing } from '@/theme/tokens'
+import { useIsCompact } from '@/theme/use-is-compact'
 import { useTheme } from '@/theme/use-theme'
 
 import type { PictureState } from './monitor-model'
@@ -63,8 +64,9 @@ const NOTICES: Record<NoticeState, { title: string; message?: string; icon?: Luc
   },
 }
 
-export function PictureNotice({ state, isCompact }: { state: NoticeState; isCompact: boolean }) {
+export function PictureNotice({ state }: { state: NoticeState }) {
   const { colors } = useTheme()
+  const isCompact = useIsCompact()
   const { title, message, icon: Icon } = NOTICES[state]
   useAnnouncement(title)
 
@@ -95,5 +97,5 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     width: 56,
   },
-  message: { maxWidth: 240 },
+  message: { maxWidth: 280 },
 })

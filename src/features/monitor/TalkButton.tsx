@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native'
 
 import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
+import { useChangeAnnouncement } from '@/components/ui/use-announcement'
 import { sizes, spacing } from '@/theme/tokens'
+import { useIsCompact } from '@/theme/use-is-compact'
 import { useTheme } from '@/theme/use-theme'
 
 import type { TalkState } from './monitor-model'
@@ -17,18 +19,22 @@ const CAPTIONS: Record<TalkState, string> = {
 
 const COMPACT_SIZE = 60
 
-/** A thumb may wander while it holds the button in the dark. */
+/** The distance that a finger may leave the button before the press ends. */
 const PRESS_RETENTION_OFFSET = 80
 
 type TalkButtonProps = {
   state: TalkState
-  isCompact: boolean
   onHoldChange: (isHeld: boolean) => void
 }
 
-export function TalkButton({ state, isCompact, onHoldChange }: TalkButtonProps) {
+export function TalkButton({ state, onHoldChange }: TalkButtonProps) {
   const { colors } = useTheme()
+  const isCompact = useIsCompact()
   const isHeld = state === 'starting' || state === 'talking'
+  useChangeAnnouncement(isHeld ? 'Microphone on' : 'Microphone off')
+
+  // A screen reader's double tap cannot be held, so it toggles.
+  const toggleHold = () => onHoldChange(!isHeld)
 
   return (
     <View style={[styles.talk, isCompact && styles.compact]}>
@@ -44,11 +50,13 @@ export function TalkButton({ state, isCompact, onHoldChange }: TalkButtonProps) 
         pressRetentionOffset={PRESS_RETENTION_OFFSET}
         onPressIn={() => onHoldChange(true)}
         onPressOut={() => onHoldChange(false)}
-        // A screen reader's double tap cannot be held, so it starts and stops.
+        accessibilityHint={isHeld ? 'Stops talking' : 'Talks until you activate it again'}
         accessibilityActions={[{ name: 'activate', label: isHeld ? 'Stop talking' : 'Talk' }]}
-        onAccessibilityAction={() => onHoldChange(!isHeld)}
+        onAccessibilityAction={toggleHold}
+        // iOS reports a double tap here, not as the `activate` action.
+        onAccessibilityTap={toggleHold}
       />
-      <Text variant="secondary" aria-live="polite" style={isCompact && styles.compactCaption}>
+      <Text variant="secondary" style={isCompact && styles.compactCaption}>
         {CAPTIONS[state]}
       </Text>
     </View>

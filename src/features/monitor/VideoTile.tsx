@@ -17,11 +17,10 @@ type VideoTileProps = {
   picture: PictureState
   monitor: MonitorState
   video: ReactNode
-  isCompact: boolean
   onSwitchCamera: () => void
 }
 
-export function VideoTile({ picture, monitor, video, isCompact, onSwitchCamera }: VideoTileProps) {
+export function VideoTile({ picture, monitor, video, onSwitchCamera }: VideoTileProps) {
   const { colors, scheme } = useTheme()
   const cardStyle = useCardStyle()
   const isLive = picture === 'live'
@@ -40,7 +39,7 @@ export function VideoTile({ picture, monitor, video, isCompact, onSwitchCamera }
       </View>
       {/* Covers the last frame, which the video keeps showing when no more arrive. */}
       <View style={[styles.cover, !isLive && { backgroundColor: colors.card }]}>
-        {picture !== 'live' && <PictureNotice state={picture} isCompact={isCompact} />}
+        {picture !== 'live' && <PictureNotice state={picture} />}
       </View>
       {pill && (
         <View style={[styles.pill, isLive && styles.pillBacking]}>
@@ -75,7 +74,7 @@ export function VideoTile({ picture, monitor, video, isCompact, onSwitchCamera }
 const styles = StyleSheet.create({
   tile: { borderRadius: radius.artwork, flexGrow: 1, overflow: 'hidden' },
   picture: { ...StyleSheet.absoluteFill, backgroundColor: '#000000' },
-  cover: { flexGrow: 1, justifyContent: 'center', minHeight: 200, paddingVertical: 44 },
+  cover: { flexGrow: 1, justifyContent: 'center', minHeight: 112, paddingVertical: 44 },
   hidden: { opacity: 0 },
   pill: { borderRadius: radius.full, left: spacing.row, position: 'absolute', top: spacing.row },
   pillBacking: { backgroundColor: '#000000d9' },

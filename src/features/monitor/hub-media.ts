@@ -5,12 +5,8 @@ import type { HubRuntime } from '@/hub/hub-runtime'
 import type { CameraFacing, Peer } from '@/services/web-rtc'
 
 import type { HubReport, ViewerRequest } from './control-messages'
-import {
-  createCameraSlot,
-  createMicrophoneSlot,
-  createSerialTask,
-  createSpeakerSlot,
-} from './media-slots'
+import { createCameraSlot, createMicrophoneSlot, createSpeakerSlot } from './media-slots'
+import { createSerialTask } from './serial-task'
 
 const DUCKING_GAIN = 0.3
 
@@ -23,7 +19,7 @@ export interface HubViewer {
 }
 
 export interface HubMedia {
-  /** Brings the devices, the ducking and the Hub's screen in line with the viewers' requests. */
+  /** Applies the viewers' requests to the devices, the ducking gain and `monitorViewers`. */
   update(): void
   setFacing(facing: CameraFacing): void
 }

@@ -71,7 +71,7 @@ function getListenSubtitle(status: NurseryStatus, monitor: MonitorState): string
   if (!status.isPlaying) return 'You’re hearing the room'
   return hasVolumeControl(status.soundId)
     ? 'The sound is lowered while you listen'
-    : 'Music stays at its volume'
+    : 'Apple Music can’t be lowered'
 }
 
 /** Listen stays on through an outage, so that it resumes by itself and can still be turned off. */

@@ -65,6 +65,19 @@ export const monitor = defineFixtures(
         hub: { isCameraAvailable: true, isMicrophoneAvailable: true, cryDetection: 'paused' },
       }),
     ),
+    microphoneLost: createProps(
+      LIVE,
+      createSampleStatus({
+        hub: { isCameraAvailable: true, isMicrophoneAvailable: true, cryDetection: 'lost' },
+      }),
+    ),
+    appleMusic: createProps(
+      LISTENING,
+      createSampleStatus({
+        hub: { isCameraAvailable: true, isMicrophoneAvailable: true },
+        playback: { soundId: 'music:apple:album:1' },
+      }),
+    ),
     talkDenied: createProps({ ...LIVE, talkFailure: 'permissionDenied' }),
     soundOnly: createProps({ ...LISTENING, isVideoLive: false }, createStatus(false, true)),
     cameraOnly: createProps(LIVE, createStatus(true, false)),

@@ -8,31 +8,31 @@ import {
 const VOLUME = 0.5
 const DUCKED_VOLUME = VOLUME * 0.3
 
-let room: TestMonitor
+let monitor: TestMonitor
 let viewer: TestViewer
 
 async function getSettledVolume() {
-  return (await room.hub.advance(2000)).at(-1)
+  return (await monitor.hub.advance(2000)).at(-1)
 }
 
 beforeEach(async () => {
-  room = await startTestMonitor()
-  await room.hub.play()
-  viewer = await room.connectViewer()
+  monitor = await startTestMonitor()
+  await monitor.hub.play()
+  viewer = await monitor.connectViewer()
 })
 
 afterEach(async () => {
-  await room.close()
-  expect(room.hub.errors).toEqual([])
+  await monitor.close()
+  expect(monitor.hub.errors).toEqual([])
 })
 
 describe('watching', () => {
   it('opens the camera and leaves the microphone closed', () => {
-    expect(room.getHubCapture()).toEqual(['video'])
+    expect(monitor.getHubCapture()).toEqual(['video'])
   })
 
   it('is shown on the Hub with the viewer’s name', () => {
-    expect(room.hub.getState().monitorViewers).toEqual([
+    expect(monitor.hub.getState().monitorViewers).toEqual([
       { name: 'Parent', isListening: false, isTalking: false },
     ])
   })
@@ -41,14 +41,14 @@ describe('watching', () => {
     viewer.switchCamera()
 
     await waitUntil(() => viewer.getState().report?.facing === 'user')
-    expect([...room.hubWebRtc.openTracks]).toMatchObject([{ label: 'user' }])
+    expect([...monitor.hubWebRtc.openTracks]).toMatchObject([{ label: 'user' }])
   })
 
   it('releases the camera when the viewer leaves', async () => {
     viewer.setVisible(false)
 
-    await waitUntil(() => room.hubWebRtc.openTracks.size === 0)
-    expect(room.hub.getState().monitorViewers).toEqual([])
+    await waitUntil(() => monitor.hubWebRtc.openTracks.size === 0)
+    expect(monitor.hub.getState().monitorViewers).toEqual([])
   })
 })
 
@@ -56,27 +56,27 @@ describe('Listen', () => {
   it('ramps the sound to 30%', async () => {
     await viewer.confirmListening(true)
 
-    const volumes = await room.hub.advance(2000)
+    const volumes = await monitor.hub.advance(2000)
 
     expect(volumes.at(-1)).toBeCloseTo(DUCKED_VOLUME)
     expect(getLargestStep([VOLUME, ...volumes])).toBeLessThan(0.08)
   })
 
   it('leaves output, level and session as they were after 20 toggles', async () => {
-    room.hub.audioSession.emit({ type: 'outputChanged', output: 'bluetooth' })
+    monitor.hub.audioSession.emit({ type: 'outputChanged', output: 'bluetooth' })
 
     for (let toggleCount = 0; toggleCount < 20; toggleCount += 1) {
       await viewer.confirmListening(toggleCount % 2 === 0)
-      await room.hub.advance(200)
+      await monitor.hub.advance(200)
     }
 
     expect(await getSettledVolume()).toBeCloseTo(VOLUME)
-    expect(room.hub.getState().device.output).toBe('bluetooth')
-    expect([room.hub.audioSession.holds, viewer.audioSession.holds]).toEqual([[], []])
+    expect(monitor.hub.getState().device.output).toBe('bluetooth')
+    expect([monitor.hub.audioSession.holds, viewer.audioSession.holds]).toEqual([[], []])
   })
 
   it('keeps the sound at 30% until the second listener stops too', async () => {
-    const secondViewer = await room.connectViewer('Grandparent')
+    const secondViewer = await monitor.connectViewer('Grandparent')
     await viewer.confirmListening(true)
     await secondViewer.confirmListening(true)
 
@@ -89,7 +89,7 @@ describe('Listen', () => {
   })
 
   it('returns to the fading level when it ends during a fade', async () => {
-    room.hub.clock.shiftWallClock(29 * 60_000 + 4000)
+    monitor.hub.clock.shiftWallClock(29 * 60_000 + 4000)
     await viewer.confirmListening(true)
     const duckedVolume = await getSettledVolume()
 
@@ -100,11 +100,11 @@ describe('Listen', () => {
   })
 
   it('sends no audio to a viewer who only watches', async () => {
-    await room.connectViewer('Grandparent')
+    await monitor.connectViewer('Grandparent')
 
     await viewer.confirmListening(true)
 
-    expect(room.hubWebRtc.getOpenPeers()[1]?.sentTracks.audio).toBeNull()
+    expect(monitor.hubWebRtc.getOpenPeers()[1]?.sentTracks.audio).toBeNull()
   })
 
   it('continues without the camera when the Remote is locked', async () => {
@@ -112,8 +112,8 @@ describe('Listen', () => {
 
     viewer.setVisible(false)
 
-    await waitUntil(() => room.hubWebRtc.openTracks.size === 1)
-    expect(room.getHubCapture()).toEqual(['audio'])
+    await waitUntil(() => monitor.hubWebRtc.openTracks.size === 1)
+    expect(monitor.getHubCapture()).toEqual(['audio'])
     expect(viewer.audioSession.holds).toEqual(['listening'])
   })
 
@@ -128,11 +128,11 @@ describe('Listen', () => {
   it('tells cry detection that the microphone is in use', async () => {
     await viewer.confirmListening(true)
 
-    expect(room.hub.getState().isMonitorUsingMicrophone).toBe(true)
+    expect(monitor.hub.getState().isMonitorUsingMicrophone).toBe(true)
   })
 
   it('does not lower the sound when the Hub’s microphone fails', async () => {
-    room.hubWebRtc.isCaptureFailing = true
+    monitor.hubWebRtc.isCaptureFailing = true
 
     viewer.setListening(true)
 
@@ -143,10 +143,10 @@ describe('Listen', () => {
   it('ends when the microphone is disabled on the Hub', async () => {
     await viewer.confirmListening(true)
 
-    await room.hub.runtime.setCaptureConsent('microphone', false)
+    await monitor.hub.runtime.setCaptureConsent('microphone', false)
 
     await waitUntil(() => viewer.getState().report?.isListening === false)
-    expect(room.getHubCapture()).toEqual(['video'])
+    expect(monitor.getHubCapture()).toEqual(['video'])
   })
 })
 
@@ -169,7 +169,7 @@ describe('talking', () => {
   })
 
   it('holds the voice to the volume limit', async () => {
-    await room.hub.configure({ volumeLimit: 0.4 })
+    await monitor.hub.configure({ volumeLimit: 0.4 })
 
     await viewer.confirmTalking(true)
 
@@ -179,8 +179,8 @@ describe('talking', () => {
   it('lowers a voice that is already playing when the limit drops', async () => {
     await viewer.confirmTalking(true)
 
-    await room.hub.configure({ volumeLimit: 0.4 })
-    await room.hub.advance(0)
+    await monitor.hub.configure({ volumeLimit: 0.4 })
+    await monitor.hub.advance(0)
 
     expect(getViewerPeer().other?.incomingVolume).toBe(0.4)
   })
@@ -198,12 +198,12 @@ describe('talking', () => {
   })
 
   it('silences the Hub’s microphone for the other viewer', async () => {
-    const listener = await room.connectViewer('Grandparent')
+    const listener = await monitor.connectViewer('Grandparent')
     await listener.confirmListening(true)
 
     await viewer.confirmTalking(true)
 
-    expect(room.hubWebRtc.getOpenPeers()[1]?.sentTracks.audio?.enabled).toBe(false)
+    expect(monitor.hubWebRtc.getOpenPeers()[1]?.sentTracks.audio?.enabled).toBe(false)
   })
 
   it('reports a refused permission', async () => {

@@ -7,7 +7,8 @@ import type { Services } from '@/services/services'
 import type { CameraFacing, Peer } from '@/services/web-rtc'
 
 import type { HubReport, ViewerRequest } from './control-messages'
-import { createMicrophoneSlot, createSerialTask, createSpeakerSlot } from './media-slots'
+import { createMicrophoneSlot, createSpeakerSlot } from './media-slots'
+import { createSerialTask } from './serial-task'
 import {
   type ConnectionFailure,
   openViewerConnection,

@@ -56,7 +56,7 @@ interface Attempt {
   peer?: Peer
   isOpen: boolean
   /** Candidates wait for the answer, because the server does not keep messages in order. */
-  waitingTasks: (() => void)[] | null
+  pendingTasks: (() => void)[] | null
 }
 
 /** Connects to the Hub, and again after every failure. Returns the function that ends it. */
@@ -72,24 +72,27 @@ export function openViewerConnection(options: ViewerConnectionOptions): () => vo
     attempt = null
   }
 
-  function failAttempt(failed: Attempt | null, failure: ConnectionFailure) {
-    if (failed === null || failed !== attempt) return
+  function failAttempt(failedAttempt: Attempt | null, failure: ConnectionFailure) {
+    if (failedAttempt === null || failedAttempt !== attempt) return
     endAttempt()
     cancelTimer = clock.schedule(startAttempt, RETRY_DELAY_MS)
     options.onFailure(failure)
   }
 
-  function handleAttemptFailure(lost: Attempt) {
-    failAttempt(lost, !lost.isOpen && lost.waitingTasks === null ? 'noRoute' : 'lost')
+  function handleAttemptFailure(lostAttempt: Attempt) {
+    failAttempt(
+      lostAttempt,
+      !lostAttempt.isOpen && lostAttempt.pendingTasks === null ? 'noRoute' : 'lost',
+    )
   }
 
-  function handleError(failed: Attempt, error: unknown) {
-    if (failed === attempt) reportError(error)
-    failAttempt(failed, 'lost')
+  function handleError(failedAttempt: Attempt, error: unknown) {
+    if (failedAttempt === attempt) reportError(error)
+    failAttempt(failedAttempt, 'lost')
   }
 
-  function runAfterAnswer({ waitingTasks }: Attempt, task: () => void) {
-    if (waitingTasks) waitingTasks.push(task)
+  function runAfterAnswer({ pendingTasks }: Attempt, task: () => void) {
+    if (pendingTasks) pendingTasks.push(task)
     else task()
   }
 
@@ -119,7 +122,7 @@ export function openViewerConnection(options: ViewerConnectionOptions): () => vo
 
   function startAttempt() {
     if (attempt || !socket.connected) return
-    const current: Attempt = { peerId: randomUUID(), isOpen: false, waitingTasks: [] }
+    const current: Attempt = { peerId: randomUUID(), isOpen: false, pendingTasks: [] }
     attempt = current
     cancelTimer?.()
     cancelTimer = clock.schedule(() => handleAttemptFailure(current), ATTEMPT_TIMEOUT_MS)
@@ -132,8 +135,8 @@ export function openViewerConnection(options: ViewerConnectionOptions): () => vo
 
   async function acceptAnswer(current: Attempt, sdp: string) {
     await current.peer?.acceptAnswer(sdp)
-    const tasks = current.waitingTasks
-    current.waitingTasks = null
+    const tasks = current.pendingTasks
+    current.pendingTasks = null
     tasks?.forEach((task) => task())
   }
 
