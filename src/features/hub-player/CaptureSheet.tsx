@@ -1,12 +1,14 @@
 import Mic from 'lucide-react-native/icons/mic'
 import ShieldAlert from 'lucide-react-native/icons/shield-alert'
 import Video from 'lucide-react-native/icons/video'
+import { StyleSheet, View } from 'react-native'
 
 import { Banner } from '@/components/ui/banner'
 import { Sheet } from '@/components/ui/sheet'
 import { SwitchRow } from '@/components/ui/switch-row'
 import type { CaptureDevice } from '@/services/capture-permissions'
 import type { HubDeviceStatus } from '@/stores/hub-store'
+import { spacing } from '@/theme/tokens'
 
 export type CaptureSheetProps = {
   isOpen: boolean
@@ -48,14 +50,18 @@ export function CaptureSheet({
         onChange={(isEnabled) => onChange('microphone', isEnabled)}
       />
       {deniedDevice && (
-        <Banner
-          icon={ShieldAlert}
-          tone="warning"
-          title={`Allow the ${deniedDevice} in Settings`}
-          message="Then turn it on here."
-          action={{ label: 'Open Settings', onPress: onOpenSettings }}
-        />
+        <View style={styles.notice}>
+          <Banner
+            icon={ShieldAlert}
+            tone="warning"
+            title={`Allow the ${deniedDevice} in Settings`}
+            message="Then turn it on here."
+            action={{ label: 'Open Settings', onPress: onOpenSettings }}
+          />
+        </View>
       )}
     </Sheet>
   )
 }
+
+const styles = StyleSheet.create({ notice: { padding: spacing.sm } })

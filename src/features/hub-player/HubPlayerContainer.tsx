@@ -8,6 +8,7 @@ import { useNow } from '@/lib/use-now'
 import { useServices } from '@/services/services-context'
 
 import { HubPlayerView, type HubPlayerViewProps } from './HubPlayerView'
+import type { HubAccessibilityAction } from './HubStatusLine'
 import { useCaptureSheet } from './use-capture-sheet'
 import { useScreenMode } from './use-screen-mode'
 
@@ -32,9 +33,20 @@ export function HubPlayerContainer({
   const viewers = useHubState((state) => state.monitorViewers)
   const { sheet, openSheet } = useCaptureSheet()
   const nowMs = useNow()
-  const { mode, showControls, showUnpair, hideUnpair } = useScreenMode()
+  const { mode, showControls, showUnpair, hideUnpair, extendTimeout } = useScreenMode()
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
   useBlockedBackButton()
+
+  function openCaptureSheet() {
+    hideUnpair()
+    openSheet()
+  }
+
+  function handleAccessibilityAction(action: HubAccessibilityAction) {
+    const handlers = { activate: showControls, capture: openCaptureSheet, unpair: showUnpair }
+    handlers[action]()
+    extendTimeout()
+  }
 
   return (
     <>
@@ -57,10 +69,8 @@ export function HubPlayerContainer({
           runtime.dispatch({ type: 'setVolume', volume })
         }}
         onTouch={showControls}
-        onOpenCaptureSheet={() => {
-          hideUnpair()
-          openSheet()
-        }}
+        onAccessibilityAction={handleAccessibilityAction}
+        onOpenCaptureSheet={openCaptureSheet}
         onUnpairRequest={showUnpair}
         onUnpairCancel={hideUnpair}
         onUnpair={() => {

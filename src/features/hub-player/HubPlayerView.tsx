@@ -6,7 +6,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Button } from '@/components/ui/button'
 import { IconButton } from '@/components/ui/icon-button'
-import { Text } from '@/components/ui/text'
 import { clamp } from '@/lib/clamp'
 import { hasVolumeControl } from '@/playback/music-sound'
 import type { PlaybackState } from '@/playback/playback-state'
@@ -23,6 +22,7 @@ import {
 } from './hub-player-model'
 import { HubNotices } from './HubNotices'
 import { HubSoundControls } from './HubSoundControls'
+import { type HubAccessibilityAction, HubStatusLine } from './HubStatusLine'
 import { HubSurface } from './HubSurface'
 import { TimerRing } from './TimerRing'
 import { UnpairConfirmation } from './UnpairConfirmation'
@@ -46,6 +46,7 @@ export type HubPlayerViewProps = {
   onTransport: (command: TransportCommand) => void
   onVolumeChange: (volume: number) => void
   onTouch: () => void
+  onAccessibilityAction: (action: HubAccessibilityAction) => void
   onOpenCaptureSheet: () => void
   onUnpairRequest: () => void
   onUnpairCancel: () => void
@@ -57,10 +58,6 @@ const TRANSPORT_BUTTONS = {
   resume: { label: 'Resume', icon: Play },
   pause: { label: 'Pause', icon: Pause },
 }
-
-const SHOW_CONTROLS_ACTION = { name: 'activate', label: 'Show volume and output' }
-const CAPTURE_ACTION = { name: 'capture', label: 'Camera and mic' }
-const UNPAIR_ACTION = { name: 'unpair', label: 'Unpair this Hub' }
 
 function getRingSize(width: number, height: number): number {
   const fittingSize = width > height ? height * 0.72 : Math.min(width * 0.72, height * 0.4)
@@ -76,7 +73,7 @@ export function HubPlayerView(props: HubPlayerViewProps) {
   const notices =
     mode === 'unpair' ? (
       <Button
-        label={CAPTURE_ACTION.label}
+        label="Camera and mic"
         icon={Video}
         variant="secondary"
         isCompact
@@ -117,29 +114,11 @@ export function HubPlayerView(props: HubPlayerViewProps) {
             OutputPicker={props.OutputPicker}
             onVolumeChange={props.onVolumeChange}
           />
-          <View
-            accessible
-            role="button"
-            accessibilityActions={[
-              SHOW_CONTROLS_ACTION,
-              ...(isPaired ? [CAPTURE_ACTION, UNPAIR_ACTION] : []),
-            ]}
-            onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-              if (actionName === UNPAIR_ACTION.name) props.onUnpairRequest()
-              else if (actionName === CAPTURE_ACTION.name) props.onOpenCaptureSheet()
-              else props.onTouch()
-            }}
-            style={styles.connection}
-          >
-            <Text variant="secondary" isCentered isTabular>
-              {formatConnectionLine(nurseryName, connection, device.batteryPct)}
-            </Text>
-            <Text variant="secondary" isCentered>
-              {isPaired
-                ? 'Hold 3 seconds for camera, mic or to unpair'
-                : 'Pause to get a new pairing code'}
-            </Text>
-          </View>
+          <HubStatusLine
+            text={formatConnectionLine(nurseryName, connection, device.batteryPct)}
+            isPaired={isPaired}
+            onAction={props.onAccessibilityAction}
+          />
         </>
       )}
     </View>
@@ -197,5 +176,4 @@ const styles = StyleSheet.create({
   },
   // As tall as its tallest content, so that the play button does not move under a finger.
   footer: { gap: spacing.row, justifyContent: 'flex-end', minHeight: 108 },
-  connection: { gap: 2, justifyContent: 'flex-end', minHeight: sizes.target },
 })

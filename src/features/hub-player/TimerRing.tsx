@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native'
 import Svg, { Circle } from 'react-native-svg'
 
 import { Text } from '@/components/ui/text'
+import { useChangeAnnouncement } from '@/components/ui/use-announcement'
 import { applyOpacity, spacing } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
@@ -33,6 +34,7 @@ const SOUND_ICONS: Record<string, LucideIcon> = {
 export function TimerRing({ soundId, summary, size }: TimerRingProps) {
   const { colors } = useTheme()
   const { headline, isCountdown, soundTitle, statusText, progress } = summary
+  useChangeAnnouncement(`${soundTitle}, ${statusText ?? (isCountdown ? 'Playing' : headline)}`)
   const Icon = SOUND_ICONS[soundId] ?? Music
   const center = size / 2
   const circle = { cx: center, cy: center, r: center - STROKE_WIDTH, fill: 'none' }
@@ -74,12 +76,7 @@ export function TimerRing({ soundId, summary, size }: TimerRingProps) {
       >
         {soundTitle}
       </Text>
-      <Text
-        variant="secondary"
-        aria-live="polite"
-        maxFontSizeMultiplier={MAX_RING_FONT_SCALE}
-        style={styles.status}
-      >
+      <Text variant="secondary" maxFontSizeMultiplier={MAX_RING_FONT_SCALE} style={styles.status}>
         {statusText}
       </Text>
     </View>

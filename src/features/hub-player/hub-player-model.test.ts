@@ -11,7 +11,7 @@ const playing: PlaybackState = {
 }
 
 describe('summarizePlayback', () => {
-  it('lights the share of the ring that is left', () => {
+  it('reports the remaining fraction of the timer as progress', () => {
     expect(summarizePlayback(playing, 910_000)).toMatchObject({ headline: '15:00', progress: 0.5 })
   })
 

@@ -7,12 +7,12 @@ import { isPlaybackActive, type PlaybackState } from '@/playback/playback-state'
 import type { HubState, MonitorViewer } from '@/stores/hub-store'
 
 export type PlaybackSummary = {
-  /** The countdown, or the word that stands in its place. */
+  /** The countdown, or "Ready" or "All Night". */
   headline: string
   isCountdown: boolean
   soundTitle: string
   statusText: string | null
-  /** The share of the ring that is lit, from 0 to 1. */
+  /** The fraction of the ring that is drawn, from 0 to 1. */
   progress: number
 }
 

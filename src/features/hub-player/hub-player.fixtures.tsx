@@ -47,6 +47,7 @@ const playing: HubPlayerViewProps = {
   onTransport: noop,
   onVolumeChange: noop,
   onTouch: noop,
+  onAccessibilityAction: noop,
   onOpenCaptureSheet: noop,
   onUnpairRequest: noop,
   onUnpairCancel: noop,
@@ -60,6 +61,7 @@ function withPlayback(changes: Partial<PlaybackState>): HubPlayerViewProps {
 export const hubPlayer = defineFixtures(HubPlayerView, {
   playing,
   onBattery: { ...playing, device: { ...playing.device, charging: false } },
+  microphoneLost: { ...playing, device: { ...playing.device, cryDetection: 'lost' } },
   controls: { ...playing, mode: 'controls', device: { ...playing.device, output: 'bluetooth' } },
   appleMusicControls: {
     ...withPlayback({ soundId: 'music:apple:album:1', soundTitle: 'Cradle songs' }),
