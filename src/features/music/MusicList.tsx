@@ -1,23 +1,23 @@
 import Music from 'lucide-react-native/icons/music'
-import Play from 'lucide-react-native/icons/play'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { FlatList, StyleSheet, View } from 'react-native'
 
 import type { MusicItem, MusicKind, MusicProvider } from '@/api/generated/types.gen'
 import { FixedVolumeNote } from '@/components/common/fixed-volume-note'
-import { SoundRow } from '@/components/common/sound-row'
 import { ChipGroup } from '@/components/ui/chip-group'
-import { Pill } from '@/components/ui/pill'
+import { SearchField } from '@/components/ui/search-field'
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states'
-import { TextField } from '@/components/ui/text-field'
 import { hasProviderVolumeControl } from '@/playback/music-sound'
-import { getSoundActivity } from '@/remote/sound-activity'
+import { getSoundActivity, isSoundPending } from '@/remote/sound-activity'
 import type { NurseryControl } from '@/remote/use-nursery-control'
 import { LIST_WINDOW_SIZE, spacing } from '@/theme/tokens'
 import { useIsCompact } from '@/theme/use-is-compact'
-import { useTheme } from '@/theme/use-theme'
+import { useIsWide } from '@/theme/use-is-wide'
+
+import { MusicRow } from './MusicRow'
 
 const MAX_SEARCH_LENGTH = 100
+const INITIAL_ROW_COUNT = 7
 
 const KINDS: { kind: MusicKind; label: string }[] = [
   { kind: 'playlist', label: 'Playlists' },
@@ -42,64 +42,55 @@ export type MusicListProps = NurseryControl & {
 
 export function MusicList(props: MusicListProps) {
   const { status, pendingActions } = props
-  const { colors } = useTheme()
-
-  function renderItem({ item: { soundId, title, subtitle } }: { item: MusicItem }) {
-    const activity = getSoundActivity(soundId, status)
-    return (
-      <SoundRow
-        label={[title, subtitle, activity].filter(Boolean).join(', ')}
-        accessibilityHint="Plays on the Hub"
-        {...{ soundId, title, subtitle }}
-        isPending={pendingActions.some(
-          (action) => action.type === 'play' && action.soundId === soundId,
-        )}
-        trailing={
-          activity ? (
-            <Pill label={activity} tone={activity === 'Playing' ? 'success' : 'neutral'} />
-          ) : (
-            <Play color={colors.secondaryText} size={18} />
-          )
-        }
-        onPress={() => props.onCommand({ type: 'play', soundId })}
-      />
-    )
-  }
-
   return (
     <FlatList
       data={props.items ?? []}
       keyExtractor={({ soundId }) => soundId}
-      renderItem={renderItem}
+      renderItem={({ item }) => (
+        <MusicRow
+          item={item}
+          activity={getSoundActivity(item.soundId, status)}
+          isPending={isSoundPending(item.soundId, pendingActions)}
+          onCommand={props.onCommand}
+        />
+      )}
+      initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={LIST_WINDOW_SIZE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       onEndReached={props.onLoadMore}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <ChipGroup
-            label="Kinds of music"
-            options={KINDS.map((option) => ({ ...option, isSelected: option.kind === props.kind }))}
-            onSelect={({ kind }) => props.onKindChange(kind)}
-          />
-          <TextField
-            label="Search the Hub’s music"
-            placeholder="Title or artist"
-            value={props.search}
-            maxLength={MAX_SEARCH_LENGTH}
-            autoCorrect={false}
-            clearButtonMode="while-editing"
-            returnKeyType="search"
-            onChangeText={props.onSearchChange}
-          />
-          {!hasProviderVolumeControl(props.provider) && <FixedVolumeNote />}
-        </View>
-      }
+      ListHeaderComponent={<ListHeader {...props} />}
       ListFooterComponent={<ListStatus {...props} />}
       ListFooterComponentStyle={styles.footer}
       contentContainerStyle={styles.content}
       style={styles.list}
     />
+  )
+}
+
+function ListHeader({ kind, search, provider, onKindChange, onSearchChange }: MusicListProps) {
+  const isWide = useIsWide()
+  return (
+    <View style={styles.header}>
+      <View style={[styles.filters, isWide && styles.wideFilters]}>
+        <View style={isWide && styles.wideFilter}>
+          <ChipGroup
+            label="Kinds of music"
+            options={KINDS.map((option) => ({ ...option, isSelected: option.kind === kind }))}
+            onSelect={(option) => onKindChange(option.kind)}
+          />
+        </View>
+        <View style={isWide && styles.wideFilter}>
+          <SearchField
+            label="Search the Hub’s music"
+            value={search}
+            maxLength={MAX_SEARCH_LENGTH}
+            onChange={onSearchChange}
+          />
+        </View>
+      </View>
+      {!hasProviderVolumeControl(provider) && <FixedVolumeNote />}
+    </View>
   )
 }
 
@@ -136,6 +127,9 @@ const styles = StyleSheet.create({
   // Rows bring their own padding, so the list spans the screen's.
   list: { marginHorizontal: -spacing.screen },
   content: { flexGrow: 1, paddingHorizontal: spacing.screen - spacing.md },
-  header: { gap: spacing.row, paddingBottom: spacing.sm, paddingHorizontal: spacing.md },
+  filters: { gap: spacing.sm },
+  wideFilters: { flexDirection: 'row' },
+  wideFilter: { flex: 1 },
+  header: { gap: spacing.sm, paddingBottom: spacing.sm, paddingHorizontal: spacing.md },
   footer: { flexGrow: 1, paddingHorizontal: spacing.md },
 })

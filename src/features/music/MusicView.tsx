@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
 
-import { MiniPlayer, type MiniPlayerProps } from '@/components/common/mini-player'
-import { Screen } from '@/components/ui/screen'
-import { spacing } from '@/theme/tokens'
+import type { MiniPlayerProps } from '@/components/common/mini-player'
+import { SoundsScreen } from '@/components/common/sounds-screen'
 
 import type { MusicBlocker } from './music-model'
 import { MusicBlockerState } from './MusicBlockerState'
@@ -28,22 +26,16 @@ export function MusicView({
 }: MusicViewProps) {
   const { status, pendingActions, onCommand } = listProps
   return (
-    <Screen
-      title="Sounds"
+    <SoundsScreen
+      tabBar={tabBar}
+      miniPlayer={{ status, pendingActions, onCommand, onOpenPlayer }}
       isScrollable={blocker !== null}
-      contentStyle={styles.content}
-      footer={<MiniPlayer {...{ status, pendingActions, onCommand, onOpenPlayer }} />}
     >
-      {tabBar}
       {blocker ? (
         <MusicBlockerState {...{ blocker, isOwner, onUnlock }} />
       ) : (
         <MusicList {...listProps} />
       )}
-    </Screen>
+    </SoundsScreen>
   )
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.row, paddingBottom: 0 },
-})

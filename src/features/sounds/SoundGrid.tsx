@@ -2,15 +2,18 @@ import type { ReactNode } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 
 import { Text } from '@/components/ui/text'
-import { getSoundActivity } from '@/remote/sound-activity'
+import { getSoundActivity, isSoundPending } from '@/remote/sound-activity'
 import type { NurseryControl } from '@/remote/use-nursery-control'
 import type { SoundSummary } from '@/remote/use-sounds'
 import { LIST_WINDOW_SIZE, spacing } from '@/theme/tokens'
+import { useIsLandscape } from '@/theme/use-is-landscape'
+import { useIsWide } from '@/theme/use-is-wide'
 
 import { buildGridRows } from './sounds-model'
 import { type SoundActions, SoundTile, TILE_INSET } from './SoundTile'
 
 const INITIAL_ROW_COUNT = 4
+const CELL_PADDING = 2
 
 type SoundGridProps = SoundActions &
   Pick<NurseryControl, 'status' | 'pendingActions'> & {
@@ -29,12 +32,13 @@ export function SoundGrid({
   pendingActions,
   ...actions
 }: SoundGridProps) {
-  const isPending = (soundId: string) =>
-    pendingActions.some((action) => action.type === 'play' && action.soundId === soundId)
+  const isLandscape = useIsLandscape()
+  const isWide = useIsWide()
+  const columnCount = isLandscape ? 4 : isWide ? 3 : 2
 
   return (
     <FlatList
-      data={buildGridRows(sounds, hasHeadings)}
+      data={buildGridRows(sounds, hasHeadings, columnCount)}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={LIST_WINDOW_SIZE}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : undefined}
@@ -48,12 +52,12 @@ export function SoundGrid({
           )}
           <View style={styles.row}>
             {row.sounds.map((sound) => (
-              <View key={sound.id} style={styles.cell}>
+              <View key={sound.id} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
                 <SoundTile
                   {...actions}
                   sound={sound}
                   activity={getSoundActivity(sound.id, status)}
-                  isPending={isPending(sound.id)}
+                  isPending={isSoundPending(sound.id, pendingActions)}
                 />
               </View>
             ))}
@@ -66,8 +70,6 @@ export function SoundGrid({
   )
 }
 
-const CELL_PADDING = 2
-
 const styles = StyleSheet.create({
   // The list spans the screen's padding, which holds its scroll indicator and the tiles' rings.
   list: { marginHorizontal: -spacing.screen },
@@ -76,5 +78,5 @@ const styles = StyleSheet.create({
   section: { paddingBottom: spacing.sm },
   heading: { paddingVertical: spacing.sm },
   row: { flexDirection: 'row', marginHorizontal: -(TILE_INSET + CELL_PADDING) },
-  cell: { paddingHorizontal: CELL_PADDING, width: '50%' },
+  cell: { paddingHorizontal: CELL_PADDING },
 })

@@ -1,15 +1,14 @@
 import Library from 'lucide-react-native/icons/library'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
 
 import type { LoadError } from '@/api/load-error'
 import { Illustration } from '@/components/artwork/illustration'
-import { MiniPlayer, type MiniPlayerProps } from '@/components/common/mini-player'
-import { Screen } from '@/components/ui/screen'
+import type { MiniPlayerProps } from '@/components/common/mini-player'
+import { SoundsScreen } from '@/components/common/sounds-screen'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states'
 import type { SoundSummary } from '@/remote/use-sounds'
-import { spacing } from '@/theme/tokens'
+import { useIsCompact } from '@/theme/use-is-compact'
 
 import { SoundGrid } from './SoundGrid'
 import type { SoundTab } from './sounds-model'
@@ -66,13 +65,7 @@ export function SoundsView({
   )
 
   return (
-    <Screen
-      title="Sounds"
-      isScrollable={false}
-      contentStyle={styles.content}
-      footer={<MiniPlayer {...{ status, pendingActions, onCommand, onOpenPlayer }} />}
-    >
-      {tabBar}
+    <SoundsScreen tabBar={tabBar} miniPlayer={{ status, pendingActions, onCommand, onOpenPlayer }}>
       <SoundGrid
         {...gridProps}
         key={tab}
@@ -82,24 +75,21 @@ export function SoundsView({
         emptyState={sounds ? <EmptyTab tab={tab} /> : unloadedState}
         onEdit={tab === 'generated' ? onEdit : undefined}
       />
-    </Screen>
+    </SoundsScreen>
   )
 }
 
 function EmptyTab({ tab }: { tab: SoundTab }) {
+  const isCompact = useIsCompact()
   if (tab !== 'generated') {
     const message = 'The bundled sounds are ready to play in the meantime.'
     return <EmptyState icon={Library} title="The catalog is empty" message={message} />
   }
   return (
     <EmptyState
-      illustration={<Illustration soundId="twinkle-twinkle" />}
+      illustration={!isCompact && <Illustration soundId="twinkle-twinkle" />}
       title="No lullabies yet"
       message="Describe a mood in a few words, and Tiptoe composes a lullaby that’s yours alone."
     />
   )
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.row, paddingBottom: 0 },
-})

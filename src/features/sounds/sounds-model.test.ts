@@ -3,7 +3,7 @@ import { SAMPLE_CATALOG } from '@/remote/sound.samples'
 import { buildGridRows } from './sounds-model'
 
 it('starts a row with a heading at each category', () => {
-  const rows = buildGridRows(SAMPLE_CATALOG, true)
+  const rows = buildGridRows(SAMPLE_CATALOG, true, 2)
 
   expect(rows.map(({ heading, sounds }) => [heading, sounds.length])).toEqual([
     ['Noise', 2],
@@ -13,8 +13,11 @@ it('starts a row with a heading at each category', () => {
   ])
 })
 
-it('fills every row when there are no headings', () => {
-  const rows = buildGridRows(SAMPLE_CATALOG, false)
+it.each([
+  [2, [2, 2, 2]],
+  [4, [4, 2]],
+])('fills rows of %i columns when there are no headings', (columnCount, expectedLengths) => {
+  const rows = buildGridRows(SAMPLE_CATALOG, false, columnCount)
 
-  expect(rows.map(({ sounds }) => sounds.length)).toEqual([2, 2, 2])
+  expect(rows.map(({ sounds }) => sounds.length)).toEqual(expectedLengths)
 })

@@ -5,8 +5,6 @@ export type SoundTab = 'bundled' | 'catalog' | 'music' | 'generated'
 
 export type GridRow = { key: string; heading: string | null; sounds: SoundSummary[] }
 
-const COLUMN_COUNT = 2
-
 const CATEGORY_HEADINGS: Record<SoundCategory, string> = {
   noise: 'Noise',
   comfort: 'Comfort',
@@ -17,16 +15,20 @@ const CATEGORY_HEADINGS: Record<SoundCategory, string> = {
 }
 
 /** With `hasHeadings`, each run of one category starts a row that carries its heading. */
-export function buildGridRows(sounds: readonly SoundSummary[], hasHeadings: boolean): GridRow[] {
+export function buildGridRows(
+  sounds: readonly SoundSummary[],
+  hasHeadings: boolean,
+  columnCount: number,
+): GridRow[] {
   const rows: GridRow[] = []
   for (const sound of sounds) {
     const lastRow = rows.at(-1)
-    const category =
-      hasHeadings && sound.category !== lastRow?.sounds[0]?.category && sound.category
-    if (lastRow && !category && lastRow.sounds.length < COLUMN_COUNT) {
+    const { category } = sound
+    const isNewCategory = hasHeadings && category !== lastRow?.sounds[0]?.category
+    const heading = isNewCategory && category ? CATEGORY_HEADINGS[category] : null
+    if (lastRow && !heading && lastRow.sounds.length < columnCount) {
       lastRow.sounds.push(sound)
     } else {
-      const heading = category ? CATEGORY_HEADINGS[category] : null
       rows.push({ key: sound.id, heading, sounds: [sound] })
     }
   }
