@@ -12,12 +12,13 @@ import { Screen } from '@/components/ui/screen'
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/states'
 import { SwitchRow } from '@/components/ui/switch-row'
 import { Text } from '@/components/ui/text'
-import { LIST_WINDOW_SIZE, spacing } from '@/theme/tokens'
+import { LIST_WINDOW_SIZE, sizes, spacing } from '@/theme/tokens'
+import { useIsLandscape } from '@/theme/use-is-landscape'
 
 import type { Night } from './insights-model'
 import { NightCard } from './NightCard'
 
-const INITIAL_CARD_COUNT = 5
+const INITIAL_CARD_COUNT = 4
 
 export type InsightsViewProps = {
   isOwner: boolean
@@ -35,6 +36,7 @@ export type InsightsViewProps = {
 
 export function InsightsView(props: InsightsViewProps) {
   const insets = useSafeAreaInsets()
+  const isLandscape = useIsLandscape()
   const { nights = [] } = props
 
   if (!props.isOwner) {
@@ -50,7 +52,7 @@ export function InsightsView(props: InsightsViewProps) {
   }
 
   return (
-    <Screen hasHeader isScrollable={false} contentStyle={styles.screen}>
+    <Screen hasHeader isScrollable={false} isWide={!isLandscape} contentStyle={styles.screen}>
       <FlatList
         data={nights}
         keyExtractor={(night) => String(night.dayMs)}
@@ -58,6 +60,7 @@ export function InsightsView(props: InsightsViewProps) {
           <NightCard night={item} isInitiallyExpanded={index === 0} />
         )}
         initialNumToRender={INITIAL_CARD_COUNT}
+        maxToRenderPerBatch={INITIAL_CARD_COUNT}
         windowSize={LIST_WINDOW_SIZE}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + spacing.md }]}
@@ -96,10 +99,15 @@ function Header({ nights, errorMessage, ...props }: InsightsViewProps) {
 }
 
 function EmptyContent({ nights, errorMessage, isEnabled, ...props }: InsightsViewProps) {
-  if (!nights && errorMessage === null) return <LoadingState />
+  if (!nights && errorMessage === null) return <LoadingState label="Loading nights" />
   if (!nights && errorMessage !== null) {
     return (
-      <ErrorState message={errorMessage} isRetrying={props.isRetrying} onRetry={props.onRetry} />
+      <ErrorState
+        title="Couldn’t load Insights"
+        message={errorMessage}
+        isRetrying={props.isRetrying}
+        onRetry={props.onRetry}
+      />
     )
   }
   return (
@@ -130,5 +138,11 @@ const styles = StyleSheet.create({
   screen: { paddingBottom: 0, paddingTop: 0 },
   list: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.sm },
   header: { gap: spacing.sm, paddingBottom: spacing.sm },
-  footer: { gap: spacing.md, paddingTop: spacing.sm },
+  footer: {
+    alignSelf: 'center',
+    gap: spacing.md,
+    maxWidth: sizes.contentMaxWidth,
+    paddingTop: spacing.sm,
+    width: '100%',
+  },
 })

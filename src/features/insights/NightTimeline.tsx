@@ -5,35 +5,30 @@ import { Text } from '@/components/ui/text'
 import { useTheme } from '@/theme/use-theme'
 
 import type { Night } from './insights-model'
+import { formatHour, mergeMarkers } from './timeline-model'
 
 const MARKER_SIZE = 7
 const LABEL_WIDTH = 72
-/** Alerts closer together than this share of the axis are drawn as one marker. */
-const MARKER_STEP_PCT = 2
 
-function formatHour(timeMs: number): string {
-  return new Date(timeMs).toLocaleTimeString(undefined, { hour: 'numeric' })
-}
-
-/** A picture of what the night's card says in words. */
+/** Hidden from screen readers, because the card's entries list the same events. */
 export function NightTimeline({ night: { entries, axisMs } }: { night: Night }) {
   const { colors, accents } = useTheme()
   const startMs = Math.min(...axisMs)
   const endMs = Math.max(...axisMs)
   const getPct = (timeMs: number) => (100 * (timeMs - startMs)) / (endMs - startMs)
-  const markerPcts = new Set(
-    entries
-      .filter((entry) => entry.type === 'cry')
-      .map((cry) => Math.round(getPct(cry.startMs) / MARKER_STEP_PCT) * MARKER_STEP_PCT),
-  )
+  const cries = entries.filter((entry) => entry.type === 'cry')
+  const markers = mergeMarkers(cries.map((cry) => getPct(cry.startMs)))
 
   return (
     <View aria-hidden style={styles.timeline}>
       <View style={styles.markers}>
-        {[...markerPcts].map((pct) => (
+        {markers.map(({ startPct, endPct }) => (
           <View
-            key={pct}
-            style={[styles.marker, { backgroundColor: colors.warning, left: `${pct}%` }]}
+            key={startPct}
+            style={[
+              styles.marker,
+              { backgroundColor: colors.warning, left: `${startPct}%`, right: `${100 - endPct}%` },
+            ]}
           />
         ))}
       </View>
@@ -82,9 +77,8 @@ const styles = StyleSheet.create({
   marker: {
     borderRadius: MARKER_SIZE,
     height: MARKER_SIZE,
-    marginLeft: -MARKER_SIZE / 2,
+    marginHorizontal: -MARKER_SIZE / 2,
     position: 'absolute',
-    width: MARKER_SIZE,
   },
   track: { borderRadius: 5, height: 14, overflow: 'hidden' },
   bar: { borderRadius: 5, height: '100%', minWidth: 3, position: 'absolute' },

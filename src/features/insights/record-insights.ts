@@ -23,7 +23,7 @@ const CHECKPOINT_INTERVAL_MS = millisecondsInMinute
 /** The server's limit on cry alerts. */
 const CRY_ALERT_INTERVAL_MS = 2 * millisecondsInMinute
 
-/** Records play periods and cry alerts, network or not, and uploads them until they are acked. */
+/** Records play periods and cry alerts, online or offline, and uploads them until they are acked. */
 export const recordInsights: HubExtension = (runtime, dependencies) => {
   let isStopped = false
   let stopRecorder: (() => void) | undefined
@@ -66,13 +66,13 @@ function startRecorder(
     recordEvent({ ...createStamp(atMs), type: 'playStop', startId }, { openPeriod: null })
   }
 
-  function followNursery() {
+  function synchronizeNursery() {
     const { config } = store.getState()
     const nurseryId = (config?.insightsEnabled && config.nursery?.id) || null
     if (nurseryId !== log.nurseryId) updateLog(createInsightLog(nurseryId))
   }
 
-  function followPlayback() {
+  function synchronizePlayback() {
     const { playback } = store.getState()
     const isAudible = isPlaybackActive(playback) && !playback.isInterrupted
     const soundId = log.nurseryId !== null && isAudible ? playback.soundId : undefined
@@ -110,7 +110,7 @@ function startRecorder(
     isUploading = false
     const isInvalid = isErrorResponse(reply) && reply.code === 'invalidRequest'
     if (reply && !isInvalid) return
-    // An invalid batch can never succeed, and would hold back every later event.
+    // An invalid batch can never succeed, and would block every later event.
     if (isInvalid) reportError(new Error(`The server refused insights:upload: ${reply.message}`))
     updateLog({ pendingEvents: log.pendingEvents.filter((event) => !events.includes(event)) })
     await uploadEvents()
@@ -124,13 +124,13 @@ function startRecorder(
     void uploadEvents()
   }
 
-  followNursery()
+  synchronizeNursery()
   if (log.openPeriod) closePeriod(log.openPeriod.lastSeenAt)
-  followPlayback()
+  synchronizePlayback()
 
   const unsubscribe = store.subscribe((state, previous) => {
-    followNursery()
-    followPlayback()
+    synchronizeNursery()
+    synchronizePlayback()
     if (state.cryDetectionCount !== previous.cryDetectionCount) recordCryAlert()
     if (state.connection !== previous.connection) void uploadEvents()
   })
