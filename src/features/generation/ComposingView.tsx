@@ -5,7 +5,6 @@ import { SoundArtwork } from '@/components/artwork/sound-artwork'
 import { Button } from '@/components/ui/button'
 import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
-import { radius } from '@/theme/tokens'
 
 import { GenerationProgress } from './GenerationProgress'
 
@@ -19,6 +18,7 @@ export function ComposingView({ onClose, ...progressProps }: ComposingViewProps)
   return (
     <Screen
       hasHeader
+      contentStyle={styles.content}
       footer={<Button label="Back to Sounds" variant="secondary" onPress={onClose} />}
     >
       <SoundArtwork soundId="twinkle-twinkle" style={styles.artwork} />
@@ -29,4 +29,7 @@ export function ComposingView({ onClose, ...progressProps }: ComposingViewProps)
   )
 }
 
-const styles = StyleSheet.create({ artwork: { aspectRatio: 1.44, borderRadius: radius.artwork } })
+const styles = StyleSheet.create({
+  artwork: { flexGrow: 1, maxHeight: 520, minHeight: 96 },
+  content: { justifyContent: 'center' },
+})

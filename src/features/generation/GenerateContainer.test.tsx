@@ -138,10 +138,12 @@ it('repeats an unanswered request under the same id', async () => {
 it('keeps the typed mood when the screen is opened again', async () => {
   stubServer()
   const { unmount } = await renderInNursery(<GenerateContainer />)
+  await screen.findByText(/You have 1 credit/)
   await fireEvent.changeText(getMoodField(), MOOD)
   await unmount()
 
   await renderInNursery(<GenerateContainer />)
 
+  await screen.findByText(/You have 1 credit/)
   expect(getMoodField()).toHaveDisplayValue(MOOD)
 })

@@ -9,7 +9,9 @@ import { FieldMessage } from '@/components/ui/field-message'
 import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
 import { TextField } from '@/components/ui/text-field'
-import { radius, spacing } from '@/theme/tokens'
+import { spacing } from '@/theme/tokens'
+import { useIsCompact } from '@/theme/use-is-compact'
+import { useIsWide } from '@/theme/use-is-wide'
 
 import {
   FAILURE_NOTICE,
@@ -46,6 +48,8 @@ export function GenerateView({
   onGenerate,
   onGetCredits,
 }: GenerateViewProps) {
+  const isCompact = useIsCompact()
+  const isWide = useIsWide()
   const footer = (
     <>
       <FieldMessage error={errors.form} />
@@ -62,10 +66,9 @@ export function GenerateView({
 
   return (
     <Screen hasHeader footer={footer}>
-      {hasFailed ? (
-        <Banner {...FAILURE_NOTICE} icon={RotateCcw} tone="warning" />
-      ) : (
-        <SoundArtwork soundId="twinkle-twinkle" style={styles.artwork} />
+      {hasFailed && <Banner {...FAILURE_NOTICE} icon={RotateCcw} tone="warning" />}
+      {!isCompact && (
+        <SoundArtwork soundId="twinkle-twinkle" style={{ aspectRatio: isWide ? 1.2 : 2 }} />
       )}
       <TextField
         label="Describe the mood"
@@ -73,7 +76,7 @@ export function GenerateView({
         hint="Name a feeling, an instrument or a sound of nature, in up to 200 characters."
         value={mood}
         error={errors.mood}
-        editable={!isSubmitting}
+        readOnly={isSubmitting}
         multiline
         enterKeyHint="done"
         submitBehavior="blurAndSubmit"
@@ -98,7 +101,6 @@ export function GenerateView({
 }
 
 const styles = StyleSheet.create({
-  artwork: { aspectRatio: 2.4, borderRadius: radius.artwork },
   suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   suggestion: { flexBasis: '40%', flexGrow: 1 },
 })

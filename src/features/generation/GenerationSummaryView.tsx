@@ -18,7 +18,7 @@ export type GenerationSummaryViewProps = {
   onRetry: (mood: string) => void
 }
 
-/** The head of the Generated tab: the way to a new lullaby, and those in the making. */
+/** The header of the Generated tab: the link to Generate, and the pending or failed generations. */
 export function GenerationSummaryView({
   generations,
   creditCount,

@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
 import { useAnnouncement } from '@/components/ui/use-announcement'
 import type { SoundSummary } from '@/remote/use-sounds'
-import { radius, spacing } from '@/theme/tokens'
+import { spacing } from '@/theme/tokens'
 
 export type LullabyReadyViewProps = {
   sound: SoundSummary
@@ -45,7 +45,7 @@ export function LullabyReadyView({
   )
 
   return (
-    <Screen hasHeader footer={footer}>
+    <Screen hasHeader contentStyle={styles.content} footer={footer}>
       <SoundArtwork soundId={sound.id} style={styles.artwork} />
       <View style={styles.details}>
         <Text variant="heading" isCentered>
@@ -63,7 +63,8 @@ export function LullabyReadyView({
 }
 
 const styles = StyleSheet.create({
-  artwork: { borderRadius: radius.artwork, flexGrow: 1, maxHeight: 360, minHeight: 140 },
+  content: { justifyContent: 'center' },
+  artwork: { flexGrow: 1, maxHeight: 520, minHeight: 96 },
   details: { gap: spacing.xs },
   pill: { alignItems: 'center', paddingTop: spacing.xs },
 })

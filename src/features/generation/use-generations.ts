@@ -20,7 +20,7 @@ interface Generations {
   isDisconnected: boolean
 }
 
-/** Polls while a generation is pending, and keeps the balance and the sounds in step with it. */
+/** Polls while a generation is pending, and refetches the balance and the sounds on a status change. */
 export function useGenerations(): Generations {
   const queryClient = useQueryClient()
   const { data: account } = useQuery(getAccountOptions())

@@ -52,7 +52,7 @@ export function HubGlowView({ isOn, glowOpacity, areControlsShown, notices }: Hu
       <Animated.View
         testID="night-light-glow"
         aria-hidden
-        style={[styles.glow, { opacity: Animated.multiply(onOpacity, levelOpacity) }]}
+        style={[StyleSheet.absoluteFill, { opacity: Animated.multiply(onOpacity, levelOpacity) }]}
       >
         <Glow />
       </Animated.View>
@@ -65,11 +65,8 @@ export function HubGlowView({ isOn, glowOpacity, areControlsShown, notices }: Hu
   )
 }
 
-const FILL = { bottom: 0, left: 0, position: 'absolute', right: 0, top: 0 } as const
-
 const styles = StyleSheet.create({
-  cover: { ...FILL, backgroundColor: themes.hub.colors.background },
-  glow: FILL,
+  cover: { ...StyleSheet.absoluteFill, backgroundColor: themes.hub.colors.background },
   notices: {
     alignSelf: 'center',
     maxWidth: sizes.contentMaxWidth,

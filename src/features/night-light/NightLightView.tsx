@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native'
 import type { SetNightLightAction } from '@/api/generated/types.gen'
 import { ReachabilityNotice } from '@/components/common/reachability-notice'
 import { ListSection } from '@/components/ui/list-section'
-import { Screen } from '@/components/ui/screen'
+import { MediaScreen } from '@/components/ui/media-screen'
 import { SwitchRow } from '@/components/ui/switch-row'
 import { Text } from '@/components/ui/text'
 import { VolumeSlider } from '@/components/ui/volume-slider'
@@ -26,17 +26,19 @@ export function NightLightView(props: NurseryControl) {
   const isLit = reachability === 'online' && playback?.isLightOn
 
   return (
-    <Screen hasHeader contentStyle={styles.content}>
+    <MediaScreen
+      hasHeader
+      controls={playback && <LightControls {...props} brightness={brightness} />}
+    >
       <ReachabilityNotice
         reachability={reachability}
         offlineMessage="You can change the light once it’s connected again."
       />
       <RoomPreview glowOpacity={isLit ? getGlowOpacity(brightness) : 0} />
-      {playback && <LightControls {...props} brightness={brightness} />}
-      <Text variant="secondary" style={styles.note}>
+      <Text variant="secondary" isCentered style={styles.note}>
         The Hub’s screen glows while Tiptoe is open on it. A routine can turn it on too.
       </Text>
-    </Screen>
+    </MediaScreen>
   )
 }
 
@@ -84,6 +86,5 @@ function LightControls(props: NurseryControl & { brightness: number }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.row },
   note: { paddingHorizontal: spacing.xs },
 })

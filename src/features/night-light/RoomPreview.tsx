@@ -92,8 +92,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.wall,
     borderRadius: radius.artwork,
     flex: 1,
-    maxHeight: 440,
-    minHeight: 160,
+    minHeight: 96,
     overflow: 'hidden',
   },
 })

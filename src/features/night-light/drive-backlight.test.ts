@@ -26,7 +26,7 @@ afterEach(async () => {
   expect(hub.errors).toEqual([])
 })
 
-it('leaves the backlight alone until the light is turned on', async () => {
+it('does not change the backlight until the light is turned on', async () => {
   await hub.advance(SETTLE_MS)
 
   expect(screen.history).toEqual([SYSTEM_BRIGHTNESS])
@@ -39,7 +39,7 @@ it('sets the brightness that a Remote asks for', async () => {
   expect(screen.history.at(-1)).toBe(0.1)
 })
 
-it('never jumps, even when switched quickly', async () => {
+it('ramps in small steps, even when toggled quickly', async () => {
   await setLight(true, 300)
   await setLight(false, 2000)
   await setLight(true)
@@ -55,7 +55,7 @@ it('restores the brightness afterwards', async () => {
   expect([screen.history.at(-1), screen.isOverridden]).toEqual([SYSTEM_BRIGHTNESS, false])
 })
 
-it('lights again after a restart with no network', async () => {
+it('restores the night light after a restart with no network', async () => {
   await setLight(true)
   await hub.setNetwork('offline')
 
@@ -65,7 +65,7 @@ it('lights again after a restart with no network', async () => {
   expect(screen.history.at(-1)).toBe(0.3)
 })
 
-it('goes out when the Hub is unpaired', async () => {
+it('turns the night light off when the Hub is unpaired', async () => {
   await setLight(true)
 
   hub.runtime.unpair()

@@ -11,10 +11,10 @@ function selectLightBrightness({ playback }: HubState): number | null {
   return playback.isLightOn ? playback.lightBrightness : null
 }
 
-/** Holds the backlight at the night light's brightness, and puts it back afterwards. */
+/** Sets the backlight to the night light's brightness, and restores it afterwards. */
 export const driveBacklight: HubExtension = ({ store, dispatch }, dependencies) => {
   const { clock, reportError, screenBrightness } = dependencies
-  /** Each change takes a new number, which ends the ramp of the change before it. */
+  /** Incremented for each change, which cancels the previous ramp. */
   let currentRampId = 0
 
   const waitForDelay = (delayMs: number) =>
@@ -37,7 +37,7 @@ export const driveBacklight: HubExtension = ({ store, dispatch }, dependencies) 
     await rampTo(brightness, rampId)
   }
 
-  /** Waits for the glow to go, since a rising backlight would make it flare first. */
+  /** Waits for the glow to fade out, since a rising backlight would brighten it first. */
   async function restoreBrightness(rampId: number) {
     await waitForDelay(GLOW_TRANSITION_MS)
     const { originalBrightness } = store.getState()
