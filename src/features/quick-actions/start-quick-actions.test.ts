@@ -23,7 +23,7 @@ const SECOND_NURSERY = { ...SAMPLE_NURSERY, id: 'nursery-2', name: 'Twins’ roo
 
 let queryClient: QueryClient
 let secureStorage: ReturnType<typeof createMemoryStorage>
-let stop: () => void
+let stopQuickActions: () => void
 
 function signIn(token: string) {
   useSessionStore.setState({ session: { ...USER_SESSION, kind: 'user', token, role: 'remote' } })
@@ -38,7 +38,7 @@ function stubTokenRoute() {
 
 async function startHost<Host extends QuickActionHost>(host: Host) {
   const services = createTestServices({ quickActionHost: host, secureStorage })
-  stop = await startQuickActions(services, queryClient, Promise.resolve(), onAction)
+  stopQuickActions = await startQuickActions(services, queryClient, Promise.resolve(), onAction)
   return host
 }
 
@@ -61,11 +61,11 @@ beforeEach(() => {
 })
 
 afterEach(() => {
-  stop()
+  stopQuickActions()
   jest.restoreAllMocks()
 })
 
-it('shares the extension token and keeps the session token to itself', async () => {
+it('shares the extension token and not the session token', async () => {
   const { host } = await startAppleHost()
 
   expect(host.shared?.token).toBe('child of Bearer first')
@@ -119,7 +119,7 @@ it('replaces the extension token for the next session', async () => {
 
 it('shares the stored token after a launch without a network', async () => {
   await startAppleHost()
-  stop()
+  stopQuickActions()
   const requests = stubApi({})
 
   const { host } = await startAppleHost()
@@ -163,7 +163,7 @@ it('offers the four launcher shortcuts on Android', async () => {
 
 it('holds an Android tap until the stored session has been restored', async () => {
   await startAppleHost()
-  stop()
+  stopQuickActions()
   clearSession()
   const requests = stubApi({})
   const host = createFakeAndroidHost()
@@ -172,7 +172,7 @@ it('holds an Android tap until the stored session has been restored', async () =
 
   const started = startQuickActions(services, queryClient, restoration, onAction)
   await host.sendRequest('pause')
-  stop = await started
+  stopQuickActions = await started
 
   expect(requests).toContainEqual(
     expect.objectContaining({ route: `POST /nurseries/${SAMPLE_NURSERY.id}/commands` }),

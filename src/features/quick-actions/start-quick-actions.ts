@@ -20,7 +20,7 @@ type Surfaces = {
 }
 
 /**
- * Keeps the surfaces outside the app in step with it, from `restoration` on. It runs outside React,
+ * Synchronizes the surfaces outside the app once `restoration` resolves. It runs outside React,
  * because Android starts the bundle without a screen. Resolves to a function that stops it.
  * `onAction` is called for each button pressed on an Android surface, and not for a refresh.
  */
@@ -30,7 +30,10 @@ export async function startQuickActions(
   restoration: Promise<unknown>,
   onAction: () => void,
 ): Promise<() => void> {
-  const ready = Promise.all([restoration, restoreStore(useQuickActionStore, secureStorage)])
+  const ready = Promise.all([
+    restoration,
+    restoreStore(useQuickActionStore, secureStorage, reportError),
+  ])
   const surfaces =
     host.platform === 'apple'
       ? connectApple(host, apiUrl)

@@ -91,7 +91,7 @@ export function createStatusContent(
   const accent = accents[getSoundAccent(playback.soundId)]
   const isAudible = isConfirmedPlaying(status) && !status.hub?.isMuted
   const needsAttention = playback.pausedBy === 'hub' || (status.isPlaying && !isAudible)
-  const quietColor = needsAttention ? colors.warning : colors.secondaryText
+  const silentColor = needsAttention ? colors.warning : colors.secondaryText
   // A clock time stays true between refreshes, which "24 min left" would not.
   const endTime = isAudible && status.endsAtMs !== null && formatClockTime(status.endsAtMs)
   const notice = createNotice(
@@ -104,7 +104,7 @@ export function createStatusContent(
     addStepMin,
     checkedAtMs: nowMs,
     buttons: createStatusButtons(status, addStepMin),
-    colors: { ...notice.colors, accent, status: isAudible ? accent : quietColor },
+    colors: { ...notice.colors, accent, status: isAudible ? accent : silentColor },
   }
 }
 
