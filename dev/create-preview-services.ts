@@ -4,12 +4,12 @@ import type { Services } from '@/services/services'
 import { createFakePlatformSignIn } from '../test/fakes/platform-sign-in'
 import { createPreviewAlertNotifications } from './stand-ins/alert-notifications'
 import { createPreviewAudioSession } from './stand-ins/audio-session'
-import { previewBattery } from './stand-ins/battery'
+import { createPreviewBattery } from './stand-ins/battery'
 import { createPreviewBilling } from './stand-ins/billing'
 import { previewCapturePermissions } from './stand-ins/capture-permissions'
 import { dialogs } from './stand-ins/dialogs'
 import { previewFileCache } from './stand-ins/file-cache'
-import { previewMicrophone } from './stand-ins/microphone'
+import { createPreviewMicrophone } from './stand-ins/microphone'
 import { previewMusic } from './stand-ins/music'
 import { PreviewOutputPicker } from './stand-ins/PreviewOutputPicker'
 import { PreviewTimePicker } from './stand-ins/PreviewTimePicker'
@@ -45,14 +45,14 @@ export function createPreviewServices(): Services {
     audioSession: createPreviewAudioSession(),
     music: previewMusic,
     OutputPicker: PreviewOutputPicker,
-    battery: previewBattery,
+    battery: createPreviewBattery(),
     screenBrightness: previewScreenBrightness,
     TimePicker: PreviewTimePicker,
     billing: createPreviewBilling(),
     legalUrls: { terms: `${apiUrl}/terms`, privacy: `${apiUrl}/privacy` },
     platformSignIn: createFakePlatformSignIn(),
     capturePermissions: previewCapturePermissions,
-    microphone: previewMicrophone,
+    microphone: createPreviewMicrophone(),
     alertNotifications: createPreviewAlertNotifications(),
     quickActionHost: previewQuickActionHost,
     webRtc: previewWebRtc,

@@ -21,6 +21,7 @@ async function assertPortIsFree(port: number, variableName: string): Promise<voi
 function printInstructions(): void {
   console.log(`
 Preview  Open ${previewUrl} in two tabs: one is the Hub, the other the Remote.
+         The page stays blank for about a minute while the first bundle is built.
          Sign-in codes appear in this terminal.
 Phone    Restart with HOST=0.0.0.0, then run in a second terminal:
          EXPO_PUBLIC_API_URL=http://<this computer's address>:${serverPort} npm run ios  (or android)

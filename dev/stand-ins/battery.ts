@@ -1,10 +1,16 @@
-import type { Battery } from '@/services/battery'
+import type { Battery, BatteryStatus } from '@/services/battery'
 
 import { subscribeToDeviceEvent } from './device-events'
 
-export const previewBattery: Battery = {
-  subscribe(listener) {
-    queueMicrotask(() => listener({ batteryPct: 82, charging: true }))
-    return subscribeToDeviceEvent('tiptoe:battery', listener)
-  },
+export function createPreviewBattery(): Battery {
+  let status: BatteryStatus = { batteryPct: 82, charging: true }
+
+  subscribeToDeviceEvent('tiptoe:battery', (nextStatus) => (status = nextStatus))
+
+  return {
+    subscribe(listener) {
+      queueMicrotask(() => listener(status))
+      return subscribeToDeviceEvent('tiptoe:battery', listener)
+    },
+  }
 }

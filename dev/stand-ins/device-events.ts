@@ -10,6 +10,8 @@ import type { FakeBilling } from '../../test/fakes/billing'
 export type DeviceEvents = {
   'tiptoe:audio': AudioSessionEvent
   'tiptoe:battery': BatteryStatus
+  /** A silenced microphone delivers zeros, as on a phone when another app has taken it. */
+  'tiptoe:microphone': { isSilenced: boolean }
   /** How the following purchases end. `purchased` also approves the pending ones. */
   'tiptoe:billing': Pick<FakeBilling, 'outcome'>
 }
