@@ -1,3 +1,9 @@
+import type { LucideIcon } from 'lucide-react-native'
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import ListMusic from 'lucide-react-native/icons/list-music'
+import Moon from 'lucide-react-native/icons/moon'
+import Music from 'lucide-react-native/icons/music'
+import Video from 'lucide-react-native/icons/video'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -11,6 +17,15 @@ import { useTheme } from '@/theme/use-theme'
 
 const BAR_HEIGHT = 64
 
+/** In place of the system's symbols. */
+const ICONS_BY_TITLE: Record<string, LucideIcon> = {
+  Player: Moon,
+  Sounds: Music,
+  Routines: ListMusic,
+  Monitor: Video,
+  More: Ellipsis,
+}
+
 function useBarOffset(): number {
   return Math.max(useSafeAreaInsets().bottom - 10, spacing.row)
 }
@@ -23,7 +38,7 @@ export function TabSafeArea({ children }: { children: ReactNode }) {
 }
 
 type TabBarProps = {
-  tabs: readonly Pick<Tab, 'name' | 'title' | 'icon'>[]
+  tabs: readonly Pick<Tab, 'name' | 'title'>[]
   selectedName: string | undefined
   onSelect: (name: string) => void
 }
@@ -33,7 +48,8 @@ export function TabBar({ tabs, selectedName, onSelect }: TabBarProps) {
   return (
     <View style={[styles.container, { bottom: useBarOffset() }]}>
       <View role="tablist" style={[useCardStyle(), styles.bar]}>
-        {tabs.map(({ name, title, icon: Icon }) => {
+        {tabs.map(({ name, title }) => {
+          const Icon = ICONS_BY_TITLE[title]
           const isSelected = name === selectedName
           const color = isSelected ? colors.text : colors.secondaryText
           return (
@@ -45,7 +61,7 @@ export function TabBar({ tabs, selectedName, onSelect }: TabBarProps) {
               onPress={() => onSelect(name)}
               style={[styles.tab, isSelected && { backgroundColor: colors.fill }]}
             >
-              <Icon color={color} size={22} strokeWidth={1.8} />
+              {Icon && <Icon color={color} size={22} strokeWidth={1.8} />}
               <Text variant="pill" style={[styles.title, { color }]}>
                 {title}
               </Text>

@@ -1,11 +1,9 @@
 import type { AndroidSymbol, SFSymbol } from 'expo-symbols'
-import type { LucideIcon } from 'lucide-react-native'
 
 export type Tab = {
   /** The name of the route. */
   name: string
   title: string
-  icon: LucideIcon
   sfSymbol: SFSymbol
   materialSymbol: AndroidSymbol
 }
