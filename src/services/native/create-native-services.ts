@@ -33,11 +33,12 @@ function getApiUrl(): string {
 }
 
 export function createNativeServices(): Services {
+  // First, so that a failure in any other service is reported.
+  const reportError = startCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN)
   const apiUrl = getApiUrl()
   const audioSession = createAudioSession()
   return {
-    // First, so that a failure in any other service is reported.
-    reportError: startCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+    reportError,
     apiUrl,
     deviceKind: deviceType === DeviceType.TABLET ? 'tablet' : 'phone',
     dialogs,
