@@ -1,19 +1,11 @@
-import type { CryDetectionStatus, MicrophoneResult } from '@/api/generated/types.gen'
+import type { MicrophoneResult } from '@/api/generated/types.gen'
 import type { HubDependencies } from '@/hub/hub-dependencies'
 import { openMicrophoneStream } from '@/hub/microphone-stream'
-import { isPlaybackActive } from '@/playback/playback-state'
+import { inferMicrophoneResult } from '@/playback/bedtime-check'
 import type { HubState } from '@/stores/hub-store'
 
 /** Leaves half of the server's 4 s for the network. */
 export const PROBE_TIMEOUT_MS = 2000
-
-const RESULTS_BY_DETECTION: Record<Exclude<CryDetectionStatus, 'off'>, MicrophoneResult> = {
-  listening: 'working',
-  starting: 'starting',
-  lost: 'silent',
-  unavailable: 'disabled',
-  paused: 'busy',
-}
 
 /** A working microphone always picks up some noise. The samples are discarded. */
 function probeMicrophone(dependencies: HubDependencies): Promise<MicrophoneResult> {
@@ -35,10 +27,12 @@ export async function checkMicrophone(
   { captureConsent, device, isMonitorUsingMicrophone, playback }: HubState,
   dependencies: HubDependencies,
 ): Promise<MicrophoneResult> {
-  if (device.cryDetection !== 'off') return RESULTS_BY_DETECTION[device.cryDetection]
-  if (!captureConsent.microphone) return 'unused'
-  if (!device.isMicrophoneAvailable) return 'silent'
-  // Opening a recorder changes the iOS audio category, which can be heard in a playing sound.
-  if (isMonitorUsingMicrophone || isPlaybackActive(playback)) return 'busy'
-  return probeMicrophone(dependencies)
+  const inferredResult = inferMicrophoneResult({
+    cryDetection: device.cryDetection,
+    hasConsent: captureConsent.microphone,
+    isAvailable: device.isMicrophoneAvailable,
+    isUsedByMonitor: isMonitorUsingMicrophone,
+    playback,
+  })
+  return inferredResult ?? probeMicrophone(dependencies)
 }
