@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { spacing } from '@/theme/tokens'
+import { useIsTall } from '@/theme/use-is-tall'
+
+import { Screen } from './screen'
+
+type FormScreenProps = { hasHeader?: boolean; actions: ReactNode; children: ReactNode }
+
+/** About the height of a tablet's keyboard, so that the form is centred above it. */
+const TALL_BOTTOM_PADDING = 280
+
+/** A short form or question. `actions` is the footer on a phone, and follows the content on a tablet. */
+export function FormScreen({ hasHeader, actions, children }: FormScreenProps) {
+  const isTall = useIsTall()
+  return (
+    <Screen hasHeader={hasHeader} footer={!isTall && actions} contentStyle={isTall && styles.tall}>
+      <View style={[styles.content, !isTall && styles.fill]}>{children}</View>
+      {isTall && <View style={styles.actions}>{actions}</View>}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  tall: { gap: spacing.xl, justifyContent: 'center', paddingBottom: TALL_BOTTOM_PADDING },
+  content: { gap: spacing.screen },
+  fill: { flexGrow: 1 },
+  actions: { gap: spacing.sm },
+})
