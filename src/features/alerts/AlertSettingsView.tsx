@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import type { CrySensitivity } from '@/api/generated/types.gen'
 import { StatusRow } from '@/components/common/status-row'
-import { Button } from '@/components/ui/button'
+import { ListButton } from '@/components/ui/list-button'
 import { ListRow } from '@/components/ui/list-row'
 import { ListSection } from '@/components/ui/list-section'
 import { SegmentedControl } from '@/components/ui/segmented-control'
@@ -59,7 +59,7 @@ export function AlertSettingsView(props: AlertSettingsViewProps) {
         {props.cryAlertsEnabled && (
           <>
             <StatusRow {...describeCryDetection(props.status)} />
-            <View aria-busy={savingField === 'crySensitivity'} style={styles.block}>
+            <View aria-busy={savingField === 'crySensitivity'} style={styles.sensitivity}>
               <Text>Sensitivity</Text>
               <SegmentedControl
                 label="Sensitivity"
@@ -75,11 +75,7 @@ export function AlertSettingsView(props: AlertSettingsViewProps) {
       </ListSection>
       <ListSection footer="While a sound plays or cry alerts are on, you’re also told if the Hub goes offline or its battery runs low.">
         <StatusRow title={title} message={advice} tone={reachTone} />
-        {fixLabel !== null && (
-          <View style={styles.fix}>
-            <Button label={fixLabel} variant="secondary" isCompact onPress={props.onFixReach} />
-          </View>
-        )}
+        {fixLabel !== null && <ListButton label={fixLabel} onPress={props.onFixReach} />}
         <ListRow
           icon={Send}
           title="Send a test alert"
@@ -94,6 +90,5 @@ export function AlertSettingsView(props: AlertSettingsViewProps) {
 
 const styles = StyleSheet.create({
   sections: { gap: spacing.lg },
-  block: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.sm },
-  fix: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  sensitivity: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.sm },
 })

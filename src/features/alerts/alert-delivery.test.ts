@@ -95,6 +95,17 @@ describe('an alert on the socket', () => {
     expect(notifications.presented).toHaveLength(1)
   })
 
+  it('is shown on a resend after the first notification failed', async () => {
+    const present = jest.spyOn(notifications, 'present').mockRejectedValueOnce(new Error('Failed.'))
+    await startRemote()
+    server.io.emit('cry:alert', createAlert('alert-1'))
+    await waitUntil(() => present.mock.calls.length === 1)
+
+    await sendAlert(createAlert('alert-1'))
+
+    expect(notifications.presented).toMatchObject([{ id: 'alert-1' }])
+  })
+
   it('is dropped after it has expired', async () => {
     await startRemote()
 
