@@ -1,9 +1,10 @@
 import Zap from 'lucide-react-native/icons/zap'
 
+import { SoundRow } from '@/components/common/sound-row'
 import { ListRow } from '@/components/ui/list-row'
 import { ListSection } from '@/components/ui/list-section'
 import { SelectionMark } from '@/components/ui/selection-mark'
-import { Sheet } from '@/components/ui/sheet'
+import { ListSheet } from '@/components/ui/sheet'
 import { ErrorState, LoadingState } from '@/components/ui/states'
 import { resolveQuickTimer } from '@/playback/resolve-routine'
 
@@ -18,13 +19,30 @@ export type QuickTimerSettingViewProps = RoutineList & {
   onSelect: (routineId: string | null) => void
 }
 
-const DEFAULT_CHOICE = { id: null, name: 'Nursery default' }
+type Choice = { id: string | null; name: string }
+
+const DEFAULT_CHOICE: Choice = { id: null, name: 'Nursery default' }
 
 export function QuickTimerSettingView(props: QuickTimerSettingViewProps) {
   const { routines, loadError, goToSoundId, onOpenChange } = props
   const config = { routines: routines ?? [], goToSoundId }
   const choices = routines ? [DEFAULT_CHOICE, ...routines] : []
   const selected = choices.find(({ id }) => id === props.quickRoutineId) ?? choices[0]
+
+  function renderChoice(choice: Choice) {
+    const quickTimer = resolveQuickTimer(choice.id, config)
+    return (
+      <SoundRow
+        role="radio"
+        aria-checked={choice === selected}
+        soundId={quickTimer.soundId}
+        title={choice.name}
+        subtitle={describeRoutine(quickTimer, props.getSoundTitle).join(' · ')}
+        trailing={<SelectionMark isSelected={choice === selected} />}
+        onPress={() => props.onSelect(choice.id)}
+      />
+    )
+  }
 
   return (
     <>
@@ -39,31 +57,23 @@ export function QuickTimerSettingView(props: QuickTimerSettingViewProps) {
           onPress={() => onOpenChange(true)}
         />
       </ListSection>
-      <Sheet
+      <ListSheet
         isOpen={props.isOpen}
         title="Quick Timer routine"
         subtitle={
           routines?.length === 0 ? 'Save a routine to choose it here.' : 'For this phone only.'
         }
+        items={choices}
+        renderItem={renderChoice}
+        emptyState={
+          loadError ? (
+            <ErrorState title="Couldn’t load the routines" {...loadError} />
+          ) : (
+            <LoadingState label="Loading routines" />
+          )
+        }
         onClose={() => onOpenChange(false)}
-      >
-        {choices.map((choice) => (
-          <ListRow
-            key={choice.id}
-            role="radio"
-            aria-checked={choice === selected}
-            title={choice.name}
-            subtitle={describeRoutine(
-              resolveQuickTimer(choice.id, config),
-              props.getSoundTitle,
-            ).join(' · ')}
-            trailing={<SelectionMark isSelected={choice === selected} />}
-            onPress={() => props.onSelect(choice.id)}
-          />
-        ))}
-        {!routines &&
-          (loadError ? <ErrorState {...loadError} /> : <LoadingState label="Loading routines" />)}
-      </Sheet>
+      />
     </>
   )
 }

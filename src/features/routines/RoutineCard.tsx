@@ -2,7 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import Lock from 'lucide-react-native/icons/lock'
 import Play from 'lucide-react-native/icons/play'
 import Star from 'lucide-react-native/icons/star'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { getSoundAccent } from '@/components/artwork/sound-accent'
 import { SoundArtwork } from '@/components/artwork/sound-artwork'
@@ -14,6 +14,9 @@ import { Text } from '@/components/ui/text'
 import { radius, spacing } from '@/theme/tokens'
 import { useIsCompact } from '@/theme/use-is-compact'
 import { useTheme } from '@/theme/use-theme'
+
+/** With larger text, the name needs the thumbnail's width. */
+const MAX_FONT_SCALE_FOR_THUMBNAIL = 1.4
 
 type CardProps = {
   name: string
@@ -50,6 +53,7 @@ export function QuickTimerCard(props: CardProps) {
 /** Only the round button starts the sound, so that a tap meant to edit never does. */
 export function RoutineCard(props: RoutineCardProps) {
   const { name, description, activity, limitNote } = props
+  const hasThumbnail = useWindowDimensions().fontScale <= MAX_FONT_SCALE_FOR_THUMBNAIL
   const isCompact = useIsCompact()
   return (
     <View style={[useCardStyle(), styles.row, styles.card]}>
@@ -61,10 +65,12 @@ export function RoutineCard(props: RoutineCardProps) {
         onPress={props.onEdit}
         style={[styles.row, styles.fill]}
       >
-        <SoundArtwork
-          soundId={props.soundId}
-          style={[styles.thumbnail, isCompact && styles.smallThumbnail]}
-        />
+        {hasThumbnail && (
+          <SoundArtwork
+            soundId={props.soundId}
+            style={[styles.thumbnail, isCompact && styles.smallThumbnail]}
+          />
+        )}
         <CardText {...props} />
       </Pressable>
       <StartButton {...props} variant="fill" size={48} />
@@ -78,7 +84,7 @@ function CardText(props: CardProps & Pick<RoutineCardProps, 'activity'>) {
   return (
     <View style={[styles.fill, styles.text]}>
       <View style={styles.titleRow}>
-        <Text variant="cardTitle" numberOfLines={2} style={styles.shrink}>
+        <Text variant="cardTitle" style={styles.shrink}>
           {props.name}
         </Text>
         {props.activity && (

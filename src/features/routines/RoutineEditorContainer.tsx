@@ -12,7 +12,11 @@ export function RoutineEditorContainer({ routineId }: { routineId?: string }) {
   }
   return (
     <Screen hasHeader>
-      {loadError ? <ErrorState {...loadError} /> : <LoadingState label="Loading the routine" />}
+      {loadError ? (
+        <ErrorState title="Couldn’t load the routine" {...loadError} />
+      ) : (
+        <LoadingState label="Loading the routine" />
+      )}
     </Screen>
   )
 }

@@ -75,7 +75,8 @@ export function RoutineEditorView(props: RoutineEditorViewProps) {
         placeholder="For example, Bedtime"
         value={draft.name}
         error={errors.name}
-        returnKeyType="done"
+        autoComplete="off"
+        enterKeyHint="done"
         onChangeText={(name) => onChange({ name })}
       />
       <Field label="Sound and volume">

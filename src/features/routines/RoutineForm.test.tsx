@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { router } from 'expo-router'
 
+import { useToastStore } from '@/lib/toast'
 import { SAMPLE_NURSERY, SAMPLE_PAID_NURSERY } from '@/remote/nursery-status.samples'
 
 import { ROUTINE } from '../../../test/api-samples'
@@ -26,10 +27,7 @@ function stubServer(handlers: Parameters<typeof stubApi>[0] = {}) {
   return () => requests.filter(({ route }) => route.includes(PATH))
 }
 
-afterEach(() => {
-  jest.restoreAllMocks()
-  jest.clearAllMocks()
-})
+afterEach(() => jest.restoreAllMocks())
 
 it('creates a routine from the chosen fields and the Hub’s volume', async () => {
   const getRequests = stubServer({ [`POST ${PATH}`]: () => Response.json(ROUTINE) })
@@ -83,13 +81,23 @@ it('updates an existing routine', async () => {
   expect(getRequests()).toMatchObject([{ route, body: { timerMin: null, allNight: true } }])
 })
 
+it('confirms a save with a toast', async () => {
+  stubServer({ [`PUT ${PATH}/${ROUTINE.id}`]: () => Response.json(ROUTINE) })
+  await renderInNursery(<RoutineForm routine={ROUTINE} />)
+
+  await pressControl('button', 'Save routine')
+
+  await waitForClose()
+  expect(useToastStore.getState().toast?.message).toBe('Routine saved')
+})
+
 it('asks for a name before saving', async () => {
   const getRequests = stubServer()
   await renderInNursery(<RoutineForm routine={undefined} />)
 
   await pressControl('button', 'Save routine')
 
-  expect(screen.getByText('Use a name of 1 to 30 characters.')).toBeOnTheScreen()
+  expect(screen.getByText('Give this routine a name.')).toBeOnTheScreen()
   expect(getRequests()).toEqual([])
 })
 

@@ -4,22 +4,28 @@ import { useState } from 'react'
 import { Keyboard } from 'react-native'
 import { shallow } from 'zustand/shallow'
 
-import { INVALID_NAME_MESSAGE } from '@/api/error-messages'
 import { createRoutine, deleteRoutine, updateRoutine } from '@/api/generated/sdk.gen'
 import type { RoutineDetails, RoutineFields } from '@/api/generated/types.gen'
 import { getLoadError } from '@/api/load-error'
+import { showToast } from '@/lib/toast'
 import { GO_TO, resolveSoundId } from '@/playback/resolve-routine'
 import { useNursery } from '@/remote/nursery-context'
 import { showPlanLimit } from '@/remote/plan-limit'
 import type { TimerOption } from '@/remote/timer-model'
 import { useConfirmedAction } from '@/remote/use-confirmed-action'
+import { useDiscardGuard } from '@/remote/use-discard-guard'
 import { useSounds, useSoundTitles } from '@/remote/use-sounds'
 import { selectLiveNursery, useLiveNurseryStore } from '@/stores/live-nursery-store'
 
 import { RoutineEditorView } from './RoutineEditorView'
-import { createDraft, getSaveErrors, type RoutineErrors, upsertRoutine } from './routines-model'
+import {
+  createDraft,
+  getSaveErrors,
+  MISSING_NAME_MESSAGE,
+  type RoutineErrors,
+  upsertRoutine,
+} from './routines-model'
 import { SoundPickerSheet } from './SoundPickerSheet'
-import { useDiscardGuard } from './use-discard-guard'
 import { useChangeRoutineList } from './use-routines'
 
 /** Without `routine`, which another member may delete during the edit, Save creates one. */
@@ -51,7 +57,10 @@ export function RoutineForm({ routine }: { routine: RoutineDetails | undefined }
         : createRoutine({ ...options, body: { ...body, id: newRoutineId }, path: { nurseryId } }))
       return data
     },
-    onSuccess: (saved) => changeRoutineList((routines) => upsertRoutine(routines, saved)),
+    onSuccess(saved) {
+      changeRoutineList((routines) => upsertRoutine(routines, saved))
+      showToast('Routine saved', 'success')
+    },
     onError: (error) => setErrors(getSaveErrors(error)),
   })
 
@@ -68,7 +77,7 @@ export function RoutineForm({ routine }: { routine: RoutineDetails | undefined }
   }
 
   function saveDraft() {
-    if (draft.name.trim() === '') return setErrors({ name: INVALID_NAME_MESSAGE })
+    if (draft.name.trim() === '') return setErrors({ name: MISSING_NAME_MESSAGE })
     setErrors({})
     save.mutate(draft, { onSuccess: closeEditor })
   }
@@ -85,6 +94,7 @@ export function RoutineForm({ routine }: { routine: RoutineDetails | undefined }
         await deleteRoutine({ path: { nurseryId, routineId }, throwOnError: true })
         closeEditor()
         changeRoutineList((routines) => routines.filter(({ id }) => id !== routineId))
+        showToast('Routine deleted')
       },
     })
   }

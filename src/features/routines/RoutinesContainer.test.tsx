@@ -25,8 +25,6 @@ function stubServer() {
 }
 
 beforeEach(() => {
-  // FlatList renders its next batch from a timer, which must not fire outside `act`.
-  jest.useFakeTimers()
   useSettingsStore.setState({ quickRoutineIds: {} })
 })
 

@@ -39,8 +39,9 @@ export function RoutinesView(props: RoutinesViewProps) {
   return (
     <Screen
       title="Routines"
+      caption={props.nursery.name}
       action={<IconButton label="New routine" icon={Plus} onPress={props.onCreate} />}
-      isScrollable={false}
+      isScrollable={!routines}
       contentStyle={styles.screen}
       footer={<MiniPlayer {...{ status, pendingActions, onCommand, onOpenPlayer }} />}
     >

@@ -4,16 +4,16 @@ import { StyleSheet, View } from 'react-native'
 
 import type { Schedule } from '@/api/generated/types.gen'
 import { Button } from '@/components/ui/button'
-import { ListRow } from '@/components/ui/list-row'
 import { ListSection } from '@/components/ui/list-section'
-import { Pressable } from '@/components/ui/pressable'
 import { SwitchRow } from '@/components/ui/switch-row'
 import { Text } from '@/components/ui/text'
 import { formatClockTime, parseTimeOfDay } from '@/lib/format-time'
-import { describeSchedule, WEEKDAYS } from '@/remote/describe-schedule'
+import { describeSchedule } from '@/remote/describe-schedule'
 import { useServices } from '@/services/services-context'
-import { radius, sizes, spacing } from '@/theme/tokens'
+import { spacing } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
+
+import { WeekdayPicker } from './WeekdayPicker'
 
 const DEFAULT_SCHEDULE: Schedule = { time: '19:30', weekdays: [0, 1, 2, 3, 4, 5, 6] }
 
@@ -49,7 +49,7 @@ export function ScheduleFields({ schedule, onChange }: ScheduleFieldsProps) {
 
 function TimeRow({ time, onChange }: { time: string; onChange: (time: string) => void }) {
   const { TimePicker } = useServices()
-  const { isDark } = useTheme()
+  const { colors, isDark } = useTheme()
   const timeText = formatClockTime(parseTimeOfDay(time).getTime())
   const picker = (
     <TimePicker
@@ -68,58 +68,24 @@ function TimeRow({ time, onChange }: { time: string; onChange: (time: string) =>
       )}
     />
   )
-  return <ListRow icon={Clock} title="Time" trailing={picker} />
-}
-
-type WeekdayPickerProps = { weekdays: number[]; onChange: (weekdays: number[]) => void }
-
-/** The last chosen day cannot be removed: the switch is what turns a schedule off. */
-function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps) {
-  const { colors } = useTheme()
-
-  function toggleWeekday(weekday: number) {
-    const others = weekdays.filter((day) => day !== weekday)
-    if (others.length > 0) onChange(weekdays.includes(weekday) ? others : [...others, weekday])
-  }
-
   return (
-    <View role="group" aria-label="Days" style={styles.days}>
-      {WEEKDAYS.map(({ weekday, name }) => {
-        const isChosen = weekdays.includes(weekday)
-        return (
-          <Pressable
-            key={weekday}
-            role="checkbox"
-            aria-checked={isChosen}
-            label={name}
-            onPress={() => toggleWeekday(weekday)}
-            style={[styles.day, { backgroundColor: isChosen ? colors.text : colors.fill }]}
-          >
-            <Text variant="pill" color={isChosen ? 'inverseText' : 'secondaryText'}>
-              {name.slice(0, 3)}
-            </Text>
-          </Pressable>
-        )
-      })}
+    <View style={styles.timeRow}>
+      <Clock color={colors.secondaryText} size={20} />
+      <Text style={styles.timeLabel}>Time</Text>
+      {picker}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  days: {
+  // With large text, the picker moves below the label rather than squeezing it.
+  timeRow: {
+    alignItems: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: 3,
-    justifyContent: 'center',
-    padding: spacing.sm,
-    paddingBottom: spacing.row,
+    gap: spacing.row,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
   },
-  day: {
-    alignItems: 'center',
-    borderRadius: radius.full,
-    flexGrow: 1,
-    justifyContent: 'center',
-    minHeight: sizes.target,
-    minWidth: sizes.target,
-  },
+  timeLabel: { flexGrow: 1 },
 })

@@ -61,7 +61,7 @@ export function SoundPickerSheet(props: SoundPickerSheetProps) {
       header={
         <>
           {renderRow(goTo, GO_TO)}
-          <View style={styles.block}>
+          <View style={styles.tabs}>
             <SegmentedControl
               role="tab"
               label="Kinds of sound"
@@ -87,10 +87,14 @@ function EmptyContent({ isLoaded, loadError }: { isLoaded: boolean; loadError: L
       </Text>
     )
   }
-  return loadError ? <ErrorState {...loadError} /> : <LoadingState label="Loading sounds" />
+  return loadError ? (
+    <ErrorState title="Couldn’t load the sounds" {...loadError} />
+  ) : (
+    <LoadingState label="Loading sounds" />
+  )
 }
 
 const styles = StyleSheet.create({
-  block: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  tabs: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   empty: { padding: spacing.xl },
 })

@@ -12,6 +12,8 @@ import { GO_TO, type ResolvedRoutine, type RoutineCommand } from '@/playback/res
 import { isTimerAllowed } from '@/playback/sleep-timer'
 import { formatTimerLabel } from '@/remote/timer-model'
 
+export const MISSING_NAME_MESSAGE = 'Give this routine a name.'
+
 export type GetSoundTitle = (soundId: string) => string
 
 /** `form` holds an error that belongs to no field. */

@@ -1,4 +1,3 @@
-import { INVALID_NAME_MESSAGE } from '@/api/error-messages'
 import type { RoutineDetails } from '@/api/generated/types.gen'
 import { BUNDLED_SOUNDS, findBundledSound } from '@/lib/bundled-sounds'
 import { defineFixtures, noop } from '@/lib/fixtures'
@@ -12,7 +11,7 @@ import { createSampleLullabies } from '@/remote/sound.samples'
 
 import { QuickTimerSettingView } from './QuickTimerSettingView'
 import { RoutineEditorView, type RoutineEditorViewProps } from './RoutineEditorView'
-import { createDraft } from './routines-model'
+import { createDraft, MISSING_NAME_MESSAGE } from './routines-model'
 import { RoutinesView, type RoutinesViewProps } from './RoutinesView'
 import { ScheduleFields } from './ScheduleFields'
 import { SoundPickerSheet, type SoundPickerSheetProps } from './SoundPickerSheet'
@@ -87,7 +86,16 @@ export const routines = defineFixtures(
     largeData: { ...list, routines: MANY_ROUTINES },
     longestText: {
       ...list,
-      routines: [{ ...BEDTIME, name: LONGEST_NAME, timerMin: 180, volume: 1 }],
+      routines: [
+        {
+          ...BEDTIME,
+          name: LONGEST_NAME,
+          timerMin: 180,
+          volume: 1,
+          lightBrightness: 0.4,
+          schedule: { time: '19:30', weekdays: [0, 1, 2, 4, 5, 6] },
+        },
+      ],
     },
   },
   { tab: 'Routines' },
@@ -127,7 +135,7 @@ export const routineEditor = defineFixtures(
       },
     },
     lapsedPlan: { ...saved, nursery: SAMPLE_NURSERY, pendingRequest: 'save' },
-    missingName: { ...blank, errors: { name: INVALID_NAME_MESSAGE } },
+    missingName: { ...blank, errors: { name: MISSING_NAME_MESSAGE } },
     failedSave: {
       ...saved,
       draft: { ...BEDTIME, name: LONGEST_NAME, timerMin: null, allNight: true },

@@ -13,7 +13,7 @@ export type RoutineList = {
   /** Null until they have been loaded. */
   routines: RoutineDetails[] | null
   loadError: LoadError | null
-  /** Knows the Go-To Sound and the sounds of `routines`. */
+  /** Resolves the Go-To Sound and the sounds of `routines`. */
   getSoundTitle: GetSoundTitle
 }
 

@@ -32,7 +32,12 @@ export function ScheduleView(props: ScheduleViewProps) {
       hasHeader
       footer={
         routines && (
-          <Button label="New routine" icon={Plus} variant="secondary" onPress={props.onCreate} />
+          <Button
+            label="New routine"
+            icon={Plus}
+            variant={routines.length === 0 ? 'primary' : 'secondary'}
+            onPress={props.onCreate}
+          />
         )
       }
     >
@@ -57,7 +62,11 @@ export function ScheduleView(props: ScheduleViewProps) {
 
 function RoutineList({ routines, loadError, goToSoundId, onEdit }: ScheduleViewProps) {
   if (!routines)
-    return loadError ? <ErrorState {...loadError} /> : <LoadingState label="Loading routines" />
+    return loadError ? (
+      <ErrorState title="Couldn’t load the routines" {...loadError} />
+    ) : (
+      <LoadingState label="Loading routines" />
+    )
   if (routines.length === 0) {
     return (
       <EmptyState

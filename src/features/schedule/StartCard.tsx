@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Pill } from '@/components/ui/pill'
 import { Text } from '@/components/ui/text'
+import { useAnnouncement } from '@/components/ui/use-announcement'
 import { spacing } from '@/theme/tokens'
 
 import type { StartSummary } from './schedule-model'
@@ -17,11 +18,14 @@ type StartCardProps = {
 export function StartCard({ start, isPending, onSkip }: StartCardProps) {
   const { isSkipped, phoneTimeText, blockedText } = start
   const actionLabel = isSkipped ? 'Undo skip' : start.skipLabel
+  const statusLabel = isSkipped ? 'Skipped' : 'Next'
+  useAnnouncement(`${statusLabel}: ${start.routineName}, ${start.timeText}`)
+
   return (
     <Card style={styles.card}>
       <View style={styles.text}>
         <View style={styles.titleRow}>
-          <Pill label={isSkipped ? 'Skipped' : 'Next'} tone={isSkipped ? 'neutral' : 'success'} />
+          <Pill label={statusLabel} tone={isSkipped ? 'neutral' : 'success'} />
           <Text variant="label" color="secondaryText" style={styles.name}>
             {start.routineName}
           </Text>

@@ -86,6 +86,7 @@ export const schedule = defineFixtures(
     blocked: { ...next, status: blocked },
     otherZone: { ...next, status: otherZone, routines: [{ ...bedtime, name: LONGEST_NAME }] },
     hubOffline: { ...next, status: SAMPLE_STATUSES.hubOffline },
+    phoneOffline: { ...next, status: SAMPLE_STATUSES.phoneOffline },
     largeData: {
       ...next,
       routines: Array.from({ length: 50 }, (_, index) => ({ ...bedtime, id: `routine-${index}` })),

@@ -3,7 +3,7 @@ import { useState } from 'react'
 
 import { useServices } from '@/services/services-context'
 
-/** Asks before the screen closes with unsaved changes. The result closes it without asking. */
+/** Asks before the screen closes with unsaved changes. Returns a function that closes it without asking. */
 export function useDiscardGuard(hasChanges: boolean): () => void {
   const { dialogs } = useServices()
   const navigation = useNavigation()
