@@ -1,8 +1,8 @@
-import Lock from 'lucide-react-native/icons/lock'
 import LogOut from 'lucide-react-native/icons/log-out'
 
+import { Illustration } from '@/components/artwork/illustration'
 import { Button } from '@/components/ui/button'
-import { Screen } from '@/components/ui/screen'
+import { FormScreen } from '@/components/ui/form-screen'
 import { EmptyState } from '@/components/ui/states'
 
 type CaregiverViewProps = { nurseryName: string; isLeaving: boolean; onLeave: () => void }
@@ -10,9 +10,9 @@ type CaregiverViewProps = { nurseryName: string; isLeaving: boolean; onLeave: ()
 /** Members, as a caregiver sees it. */
 export function CaregiverView({ nurseryName, isLeaving, onLeave }: CaregiverViewProps) {
   return (
-    <Screen
+    <FormScreen
       hasHeader
-      footer={
+      actions={
         <Button
           label="Leave Nursery"
           icon={LogOut}
@@ -23,10 +23,10 @@ export function CaregiverView({ nurseryName, isLeaving, onLeave }: CaregiverView
       }
     >
       <EmptyState
-        icon={Lock}
-        title="The owner invites people"
-        message={`You’re a caregiver in ${nurseryName}. To add or remove someone, ask the Nursery’s owner.`}
+        illustration={<Illustration soundId="paper-boats" />}
+        title="You’re a caregiver"
+        message={`You control the sound and the monitor in ${nurseryName}. To add or remove someone, ask the Nursery’s owner.`}
       />
-    </Screen>
+    </FormScreen>
   )
 }

@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   text: { gap: spacing.xs },
   code: { letterSpacing: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexBasis: 110, flexGrow: 1 },
+  action: { flexGrow: 1, minWidth: '45%' },
 })

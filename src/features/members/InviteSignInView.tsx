@@ -1,16 +1,16 @@
 import { Illustration } from '@/components/artwork/illustration'
 import { Button } from '@/components/ui/button'
-import { Screen } from '@/components/ui/screen'
+import { FormScreen } from '@/components/ui/form-screen'
 import { EmptyState } from '@/components/ui/states'
 
 export function InviteSignInView({ onContinue }: { onContinue: () => void }) {
   return (
-    <Screen hasHeader footer={<Button label="Continue" onPress={onContinue} />}>
+    <FormScreen hasHeader actions={<Button label="Continue" onPress={onContinue} />}>
       <EmptyState
         illustration={<Illustration soundId="paper-boats" />}
         title="Sign in to join"
         message="You’re invited to a Nursery. Sign in and choose Use as Remote. Your invite will be waiting."
       />
-    </Screen>
+    </FormScreen>
   )
 }

@@ -37,6 +37,15 @@ it('opens the Nursery List after joining', async () => {
   await waitFor(() => expect(router.dismissTo).toHaveBeenCalledWith('/nurseries'))
 })
 
+it('joins with the keyboard’s return key', async () => {
+  stubApi({ [REDEEM_ROUTE]: () => Response.json(NURSERY) })
+  await renderWithProviders(<JoinContainer linkCode="ABCDEF34" />)
+
+  await fireEvent(screen.getByLabelText('Invite code'), 'submitEditing')
+
+  await waitFor(() => expect(router.dismissTo).toHaveBeenCalledWith('/nurseries'))
+})
+
 it("fills in a link's code without sending it", async () => {
   const requests = stubApi({})
 
@@ -67,4 +76,17 @@ it('keeps the code when the server is unreachable', async () => {
 
   expect(await screen.findByText(/^Couldn’t connect/)).toBeOnTheScreen()
   expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('ABCDEF34')
+})
+
+it('repeats the id of a redemption whose response was lost', async () => {
+  const redeemInvite = jest
+    .fn(async () => Response.json(NURSERY))
+    .mockRejectedValueOnce(new TypeError('Network request failed'))
+  const requests = stubApi({ [REDEEM_ROUTE]: redeemInvite })
+
+  await submitCode('ABCDEF34')
+
+  await waitFor(() => expect(router.dismissTo).toHaveBeenCalled())
+  expect(requests[0]?.body).toEqual({ id: expect.any(String), code: 'ABCDEF34' })
+  expect(requests[1]?.body).toEqual(requests[0]?.body)
 })

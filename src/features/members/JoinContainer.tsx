@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query'
+import { randomUUID } from 'expo-crypto'
 import { router } from 'expo-router'
 import { useState } from 'react'
 
@@ -18,8 +19,10 @@ export function JoinContainer({ linkCode }: { linkCode?: string }) {
   const queryClient = useQueryClient()
   const [code, setCode] = useState(parseCode(linkCode ?? '', INVITE_CODE_LENGTH, 'alphanumeric'))
   const [isIncomplete, setIsIncomplete] = useState(false)
+  // Repeating the id after a lost response succeeds, although the invite has been used.
+  const [redemptionId] = useState(() => randomUUID())
   const redemption = useMutation({
-    ...redeemInviteMutation(),
+    ...redeemInviteMutation({ retry: 1 }),
     onSuccess: ({ name }) => showToast(`You joined ${name}`, 'success'),
     // Also after a failure, since a request whose response was lost may have taken effect.
     onSettled: () => void queryClient.invalidateQueries({ queryKey: listNurseriesQueryKey() }),
@@ -36,8 +39,9 @@ export function JoinContainer({ linkCode }: { linkCode?: string }) {
   }
 
   function handleJoin() {
+    if (redemption.isPending) return
     if (code.length < INVITE_CODE_LENGTH) return setIsIncomplete(true)
-    redemption.mutate({ body: { code } }, { onSuccess: openNurseryList })
+    redemption.mutate({ body: { id: redemptionId, code } }, { onSuccess: openNurseryList })
   }
 
   return (

@@ -1,13 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import { StyleSheet, View } from 'react-native'
 
-import { SoundArtwork } from '@/components/artwork/sound-artwork'
+import { HeroArtwork } from '@/components/artwork/hero-artwork'
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
 import { CodeField } from '@/components/ui/code-field'
-import { Screen } from '@/components/ui/screen'
+import { FormScreen } from '@/components/ui/form-screen'
 import { Text } from '@/components/ui/text'
-import { radius, spacing } from '@/theme/tokens'
+import { spacing } from '@/theme/tokens'
 
 import { INVITE_CODE_LENGTH } from './invite-model'
 import type { JoinErrors } from './join-model'
@@ -26,10 +26,9 @@ export type JoinViewProps = {
 export function JoinView(props: JoinViewProps) {
   const { code, errors, isFromLink, isPending } = props
   return (
-    <Screen
+    <FormScreen
       hasHeader
-      contentStyle={styles.content}
-      footer={
+      actions={
         <>
           {errors.form ? <Banner icon={CircleAlert} tone="danger" title={errors.form} /> : null}
           <Button label="Join Nursery" isPending={isPending} onPress={props.onJoin} />
@@ -44,7 +43,7 @@ export function JoinView(props: JoinViewProps) {
         </>
       }
     >
-      <SoundArtwork soundId="paper-boats" style={styles.artwork} />
+      <HeroArtwork soundId="paper-boats" />
       <View style={styles.group}>
         <Text variant="heading">{isFromLink ? 'You’re invited' : 'Join as a caregiver'}</Text>
         <Text color="secondaryText">
@@ -61,16 +60,15 @@ export function JoinView(props: JoinViewProps) {
           isDisabled={isPending}
           length={INVITE_CODE_LENGTH}
           onChange={props.onChangeCode}
+          onSubmit={props.onJoin}
           value={code}
         />
         {errors.codeAdvice ? <Text variant="secondary">{errors.codeAdvice}</Text> : null}
       </View>
-    </Screen>
+    </FormScreen>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.screen },
-  artwork: { borderRadius: radius.artwork, flexGrow: 1, maxHeight: 200, minHeight: 112 },
   group: { gap: spacing.sm },
 })

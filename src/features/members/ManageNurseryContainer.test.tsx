@@ -41,14 +41,28 @@ it('keeps a refused name beside its error', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('a'.repeat(31))
 })
 
-it('does not open Add Hub when revoking the current Hub fails', async () => {
-  stubApi({})
+it('keeps the current Hub paired while Add Hub opens', async () => {
+  const requests = stubApi({})
   await renderInNursery(<ManageNurseryContainer />)
 
   await pressButton(/^Replace Hub/)
 
+  await waitFor(() =>
+    expect(router.push).toHaveBeenCalledWith({
+      pathname: '/add-hub',
+      params: { nurseryId: SAMPLE_NURSERY.id },
+    }),
+  )
+  expect(requests).toEqual([])
+})
+
+it('reports a failed removal of the Hub', async () => {
+  stubApi({})
+  await renderInNursery(<ManageNurseryContainer />)
+
+  await pressButton(/^Remove Hub/)
+
   await waitFor(() => expect(useToastStore.getState().toast?.tone).toBe('danger'))
-  expect(router.push).not.toHaveBeenCalled()
 })
 
 it('drops a deleted Nursery from the fetched list', async () => {

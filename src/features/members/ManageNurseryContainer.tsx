@@ -28,18 +28,23 @@ export function ManageNurseryContainer() {
     router.push({ pathname: '/add-hub', params: path })
   }
 
-  async function revokeCurrentHub() {
-    await revokeHub({ path, throwOnError: true })
-    await queryClient.invalidateQueries({ queryKey: listNurseriesQueryKey() })
+  function saveName(name: string) {
+    update.mutate(
+      { name },
+      {
+        onSuccess() {
+          setIsRenaming(false)
+          showToast('Name saved', 'success')
+        },
+      },
+    )
   }
 
   const actions: Record<ManageAction, () => Promise<void>> = {
-    async replaceHub() {
-      await revokeCurrentHub()
-      openAddHub()
-    },
+    replaceHub: async () => openAddHub(),
     async removeHub() {
-      await revokeCurrentHub()
+      await revokeHub({ path, throwOnError: true })
+      await queryClient.invalidateQueries({ queryKey: listNurseriesQueryKey() })
       showToast('Hub removed', 'success')
     },
     async delete() {
@@ -68,7 +73,7 @@ export function ManageNurseryContainer() {
         savedName={nursery.name}
         isSaving={update.isPending}
         error={update.error}
-        onSave={(name) => update.mutate({ name }, { onSuccess: () => setIsRenaming(false) })}
+        onSave={saveName}
         onClose={() => setIsRenaming(false)}
       />
     </>

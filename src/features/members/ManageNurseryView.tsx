@@ -99,6 +99,6 @@ export function ManageNurseryView({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
+  content: { gap: spacing.lg, paddingTop: spacing.md },
   status: { padding: spacing.md, paddingBottom: spacing.xs },
 })

@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { router } from 'expo-router'
+import { AccessibilityInfo } from 'react-native'
 
-import { useToastStore } from '@/lib/toast'
+import { ToastHost } from '@/components/ui/toast-host'
+import { hideToast, useToastStore } from '@/lib/toast'
 import { NurseryContext } from '@/remote/nursery-context'
 import type { Services } from '@/services/services'
 
@@ -16,7 +18,7 @@ jest.mock('expo-router', () => ({ router: { dismissTo: jest.fn() } }))
 const PATH = `/nurseries/${NURSERY.id}`
 const REMOVE_ROUTE = `DELETE ${PATH}/members/user-2`
 const OWNER = { userId: 'user-1', displayName: 'Parent', email: 'a@example.com', role: 'owner' }
-const SITTER = {
+const CAREGIVER = {
   userId: 'user-2',
   displayName: 'Sitter',
   email: 'b@example.com',
@@ -36,13 +38,14 @@ function renderMembers(services: Partial<Services> = {}, nursery = NURSERY) {
   const element = (
     <NurseryContext value={nursery}>
       <MembersContainer />
+      <ToastHost />
     </NurseryContext>
   )
   return renderWithProviders(element, services)
 }
 
-async function renderHousehold(services?: Partial<Services>) {
-  stubLists([OWNER, SITTER], [INVITE])
+async function renderLoadedMembers(services?: Partial<Services>) {
+  stubLists([OWNER, CAREGIVER], [INVITE])
   const result = await renderMembers(services)
   await screen.findByText('Sitter')
   return result
@@ -50,10 +53,12 @@ async function renderHousehold(services?: Partial<Services>) {
 
 const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }))
 
+beforeEach(hideToast)
+
 afterEach(() => jest.restoreAllMocks())
 
 it('shares a link that carries the code', async () => {
-  const { services } = await renderHousehold()
+  const { services } = await renderLoadedMembers()
 
   await pressButton('Share invite KP7M-W4XD')
 
@@ -63,8 +68,8 @@ it('shares a link that carries the code', async () => {
 })
 
 it('drops a revoked invite from the screen', async () => {
-  await renderHousehold()
-  stubLists([OWNER, SITTER], [], { [`DELETE ${PATH}/invites/invite-1`]: createEmptyResponse })
+  await renderLoadedMembers()
+  stubLists([OWNER, CAREGIVER], [], { [`DELETE ${PATH}/invites/invite-1`]: createEmptyResponse })
 
   await pressButton('Revoke invite KP7M-W4XD')
 
@@ -72,7 +77,7 @@ it('drops a revoked invite from the screen', async () => {
 })
 
 it('drops a removed member from the screen', async () => {
-  await renderHousehold()
+  await renderLoadedMembers()
   stubLists([OWNER], [], { [REMOVE_ROUTE]: createEmptyResponse })
 
   await pressButton('Remove Sitter')
@@ -80,8 +85,27 @@ it('drops a removed member from the screen', async () => {
   await waitFor(() => expect(screen.queryByText('Sitter')).toBeNull())
 })
 
+it.each([
+  ['Create invite', 'Invite created'],
+  ['Revoke invite KP7M-W4XD', 'Invite revoked'],
+  ['Remove Sitter', 'Caregiver removed'],
+])('announces the result of "%s"', async (buttonName, expectedMessage) => {
+  await renderLoadedMembers()
+  stubLists([OWNER], [], {
+    'POST /invites': () => Response.json(INVITE),
+    [`DELETE ${PATH}/invites/invite-1`]: createEmptyResponse,
+    [REMOVE_ROUTE]: createEmptyResponse,
+  })
+
+  await pressButton(buttonName)
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(expectedMessage),
+  )
+})
+
 it('sends nothing when the removal is cancelled', async () => {
-  await renderHousehold({ dialogs: createFakeDialogs(false) })
+  await renderLoadedMembers({ dialogs: createFakeDialogs(false) })
   const requests = stubApi({})
 
   await pressButton('Remove Sitter')
@@ -90,7 +114,7 @@ it('sends nothing when the removal is cancelled', async () => {
 })
 
 it('reports a failed removal and keeps the member listed', async () => {
-  await renderHousehold()
+  await renderLoadedMembers()
 
   await pressButton('Remove Sitter')
 

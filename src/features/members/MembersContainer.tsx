@@ -30,7 +30,10 @@ function OwnerMembersContainer() {
   const creation = useMutation({
     // Safe to retry: the server answers a repeated code with the same invite.
     ...createInviteMutation({ retry: 1 }),
-    onSuccess: () => invites.refetch(),
+    async onSuccess() {
+      await invites.refetch()
+      showToast('Invite created', 'success')
+    },
     onError: (error) => showToast(getErrorMessage(error), 'danger'),
   })
   const loadError = members.error ?? invites.error
@@ -56,6 +59,7 @@ function OwnerMembersContainer() {
       async run() {
         await revokeInvite({ path: { nurseryId, inviteId: id }, throwOnError: true })
         await refetchLists()
+        showToast('Invite revoked')
       },
     })
   }
@@ -71,6 +75,7 @@ function OwnerMembersContainer() {
       async run() {
         await removeMember({ path: { nurseryId, userId }, throwOnError: true })
         await refetchLists()
+        showToast('Caregiver removed')
       },
     })
   }

@@ -11,7 +11,7 @@ export function getConfirmation(action: ManageAction, nursery: NurseryDetails): 
     case 'replaceHub':
       return {
         title: 'Replace the Hub?',
-        message: `The current Hub ${REVOCATION_NOTE} ${SOUND_NOTE} Next, you pair the new one.`,
+        message: `Once the new one is paired, the current Hub ${REVOCATION_NOTE} ${SOUND_NOTE}`,
         confirmLabel: 'Replace',
       }
     case 'removeHub':

@@ -40,7 +40,7 @@ const ownerOnly: MembersViewProps = {
   onRevokeInvite: noop,
   onRemoveMember: noop,
 }
-const household = {
+const withCaregivers = {
   ...ownerOnly,
   members: [
     owner,
@@ -55,9 +55,9 @@ export const members = defineFixtures(
     loading: { ...ownerOnly, members: undefined },
     error: { ...ownerOnly, members: undefined, errorMessage: getErrorMessage(NETWORK_ERROR) },
     empty: ownerOnly,
-    openInvite: { ...household, invites: [invite] },
-    removing: { ...household, pendingId: 'user-3' },
-    offline: { ...household, errorMessage: getErrorMessage(NETWORK_ERROR) },
+    openInvite: { ...withCaregivers, invites: [invite] },
+    removing: { ...withCaregivers, pendingId: 'user-3' },
+    offline: { ...withCaregivers, errorMessage: getErrorMessage(NETWORK_ERROR) },
     longestText: {
       ...ownerOnly,
       members: [

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { router } from 'expo-router'
+import { router, usePreventRemove } from 'expo-router'
+import { AccessibilityInfo } from 'react-native'
 
 import { ERROR_MESSAGES } from '@/api/error-messages'
 import { listNurseriesQueryKey } from '@/api/generated/@tanstack/react-query.gen'
@@ -11,7 +12,11 @@ import { createErrorResponse, stubApi } from '../../../test/stub-api'
 import { AddHubContainer } from './AddHubContainer'
 import { ReplaceHubContainer } from './ReplaceHubContainer'
 
-jest.mock('expo-router', () => ({ router: { dismissTo: jest.fn(), push: jest.fn() } }))
+jest.mock('expo-router', () => ({
+  router: { dismissTo: jest.fn(), push: jest.fn() },
+  useNavigation: jest.fn(),
+  usePreventRemove: jest.fn(),
+}))
 
 const CLAIM_ROUTE = 'POST /pair/claim'
 const POLL_ROUTE = 'GET /pair/claims/claim-1'
@@ -64,13 +69,50 @@ describe('Add Hub', () => {
     expect(requests[0]?.body).toMatchObject({ name: character.repeat(30) })
   })
 
+  it('repeats a claim whose response was lost', async () => {
+    const handler = jest
+      .fn(async () => createClaimHandler('linked')())
+      .mockRejectedValueOnce(new TypeError('Network request failed'))
+    stubApi({ [CLAIM_ROUTE]: handler })
+
+    await submitForm()
+
+    await waitForNurseryList()
+    expect(handler).toHaveBeenCalledTimes(2)
+  })
+
+  it('guards a typed name against leaving the screen', async () => {
+    await renderWithProviders(<AddHubContainer />)
+
+    await fireEvent.changeText(screen.getByLabelText('Nursery name'), 'Attic')
+
+    expect(usePreventRemove).toHaveBeenLastCalledWith(true, expect.any(Function))
+  })
+
+  it('lifts the guard once linked', async () => {
+    stubApi({ [CLAIM_ROUTE]: createClaimHandler('linked') })
+
+    await submitForm()
+
+    await waitForNurseryList()
+    expect(usePreventRemove).toHaveBeenLastCalledWith(false, expect.any(Function))
+  })
+
+  it('announces the error of a field', async () => {
+    await submitForm('48')
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Enter the 4 digits shown on the Hub.',
+    )
+  })
+
   it('points out missing input without a request', async () => {
     const requests = stubApi({})
 
     await submitForm('48', '  ')
 
     expect(screen.getByText('Enter the 4 digits shown on the Hub.')).toBeOnTheScreen()
-    expect(screen.getByText('Use a name of 1 to 30 characters.')).toBeOnTheScreen()
+    expect(screen.getByText('Give this Nursery a name.')).toBeOnTheScreen()
     expect(requests).toEqual([])
   })
 
@@ -170,6 +212,17 @@ describe('a claim that awaits confirmation', () => {
     await submitForm()
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen()
+  })
+
+  it('announces a lost connection', async () => {
+    stubApi(claimHandlers)
+
+    await submitForm()
+
+    await screen.findByText('Not connected. Still trying')
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Not connected. Still trying',
+    )
   })
 
   it('keeps checking while the server is unreachable', async () => {

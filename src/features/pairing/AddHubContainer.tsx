@@ -1,9 +1,11 @@
 import { router } from 'expo-router'
 import { useEffect, useState } from 'react'
+import { Keyboard } from 'react-native'
 
 import type { NurseryDetails } from '@/api/generated/types.gen'
 import { showToast } from '@/lib/toast'
 import { showPlanLimit } from '@/remote/plan-limit'
+import { useDiscardGuard } from '@/remote/use-discard-guard'
 
 import { type AddHubErrors, findMissingInput } from './add-hub-model'
 import { AddHubView } from './AddHubView'
@@ -16,6 +18,8 @@ export function AddHubContainer({ nursery }: { nursery?: NurseryDetails }) {
   const [inputErrors, setInputErrors] = useState<AddHubErrors | null>(null)
   const claim = useHubClaim()
   const isPending = claim.phase !== 'editing'
+  const hasTypedName = !nursery && input.name.trim() !== ''
+  useDiscardGuard(hasTypedName && claim.phase !== 'linked')
 
   useEffect(() => {
     if (claim.phase !== 'linked') return
@@ -32,6 +36,8 @@ export function AddHubContainer({ nursery }: { nursery?: NurseryDetails }) {
 
   function handleSubmit() {
     if (isPending) return
+    // On a small phone, the keyboard would cover one of the two fields and its error.
+    Keyboard.dismiss()
     const missingInput = findMissingInput(input.code, input.name)
     setInputErrors(missingInput)
     if (!missingInput) claim.submit({ ...input, nurseryId: nursery?.id })

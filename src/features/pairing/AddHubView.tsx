@@ -7,7 +7,7 @@ import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { CodeField } from '@/components/ui/code-field'
-import { Screen } from '@/components/ui/screen'
+import { FormScreen } from '@/components/ui/form-screen'
 import { Text } from '@/components/ui/text'
 import { TextField } from '@/components/ui/text-field'
 import { radius, spacing } from '@/theme/tokens'
@@ -42,10 +42,9 @@ export function AddHubView({
   const nameInput = useRef<ComponentRef<typeof TextInput>>(null)
 
   return (
-    <Screen
+    <FormScreen
       hasHeader
-      contentStyle={styles.content}
-      footer={
+      actions={
         <>
           {errors.form ? (
             <Banner
@@ -86,16 +85,15 @@ export function AddHubView({
           hint="Up to 30 characters."
           onChangeText={onChangeName}
           onSubmitEditing={onSubmit}
-          placeholder="Baby’s room"
+          placeholder="For example, Baby’s room"
           value={name}
         />
       )}
-    </Screen>
+    </FormScreen>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingTop: spacing.md },
   instructions: {
     alignItems: 'center',
     flexDirection: 'row',

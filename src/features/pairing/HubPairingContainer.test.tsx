@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 
 import type { HubRuntime } from '@/hub/hub-runtime'
 import { HubRuntimeContext } from '@/hub/hub-runtime-context'
@@ -70,6 +71,17 @@ describe('Hub Pairing', () => {
     expect(screen.getByText('New code in 10:00')).toBeOnTheScreen()
   })
 
+  it('announces the code digit by digit', async () => {
+    stubApi({ 'POST /pair/code': acceptCode })
+
+    await renderPairing()
+
+    await screen.findByLabelText('Pairing code 0 0 4 2')
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Pairing code 0 0 4 2',
+    )
+  })
+
   it('renews the code when it expires', async () => {
     stubApi({ 'POST /pair/code': acceptCode })
     await renderPairing()
@@ -80,7 +92,7 @@ describe('Hub Pairing', () => {
     expect(await screen.findByLabelText('Pairing code 0 0 4 3')).toBeOnTheScreen()
   })
 
-  it('draws again when another Hub holds the code', async () => {
+  it('proposes another code after a collision', async () => {
     const handler = jest
       .fn(acceptCode)
       .mockReturnValueOnce(createErrorResponse(409, 'pairingCodeTaken'))
@@ -113,7 +125,7 @@ describe('Hub Pairing', () => {
     expect(screen.getByLabelText('Pairing code 0 0 4 2')).toBeOnTheScreen()
   })
 
-  it('waits out a rate limit and then gets a code without a touch', async () => {
+  it('retries automatically once a rate limit has ended', async () => {
     const refusal = createErrorResponse(429, 'rateLimited', { retryAfterSec: 60 })
     const requests = stubApi({
       'POST /pair/code': jest.fn(acceptCode).mockReturnValueOnce(refusal),

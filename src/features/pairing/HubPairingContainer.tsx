@@ -16,7 +16,7 @@ export function HubPairingContainer() {
 
   function handleRequestClosed() {
     runtime.clearPairingRequest()
-    // Whoever was turned away knows the old code.
+    // The declined claimant knows the old code.
     renewCode()
   }
 

@@ -1,6 +1,6 @@
 import { Button } from '@/components/ui/button'
 import { FieldMessage } from '@/components/ui/field-message'
-import { Screen } from '@/components/ui/screen'
+import { FormScreen } from '@/components/ui/form-screen'
 
 import { PairingStep } from './PairingStep'
 
@@ -21,8 +21,8 @@ export function PairingRequestView({
   onAnswer,
 }: PairingRequestViewProps) {
   return (
-    <Screen
-      footer={
+    <FormScreen
+      actions={
         <>
           <FieldMessage error={error} />
           <Button
@@ -45,6 +45,6 @@ export function PairingRequestView({
         title={`Pair with “${nurseryName}”?`}
         message={`“${claimantName}” entered this Hub’s code from another network. Pair only if that was you or someone you trust.`}
       />
-    </Screen>
+    </FormScreen>
   )
 }

@@ -7,7 +7,7 @@ import { ErrorState, LoadingState } from '@/components/ui/states'
 
 import { AddHubContainer } from './AddHubContainer'
 
-/** Add Hub for a Nursery that has lost its Hub. */
+/** Add Hub for an existing Nursery. Its current Hub, if any, stays paired until the new one is. */
 export function ReplaceHubContainer({ nurseryId }: { nurseryId: string }) {
   const { data, error, isFetching, refetch } = useQuery(listNurseriesOptions())
   const nursery = data?.find(({ id }) => id === nurseryId)

@@ -15,12 +15,13 @@ export type AddHubErrors = {
 
 const FREE_NURSERY_COUNT = 1
 
-const CODE_MESSAGE = 'Enter the 4 digits shown on the Hub.'
+const MISSING_CODE_MESSAGE = 'Enter the 4 digits shown on the Hub.'
+const MISSING_NAME_MESSAGE = 'Give this Nursery a name.'
 
 export function findMissingInput(code: string, name: string): AddHubErrors | null {
   const errors = {
-    code: code.length < PAIRING_CODE_LENGTH ? CODE_MESSAGE : undefined,
-    name: name.trim() === '' ? INVALID_NAME_MESSAGE : undefined,
+    code: code.length < PAIRING_CODE_LENGTH ? MISSING_CODE_MESSAGE : undefined,
+    name: name.trim() === '' ? MISSING_NAME_MESSAGE : undefined,
   }
   return errors.code || errors.name ? errors : null
 }

@@ -15,7 +15,7 @@ function generatePairingCode(): string {
   return String(value % 10 ** PAIRING_CODE_LENGTH).padStart(PAIRING_CODE_LENGTH, '0')
 }
 
-/** Registers a random code for this Hub, drawing again while another Hub holds it. */
+/** Registers a random code for this Hub, with a new one after each collision. */
 export async function registerPairingCode(proposalCount = 1): Promise<LivePairingCode> {
   try {
     const { data } = await proposePairingCode({

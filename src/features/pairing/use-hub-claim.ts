@@ -27,7 +27,8 @@ export function useHubClaim(): HubClaim {
   const queryClient = useQueryClient()
 
   const claim = useMutation({
-    ...claimHubMutation(),
+    // Safe to retry: the server answers a repeated claim with its result.
+    ...claimHubMutation({ retry: 1 }),
     // A claim whose response was lost may have succeeded.
     onError: () => void queryClient.invalidateQueries({ queryKey: listNurseriesQueryKey() }),
   })
