@@ -6,6 +6,8 @@ import { getErrorMessage } from '@/api/error-messages'
 import { getAccountOptions, updateAccountMutation } from '@/api/generated/@tanstack/react-query.gen'
 import { signOutEverywhere } from '@/api/generated/sdk.gen'
 import { NameSheet } from '@/components/common/name-sheet'
+import { showToast } from '@/lib/toast'
+import { openUrl } from '@/remote/open-url'
 import { useConfirmedAction } from '@/remote/use-confirmed-action'
 import { useServices } from '@/services/services-context'
 import { clearSession, endSession, signInAsHub } from '@/stores/session-store'
@@ -15,7 +17,7 @@ import { type AccountAction, CONFIRMATIONS } from './account-model'
 import { AccountView } from './AccountView'
 
 export function AccountContainer() {
-  const { deviceKind } = useServices()
+  const { deviceKind, legalUrls } = useServices()
   const queryClient = useQueryClient()
   const query = useQuery(getAccountOptions())
   const appearance = useSettingsStore((state) => state.appearance)
@@ -27,6 +29,7 @@ export function AccountContainer() {
     onSuccess(profile) {
       queryClient.setQueryData(getAccountOptions().queryKey, (old) => old && { ...old, ...profile })
       setIsEditingName(false)
+      showToast('Name saved', 'success')
     },
   })
 
@@ -53,6 +56,7 @@ export function AccountContainer() {
         onOpenCredits={() => router.push('/store/credits')}
         onChangeAppearance={setAppearance}
         onAction={(id) => confirmAndRun({ id, confirmation: CONFIRMATIONS[id], run: actions[id] })}
+        onOpenLegalPage={(page) => openUrl(legalUrls[page])}
         onOpenDeletion={() => router.push('/account/delete')}
       />
       <NameSheet

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import type { Account } from '@/api/generated/types.gen'
 import { Avatar } from '@/components/common/avatar'
 import { Banner } from '@/components/ui/banner'
+import { Card } from '@/components/ui/card'
 import { ListRow } from '@/components/ui/list-row'
 import { ListSection } from '@/components/ui/list-section'
 import { LoadingState } from '@/components/ui/states'
@@ -38,7 +39,11 @@ export function AccountSummary(props: AccountSummaryProps) {
           action={{ label: 'Try again', isPending: isRetrying, onPress: onRetry }}
         />
       )}
-      {!account && errorMessage === null && <LoadingState label="Loading your account" />}
+      {!account && errorMessage === null && (
+        <Card style={styles.placeholder}>
+          <LoadingState label="Loading your account" />
+        </Card>
+      )}
       {account && (
         <>
           <ListSection>
@@ -65,4 +70,8 @@ export function AccountSummary(props: AccountSummaryProps) {
   )
 }
 
-const styles = StyleSheet.create({ summary: { gap: spacing.row } })
+const styles = StyleSheet.create({
+  summary: { gap: spacing.row },
+  // As tall as the two sections that replace it, so that the rows below do not move.
+  placeholder: { minHeight: 218 },
+})

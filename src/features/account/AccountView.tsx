@@ -1,3 +1,5 @@
+import FileText from 'lucide-react-native/icons/file-text'
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole'
 import LogOut from 'lucide-react-native/icons/log-out'
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
@@ -10,6 +12,7 @@ import { ListSection } from '@/components/ui/list-section'
 import { Screen } from '@/components/ui/screen'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { Text } from '@/components/ui/text'
+import type { LegalUrls } from '@/services/services'
 import type { Appearance } from '@/stores/settings-store'
 import { spacing } from '@/theme/tokens'
 
@@ -27,6 +30,7 @@ export type AccountViewProps = AccountSummaryProps & {
   pendingAction: AccountAction | null
   onChangeAppearance: (appearance: Appearance) => void
   onAction: (action: AccountAction) => void
+  onOpenLegalPage: (page: keyof LegalUrls) => void
   onOpenDeletion: () => void
 }
 
@@ -35,6 +39,7 @@ export function AccountView({
   pendingAction,
   onChangeAppearance,
   onAction,
+  onOpenLegalPage,
   onOpenDeletion,
   ...summaryProps
 }: AccountViewProps) {
@@ -59,11 +64,23 @@ export function AccountView({
           onChange={onChangeAppearance}
         />
       </View>
-      <ListSection title="Safety">
+      <ListSection title="Safety and privacy">
         <ListRow
           title="Not a medical device"
           subtitle="Tiptoe doesn’t measure sleep and never replaces supervision. Keep the volume low, and the Hub and its cable well away from the crib."
           icon={ShieldCheck}
+        />
+        <ListRow
+          title="Privacy policy"
+          role="link"
+          icon={LockKeyhole}
+          onPress={() => onOpenLegalPage('privacy')}
+        />
+        <ListRow
+          title="Terms of use"
+          role="link"
+          icon={FileText}
+          onPress={() => onOpenLegalPage('terms')}
         />
       </ListSection>
       <ListSection title="Devices">

@@ -1,7 +1,6 @@
-import { Linking } from 'react-native'
-
 import { deleteAccount } from '@/api/generated/sdk.gen'
 import { showToast } from '@/lib/toast'
+import { openUrl } from '@/remote/open-url'
 import { useConfirmedAction } from '@/remote/use-confirmed-action'
 import { useServices } from '@/services/services-context'
 import { clearSession } from '@/stores/session-store'
@@ -13,9 +12,7 @@ export function DeleteAccountContainer() {
   const { pendingId, confirmAndRun } = useConfirmedAction()
 
   function handleManageSubscription() {
-    Linking.openURL(billing.subscriptionsUrl).catch(() =>
-      showToast('Open your app store and look under Subscriptions.'),
-    )
+    openUrl(billing.subscriptionsUrl, 'Open your app store and look under Subscriptions.')
   }
 
   function handleDelete() {

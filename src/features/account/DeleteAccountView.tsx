@@ -3,13 +3,12 @@ import ExternalLink from 'lucide-react-native/icons/external-link'
 import House from 'lucide-react-native/icons/house'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import UserRound from 'lucide-react-native/icons/user-round'
-import { StyleSheet } from 'react-native'
 
 import { Button } from '@/components/ui/button'
+import { FormScreen } from '@/components/ui/form-screen'
+import { ListButton } from '@/components/ui/list-button'
 import { ListRow } from '@/components/ui/list-row'
 import { ListSection } from '@/components/ui/list-section'
-import { Screen } from '@/components/ui/screen'
-import { spacing } from '@/theme/tokens'
 
 type DeleteAccountViewProps = {
   isDeleting: boolean
@@ -23,10 +22,9 @@ export function DeleteAccountView({
   onDelete,
 }: DeleteAccountViewProps) {
   return (
-    <Screen
+    <FormScreen
       hasHeader
-      contentStyle={styles.content}
-      footer={
+      actions={
         <Button
           label="Delete my account"
           variant="danger"
@@ -41,14 +39,11 @@ export function DeleteAccountView({
           subtitle="Deleting your account doesn’t stop Monthly. Only your app store can cancel it."
           icon={CreditCard}
         />
-        <Button
+        <ListButton
           label="Manage subscription"
           role="link"
           icon={ExternalLink}
-          variant="secondary"
-          isCompact
           onPress={onManageSubscription}
-          style={styles.subscriptionButton}
         />
       </ListSection>
       <ListSection
@@ -71,11 +66,6 @@ export function DeleteAccountView({
           icon={UserRound}
         />
       </ListSection>
-    </Screen>
+    </FormScreen>
   )
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
-  subscriptionButton: { marginBottom: spacing.md, marginHorizontal: spacing.md },
-})

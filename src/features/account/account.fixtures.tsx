@@ -39,6 +39,7 @@ const free: AccountViewProps = {
   onOpenCredits: noop,
   onChangeAppearance: noop,
   onAction: noop,
+  onOpenLegalPage: noop,
   onOpenDeletion: noop,
 }
 

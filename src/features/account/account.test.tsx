@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { Linking } from 'react-native'
 
 import { hideToast, useToastStore } from '@/lib/toast'
 import { startUserSession, useSessionStore } from '@/stores/session-store'
@@ -50,6 +51,15 @@ describe('Account', () => {
     await pressButton('Save')
 
     expect(await screen.findByText('Grandparent')).toBeOnTheScreen()
+  })
+
+  it('opens the privacy policy', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue()
+    await renderAccount()
+
+    await fireEvent.press(screen.getByRole('link', { name: 'Privacy policy' }))
+
+    expect(openUrl).toHaveBeenCalledWith('https://example.com/privacy')
   })
 
   it('changes the appearance', async () => {

@@ -6,7 +6,7 @@ import { useServices } from '@/services/services-context'
 import { AppProviders } from './AppProviders'
 import { CrashView } from './CrashView'
 
-/** Takes the place of the root layout, so it brings the providers itself. */
+/** Replaces the root layout, so it mounts the providers itself. */
 export function CrashContainer({ error, retry }: ErrorBoundaryProps) {
   const { reportError } = useServices()
 

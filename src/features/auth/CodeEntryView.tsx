@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/ui/button'
 import { CodeField } from '@/components/ui/code-field'
-import { Screen } from '@/components/ui/screen'
+import { FormScreen } from '@/components/ui/form-screen'
 import { Text } from '@/components/ui/text'
 import { formatCountdown } from '@/lib/format-time'
 import { spacing } from '@/theme/tokens'
@@ -34,9 +34,9 @@ export function CodeEntryView({
   onResend,
 }: CodeEntryViewProps) {
   return (
-    <Screen
+    <FormScreen
       hasHeader
-      footer={
+      actions={
         <Button
           label="Sign in"
           isDisabled={code.length < EMAIL_CODE_LENGTH}
@@ -73,11 +73,11 @@ export function CodeEntryView({
           onPress={onResend}
         />
       )}
-    </Screen>
+    </FormScreen>
   )
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: spacing.sm, marginBottom: spacing.sm, marginTop: spacing.md },
+  introduction: { gap: spacing.sm, marginTop: spacing.sm },
   cooldown: { paddingVertical: 10 },
 })

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/ui/button'
-import { Screen } from '@/components/ui/screen'
+import { FormScreen } from '@/components/ui/form-screen'
 import { Text } from '@/components/ui/text'
 import { TextField } from '@/components/ui/text-field'
 import { spacing } from '@/theme/tokens'
@@ -22,9 +22,9 @@ export function EmailEntryView({
   onSubmit,
 }: EmailEntryViewProps) {
   return (
-    <Screen
+    <FormScreen
       hasHeader
-      footer={<Button label="Send code" isPending={isPending} onPress={onSubmit} />}
+      actions={<Button label="Send code" isPending={isPending} onPress={onSubmit} />}
     >
       <View style={styles.introduction}>
         <Text variant="title">What’s your email?</Text>
@@ -47,10 +47,10 @@ export function EmailEntryView({
         submitBehavior="submit"
         value={email}
       />
-    </Screen>
+    </FormScreen>
   )
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: spacing.sm, marginBottom: spacing.sm, marginTop: spacing.md },
+  introduction: { gap: spacing.sm, marginTop: spacing.sm },
 })

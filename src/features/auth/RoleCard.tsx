@@ -7,7 +7,7 @@ import { useCardStyle } from '@/components/ui/card'
 import { Pressable, type PressableProps } from '@/components/ui/pressable'
 import { Spinner } from '@/components/ui/spinner'
 import { Text } from '@/components/ui/text'
-import { spacing } from '@/theme/tokens'
+import { radius, spacing } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
 /** In a lower window, two illustrated cards would not fit. */
@@ -33,7 +33,11 @@ export function RoleCard({ description, icon: Icon, soundId, ...props }: RoleCar
     >
       {hasArtwork && <SoundArtwork soundId={soundId} style={styles.artwork} />}
       <View style={styles.row}>
-        <Icon color={colors.text} size={24} />
+        {hasArtwork ? (
+          <Icon color={colors.text} size={24} />
+        ) : (
+          <SoundArtwork soundId={soundId} style={styles.thumbnail} />
+        )}
         <View style={styles.text}>
           <Text variant="cardTitle">{props.label}</Text>
           <Text variant="secondary">{description}</Text>
@@ -48,6 +52,7 @@ const styles = StyleSheet.create({
   card: { overflow: 'hidden', padding: 0 },
   illustratedCard: { flexGrow: 1 },
   artwork: { borderRadius: 0, flexGrow: 1, minHeight: 112 },
+  thumbnail: { borderRadius: radius.thumbnail, height: 48, width: 48 },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.row, padding: spacing.md },
   text: { flex: 1, gap: 2 },
 })

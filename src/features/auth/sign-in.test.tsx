@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { router } from 'expo-router'
+import { AccessibilityInfo } from 'react-native'
 
 import { ERROR_MESSAGES } from '@/api/error-messages'
 import { clearSession, startUserSession, useSessionStore } from '@/stores/session-store'
@@ -117,6 +118,17 @@ describe('code entry', () => {
 
     expect(await screen.findByText(ERROR_MESSAGES.emailCodeInvalid)).toBeOnTheScreen()
     expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('')
+  })
+
+  it('announces a wrong code', async () => {
+    stubApi({ 'POST /auth/email/verify': () => createErrorResponse(400, 'emailCodeInvalid') })
+
+    await enterCode('000000')
+
+    await screen.findByText(ERROR_MESSAGES.emailCodeInvalid)
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      ERROR_MESSAGES.emailCodeInvalid,
+    )
   })
 
   it('keeps the code when the server is unreachable', async () => {

@@ -1,27 +1,26 @@
 import MoonStar from 'lucide-react-native/icons/moon-star'
 import { StyleSheet, View } from 'react-native'
 
-import { SoundArtwork } from '@/components/artwork/sound-artwork'
+import { HeroArtwork } from '@/components/artwork/hero-artwork'
 import { ListRow } from '@/components/ui/list-row'
 import { ListSection } from '@/components/ui/list-section'
 import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
-import { radius, spacing } from '@/theme/tokens'
-import { useTheme } from '@/theme/use-theme'
+import { spacing } from '@/theme/tokens'
 
+import { CreditPackRow } from './CreditPackRow'
 import { CREDIT_PACKS, describeBalance, isPurchaseBlocked, type StoreState } from './store-model'
 import { NoticeBanner, OfferStatus } from './StoreStatus'
 
 type CreditPacksViewProps = { store: StoreState; onOpenPlans: () => void }
 
 export function CreditPacksView({ store, onOpenPlans }: CreditPacksViewProps) {
-  const { colors } = useTheme()
   const { plan, offer, notice, activity } = store
 
   return (
     <Screen hasHeader footer={notice && <NoticeBanner kind={notice} store={store} />}>
-      <SoundArtwork soundId="twinkle-twinkle" style={styles.artwork} />
-      <View style={styles.pitch}>
+      <HeroArtwork soundId="twinkle-twinkle" />
+      <View style={styles.introduction}>
         <Text variant="heading">{plan ? describeBalance(plan.credits) : 'Lullaby credits'}</Text>
         <Text color="secondaryText">
           One credit makes one lullaby from your own words. Credits never expire.
@@ -30,23 +29,19 @@ export function CreditPacksView({ store, onOpenPlans }: CreditPacksViewProps) {
       <OfferStatus store={store} />
       {offer.status === 'ready' && (
         <ListSection>
-          {CREDIT_PACKS.filter(({ id }) => offer.prices[id]).map(({ id, credits }) => (
-            <ListRow
-              key={id}
-              title={`${credits} credits`}
-              label={`Buy ${credits} credits for ${offer.prices[id]}`}
-              trailing={
-                <View style={[styles.price, { backgroundColor: colors.text }]}>
-                  <Text variant="label" color="inverseText" isCentered isTabular>
-                    {offer.prices[id]}
-                  </Text>
-                </View>
-              }
-              isPending={activity === id}
-              isDisabled={isPurchaseBlocked(store, id)}
-              onPress={() => store.onPurchase(id)}
-            />
-          ))}
+          {CREDIT_PACKS.map(({ id, credits }) => {
+            const price = offer.prices[id]
+            return price ? (
+              <CreditPackRow
+                key={id}
+                credits={credits}
+                price={price}
+                isPending={activity === id}
+                isDisabled={isPurchaseBlocked(store, id)}
+                onPress={() => store.onPurchase(id)}
+              />
+            ) : null
+          })}
         </ListSection>
       )}
       {plan?.tier === 'free' && (
@@ -64,14 +59,4 @@ export function CreditPacksView({ store, onOpenPlans }: CreditPacksViewProps) {
   )
 }
 
-const styles = StyleSheet.create({
-  artwork: { borderRadius: radius.artwork, flexGrow: 1, maxHeight: 200, minHeight: 96 },
-  pitch: { gap: spacing.xs },
-  price: {
-    borderRadius: radius.full,
-    maxWidth: '60%',
-    minWidth: 84,
-    paddingHorizontal: 14,
-    paddingVertical: spacing.sm,
-  },
-})
+const styles = StyleSheet.create({ introduction: { gap: spacing.xs } })

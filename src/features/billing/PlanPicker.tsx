@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     flexGrow: 1,
     gap: 2,
+    maxWidth: '100%',
     minWidth: '45%',
     paddingHorizontal: 14,
     paddingVertical: spacing.row,

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { router } from 'expo-router'
-import { Linking } from 'react-native'
+import { AccessibilityInfo, Linking } from 'react-native'
 
 import { hideToast, useToastStore } from '@/lib/toast'
 import { showPlanLimit } from '@/remote/plan-limit'
@@ -58,6 +58,15 @@ describe('the offer', () => {
     await fireEvent.press(screen.getByRole('link', { name: 'Privacy' }))
 
     expect(openUrl).toHaveBeenCalledWith('https://example.com/privacy')
+  })
+
+  it('reports a link that cannot be opened', async () => {
+    jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No activity found.'))
+    await renderStore()
+
+    await fireEvent.press(screen.getByRole('link', { name: 'Terms' }))
+
+    expect(useToastStore.getState().toast?.message).toMatch(/^Couldn’t open/)
   })
 
   it('sells nothing that the server could not verify', async () => {
@@ -187,6 +196,18 @@ describe('a purchase', () => {
 
     expect(await screen.findByText(title)).toBeOnTheScreen()
     expect(router.back).not.toHaveBeenCalled()
+  })
+
+  it('announces a failure', async () => {
+    await renderStore()
+    billing.outcome = 'failed'
+
+    await pressButton('Get Lifetime')
+
+    await screen.findByText('The purchase didn’t go through')
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^The purchase didn’t go through/),
+    )
   })
 
   it('stops waiting for approval once the plan has changed', async () => {

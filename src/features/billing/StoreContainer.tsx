@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query'
 import { router } from 'expo-router'
-import { Linking } from 'react-native'
 
 import { listNurseriesOptions } from '@/api/generated/@tanstack/react-query.gen'
+import { openUrl } from '@/remote/open-url'
 import { type LockedFeature, resumeLockedAction } from '@/remote/plan-limit'
 import { useServices } from '@/services/services-context'
 
@@ -29,7 +29,7 @@ export function StoreContainer({ feature }: { feature?: LockedFeature }) {
       confirmLabel: 'Open subscriptions',
       cancelLabel: 'Later',
     })
-    if (isAccepted) await Linking.openURL(billing.subscriptionsUrl)
+    if (isAccepted) openUrl(billing.subscriptionsUrl)
   }
 
   return (
@@ -39,8 +39,8 @@ export function StoreContainer({ feature }: { feature?: LockedFeature }) {
       isCaregiver={nurseries.some(({ role }) => role === 'caregiver')}
       legalUrls={legalUrls}
       onOpenCredits={() => router.push('/store/credits')}
-      onManageSubscription={() => void Linking.openURL(billing.subscriptionsUrl)}
-      onOpenUrl={(url) => void Linking.openURL(url)}
+      onManageSubscription={() => openUrl(billing.subscriptionsUrl)}
+      onOpenUrl={openUrl}
     />
   )
 }

@@ -7,7 +7,7 @@ import { LoadingState } from '@/components/ui/states'
 import type { StoreState } from './store-model'
 import { getNotice, type NoticeKind } from './store-notices'
 
-/** Stands in for the prices until the store has given them. */
+/** The loading or error state of the prices. */
 export function OfferStatus({ store: { offer, onRetry } }: { store: StoreState }) {
   if (offer.status === 'ready') return null
   if (offer.status === 'loading') {

@@ -4,7 +4,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { SoundArtwork } from '@/components/artwork/sound-artwork'
+import { HeroArtwork } from '@/components/artwork/hero-artwork'
 import { Button } from '@/components/ui/button'
 import { ListRow } from '@/components/ui/list-row'
 import { ListSection } from '@/components/ui/list-section'
@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
 import type { LockedFeature } from '@/remote/plan-limit'
 import type { LegalUrls } from '@/services/services'
-import { radius, spacing } from '@/theme/tokens'
+import { spacing } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
 import { PlanPicker } from './PlanPicker'
@@ -67,8 +67,8 @@ export function StoreView({
       contentStyle={styles.content}
       footer={notice && <NoticeBanner kind={notice} store={store} />}
     >
-      {hasArtwork && <SoundArtwork soundId="all-through-the-night" style={styles.artwork} />}
-      <View style={styles.pitch}>
+      {hasArtwork && <HeroArtwork soundId="all-through-the-night" />}
+      <View style={styles.introduction}>
         <Text variant="heading">{getHeadline(plan, feature)}</Text>
         {BENEFITS.map((benefit) => (
           <View key={benefit} style={styles.benefit}>
@@ -125,8 +125,7 @@ export function StoreView({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.row },
-  artwork: { borderRadius: radius.artwork, aspectRatio: 2.6 },
-  pitch: { gap: 6, paddingVertical: spacing.xs },
+  introduction: { gap: 6, paddingVertical: spacing.xs },
   benefit: { alignItems: 'center', flexDirection: 'row', gap: 10 },
   benefitText: { flex: 1 },
 })

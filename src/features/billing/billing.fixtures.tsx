@@ -85,6 +85,8 @@ export const store = defineFixtures(
     nothingToRestore: createStoreProps({ notice: 'nothingToRestore' }),
     unconfirmed: createStoreProps({ notice: 'unconfirmed' }),
     otherAccount: createStoreProps({ notice: 'otherAccount' }),
+    rejected: createStoreProps({ notice: 'rejected' }),
+    restoreFailed: createStoreProps({ notice: 'restoreFailed' }),
     monthly: createStoreProps({
       plan: { ...FREE_PLAN, tier: 'monthly', expiresAt: '2030-02-15T12:00:00Z', credits: 1 },
     }),

@@ -1,5 +1,3 @@
-import { format } from 'date-fns'
-
 import type { Plan, ProductId } from '@/api/generated/types.gen'
 import type { LockedFeature } from '@/remote/plan-limit'
 
@@ -64,7 +62,9 @@ export function getPlanOptions(plan: Plan, prices: Prices): PricedPlanOption[] {
 /** The server does not know whether a subscription will renew, so this promises no renewal. */
 export function describePaidPlan({ tier, expiresAt }: Plan): string {
   if (tier === 'lifetime') return 'Yours for good'
-  return expiresAt ? `Active until ${format(expiresAt, 'MMM d, yyyy')}` : 'Active'
+  if (!expiresAt) return 'Active'
+  const date = new Date(expiresAt).toLocaleDateString(undefined, { month: 'long', day: 'numeric' })
+  return `Active until ${date}`
 }
 
 export function describeBalance(credits: number): string {

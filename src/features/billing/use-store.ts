@@ -38,7 +38,7 @@ export function useStore(onDelivered: (change: PlanChange) => void): StoreState 
   }
 
   const plan = account?.plan
-  // An approval or a later delivery changes the plan, which makes the notice untrue.
+  // An approval or a later delivery changes the plan, which makes the notice stale.
   const isCurrent = data?.plan?.tier === plan?.tier && data?.plan?.credits === plan?.credits
   const lastNotice = data && data.status !== 'delivered' && isCurrent ? data.status : null
   const request = isPending ? variables : null
