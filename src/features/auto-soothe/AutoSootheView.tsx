@@ -3,12 +3,11 @@ import Bell from 'lucide-react-native/icons/bell'
 import Hand from 'lucide-react-native/icons/hand'
 import Repeat from 'lucide-react-native/icons/repeat'
 import Volume1 from 'lucide-react-native/icons/volume-1'
-import { StyleSheet, View } from 'react-native'
 
 import type { NurseryDetails, NurseryUpdate } from '@/api/generated/types.gen'
-import { SoundArtwork } from '@/components/artwork/sound-artwork'
+import { HeroArtwork } from '@/components/artwork/hero-artwork'
 import { StatusRow } from '@/components/common/status-row'
-import { Button } from '@/components/ui/button'
+import { ListButton } from '@/components/ui/list-button'
 import { ListRow } from '@/components/ui/list-row'
 import { ListSection } from '@/components/ui/list-section'
 import { Screen } from '@/components/ui/screen'
@@ -16,7 +15,6 @@ import { SwitchRow } from '@/components/ui/switch-row'
 import { MAX_SOOTHE_TRY_COUNT } from '@/playback/auto-soothe'
 import { SILENCE_HOLD_MIN } from '@/playback/automatic-start'
 import type { NurseryStatus } from '@/remote/nursery-status'
-import { spacing } from '@/theme/tokens'
 
 import { describeAutoSoothe } from './auto-soothe-model'
 
@@ -52,11 +50,7 @@ export function AutoSootheView({ nursery, status, isSaving, onChange }: AutoSoot
 
   return (
     <Screen hasHeader>
-      <SoundArtwork
-        soundId="rock-a-bye-baby"
-        isDimmed={!autoSootheEnabled}
-        style={styles.artwork}
-      />
+      <HeroArtwork soundId="rock-a-bye-baby" isDimmed={!autoSootheEnabled} />
       <ListSection>
         <SwitchRow
           icon={Baby}
@@ -72,15 +66,7 @@ export function AutoSootheView({ nursery, status, isSaving, onChange }: AutoSoot
         />
         {autoSootheEnabled && <StatusRow {...describeAutoSoothe(nursery, status)} />}
         {autoSootheEnabled && !cryAlertsEnabled && (
-          <View style={styles.fix}>
-            <Button
-              label="Turn on cry alerts"
-              variant="secondary"
-              isCompact
-              isPending={isSaving}
-              onPress={enableAutoSoothe}
-            />
-          </View>
+          <ListButton label="Turn on cry alerts" isPending={isSaving} onPress={enableAutoSoothe} />
         )}
       </ListSection>
       <ListSection
@@ -94,8 +80,3 @@ export function AutoSootheView({ nursery, status, isSaving, onChange }: AutoSoot
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  artwork: { aspectRatio: 2.2 },
-  fix: { padding: spacing.md, paddingTop: spacing.xs },
-})

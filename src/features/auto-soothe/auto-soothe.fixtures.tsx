@@ -32,6 +32,7 @@ export const autoSoothe = defineFixtures(
     microphoneOff: createProps({ cryDetection: 'unavailable' }),
     cryAlertsOff: { ...ready, nursery: { ...SAMPLE_NURSERY, autoSootheEnabled: true } },
     hubOffline: { ...ready, status: SAMPLE_STATUSES.hubOffline },
+    phoneOffline: { ...ready, status: SAMPLE_STATUSES.phoneOffline },
   },
   { header: 'Auto-soothe' },
 )

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 
 import type { BedtimeReport } from '@/api/generated/types.gen'
 import { SAMPLE_NURSERY } from '@/remote/nursery-status.samples'
@@ -39,7 +40,23 @@ it.each<[Partial<BedtimeReport>, RegExp]>([
   expect(await screen.findByLabelText(label)).toBeOnTheScreen()
 })
 
-it('drops the earlier answer when the Hub no longer responds', async () => {
+it('lists a failure first', async () => {
+  await renderCheck({ microphone: 'disabled' })
+
+  await screen.findByText('1 thing to fix')
+
+  expect(screen.getAllByLabelText(/, (OK|Needs fixing), /)[0]).toHaveAccessibleName(/^Microphone/)
+})
+
+it('announces the result', async () => {
+  await renderCheck({ isVolumeZero: true })
+
+  await screen.findByText('1 thing to fix')
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('1 thing to fix')
+})
+
+it('drops the previous report when the Hub no longer responds', async () => {
   await renderCheck({})
   await screen.findByText('Ready for bedtime')
   stubApi({ [ROUTE]: () => createErrorResponse(504, 'hubUnreachable') })
@@ -49,7 +66,7 @@ it('drops the earlier answer when the Hub no longer responds', async () => {
   expect(await screen.findByLabelText('Power, Skipped, Not checked')).toBeOnTheScreen()
 })
 
-it('blames this phone when the server cannot be reached', async () => {
+it('reports this phone’s connection when the server is unreachable', async () => {
   stubApi({})
 
   await renderInNursery(<BedtimeCheckContainer />)

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { SoundArtwork } from '@/components/artwork/sound-artwork'
 import { Button } from '@/components/ui/button'
+import { ListButton } from '@/components/ui/list-button'
 import { ListRow } from '@/components/ui/list-row'
 import { ListSection } from '@/components/ui/list-section'
 import { Screen } from '@/components/ui/screen'
@@ -15,7 +16,7 @@ import { formatPastTime } from '@/lib/format-time'
 import { radius, spacing } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
-import { type CheckLine, summarizeCheck } from './bedtime-check-model'
+import { type CheckLine, sortFailuresFirst, summarizeCheck } from './bedtime-check-model'
 
 const APPEARANCES = {
   passed: { icon: CircleCheck, color: 'success', label: 'OK' },
@@ -34,6 +35,7 @@ export type BedtimeCheckViewProps = {
 export function BedtimeCheckView(props: BedtimeCheckViewProps) {
   const { status, title } = summarizeCheck(props.lines)
   const isPending = status === 'pending'
+  const lines = isPending ? props.lines : sortFailuresFirst(props.lines)
   useAnnouncement(title)
 
   return (
@@ -64,7 +66,7 @@ export function BedtimeCheckView(props: BedtimeCheckViewProps) {
         </View>
       </View>
       <ListSection>
-        {props.lines.map((line) => (
+        {lines.map((line) => (
           <LineRow key={line.title} line={line} onFix={props.onFixAlerts} />
         ))}
       </ListSection>
@@ -75,8 +77,8 @@ export function BedtimeCheckView(props: BedtimeCheckViewProps) {
 function LineRow({ line, onFix }: { line: CheckLine; onFix: () => void }) {
   const { colors } = useTheme()
   const appearance = line.status === 'pending' ? null : APPEARANCES[line.status]
-  const mark = (
-    <View style={styles.mark}>
+  const statusIcon = (
+    <View style={styles.statusIcon}>
       {appearance ? <appearance.icon color={colors[appearance.color]} size={20} /> : <Spinner />}
     </View>
   )
@@ -87,21 +89,16 @@ function LineRow({ line, onFix }: { line: CheckLine; onFix: () => void }) {
         role="group"
         aria-label={[line.title, appearance?.label, line.detail].filter(Boolean).join(', ')}
       >
-        <ListRow leading={mark} title={line.title} subtitle={line.detail} />
+        <ListRow leading={statusIcon} title={line.title} subtitle={line.detail} />
       </View>
-      {line.fixLabel && (
-        <View style={styles.fix}>
-          <Button label={line.fixLabel} variant="secondary" isCompact onPress={onFix} />
-        </View>
-      )}
+      {line.fixLabel && <ListButton label={line.fixLabel} onPress={onFix} />}
     </>
   )
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, paddingTop: spacing.sm },
-  artwork: { borderRadius: radius.full, height: 72, width: 72 },
+  summary: { alignItems: 'center', flexDirection: 'row', gap: spacing.row, paddingTop: spacing.sm },
+  artwork: { borderRadius: radius.full, height: 64, width: 64 },
   summaryText: { flex: 1, gap: 2 },
-  mark: { alignItems: 'center', width: 20 },
-  fix: { padding: spacing.md, paddingTop: spacing.xs },
+  statusIcon: { alignItems: 'center', width: 20 },
 })

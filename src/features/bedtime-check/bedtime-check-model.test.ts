@@ -16,3 +16,19 @@ it.each<[AlertReach, boolean, string]>([
     expect(summarizeCheck(lines).status).toBe(expected)
   },
 )
+
+it.each(['working', 'unused', 'busy'] as const)(
+  'says that cry alerts are off with microphone=%s',
+  (microphone) => {
+    const report = { ...SAMPLE_REPORT, microphone }
+
+    const lines = listCheckLines({
+      report,
+      error: null,
+      cryAlertsEnabled: false,
+      reach: 'reachable',
+    })
+
+    expect(lines.find(({ title }) => title === 'Microphone')?.detail).toMatch(/^Cry alerts are off/)
+  },
+)

@@ -34,7 +34,7 @@ const MICROPHONE_RESULTS: Record<MicrophoneResult, CheckResult> = {
   disabled: createFailure(
     'Cry alerts need it. Hold the Hub’s screen for 3 seconds, then choose Camera and mic.',
   ),
-  unused: createSkip('Not needed: it’s off on the Hub'),
+  unused: createSkip('The Hub’s microphone is off'),
   busy: createSkip('Not tested while a sound or the monitor is on'),
 }
 
@@ -84,10 +84,19 @@ function checkSound({ soundTitle, soundAvailability }: BedtimeReport): CheckResu
   return results[soundAvailability]
 }
 
-function checkHubMicrophone({ device, microphone }: BedtimeReport): CheckResult {
-  return device.cryDetection === 'paused'
-    ? createFailure('Cry alerts are paused while someone listens. Turn Listen off to resume them.')
-    : MICROPHONE_RESULTS[microphone]
+function checkHubMicrophone(
+  { device, microphone }: BedtimeReport,
+  cryAlertsEnabled: boolean,
+): CheckResult {
+  if (device.cryDetection === 'paused') {
+    return createFailure(
+      'Cry alerts are paused while someone listens. Turn Listen off to resume them.',
+    )
+  }
+  const result = MICROPHONE_RESULTS[microphone]
+  if (cryAlertsEnabled || result.status === 'failed') return result
+  // "Ready for bedtime" must not suggest that a cry will raise an alert.
+  return createSkip(`Cry alerts are off. ${result.detail}.`)
 }
 
 /** Applies without cry alerts too, since a Hub that fails while it plays raises an alert. */
@@ -103,7 +112,7 @@ function checkAlerts({ cryAlertsEnabled, error, reach }: CheckInput): CheckResul
 }
 
 export function listCheckLines(input: CheckInput): CheckLine[] {
-  const { report, error } = input
+  const { report, error, cryAlertsEnabled } = input
   const checkHub = (check: (report: BedtimeReport) => CheckResult) =>
     report ? check(report) : error ? NOT_CHECKED : PENDING
 
@@ -116,9 +125,18 @@ export function listCheckLines(input: CheckInput): CheckLine[] {
       ...checkHub(({ device }) => createPass(AUDIO_OUTPUTS[device.output].label)),
     },
     { title: 'Tonight’s sound', ...checkHub(checkSound) },
-    { title: 'Microphone', ...checkHub(checkHubMicrophone) },
+    {
+      title: 'Microphone',
+      ...checkHub((hubReport) => checkHubMicrophone(hubReport, cryAlertsEnabled)),
+    },
     { title: 'Alerts', ...checkAlerts(input) },
   ]
+}
+
+/** On a small phone, the last lines are below the fold. */
+export function sortFailuresFirst(lines: CheckLine[]): CheckLine[] {
+  const isFailure = ({ status }: CheckLine) => status === 'failed'
+  return [...lines.filter(isFailure), ...lines.filter((line) => !isFailure(line))]
 }
 
 export function summarizeCheck(lines: CheckLine[]): { status: LineStatus; title: string } {

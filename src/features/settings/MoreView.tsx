@@ -1,6 +1,7 @@
-import type { LucideIcon } from 'lucide-react-native'
+import UserRound from 'lucide-react-native/icons/user-round'
 import { StyleSheet, View } from 'react-native'
 
+import type { NurseryDetails } from '@/api/generated/types.gen'
 import { SoundArtwork } from '@/components/artwork/sound-artwork'
 import { getStatusPills, StatusPills } from '@/components/common/status-pills'
 import { Card } from '@/components/ui/card'
@@ -12,22 +13,20 @@ import { describePlayback } from '@/remote/describe-playback'
 import type { NurseryStatus } from '@/remote/nursery-status'
 import { radius, spacing } from '@/theme/tokens'
 
-export type MoreRow = {
-  title: string
-  subtitle?: string
-  value?: string
-  icon: LucideIcon
-  onPress: () => void
-}
+import { listBedtimeRows, listNurseryRows, type MoreRouteName, type MoreRow } from './more-model'
 
 type MoreViewProps = {
-  nurseryName: string
+  nursery: NurseryDetails
   status: NurseryStatus
-  bedtimeRows: MoreRow[]
-  rows: MoreRow[]
+  onOpen: (routeName: MoreRouteName) => void
+  onOpenAccount: () => void
 }
 
-export function MoreView({ nurseryName, status, bedtimeRows, rows }: MoreViewProps) {
+export function MoreView({ nursery, status, onOpen, onOpenAccount }: MoreViewProps) {
+  const renderRow = ({ routeName, ...row }: MoreRow) => (
+    <ListRow key={routeName} {...row} onPress={() => onOpen(routeName)} />
+  )
+
   return (
     <Screen title="More">
       <Card style={styles.card}>
@@ -38,21 +37,23 @@ export function MoreView({ nurseryName, status, bedtimeRows, rows }: MoreViewPro
             style={styles.artwork}
           />
           <View style={styles.text}>
-            <Text variant="cardTitle">{nurseryName}</Text>
+            <Text variant="cardTitle">{nursery.name}</Text>
             <Text variant="secondary">{describePlayback(status)}</Text>
           </View>
         </View>
         <StatusPills pills={getStatusPills(status, { hasOutput: true })} />
       </Card>
-      <ListSection>
-        {bedtimeRows.map((row) => (
-          <ListRow key={row.title} {...row} />
-        ))}
-      </ListSection>
+      <ListSection>{listBedtimeRows(nursery, status).map(renderRow)}</ListSection>
       <ListSection footer="For all-night use, keep Tiptoe open on the Hub and leave it plugged in.">
-        {rows.map((row) => (
-          <ListRow key={row.title} {...row} />
-        ))}
+        {listNurseryRows(nursery).map(renderRow)}
+      </ListSection>
+      <ListSection>
+        <ListRow
+          title="Your account"
+          subtitle="Plan, credits and appearance"
+          icon={UserRound}
+          onPress={onOpenAccount}
+        />
       </ListSection>
     </Screen>
   )

@@ -1,8 +1,3 @@
-import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt'
-import House from 'lucide-react-native/icons/house'
-import Settings from 'lucide-react-native/icons/settings'
-import Users from 'lucide-react-native/icons/users'
-
 import { defineFixtures, noop } from '@/lib/fixtures'
 import {
   LONGEST_NURSERY_NAME,
@@ -10,45 +5,31 @@ import {
   SAMPLE_STATUSES,
 } from '@/remote/nursery-status.samples'
 
-import { listBedtimeRows } from './bedtime-rows'
 import { MoreView } from './MoreView'
 import { SettingsView, type SettingsViewProps } from './SettingsView'
 
 const online = {
-  nurseryName: SAMPLE_NURSERY.name,
+  nursery: SAMPLE_NURSERY,
   status: SAMPLE_STATUSES.playing,
-  bedtimeRows: listBedtimeRows(SAMPLE_NURSERY, SAMPLE_STATUSES.playing, noop),
-  rows: [
-    { title: 'Members', subtitle: 'Invite a partner or caregiver', icon: Users, onPress: noop },
-    {
-      title: 'Insights',
-      subtitle: 'Sounds and cry alerts, night by night',
-      icon: ChartNoAxesGantt,
-      onPress: noop,
-    },
-    {
-      title: 'Settings',
-      subtitle: 'Cry alerts, timers and fade length',
-      icon: Settings,
-      onPress: noop,
-    },
-    {
-      title: 'Manage Nursery',
-      subtitle: 'Rename it, replace its Hub or delete it',
-      icon: House,
-      onPress: noop,
-    },
-  ],
+  onOpen: noop,
+  onOpenAccount: noop,
 }
 
 export const more = defineFixtures(
   MoreView,
   {
     online,
+    caregiver: { ...online, nursery: { ...SAMPLE_NURSERY, role: 'caregiver' } },
     hubOffline: { ...online, status: SAMPLE_STATUSES.hubOffline },
+    phoneOffline: { ...online, status: SAMPLE_STATUSES.phoneOffline },
     longestText: {
       ...online,
-      nurseryName: LONGEST_NURSERY_NAME,
+      nursery: {
+        ...SAMPLE_NURSERY,
+        name: LONGEST_NURSERY_NAME,
+        autoSootheEnabled: true,
+        volumeLimit: 0.6,
+      },
       status: SAMPLE_STATUSES.longestText,
     },
   },

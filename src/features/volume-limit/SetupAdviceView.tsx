@@ -12,13 +12,20 @@ export function SetupAdviceView({ onSetLimit, onDismiss }: SetupAdviceViewProps)
     <PlacementAdvice>
       <View style={styles.actions}>
         <Button label="Got it" variant="plain" isCompact onPress={onDismiss} />
-        <Button label="Set a volume limit" variant="secondary" isCompact onPress={onSetLimit} />
+        <Button
+          label="Set a volume limit"
+          variant="secondary"
+          isCompact
+          onPress={onSetLimit}
+          style={styles.action}
+        />
       </View>
     </PlacementAdvice>
   )
 }
 
 const styles = StyleSheet.create({
+  action: { flexShrink: 1 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

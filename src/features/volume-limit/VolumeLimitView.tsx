@@ -30,9 +30,12 @@ export function VolumeLimitView({ nursery, status, isSaving, onChange }: VolumeL
     <Screen hasHeader contentStyle={styles.content}>
       <PlacementAdvice />
       <View style={styles.field}>
-        <Text variant="label" role="heading" style={styles.heading}>
-          Highest volume
-        </Text>
+        <View style={styles.heading}>
+          <Text variant="label" role="heading">
+            Highest volume
+          </Text>
+          {isOwner && <Text variant="secondary">Drag to change</Text>}
+        </View>
         <VolumeSlider
           label="Volume limit"
           color={accents.lullaby}
@@ -54,5 +57,12 @@ export function VolumeLimitView({ nursery, status, isSaving, onChange }: VolumeL
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
   field: { gap: spacing.sm },
-  heading: { paddingHorizontal: spacing.xs },
+  heading: {
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.xs,
+  },
 })

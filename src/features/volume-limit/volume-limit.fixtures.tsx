@@ -22,6 +22,7 @@ export const volumeLimit = defineFixtures(
     limited,
     saving: { ...limited, status: SAMPLE_STATUSES.playing, isSaving: true },
     hubOffline: { ...limited, status: SAMPLE_STATUSES.hubOffline },
+    phoneOffline: { ...limited, status: SAMPLE_STATUSES.phoneOffline },
     appleMusic: {
       ...limited,
       status: createSampleStatus({
