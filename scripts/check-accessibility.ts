@@ -1,3 +1,5 @@
+import { parseArgs } from 'node:util'
+
 import type { Browser, Page } from '@playwright/test'
 import axe from 'axe-core'
 
@@ -73,7 +75,9 @@ async function checkFixtures(
 }
 
 async function main(): Promise<void> {
-  const findings = await runWithGallery(findFixtureFiles(), (browser, url) =>
+  const { values } = parseArgs({ options: { filter: { type: 'string', default: '' } } })
+  const files = findFixtureFiles(new RegExp(values.filter, 'i'))
+  const findings = await runWithGallery(files, (browser, url) =>
     Promise.all([
       checkFixtures(browser, url, 'dark', '320'),
       checkFixtures(browser, url, 'light', '390'),

@@ -6,7 +6,6 @@ import type { Browser } from '@playwright/test'
 import { findFixtureFiles } from '../dev/gallery/find-fixture-files'
 import { type Screenshot, writeContactSheets } from './lib/contact-sheet'
 import { DEVICES, openGallery, runWithGallery, showFixture } from './lib/gallery'
-import { ROOT_DIRECTORY } from './lib/paths'
 
 const USAGE = `Usage: npm run screenshots -- DIRECTORY [options]
   --filter REGEX       fixtures files whose path matches
@@ -83,12 +82,7 @@ async function captureScreenshots(
 
 async function main(): Promise<void> {
   const options = parseOptions()
-  const files = findFixtureFiles().filter((file) =>
-    options.filePattern.test(path.relative(ROOT_DIRECTORY, file)),
-  )
-  if (files.length === 0)
-    throw new Error(`No fixtures file matches --filter ${options.filePattern}.`)
-
+  const files = findFixtureFiles(options.filePattern)
   await runWithGallery(files, (browser, url) => captureScreenshots(browser, url, options))
 }
 

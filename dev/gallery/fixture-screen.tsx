@@ -1,9 +1,4 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
-import Ellipsis from 'lucide-react-native/icons/ellipsis'
-import ListMusic from 'lucide-react-native/icons/list-music'
-import Moon from 'lucide-react-native/icons/moon'
-import Music from 'lucide-react-native/icons/music'
-import Video from 'lucide-react-native/icons/video'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -17,13 +12,10 @@ import { useTheme } from '@/theme/use-theme'
 import { TabBar, TabSafeArea } from '../stand-ins/tab-bar'
 import type { Fixture } from './list-fixtures'
 
-const TABS = Object.entries({
-  Player: Moon,
-  Sounds: Music,
-  Routines: ListMusic,
-  Monitor: Video,
-  More: Ellipsis,
-}).map(([title, icon]) => ({ name: title, title, icon }))
+const TABS = ['Player', 'Sounds', 'Routines', 'Monitor', 'More'].map((title) => ({
+  name: title,
+  title,
+}))
 
 /** Draws a fixture with the header and the tab bar that surround its View in the app. */
 export function FixtureScreen({ element, frame }: Fixture) {

@@ -5,6 +5,9 @@ export type Screenshot = { caption: string; image: Buffer }
 const SHEET_WIDTH = 2050
 const SHEET_MAX_HEIGHT = 1900
 const GAP = 16
+/** A taller screenshot, such as a tablet's, is scaled down to `REDUCED_TILE_WIDTH`. */
+const MAX_TILE_HEIGHT = 900
+const REDUCED_TILE_WIDTH = 390
 
 /** Writes `screenshots`, all of `size`, in captioned grids to `<pathPrefix>-<n>.png`. Returns the paths. */
 export async function writeContactSheets(
@@ -13,8 +16,10 @@ export async function writeContactSheets(
   size: { width: number; height: number },
   pathPrefix: string,
 ): Promise<string[]> {
-  const columnCount = Math.floor((SHEET_WIDTH - GAP) / (size.width + GAP))
-  const capacity = columnCount * Math.floor(SHEET_MAX_HEIGHT / (size.height + 3 * GAP))
+  const tileWidth = size.height > MAX_TILE_HEIGHT ? REDUCED_TILE_WIDTH : size.width
+  const tileHeight = (size.height * tileWidth) / size.width
+  const columnCount = Math.floor((SHEET_WIDTH - GAP) / (tileWidth + GAP))
+  const capacity = columnCount * Math.floor(SHEET_MAX_HEIGHT / (tileHeight + 3 * GAP))
   const paths: string[] = []
   await page.setViewportSize({ width: SHEET_WIDTH, height: SHEET_MAX_HEIGHT })
 
@@ -23,7 +28,7 @@ export async function writeContactSheets(
       .slice(start, start + capacity)
       .map(
         ({ caption, image }) =>
-          `<div style="width: ${size.width}px"><img width="${size.width}" src="data:image/png;base64,${image.toString('base64')}"><br>${caption}</div>`,
+          `<div style="width: ${tileWidth}px"><img width="${tileWidth}" src="data:image/png;base64,${image.toString('base64')}"><br>${caption}</div>`,
       )
     const columns = `repeat(${Math.min(columnCount, figures.length)}, auto)`
     await page.setContent(
