@@ -166,9 +166,11 @@ describe('the sleep timer', () => {
 
   it('begins the fade on time when that falls between two ticks', async () => {
     await hub.play()
-    hub.clock.shiftWallClock(28 * MINUTE_MS + 300)
+    const fadeStartMs = hub.getPlayback().endsAt! - MINUTE_MS
+    hub.clock.shiftWallClock(fadeStartMs - 2300 - hub.clock.getNow())
+    await hub.advance(2000)
 
-    hub.clock.advance(hub.getPlayback().endsAt! - MINUTE_MS - hub.clock.getNow() + 50)
+    hub.clock.advance(300)
 
     expect(hub.getPlayback().status).toBe('fading')
   })
