@@ -19,6 +19,7 @@ async def test_heartbeat_is_relayed_to_remotes(hub, remote):
         "charging": False,
         "output": "bluetooth",
         "isMuted": True,
+        "isDucked": False,
         "isCameraAvailable": False,
         "isMicrophoneAvailable": False,
         "cryDetection": "off",

@@ -39,6 +39,7 @@ class HubHeartbeat(Schema):
     charging: bool
     output: AudioOutput
     is_muted: bool
+    is_ducked: bool = Field(default=False, description="The monitor has lowered the sound.")
     # Enabled on the Hub and permitted by its system.
     is_camera_available: bool = False
     is_microphone_available: bool = False
