@@ -12,8 +12,10 @@ from tiptoe.core.error_responses import register_error_handlers
 from tiptoe.core.media import MediaStorage
 from tiptoe.core.schemas import ErrorResponse
 from tiptoe.core.settings import Settings
+from tiptoe.modules.alerts.uptime import UptimeTracker
 from tiptoe.modules.connections.events import register_connection_handlers
 from tiptoe.modules.push.sender import DevicePushSender
+from tiptoe.realtime.admission import AdmissionMiddleware
 from tiptoe.realtime.gateway import Gateway
 from tiptoe.registry import JOBS, ROUTERS, SOCKET_EVENTS
 from tiptoe.scheduler import schedule_jobs
@@ -59,7 +61,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         gateway=gateway,
         push_sender=adapters.decorate_push_sender(push_sender),
         media=MediaStorage(settings.media_directory),
-        started_at=adapters.clock.now(),
+        uptime=UptimeTracker(last_interruption_at=adapters.clock.now()),
     )
     register_connection_handlers(context)
     for event in SOCKET_EVENTS:
@@ -69,6 +71,12 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     api.state.context = context
     # A request passes the middleware in the reverse order.
     api.add_middleware(lambda app: socketio.ASGIApp(context.gateway.server, app))
+    api.add_middleware(
+        AdmissionMiddleware,
+        handshake_semaphore=gateway.handshake_semaphore,
+        # A Hub that is refused is silent through no fault of its own.
+        on_refusal=lambda: context.uptime.record_interruption(context.now()),
+    )
     api.add_middleware(BodyLimitMiddleware)
     if settings.allowed_origin_regex:
         api.add_middleware(

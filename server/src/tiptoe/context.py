@@ -50,10 +50,9 @@ class AppContext:
     gateway: Gateway
     media: MediaStorage
     push_sender: PushSender
-    started_at: datetime
+    uptime: UptimeTracker
     # Lets one catalog sound or upload be rendered at a time.
     render_lock: asyncio.Lock = field(default_factory=asyncio.Lock)
-    uptime: UptimeTracker = field(default_factory=UptimeTracker)
     # HTTP requests by session id, in the current minute.
     request_counts: Counter[UUID] = field(default_factory=Counter)
     pending_heartbeats: dict[UUID, tuple[datetime, HubHeartbeat]] = field(default_factory=dict)

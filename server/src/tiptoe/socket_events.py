@@ -1,4 +1,6 @@
+import asyncio
 from collections.abc import Awaitable, Callable, Collection
+from contextlib import nullcontext
 from dataclasses import dataclass
 from typing import Any, Generic, TypeVar
 
@@ -13,6 +15,7 @@ from tiptoe.realtime.gateway import Connection
 
 MAX_MESSAGES_PER_WINDOW = 300
 MESSAGE_WINDOW_SEC = 10
+MAX_CONCURRENT_QUEUED_COUNT = 10
 
 PayloadT = TypeVar("PayloadT", bound=Schema)
 
@@ -25,10 +28,17 @@ class SocketEvent(Generic[PayloadT]):
     allowed_kinds: Collection[SessionKind]
     payload_type: type[PayloadT]
     handle: Callable[[AppContext, Connection, PayloadT], Awaitable[Schema | None]]
+    # For what thousands of Hubs can send at once, such as at a common bedtime. Those messages wait
+    # their turn here and not in the database's pool, where they would time out.
+    is_queued: bool = False
 
 
 async def _dispatch_event(
-    context: AppContext, event: SocketEvent[Any], socket_id: str, data: object
+    context: AppContext,
+    event: SocketEvent[Any],
+    queue: asyncio.Semaphore,
+    socket_id: str,
+    data: object,
 ) -> Schema | None:
     connection = context.gateway.connections.get(socket_id)
     if connection is None:
@@ -45,13 +55,16 @@ async def _dispatch_event(
         payload = event.payload_type.model_validate({} if data is None else data)
     except ValidationError as error:
         return describe_validation_error(error)
-    return await event.handle(context, connection, payload)
+    async with queue if event.is_queued else nullcontext():
+        return await event.handle(context, connection, payload)
 
 
 def register_socket_event(context: AppContext, event: SocketEvent[Any]) -> None:
+    queue = asyncio.Semaphore(MAX_CONCURRENT_QUEUED_COUNT)
+
     async def handle_message(socket_id: str, data: object = None, *_: object) -> object:
         try:
-            reply = await _dispatch_event(context, event, socket_id, data)
+            reply = await _dispatch_event(context, event, queue, socket_id, data)
         except Exception as error:
             reply = describe_error(error)
         return reply.to_payload() if reply else None

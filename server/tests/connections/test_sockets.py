@@ -3,12 +3,14 @@ from datetime import datetime
 from uuid import UUID
 
 import pytest
-from sqlalchemy import delete
+from sqlalchemy import delete, update
 
 from tests.support.clients import IDLE_PLAYBACK, Client
 from tests.support.sockets import HandshakeError
 from tiptoe.modules.auth.models import AuthSession
 from tiptoe.modules.connections.jobs import recheck_connections
+from tiptoe.modules.connections.models import OpenSocket
+from tiptoe.modules.hubs.models import Hub
 from tiptoe.modules.nurseries.models import Membership
 from tiptoe.realtime.gateway import MAX_MESSAGE_BYTES
 from tiptoe.socket_events import MAX_MESSAGES_PER_WINDOW
@@ -95,13 +97,37 @@ async def test_message_rate_is_limited(hub):
     assert "rateLimited" in {reply.get("code") for reply in replies}
 
 
-async def test_recheck_disconnects_revoked_session(server, hub):
+async def test_closed_socket_leaves_its_rooms(server, hub, remote):
+    socket_id = remote.client.get_sid()
+
+    await remote.close()
+
+    await server.wait_for_disconnect(socket_id)
+    rooms = server.context.gateway.server.manager.rooms["/"]
+    assert rooms.keys() == {None, hub.socket.client.get_sid()}
+
+
+@pytest.mark.parametrize(
+    "statement",
+    [
+        pytest.param(delete(AuthSession), id="revoked session"),
+        pytest.param(delete(OpenSocket), id="lost registration"),
+        pytest.param(update(Hub).values(socket_id=None), id="lost attachment"),
+    ],
+)
+async def test_recheck_disconnects_unregistered_hub(server, hub, statement):
     async with server.context.database.connect() as db:
-        await db.execute(delete(AuthSession))
+        await db.execute(statement)
 
     await recheck_connections(server.context)
 
     assert await hub.socket.receive("disconnect") == "server disconnect"
+
+
+async def test_recheck_keeps_registered_hub(server, hub):
+    await recheck_connections(server.context)
+
+    assert "serverTime" in await hub.socket.call("clock:sync")
 
 
 async def test_recheck_disconnects_only_former_member(server, caregiver, remote):

@@ -9,8 +9,10 @@ import pytest
 from tests.support.alerts import report_cry, update_nursery
 from tests.support.clients import get_error_code
 from tests.support.lullabies import request_generation
-from tests.support.sockets import poll_until
+from tests.support.sockets import poll_until, wait_until
 from tiptoe.modules.auth.router import CODES_PER_EMAIL
+from tiptoe.realtime.gateway import Gateway
+from tiptoe.realtime.schemas import EmptyPayload
 
 FAULT_CHECK_INTERVAL_SEC = 5
 
@@ -112,3 +114,15 @@ async def test_stalled_redis_fails_readiness_and_commands(server, redis, user, n
     response = await user.send_command(nursery, {"type": "play"})
 
     assert (get_error_code(response), await server.is_ready()) == ("hubUnreachable", False)
+
+
+async def test_burst_of_events_crosses_processes(settings, redis, remote):
+    gateway = Gateway(settings.model_copy(update={"redis_url": redis.url}))
+    socket_id, event_count = remote.client.get_sid(), 300
+
+    await asyncio.gather(
+        *(gateway.emit_to_socket(socket_id, "burst", EmptyPayload()) for _ in range(event_count))
+    )
+
+    await wait_until(lambda: len(remote.events["burst"]) == event_count)
+    assert remote.events["burst"] == [{}] * event_count

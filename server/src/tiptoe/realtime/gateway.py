@@ -2,7 +2,6 @@
 
 import asyncio
 import re
-from collections import defaultdict
 from collections.abc import Iterable
 from contextlib import suppress
 from dataclasses import dataclass
@@ -16,7 +15,9 @@ from starlette.status import WS_1008_POLICY_VIOLATION
 from tiptoe.core.principal import Principal
 from tiptoe.core.schemas import Schema
 from tiptoe.core.settings import Settings
+from tiptoe.realtime.admission import MAX_CONCURRENT_HANDSHAKE_COUNT
 from tiptoe.realtime.redis_manager import RedisManager
+from tiptoe.realtime.room_index import IndexedManager
 
 MAX_MESSAGE_BYTES = 64 * 1024
 PING_INTERVAL_SEC = 10
@@ -52,13 +53,15 @@ class Gateway:
             if settings.redis_url
             else None
         )
+        self._manager = self._redis_manager or IndexedManager()
         self._resynchronization: asyncio.Task[None] | None = None
         self._unauthenticated_transport_ids: set[str] = set()
         self._pending_acks: list[tuple[str, int]] = []
         self.connections: dict[str, Connection] = {}
+        self.handshake_semaphore = asyncio.Semaphore(MAX_CONCURRENT_HANDSHAKE_COUNT)
         self.server = socketio.AsyncServer(
             async_mode="asgi",
-            client_manager=self._redis_manager,
+            client_manager=self._manager,
             transports=["websocket"],
             ping_interval=PING_INTERVAL_SEC,
             ping_timeout=PING_TIMEOUT_SEC,
@@ -73,7 +76,7 @@ class Gateway:
         # The library would subscribe to Redis at this process's first socket. Until then, the
         # acks of commands sent to Hubs on other processes would be lost.
         self.server.manager_initialized = True
-        self.server.manager.initialize()
+        self._manager.initialize()
 
     async def stop(self) -> None:
         await self.server.shutdown()
@@ -107,7 +110,8 @@ class Gateway:
             return False
 
     async def emit_to_socket(self, socket_id: str, event: str, payload: Schema) -> None:
-        await self.server.emit(event, payload.to_payload(), to=socket_id)
+        is_local = socket_id in self.connections
+        await self.server.emit(event, payload.to_payload(), to=socket_id, ignore_queue=is_local)
 
     async def emit_to_nursery(self, nursery_id: UUID, event: str, payload: Schema) -> None:
         """Reaches the Remotes of the Nursery's members. Its Hub is not in the room."""
@@ -115,9 +119,14 @@ class Gateway:
 
     async def call(self, socket_id: str, event: str, payload: Schema, timeout_sec: float) -> object:
         """Returns the socket's ack, or raises `TimeoutError`."""
+        is_local = socket_id in self.connections
         try:
             return await self.server.call(
-                event, payload.to_payload(), to=socket_id, timeout=timeout_sec
+                event,
+                payload.to_payload(),
+                to=socket_id,
+                timeout=timeout_sec,
+                ignore_queue=is_local,
             )
         except socketio.exceptions.TimeoutError:
             raise TimeoutError from None
@@ -128,25 +137,20 @@ class Gateway:
             await self.server.enter_room(socket_id, _get_room(nursery_id))
 
     async def disconnect(self, socket_ids: Iterable[str]) -> None:
-        for socket_id in socket_ids:
-            await self.server.disconnect(socket_id)
+        await asyncio.gather(*map(self.server.disconnect, socket_ids))
 
     def list_established_connections(self) -> list[Connection]:
         """Returns this process's connections whose handshake has finished."""
         return [
             connection
             for connection in self.connections.values()
-            if self.server.manager.is_connected(connection.socket_id, _NAMESPACE)
+            if self._manager.is_connected(connection.socket_id, _NAMESPACE)
         ]
 
-    def get_nursery_ids_by_socket(self) -> defaultdict[str, set[UUID]]:
-        """Returns the rooms of this process's sockets, in one pass over all rooms."""
-        nursery_ids: defaultdict[str, set[UUID]] = defaultdict(set)
-        for room, socket_ids in self.server.manager.rooms.get(_NAMESPACE, {}).items():
-            if room and room.startswith(_NURSERY_ROOM_PREFIX):
-                for socket_id in socket_ids:
-                    nursery_ids[socket_id].add(UUID(room.removeprefix(_NURSERY_ROOM_PREFIX)))
-        return nursery_ids
+    def get_nursery_ids(self, socket_id: str) -> set[UUID]:
+        """Returns the Nurseries whose rooms a socket of this process is in."""
+        rooms = self._manager.list_entered_rooms(socket_id)
+        return {UUID(room.removeprefix(_NURSERY_ROOM_PREFIX)) for room in rooms}
 
     async def close_unauthenticated_transports(self) -> None:
         """Closes the WebSockets that have no authenticated socket now and had none in the last run.
@@ -156,19 +160,23 @@ class Gateway:
         transport_ids = {
             transport_id
             for transport_id in self.server.environ
-            if self.server.manager.sid_from_eio_sid(transport_id, _NAMESPACE)
-            not in self.connections
+            if self._manager.sid_from_eio_sid(transport_id, _NAMESPACE) not in self.connections
         }
         expired_ids = transport_ids & self._unauthenticated_transport_ids
         self._unauthenticated_transport_ids = transport_ids - expired_ids
-        for send in [self.server.environ[each]["asgi.send"] for each in expired_ids]:
-            # uvicorn raises these when the WebSocket has closed meanwhile.
-            with suppress(OSError, RuntimeError):
+        for transport_id in expired_ids:
+            # uvicorn raises the first two, and the lookup the last, once the WebSocket has closed.
+            try:
+                send = self.server.environ[transport_id]["asgi.send"]
                 await send({"type": "websocket.close", "code": WS_1008_POLICY_VIOLATION})
+            except (OSError, RuntimeError, KeyError):
+                # The library never frees a WebSocket that closed before it was accepted.
+                self.server.environ.pop(transport_id, None)
+                self.server.eio.sockets.pop(transport_id, None)
 
     def prune_callbacks(self) -> None:
         """Drops the acks pending since the previous run, which the library would keep forever."""
-        callbacks = self.server.manager.callbacks
+        callbacks = self._manager.callbacks
         for socket_id in callbacks.keys() - self.connections.keys():
             if callbacks[socket_id].keys() == {_ACK_COUNTER_KEY}:
                 del callbacks[socket_id]
@@ -179,7 +187,7 @@ class Gateway:
     def _list_pending_acks(self) -> list[tuple[str, int]]:
         return [
             (socket_id, ack_id)
-            for socket_id, acks in self.server.manager.callbacks.items()
+            for socket_id, acks in self._manager.callbacks.items()
             for ack_id in acks
             if ack_id != _ACK_COUNTER_KEY
         ]

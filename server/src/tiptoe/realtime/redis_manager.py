@@ -7,14 +7,18 @@ import socketio
 from redis.asyncio import Redis
 from redis.exceptions import RedisError
 
+from tiptoe.realtime.room_index import IndexedManager
+
 # The library tries each publication twice, and a command waits for its publication.
 TIMEOUT_SEC = 1
 RESUBSCRIBE_DELAY_SEC = 0.5
+# The client's pool refuses more than 100 at once, and the library then drops the event.
+MAX_CONCURRENT_PUBLICATION_COUNT = 50
 
 logger = logging.getLogger(__name__)
 
 
-class RedisManager(socketio.AsyncRedisManager):  # type: ignore[misc]
+class RedisManager(IndexedManager, socketio.AsyncRedisManager):  # type: ignore[misc]
     """The library's manager with another listener.
 
     Its own backs off for up to 60 s after an outage, and does not tell whether it is subscribed.
@@ -29,6 +33,7 @@ class RedisManager(socketio.AsyncRedisManager):  # type: ignore[misc]
         self._subscriber: Redis = Redis.from_url(url, **options)
         self._on_subscribe = on_subscribe
         self._is_subscribed = False
+        self._publication_semaphore = asyncio.Semaphore(MAX_CONCURRENT_PUBLICATION_COUNT)
 
     async def is_available(self) -> bool:
         try:
@@ -40,6 +45,10 @@ class RedisManager(socketio.AsyncRedisManager):  # type: ignore[misc]
         self.thread.cancel()
         await asyncio.wait([self.thread])
         await self._subscriber.aclose()
+
+    async def _publish(self, data: object) -> None:
+        async with self._publication_semaphore:
+            await super()._publish(data)
 
     async def _listen(self) -> AsyncIterator[bytes]:
         while True:

@@ -2,18 +2,21 @@
 
 import logging
 from datetime import timedelta
+from functools import partial
+from uuid import UUID
 
 from pydantic import ValidationError
 from socketio.exceptions import ConnectionRefusedError as HandshakeRefusedError
 
 from tiptoe.context import AppContext
+from tiptoe.core.batcher import Batcher
 from tiptoe.core.error_responses import describe_error
 from tiptoe.core.principal import SessionKind, require_kind
 from tiptoe.modules.alerts.publisher import resend_alerts
 from tiptoe.modules.auth.service import load_principal
 from tiptoe.modules.auth.tokens import create_unauthenticated_error, decode_token
 from tiptoe.modules.connections import service
-from tiptoe.modules.hubs.presence import attach_socket, detach_socket
+from tiptoe.modules.hubs.presence import attach_socket, detach_sockets
 from tiptoe.modules.hubs.publisher import push_hub_configs
 from tiptoe.modules.nurseries.access import list_accesses
 from tiptoe.modules.nurseries.publisher import build_snapshot_events
@@ -55,12 +58,15 @@ async def _open_remote(context: AppContext, connection: Connection) -> None:
 _OPENERS = {SessionKind.USER: _open_remote, SessionKind.HUB: _open_hub}
 
 
-async def _open_connection(context: AppContext, socket_id: str, auth: object) -> None:
+def _read_session_id(context: AppContext, auth: object) -> UUID:
     try:
         token = SocketAuth.model_validate(auth).token
     except ValidationError:
         raise create_unauthenticated_error() from None
-    session_id = decode_token(token, context.settings.session_secret)
+    return decode_token(token, context.settings.session_secret)
+
+
+async def _open_connection(context: AppContext, socket_id: str, session_id: UUID) -> None:
     await enforce_rate_limit(context, HANDSHAKES_PER_SESSION, session_id)
     statements = context.database.statements
     principal = await load_principal(statements, session_id)
@@ -71,20 +77,25 @@ async def _open_connection(context: AppContext, socket_id: str, auth: object) ->
     await _OPENERS[principal.kind](context, connection)
 
 
-async def _close_connection(context: AppContext, socket_id: str) -> None:
-    connection = context.gateway.connections.pop(socket_id, None)
-    if connection is None:
-        return
+async def _store_disconnects(context: AppContext, connections: list[Connection]) -> None:
     statements = context.database.statements
-    await service.unregister_socket(statements, socket_id)
-    if connection.principal.kind is SessionKind.HUB:
-        await detach_socket(statements, connection.principal.subject_id, socket_id)
+    hubs = [each for each in connections if each.principal.kind is SessionKind.HUB]
+    try:
+        await service.unregister_sockets(statements, [each.socket_id for each in connections])
+        await detach_sockets(statements, {hub.socket_id: hub.principal.subject_id for hub in hubs})
+    except Exception as error:
+        # An exception here would stop the library from freeing the sockets' rooms.
+        logger.error("Closing %d sockets failed: %r", len(connections), error)
 
 
 def register_connection_handlers(context: AppContext) -> None:
+    disconnects = Batcher(partial(_store_disconnects, context))
+
     async def handle_connect(socket_id: str, _environ: object, auth: object) -> None:
         try:
-            await _open_connection(context, socket_id, auth)
+            session_id = _read_session_id(context, auth)
+            async with context.gateway.handshake_semaphore:
+                await _open_connection(context, socket_id, session_id)
         except Exception as error:
             # Any other exception would leave the client waiting for an answer.
             response = describe_error(error)
@@ -92,11 +103,8 @@ def register_connection_handlers(context: AppContext) -> None:
             raise HandshakeRefusedError(response.message, response.to_payload()) from None
 
     async def handle_disconnect(socket_id: str, _reason: object = None) -> None:
-        try:
-            await _close_connection(context, socket_id)
-        except Exception as error:
-            # An exception here would stop the library from freeing the socket's rooms.
-            logger.error("Closing socket %s failed: %r", socket_id, error)
+        if connection := context.gateway.connections.pop(socket_id, None):
+            await disconnects.submit(connection)
 
     context.gateway.server.on("connect", handle_connect)
     context.gateway.server.on("disconnect", handle_disconnect)

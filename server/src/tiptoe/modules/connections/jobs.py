@@ -6,34 +6,29 @@ from tiptoe.socket_events import MESSAGE_WINDOW_SEC
 
 
 async def recheck_connections(context: AppContext) -> None:
-    """Disconnects sockets whose session or rooms are out of date.
+    """Disconnects sockets whose registration or rooms are out of date.
 
-    Revocations and room changes normally arrive at once, but are lost while Redis is down.
-    A client that is still entitled reconnects into the right rooms.
+    Revocations and room changes normally arrive at once, but are lost while Redis is down, and a
+    crash of PostgreSQL can lose a registration. A client that is still entitled reconnects.
     """
     connections = context.gateway.list_established_connections()
     if not connections:
         return
     remotes = [each for each in connections if each.principal.kind is SessionKind.USER]
     async with context.database.connect() as db:
-        revoked_session_ids = await service.find_revoked_sessions(
-            db, {connection.principal.session_id for connection in connections}
+        unregistered = await service.find_unregistered_sockets(
+            db, [connection.socket_id for connection in connections]
         )
         expected_rooms = await service.load_nursery_ids_by_user(
             db, {remote.principal.subject_id for remote in remotes}
         )
-    rooms = context.gateway.get_nursery_ids_by_socket()
-    revoked = {
-        connection.socket_id
-        for connection in connections
-        if connection.principal.session_id in revoked_session_ids
-    }
     outdated = {
         remote.socket_id
         for remote in remotes
-        if rooms[remote.socket_id] != expected_rooms[remote.principal.subject_id]
+        if context.gateway.get_nursery_ids(remote.socket_id)
+        != expected_rooms[remote.principal.subject_id]
     }
-    await context.gateway.disconnect(revoked | outdated)
+    await context.gateway.disconnect(unregistered | outdated)
 
 
 async def reset_message_counts(context: AppContext) -> None:

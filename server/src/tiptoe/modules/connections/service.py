@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
+    Text,
     Uuid,
     any_,
     bindparam,
@@ -12,20 +13,25 @@ from sqlalchemy import (
     func,
     insert,
     literal,
+    or_,
     select,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tiptoe.core.prepared import PreparedStatement, StatementPool
+from tiptoe.core.prepared import SKIP_COMMIT_FLUSH, PreparedStatement, StatementPool
 from tiptoe.core.principal import Principal, SessionKind
 from tiptoe.modules.auth.models import AuthSession
 from tiptoe.modules.connections.models import OpenSocket
+from tiptoe.modules.hubs.models import Hub
 from tiptoe.modules.nurseries.models import Membership
 
 MAX_SOCKETS_PER_SESSION = {SessionKind.USER: 5, SessionKind.HUB: 1}
 
+# These writes do not wait for the disk: `find_unregistered_sockets` reveals one that is lost.
 _INSERT_SOCKET = PreparedStatement(
-    insert(OpenSocket).values(socket_id=bindparam("socket_id"), session_id=bindparam("session_id"))
+    insert(OpenSocket)
+    .values(socket_id=bindparam("socket_id"), session_id=bindparam("session_id"))
+    .returning(SKIP_COMMIT_FLUSH)
 )
 _excess_socket_ids = (
     select(OpenSocket.socket_id)
@@ -35,11 +41,14 @@ _excess_socket_ids = (
 )
 _DELETE_EXCESS_SOCKETS = PreparedStatement(
     delete(OpenSocket)
-    .where(OpenSocket.socket_id.in_(_excess_socket_ids))
-    .returning(OpenSocket.socket_id)
+    # With `IN`, the planner may run the subquery once for each row of the table.
+    .where(OpenSocket.socket_id == any_(func.array(_excess_socket_ids.scalar_subquery())))
+    .returning(OpenSocket.socket_id, SKIP_COMMIT_FLUSH)
 )
-_DELETE_SOCKET = PreparedStatement(
-    delete(OpenSocket).where(OpenSocket.socket_id == bindparam("socket_id"))
+_DELETE_SOCKETS = PreparedStatement(
+    delete(OpenSocket)
+    .where(OpenSocket.socket_id == any_(bindparam("socket_ids", type_=ARRAY(Text))))
+    .returning(SKIP_COMMIT_FLUSH)
 )
 
 
@@ -55,8 +64,8 @@ async def register_socket(
     return [record["socket_id"] for record in evicted]
 
 
-async def unregister_socket(statements: StatementPool, socket_id: str) -> None:
-    await statements.fetch(_DELETE_SOCKET, socket_id=socket_id)
+async def unregister_sockets(statements: StatementPool, socket_ids: list[str]) -> None:
+    await statements.fetch(_DELETE_SOCKETS, socket_ids=socket_ids)
 
 
 async def list_socket_ids(db: AsyncSession, condition: ColumnElement[bool]) -> list[str]:
@@ -64,10 +73,16 @@ async def list_socket_ids(db: AsyncSession, condition: ColumnElement[bool]) -> l
     return list(await db.scalars(select(OpenSocket.socket_id).join(AuthSession).where(condition)))
 
 
-async def find_revoked_sessions(db: AsyncSession, session_ids: Collection[UUID]) -> set[UUID]:
-    session_id = func.unnest(literal(list(session_ids), ARRAY(Uuid))).column_valued()
-    is_active = select(AuthSession.id).where(AuthSession.id == session_id).exists()
-    return set(await db.scalars(select(session_id).where(~is_active)))
+async def find_unregistered_sockets(db: AsyncSession, socket_ids: list[str]) -> set[str]:
+    """Returns those that are revoked or evicted, or that their Hub's commands would not reach."""
+    registered_ids = (
+        select(OpenSocket.socket_id)
+        .join(AuthSession)
+        .outerjoin(Hub, Hub.id == AuthSession.hub_id)
+        .where(or_(Hub.id.is_(None), Hub.socket_id == OpenSocket.socket_id))
+    )
+    given_ids = select(func.unnest(literal(socket_ids, ARRAY(Text))))
+    return set(await db.scalars(given_ids.except_(registered_ids)))
 
 
 async def load_nursery_ids_by_user(

@@ -32,11 +32,11 @@ async def announce_offline_hubs(context: AppContext) -> None:
     try:
         await context.database.check_connection()
     except UNAVAILABLE_ERRORS:
-        context.uptime.last_failure_at = context.now()
+        context.uptime.record_interruption(context.now())
         raise
     now = context.now()
-    # After a server restart or a database outage, Hubs get the whole timeout to report again.
-    if now - (context.uptime.last_failure_at or context.started_at) <= presence.OFFLINE_TIMEOUT:
+    # After a restart, a database outage or an overload, Hubs get the whole timeout to report again.
+    if now - context.uptime.last_interruption_at <= presence.OFFLINE_TIMEOUT:
         return
     async with context.database.connect() as db:
         hubs = await presence.mark_silent_hubs_offline(db, now)

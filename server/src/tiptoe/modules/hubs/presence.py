@@ -2,11 +2,11 @@ from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, DateTime, Uuid, any_, bindparam, column, func, select, update
+from sqlalchemy import ARRAY, DateTime, Text, Uuid, any_, bindparam, column, func, select, update
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tiptoe.core.prepared import ModelReader, PreparedStatement, StatementPool
+from tiptoe.core.prepared import SKIP_COMMIT_FLUSH, ModelReader, PreparedStatement, StatementPool
 from tiptoe.modules.auth.models import AuthSession
 from tiptoe.modules.connections.models import OpenSocket
 from tiptoe.modules.hubs.models import NO_REVISION, Hub
@@ -14,6 +14,11 @@ from tiptoe.modules.hubs.schemas import HubHeartbeat, HubStatus
 from tiptoe.modules.nurseries.models import Membership
 
 OFFLINE_TIMEOUT = timedelta(seconds=30)
+
+_is_listed = Hub.id == any_(bindparam("hub_ids", type_=ARRAY(Uuid)))
+# Statements that change several Hubs lock them in one order, so that no two deadlock.
+_locked_hub_ids = select(Hub.id).where(_is_listed).order_by(Hub.id).with_for_update(key_share=True)
+_is_locked = Hub.id == any_(func.array(_locked_hub_ids.correlate(None).scalar_subquery()))
 
 _batch = (
     func.jsonb_to_recordset(bindparam("batch", type_=JSONB))
@@ -26,12 +31,13 @@ _batch = (
 )
 _STORE_HEARTBEATS = PreparedStatement(
     update(Hub)
-    .where(Hub.id == _batch.c.id)
+    .where(_is_locked, Hub.id == _batch.c.id)
     .values(
         heartbeat=_batch.c.heartbeat,
         last_seen_at=func.greatest(Hub.last_seen_at, _batch.c.received_at),
         is_announced_online=True,
     )
+    .returning(SKIP_COMMIT_FLUSH)
 )
 
 _ATTACH_SOCKET = PreparedStatement(
@@ -43,11 +49,13 @@ _ATTACH_SOCKET = PreparedStatement(
         is_announced_online=True,
         reported_revision=NO_REVISION,
     )
+    .returning(SKIP_COMMIT_FLUSH)
 )
-_DETACH_SOCKET = PreparedStatement(
+_DETACH_SOCKETS = PreparedStatement(
     update(Hub)
-    .where(Hub.id == bindparam("hub_id"), Hub.socket_id == bindparam("old_socket_id"))
+    .where(_is_locked, Hub.socket_id == any_(bindparam("socket_ids", type_=ARRAY(Text))))
     .values(socket_id=None)
+    .returning(SKIP_COMMIT_FLUSH)
 )
 
 _HUB = ModelReader(Hub)
@@ -59,9 +67,7 @@ _has_connected_member = (
     .exists()
 )
 _SELECT_HUBS_WITH_REMOTES = PreparedStatement(
-    select(*_HUB.columns).where(
-        Hub.id == any_(bindparam("hub_ids", type_=ARRAY(Uuid))), _has_connected_member
-    )
+    select(*_HUB.columns).where(_is_listed, _has_connected_member)
 )
 
 
@@ -91,8 +97,12 @@ async def attach_socket(
     await statements.fetch(_ATTACH_SOCKET, hub_id=hub_id, new_socket_id=socket_id, now=now)
 
 
-async def detach_socket(statements: StatementPool, hub_id: UUID, socket_id: str) -> None:
-    await statements.fetch(_DETACH_SOCKET, hub_id=hub_id, old_socket_id=socket_id)
+async def detach_sockets(statements: StatementPool, hub_ids_by_socket: Mapping[str, UUID]) -> None:
+    await statements.fetch(
+        _DETACH_SOCKETS,
+        hub_ids=list(hub_ids_by_socket.values()),
+        socket_ids=list(hub_ids_by_socket),
+    )
 
 
 async def store_heartbeats(
@@ -102,7 +112,7 @@ async def store_heartbeats(
         {"id": hub_id, "received_at": received_at, "heartbeat": heartbeat}
         for hub_id, (received_at, heartbeat) in heartbeats.items()
     ]
-    await statements.fetch(_STORE_HEARTBEATS, batch=batch)
+    await statements.fetch(_STORE_HEARTBEATS, hub_ids=list(heartbeats), batch=batch)
 
 
 async def load_hubs_with_remotes(statements: StatementPool, hub_ids: Iterable[UUID]) -> list[Hub]:

@@ -20,4 +20,8 @@ async def receive_insight_batch(
         await store_events(db, hub_id, batch, context.now())
 
 
-EVENTS = [SocketEvent("insights:upload", {SessionKind.HUB}, InsightBatch, receive_insight_batch)]
+EVENTS = [
+    SocketEvent(
+        "insights:upload", {SessionKind.HUB}, InsightBatch, receive_insight_batch, is_queued=True
+    )
+]

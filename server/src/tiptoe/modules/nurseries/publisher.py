@@ -16,6 +16,9 @@ from tiptoe.modules.nurseries.schemas import NurseryChangedEvent, NurseryState
 from tiptoe.modules.nurseries.service import build_state
 from tiptoe.modules.playback.schemas import PlaybackStateEvent
 
+# A change of the catalog reaches every Nursery, and their configs would block the process at once.
+CHANGE_BATCH_SIZE = 100
+
 
 def build_snapshot_events(nursery_id: UUID, state: NurseryState) -> dict[str, Schema]:
     return {
@@ -36,10 +39,12 @@ async def subscribe_member(context: AppContext, user_id: UUID, nursery_id: UUID)
 
 async def publish_nursery_change(context: AppContext, *nursery_ids: UUID) -> None:
     """Makes Remotes refetch the Nurseries, and sends their Hubs a new config."""
-    for nursery_id in nursery_ids:
-        event = NurseryChangedEvent(nursery_id=nursery_id)
-        await context.gateway.emit_to_nursery(nursery_id, "nursery:changed", event)
-    await push_hub_configs(context, nursery_ids=nursery_ids)
+    for start_index in range(0, len(nursery_ids), CHANGE_BATCH_SIZE):
+        batch = nursery_ids[start_index : start_index + CHANGE_BATCH_SIZE]
+        for nursery_id in batch:
+            event = NurseryChangedEvent(nursery_id=nursery_id)
+            await context.gateway.emit_to_nursery(nursery_id, "nursery:changed", event)
+        await push_hub_configs(context, nursery_ids=batch)
 
 
 async def publish_hub_change(context: AppContext, nursery_id: UUID) -> None:

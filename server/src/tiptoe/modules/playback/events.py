@@ -24,4 +24,8 @@ async def receive_playback_state(
         await publish_playback_state(context, event)
 
 
-EVENTS = [SocketEvent("playback:state", {SessionKind.HUB}, PlaybackState, receive_playback_state)]
+EVENTS = [
+    SocketEvent(
+        "playback:state", {SessionKind.HUB}, PlaybackState, receive_playback_state, is_queued=True
+    )
+]
