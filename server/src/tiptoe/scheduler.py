@@ -29,6 +29,8 @@ class Job:
     run: Callable[[AppContext], Awaitable[None]]
     interval_sec: float
     is_exclusive: bool = True
+    # A run that is due while this many are under way in the process is skipped.
+    max_run_count: int = 1
 
     @property
     def name(self) -> str:
@@ -75,6 +77,7 @@ async def schedule_jobs(context: AppContext, jobs: Iterable[Job]) -> AsyncIterat
             args=(job,),
             seconds=job.interval_sec,
             name=job.name,
+            max_instances=job.max_run_count,
             next_run_time=datetime.now(UTC) + timedelta(seconds=first_delay_sec),
         )
     scheduler.start()

@@ -138,6 +138,22 @@ async def test_alert_is_not_resent_to_another_family(server, clock, alerting_nur
     assert await collect_alerts_on_connect(non_member) == []
 
 
+async def test_faults_beyond_the_limit_of_a_check_alert_in_the_next(
+    server, alerting_nursery, user, monkeypatch
+):
+    monkeypatch.setattr("tiptoe.modules.alerts.faults.MAX_CLAIM_COUNT", 1)
+    await user.set_entitlement("lifetime")
+    second_nursery = await user.pair(await server.connect_hub())
+    await update_nursery(second_nursery, cryAlertsEnabled=True)
+    await second_nursery.hub.send_heartbeat(cryDetection="lost")
+    await report_status(alerting_nursery.hub, cryDetection="lost")
+    first_kinds = await list_push_kinds(user)
+
+    await report_hub_faults(server.context)
+
+    assert (len(first_kinds), len(await list_push_kinds(user))) == (1, 2)
+
+
 async def test_concurrent_checks_alert_once(server, clock, alerting_nursery, user):
     await run_checks(server, clock, 50)
     clock.advance(seconds=CHECK_INTERVAL_SEC)

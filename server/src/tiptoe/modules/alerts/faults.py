@@ -21,6 +21,8 @@ LOW_BATTERY_PCT = 20
 RECOVERED_BATTERY_PCT = 25
 # The level of a charging battery fluctuates, but a weak charger lets it keep falling.
 MIN_CHARGING_DROP_PCT = 3
+# Of one kind in one check, which bounds how long a mass outage occupies the process at a time.
+MAX_CLAIM_COUNT = 500
 FAULT_KINDS = (AlertKind.HUB_OFFLINE, AlertKind.BATTERY_LOW, AlertKind.MICROPHONE_LOST)
 
 _battery_pct = Hub.heartbeat["batteryPct"].as_integer()
@@ -90,11 +92,15 @@ async def clear_recovered_faults(db: AsyncSession, now: datetime) -> None:
 
 
 async def claim_new_faults(db: AsyncSession, kind: AlertKind, now: datetime) -> Sequence[UUID]:
-    """Returns the ids of the Hubs with an unreported fault of `kind`, to one caller only."""
+    """Returns the ids of Hubs with an unreported fault of `kind`, to one caller only."""
+    is_reported = select(ReportedFault).filter_by(hub_id=Hub.id, kind=kind).exists()
     faulty_hubs = (
         select(Hub.id, literal(kind.value), literal(now, DateTime(timezone=True)))
         .join(Nursery, Nursery.id == Hub.nursery_id)
-        .where(_build_in_use_condition(now), _build_fault_condition(kind, now))
+        .where(_build_in_use_condition(now), _build_fault_condition(kind, now), ~is_reported)
+        # Concurrent callers would deadlock if they inserted in different orders.
+        .order_by(Hub.id)
+        .limit(MAX_CLAIM_COUNT)
     )
     hub_ids = await db.scalars(
         insert(ReportedFault)

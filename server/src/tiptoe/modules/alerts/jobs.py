@@ -13,7 +13,7 @@ async def report_hub_faults(context: AppContext) -> None:
         now = context.now()
         await faults.clear_recovered_faults(db, now)
     kinds = [AlertKind.BATTERY_LOW, AlertKind.MICROPHONE_LOST]
-    # After a restart or a database outage, every Hub looks silent until it reports again.
+    # After a restart, a database outage or an overload, Hubs look silent until they report again.
     if context.uptime.record_success(now) > faults.OFFLINE_ALERT_DELAY:
         kinds.append(AlertKind.HUB_OFFLINE)
     # One transaction, so that a failed statement leaves no fault claimed without its alert.
@@ -24,4 +24,5 @@ async def report_hub_faults(context: AppContext) -> None:
     await send_alerts(context, alerts)
 
 
-JOBS = [Job(report_hub_faults, interval_sec=5, is_exclusive=False)]
+# Runs overlap, so that slow deliveries do not hold up the alerts of later faults.
+JOBS = [Job(report_hub_faults, interval_sec=5, is_exclusive=False, max_run_count=50)]

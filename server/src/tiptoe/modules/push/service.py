@@ -1,7 +1,8 @@
+from collections import defaultdict
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import delete, func, or_, select
+from sqlalchemy import ARRAY, Uuid, any_, delete, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -36,16 +37,20 @@ async def has_device_token(db: AsyncSession, session_id: UUID) -> bool:
     return await db.get(DeviceToken, session_id) is not None
 
 
-async def list_devices(db: AsyncSession, user_id: UUID) -> list[Device]:
+async def load_devices_by_user(
+    db: AsyncSession, user_ids: list[UUID]
+) -> defaultdict[UUID, list[Device]]:
+    socket_ids = select(OpenSocket.socket_id).where(OpenSocket.session_id == AuthSession.id)
     rows = await db.execute(
-        select(func.array_remove(func.array_agg(OpenSocket.socket_id), None), DeviceToken.token)
-        .select_from(AuthSession)
-        .outerjoin(OpenSocket, OpenSocket.session_id == AuthSession.id)
-        .outerjoin(DeviceToken, DeviceToken.session_id == AuthSession.id)
-        .where(
-            AuthSession.user_id == user_id,
-            or_(OpenSocket.socket_id.is_not(None), DeviceToken.token.is_not(None)),
+        select(
+            AuthSession.user_id,
+            func.array(socket_ids.scalar_subquery()).label("socket_ids"),
+            DeviceToken.token,
         )
-        .group_by(AuthSession.id, DeviceToken.token)
+        .outerjoin(DeviceToken, DeviceToken.session_id == AuthSession.id)
+        .where(AuthSession.user_id == any_(literal(user_ids, ARRAY(Uuid))))
     )
-    return [Device(socket_ids, token) for socket_ids, token in rows]
+    devices: defaultdict[UUID, list[Device]] = defaultdict(list)
+    for row in rows:
+        devices[row.user_id].append(Device(row.socket_ids, row.token))
+    return devices
