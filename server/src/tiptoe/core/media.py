@@ -22,6 +22,14 @@ def _publish_file(partial_path: Path, path: Path) -> None:
     partial_path.replace(path)
 
 
+def _delete_paths(paths: list[Path]) -> None:
+    for path in paths:
+        try:
+            path.unlink(missing_ok=True)
+        except OSError as error:
+            logger.error("Cannot delete a media file: %r", error)
+
+
 class MediaStorage:
     """Audio files in one directory, which all server processes share."""
 
@@ -48,11 +56,7 @@ class MediaStorage:
 
     async def delete_files(self, file_names: Iterable[str]) -> None:
         """Leaves a file that cannot be deleted to the sweep of orphaned files."""
-        for file_name in file_names:
-            try:
-                await asyncio.to_thread((self._directory / file_name).unlink, missing_ok=True)
-            except OSError as error:
-                logger.error("Cannot delete a media file: %r", error)
+        await asyncio.to_thread(_delete_paths, [self._directory / name for name in file_names])
 
     async def list_files(self, modified_before: datetime) -> list[str]:
         def scan_directory() -> list[str]:

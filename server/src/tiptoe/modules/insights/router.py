@@ -10,8 +10,7 @@ router = APIRouter(prefix="/nurseries/{nurseryId}/insights", tags=["insights"])
 
 @router.get("")
 async def get_insights(context: ContextDep, access: OwnerDep) -> Insights:
-    async with context.database.connect() as db:
-        return await service.load_insights(db, access, context.now())
+    return await service.load_insights(context.database.statements, access, context.now())
 
 
 @router.delete("", status_code=204)

@@ -1,20 +1,16 @@
+from collections import defaultdict
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tiptoe.core.prepared import PreparedStatement, StatementPool
 from tiptoe.modules.hubs.models import Hub
 from tiptoe.modules.hubs.presence import is_online
 from tiptoe.modules.insights.models import InsightEvent
-from tiptoe.modules.insights.schemas import (
-    InsightBatch,
-    InsightEventType,
-    Insights,
-    PlayPeriod,
-    RecordedCry,
-)
+from tiptoe.modules.insights.schemas import InsightBatch, InsightEventType, Insights, PlayPeriod
 from tiptoe.modules.nurseries.access import NurseryAccess
 from tiptoe.modules.nurseries.models import Nursery
 from tiptoe.modules.playback.schemas import PlaybackStatus
@@ -24,6 +20,13 @@ RETENTION = timedelta(days=30)
 # The error of a Hub's estimate of server time.
 CLOCK_TOLERANCE = timedelta(seconds=5)
 MAX_LISTED_EVENT_COUNT = 10_000
+
+_SELECT_LATEST_EVENTS = PreparedStatement(
+    select(InsightEvent.id, InsightEvent.type, InsightEvent.at, InsightEvent.detail)
+    .where(InsightEvent.nursery_id == bindparam("nursery_id"), InsightEvent.at > bindparam("after"))
+    .order_by(InsightEvent.at.desc())
+    .limit(MAX_LISTED_EVENT_COUNT)
+)
 
 
 async def store_events(db: AsyncSession, hub_id: UUID, batch: InsightBatch, now: datetime) -> None:
@@ -67,32 +70,28 @@ def _is_still_playing(period: PlayPeriod, access: NurseryAccess, now: datetime) 
     )
 
 
-async def load_insights(db: AsyncSession, access: NurseryAccess, now: datetime) -> Insights:
-    result = await db.execute(
-        select(InsightEvent.id, InsightEvent.type, InsightEvent.at, InsightEvent.detail)
-        .where(InsightEvent.nursery_id == access.nursery.id, InsightEvent.at > now - RETENTION)
-        .order_by(InsightEvent.at.desc())
-        .limit(MAX_LISTED_EVENT_COUNT)
+async def load_insights(
+    statements: StatementPool, access: NurseryAccess, now: datetime
+) -> Insights:
+    records = await statements.fetch(
+        _SELECT_LATEST_EVENTS, nursery_id=access.nursery.id, after=now - RETENTION
     )
-    rows = result.all()[::-1]
+    events_by_type = defaultdict(list)
+    for event_id, event_type, at, detail in reversed(records):
+        events_by_type[event_type].append((event_id, at, detail))
     stop_times = {
-        detail["startId"]: at
-        for _, event_type, at, detail in rows
-        if event_type is InsightEventType.PLAY_STOP
+        detail["startId"]: at for _, at, detail in events_by_type[InsightEventType.PLAY_STOP]
     }
     periods = [
-        PlayPeriod(**detail, started_at=at, ended_at=stop_times.get(str(event_id)))
-        for event_id, event_type, at, detail in rows
-        if event_type is InsightEventType.PLAY_START
+        detail | {"startedAt": at, "endedAt": stop_times.get(str(event_id))}
+        for event_id, at, detail in events_by_type[InsightEventType.PLAY_START]
     ]
-    if periods:
-        periods[-1].is_playing = _is_still_playing(periods[-1], access, now)
-    cries = [
-        RecordedCry(**detail, at=at)
-        for _, event_type, at, detail in rows
-        if event_type is InsightEventType.CRY_ALERT
-    ]
-    return Insights(play_periods=periods, cries=cries, server_time=now)
+    cries = [detail | {"at": at} for _, at, detail in events_by_type[InsightEventType.CRY_ALERT]]
+    insights = Insights.model_validate({"playPeriods": periods, "cries": cries, "serverTime": now})
+    if insights.play_periods:
+        last_period = insights.play_periods[-1]
+        last_period.is_playing = _is_still_playing(last_period, access, now)
+    return insights
 
 
 async def delete_nursery_events(db: AsyncSession, nursery_id: UUID, now: datetime) -> None:
