@@ -100,3 +100,12 @@ it('counts a cry that an offline Hub heard as missed, not as an alert', () => {
 
   expect(describeNight(night!)).toBe('1 alert · 1\u00a0missed')
 })
+
+it('lists a cry before the sound that auto-soothe started for it', () => {
+  const playPeriods = [createPeriod('2027-01-10T01:00:00.000-05:00', '2027-01-10T01:15-05:00')]
+  const cries = [createCry('2027-01-10T01:00:00.020-05:00')]
+
+  const [night] = groupAt('2027-01-10T08:00-05:00', { playPeriods, cries })
+
+  expect(night?.entries.map(({ type }) => type)).toEqual(['cry', 'play'])
+})

@@ -12,6 +12,8 @@ const EVENING_HOUR = 18
 const MORNING_HOUR = 6
 const AXIS_START_HOURS = [18, 15, 12]
 const AXIS_END_HOURS = [30, 33, 36]
+/** Auto-soothe starts a sound on the same detection that is recorded, a moment later, as the alert. */
+const CRY_ORDER_TOLERANCE_MS = 1000
 
 export interface PlayEntry {
   type: 'play'
@@ -69,6 +71,10 @@ function getAxis(day: Date, entries: NightEntry[]): number[] {
   return [0, 1, 2, 3].map((index) => getTimeMs(startHour + (index * (endHour - startHour)) / 3))
 }
 
+function getOrderMs({ type, startMs }: NightEntry): number {
+  return type === 'cry' ? startMs - CRY_ORDER_TOLERANCE_MS : startMs
+}
+
 /** Returns one entry for each night that `period` touches. */
 function splitPeriod(period: PlayPeriod, now: Date): PlayEntry[] {
   const { soundId, soundTitle, startedAt, endedAt, isPlaying } = period
@@ -113,7 +119,7 @@ export function groupNights({ playPeriods, cries }: Insights, now: Date): Night[
     return {
       dayMs: day.getTime(),
       title: getTitle(day, now),
-      entries,
+      entries: entries.sort((first, second) => getOrderMs(first) - getOrderMs(second)),
       playedMs: plays.reduce((sumMs, { startMs, endMs }) => sumMs + endMs - startMs, 0),
       axisMs: getAxis(day, entries),
     }
