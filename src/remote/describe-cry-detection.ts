@@ -8,6 +8,8 @@ export interface CryDetectionText {
   tone: 'neutral' | 'success' | 'warning'
 }
 
+export const ENABLE_CAPTURE_ADVICE = 'Hold the Hub’s screen for 3 seconds, then tap Camera and mic.'
+
 const STARTING: CryDetectionText = {
   title: 'The Hub is starting to listen',
   message: 'This takes a few seconds.',
@@ -24,12 +26,12 @@ const TEXTS: Record<CryDetectionStatus | Exclude<Reachability, 'online'>, CryDet
   },
   unavailable: {
     title: 'Enable the mic on the Hub',
-    message: 'Hold the Hub’s screen for 3 seconds, then choose Camera and mic.',
+    message: ENABLE_CAPTURE_ADVICE,
     tone: 'warning',
   },
   paused: {
-    title: 'Cry alerts are paused',
-    message: 'The monitor is using the microphone. Alerts resume when nobody is listening.',
+    title: 'Cry detection is paused',
+    message: 'The monitor is using the microphone. Turn Listen off to resume.',
     tone: 'warning',
   },
   lost: {

@@ -8,6 +8,7 @@ import { useIsWide } from '@/theme/use-is-wide'
 import { MiniPlayer, type MiniPlayerProps } from './mini-player'
 
 type SoundsScreenProps = {
+  nurseryName: string
   tabBar: ReactNode
   miniPlayer: MiniPlayerProps
   isScrollable?: boolean
@@ -16,6 +17,7 @@ type SoundsScreenProps = {
 
 /** The layout that the tabs of Sounds share, Music included. */
 export function SoundsScreen({
+  nurseryName,
   tabBar,
   miniPlayer,
   isScrollable = false,
@@ -25,6 +27,7 @@ export function SoundsScreen({
   return (
     <Screen
       title="Sounds"
+      caption={nurseryName}
       action={isWide && <View style={styles.tabBar}>{tabBar}</View>}
       isScrollable={isScrollable}
       isWide

@@ -3,19 +3,16 @@ import BatteryFull from 'lucide-react-native/icons/battery-full'
 import BatteryLow from 'lucide-react-native/icons/battery-low'
 import BatteryMedium from 'lucide-react-native/icons/battery-medium'
 import MicOff from 'lucide-react-native/icons/mic-off'
-import type { ComponentProps } from 'react'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 
 import type { HubStatus } from '@/api/generated/types.gen'
-import { Pill } from '@/components/ui/pill'
+import { Pill, type PillProps } from '@/components/ui/pill'
 import { findCryDetectionFault } from '@/remote/describe-cry-detection'
 import { isBatteryLow, type NurseryStatus, type Reachability } from '@/remote/nursery-status'
 
 import { AUDIO_OUTPUTS } from './audio-outputs'
 
-type StatusPill = ComponentProps<typeof Pill>
-
-const REACHABILITY_PILLS: Record<Reachability, StatusPill> = {
+const REACHABILITY_PILLS: Record<Reachability, PillProps> = {
   online: { label: 'Hub online', tone: 'success', hasDot: true },
   hubOffline: { label: 'Hub offline', tone: 'danger', hasDot: true },
   phoneOffline: { label: 'No connection', tone: 'warning', hasDot: true },
@@ -23,7 +20,7 @@ const REACHABILITY_PILLS: Record<Reachability, StatusPill> = {
   unpaired: { label: 'No Hub', hasDot: true },
 }
 
-function getBatteryPills(hub: HubStatus): StatusPill[] {
+function getBatteryPills(hub: HubStatus): PillProps[] {
   if (hub.batteryPct === null) return []
   const isLow = isBatteryLow(hub)
   const label = isLow ? `${hub.batteryPct}%, plug in` : `${hub.batteryPct}%`
@@ -37,7 +34,7 @@ function getBatteryPills(hub: HubStatus): StatusPill[] {
 export function getStatusPills(
   { reachability, hub }: NurseryStatus,
   { hasOutput }: { hasOutput: boolean },
-): StatusPill[] {
+): PillProps[] {
   const reachabilityPill = REACHABILITY_PILLS[reachability]
   if (reachability !== 'online' || !hub) return [reachabilityPill]
   const outputPills = hasOutput ? [AUDIO_OUTPUTS[hub.output]] : []
@@ -45,15 +42,19 @@ export function getStatusPills(
 }
 
 /** For a surface that has no room for the fault's banner. */
-export function getCryDetectionPills(status: NurseryStatus): StatusPill[] {
+export function getCryDetectionPills(status: NurseryStatus): PillProps[] {
   if (!findCryDetectionFault(status)) return []
   const isPaused = status.hub?.cryDetection === 'paused'
   return [
-    { label: isPaused ? 'Cry alerts paused' : 'Can’t hear crying', icon: MicOff, tone: 'warning' },
+    {
+      label: isPaused ? 'Cry detection paused' : 'Can’t hear crying',
+      icon: MicOff,
+      tone: 'warning',
+    },
   ]
 }
 
-type StatusPillsProps = { pills: StatusPill[]; style?: StyleProp<ViewStyle> }
+type StatusPillsProps = { pills: PillProps[]; style?: StyleProp<ViewStyle> }
 
 export function StatusPills({ pills, style }: StatusPillsProps) {
   return (

@@ -10,6 +10,7 @@ import { ScreenTitle } from './screen-title'
 
 type MediaScreenProps = {
   title?: string
+  caption?: string
   hasHeader?: boolean
   /** Stays visible when `children` overflow: below them in portrait, beside them in landscape. */
   controls: ReactNode
@@ -20,7 +21,7 @@ type MediaScreenProps = {
 const SCROLL_PROPS = { alwaysBounceVertical: false, showsVerticalScrollIndicator: false }
 
 /** Both orientations render the same tree, so that a rotation unmounts no video or pressed control. */
-export function MediaScreen({ title, hasHeader, controls, children }: MediaScreenProps) {
+export function MediaScreen({ title, caption, hasHeader, controls, children }: MediaScreenProps) {
   const isLandscape = useIsLandscape()
   const gap = useIsCompact() ? spacing.sm : spacing.row
 
@@ -36,7 +37,7 @@ export function MediaScreen({ title, hasHeader, controls, children }: MediaScree
         contentContainerStyle={[styles.media, { gap }]}
         style={styles.mediaPane}
       >
-        {title ? <ScreenTitle title={title} /> : null}
+        <ScreenTitle title={title} caption={caption} />
         {children}
       </ScrollView>
       {controls ? (

@@ -8,7 +8,7 @@ import { Text } from './text'
 
 export type Tone = 'neutral' | 'success' | 'warning' | 'danger'
 
-type PillProps = {
+export type PillProps = {
   label: string
   /** Replaces `label` for screen readers, for example "Battery 82%" for "82%". */
   accessibilityLabel?: string

@@ -7,13 +7,9 @@ import { sizes, spacing } from '@/theme/tokens'
 import { useIsWide } from '@/theme/use-is-wide'
 import { useTheme } from '@/theme/use-theme'
 
-import { ScreenTitle } from './screen-title'
+import { ScreenTitle, type ScreenTitleProps } from './screen-title'
 
-type ScreenProps = {
-  /** A large title, for a screen that has no navigation header. */
-  title?: string
-  /** A control beside `title`. */
-  action?: ReactNode
+type ScreenProps = ScreenTitleProps & {
   /** Set when a navigation header above the screen already covers the top inset. */
   hasHeader?: boolean
   /** Lets a grid or a picture use the width of a tablet. `footer` keeps the default width. */
@@ -28,8 +24,6 @@ type ScreenProps = {
 }
 
 export function Screen({
-  title,
-  action,
   hasHeader = false,
   isWide = false,
   footer,
@@ -37,6 +31,7 @@ export function Screen({
   refresh,
   contentStyle,
   children,
+  ...titleProps
 }: ScreenProps) {
   const { colors } = useTheme()
   // Inside a tab navigator, the bottom inset accounts for the tab bar.
@@ -54,7 +49,7 @@ export function Screen({
 
   const content = (
     <>
-      {title ? <ScreenTitle title={title} action={action} /> : null}
+      <ScreenTitle {...titleProps} />
       {children}
     </>
   )

@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
   title: {
     alignItems: 'center',
     flexDirection: 'row',
-    flexGrow: 1,
+    flexGrow: 100,
     flexShrink: 1,
     gap: 6,
     minWidth: 110,

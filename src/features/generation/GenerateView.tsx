@@ -2,16 +2,15 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import { StyleSheet, View } from 'react-native'
 
-import { SoundArtwork } from '@/components/artwork/sound-artwork'
+import { HeroArtwork } from '@/components/artwork/hero-artwork'
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
 import { FieldMessage } from '@/components/ui/field-message'
-import { Screen } from '@/components/ui/screen'
+import { FormScreen } from '@/components/ui/form-screen'
 import { Text } from '@/components/ui/text'
 import { TextField } from '@/components/ui/text-field'
 import { spacing } from '@/theme/tokens'
 import { useIsCompact } from '@/theme/use-is-compact'
-import { useIsWide } from '@/theme/use-is-wide'
 
 import {
   FAILURE_NOTICE,
@@ -34,7 +33,7 @@ export type GenerateViewProps = {
 
 function describeCost(creditCount: number | null): string {
   if (creditCount === null) return 'Uses 1 credit'
-  if (creditCount === 0) return 'No credits left · Each lullaby uses 1'
+  if (creditCount === 0) return 'No credits · Each lullaby uses 1'
   return `You have ${formatCredits(creditCount)} · Uses 1`
 }
 
@@ -49,8 +48,7 @@ export function GenerateView({
   onGetCredits,
 }: GenerateViewProps) {
   const isCompact = useIsCompact()
-  const isWide = useIsWide()
-  const footer = (
+  const actions = (
     <>
       <FieldMessage error={errors.form} />
       <Text variant="secondary" isCentered>
@@ -65,11 +63,9 @@ export function GenerateView({
   )
 
   return (
-    <Screen hasHeader footer={footer}>
+    <FormScreen hasHeader actions={actions}>
       {hasFailed && <Banner {...FAILURE_NOTICE} icon={RotateCcw} tone="warning" />}
-      {!isCompact && (
-        <SoundArtwork soundId="twinkle-twinkle" style={{ aspectRatio: isWide ? 1.2 : 2 }} />
-      )}
+      {!isCompact && <HeroArtwork soundId="twinkle-twinkle" />}
       <TextField
         label="Describe the mood"
         placeholder="A slow, dreamy song about the moon"
@@ -96,7 +92,7 @@ export function GenerateView({
           ))}
         </View>
       )}
-    </Screen>
+    </FormScreen>
   )
 }
 

@@ -32,7 +32,7 @@ export function getRequestErrors(error: unknown): GenerateErrors {
 }
 
 export function formatCredits(creditCount: number): string {
-  if (creditCount === 0) return 'No credits left'
+  if (creditCount === 0) return 'No credits'
   return creditCount === 1 ? '1 credit' : `${creditCount} credits`
 }
 

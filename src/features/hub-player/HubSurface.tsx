@@ -50,7 +50,7 @@ export function HubSurface({ isDimmed, onTouch, onLongPress, cover, children }: 
   return (
     <ThemeProvider scheme="hub">
       <ScrollView bounces={false} style={styles.background} contentContainerStyle={styles.grow}>
-        <GestureDetector gesture={longPress} touchAction="pan-y">
+        <GestureDetector gesture={longPress}>
           <View collapsable={false} style={[styles.grow, padding]}>
             <Animated.View style={[styles.grow, { opacity }]}>{children}</Animated.View>
             {cover}

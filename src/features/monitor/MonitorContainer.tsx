@@ -30,6 +30,7 @@ export function MonitorContainer() {
     <>
       {state.isVideoLive && <KeepAwake />}
       <MonitorView
+        nurseryName={nursery.name}
         status={status}
         monitor={state}
         video={track && <VideoView key={track.id} track={track} />}

@@ -35,6 +35,7 @@ function createView(
 ) {
   return (
     <MonitorView
+      nurseryName="Upstairs room"
       status={status}
       monitor={{ ...INITIAL_MONITOR_STATE, ...monitor }}
       video={null}
@@ -49,6 +50,12 @@ function createView(
 function renderMonitor(...parameters: Parameters<typeof createView>) {
   return renderWithProviders(createView(...parameters))
 }
+
+it('names the Nursery', async () => {
+  await renderMonitor({})
+
+  expect(screen.getByText('Upstairs room')).toBeOnTheScreen()
+})
 
 it('asks for camera and microphone to be enabled on the Hub', async () => {
   await renderMonitor({}, createSampleStatus())

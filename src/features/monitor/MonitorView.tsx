@@ -18,6 +18,7 @@ import { TalkButton } from './TalkButton'
 import { VideoTile } from './VideoTile'
 
 export type MonitorViewProps = {
+  nurseryName: string
   status: NurseryStatus
   monitor: MonitorState
   /** Fills the tile. It is covered unless frames are arriving. */
@@ -28,7 +29,13 @@ export type MonitorViewProps = {
   onOpenSettings: () => void
 }
 
-export function MonitorView({ status, monitor, video, ...callbacks }: MonitorViewProps) {
+export function MonitorView({
+  nurseryName,
+  status,
+  monitor,
+  video,
+  ...callbacks
+}: MonitorViewProps) {
   const cardStyle = useCardStyle()
   const cryDetectionFault = findCryDetectionFault(status)
   const listenControl = getListenControl(status, monitor)
@@ -52,7 +59,7 @@ export function MonitorView({ status, monitor, video, ...callbacks }: MonitorVie
   )
 
   return (
-    <MediaScreen title="Monitor" controls={controls}>
+    <MediaScreen title="Monitor" caption={nurseryName} controls={controls}>
       {cryDetectionFault && <Banner icon={BellOff} {...cryDetectionFault} />}
       {monitor.talkFailure === 'permissionDenied' && (
         <Banner

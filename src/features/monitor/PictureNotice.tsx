@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native'
 import { Spinner } from '@/components/ui/spinner'
 import { Text } from '@/components/ui/text'
 import { useAnnouncement } from '@/components/ui/use-announcement'
+import { ENABLE_CAPTURE_ADVICE } from '@/remote/describe-cry-detection'
 import { radius, spacing } from '@/theme/tokens'
 import { useIsCompact } from '@/theme/use-is-compact'
 import { useTheme } from '@/theme/use-theme'
@@ -18,20 +19,26 @@ import type { PictureState } from './monitor-model'
 
 type NoticeState = Exclude<PictureState, 'live'>
 
-const ENABLE_STEPS = 'Hold the Hub’s screen for 3 seconds, then tap Camera and mic.'
-
 /** A notice without an icon shows a spinner. */
 const NOTICES: Record<NoticeState, { title: string; message?: string; icon?: LucideIcon }> = {
   connecting: { title: 'Connecting to the Hub' },
   reconnecting: { title: 'Reconnecting', message: 'The picture comes back by itself.' },
   waiting: { title: 'Waiting for the picture', message: 'Tiptoe must be open on the Hub.' },
-  cameraOff: { title: 'Enable the camera on the Hub', message: ENABLE_STEPS, icon: VideoOff },
+  cameraOff: {
+    title: 'Enable the camera on the Hub',
+    message: ENABLE_CAPTURE_ADVICE,
+    icon: VideoOff,
+  },
   cameraFailed: {
     title: 'The Hub’s camera is busy',
     message: 'Close other apps on the Hub, and keep Tiptoe open.',
     icon: VideoOff,
   },
-  captureDisabled: { title: 'Enable camera/mic on the Hub', message: ENABLE_STEPS, icon: VideoOff },
+  captureDisabled: {
+    title: 'Enable camera/mic on the Hub',
+    message: ENABLE_CAPTURE_ADVICE,
+    icon: VideoOff,
+  },
   viewerLimit: {
     title: 'Two people are already watching',
     message: 'You’ll join as soon as one of them leaves.',

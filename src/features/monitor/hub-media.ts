@@ -34,7 +34,6 @@ export function createHubMedia(
   const microphone = createMicrophoneSlot(webRtc, audioSession)
   const speaker = createSpeakerSlot(audioSession)
   let facing: CameraFacing = 'environment'
-  let isDucking = false
 
   const listViewers = () => [...viewers.values()]
   const isRequested = (key: Exclude<keyof ViewerRequest, 'facing'>) =>
@@ -59,9 +58,11 @@ export function createHubMedia(
     if (isUnchanged) return
     store.setState({ monitorViewers })
 
-    const shouldDuck = monitorViewers.some(({ isListening, isTalking }) => isListening || isTalking)
-    if (shouldDuck !== isDucking) setDuckingGain(shouldDuck ? DUCKING_GAIN : 1)
-    isDucking = shouldDuck
+    const isDucked = monitorViewers.some(({ isListening, isTalking }) => isListening || isTalking)
+    const { device } = store.getState()
+    if (isDucked === (device.isDucked ?? false)) return
+    setDuckingGain(isDucked ? DUCKING_GAIN : 1)
+    store.setState({ device: { ...device, isDucked } })
   }
 
   function setMicrophoneUse(isMonitorUsingMicrophone: boolean) {

@@ -2,7 +2,12 @@ import { StyleSheet } from 'react-native'
 
 import { SoundArtwork } from '@/components/artwork/sound-artwork'
 import { defineFixtures, noop } from '@/lib/fixtures'
-import { createSampleStatus, SAMPLE_STATUSES } from '@/remote/nursery-status.samples'
+import {
+  createSampleStatus,
+  LONGEST_NURSERY_NAME,
+  SAMPLE_NURSERY,
+  SAMPLE_STATUSES,
+} from '@/remote/nursery-status.samples'
 
 import type { HubReport } from './control-messages'
 import { MonitorView, type MonitorViewProps } from './MonitorView'
@@ -38,6 +43,7 @@ function createProps(
   status = createStatus(true, true),
 ): MonitorViewProps {
   return {
+    nurseryName: SAMPLE_NURSERY.name,
     status,
     monitor: { ...INITIAL_MONITOR_STATE, ...monitor },
     video: <SoundArtwork soundId="brahms-lullaby" style={StyleSheet.absoluteFill} />,
@@ -53,6 +59,7 @@ export const monitor = defineFixtures(
   {
     live: createProps(LIVE),
     listening: createProps(LISTENING),
+    longestText: { ...createProps(LISTENING), nurseryName: LONGEST_NURSERY_NAME },
     listenPending: createProps({ ...LIVE, isListenRequested: true, pendingFacing: 'user' }),
     talking: createProps({
       ...LISTENING,

@@ -62,6 +62,15 @@ describe('Listen', () => {
     expect(getLargestStep([VOLUME, ...volumes])).toBeLessThan(0.08)
   })
 
+  it('reports the ducking in the Hub’s device status while it lasts', async () => {
+    await viewer.confirmListening(true)
+    const isDuckedWhileListening = monitor.hub.getState().device.isDucked
+
+    await viewer.confirmListening(false)
+
+    expect([isDuckedWhileListening, monitor.hub.getState().device.isDucked]).toEqual([true, false])
+  })
+
   it('leaves output, level and session as they were after 20 toggles', async () => {
     monitor.hub.audioSession.emit({ type: 'outputChanged', output: 'bluetooth' })
 

@@ -67,6 +67,7 @@ export function MusicContainer({ tabBar }: { tabBar: ReactNode }) {
   return (
     <MusicView
       {...control}
+      nurseryName={nursery.name}
       tabBar={tabBar}
       blocker={blocker ?? (isAwaitingAuthorization ? 'notAuthorized' : null)}
       isOwner={nursery.role === 'owner'}

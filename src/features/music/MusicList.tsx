@@ -17,7 +17,6 @@ import { useIsWide } from '@/theme/use-is-wide'
 import { MusicRow } from './MusicRow'
 
 const MAX_SEARCH_LENGTH = 100
-const INITIAL_ROW_COUNT = 7
 
 const KINDS: { kind: MusicKind; label: string }[] = [
   { kind: 'playlist', label: 'Playlists' },
@@ -54,7 +53,6 @@ export function MusicList(props: MusicListProps) {
           onCommand={props.onCommand}
         />
       )}
-      initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={LIST_WINDOW_SIZE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -9,6 +9,7 @@ import { MusicList, type MusicListProps } from './MusicList'
 
 export type MusicViewProps = MusicListProps &
   MiniPlayerProps & {
+    nurseryName: string
     /** The tabs of the Sounds screen. */
     tabBar: ReactNode
     blocker: MusicBlocker | null
@@ -17,6 +18,7 @@ export type MusicViewProps = MusicListProps &
   }
 
 export function MusicView({
+  nurseryName,
   tabBar,
   blocker,
   isOwner,
@@ -27,6 +29,7 @@ export function MusicView({
   const { status, pendingActions, onCommand } = listProps
   return (
     <SoundsScreen
+      nurseryName={nurseryName}
       tabBar={tabBar}
       miniPlayer={{ status, pendingActions, onCommand, onOpenPlayer }}
       isScrollable={blocker !== null}

@@ -1,6 +1,10 @@
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { defineFixtures, noop } from '@/lib/fixtures'
-import { createSampleStatus, SAMPLE_STATUSES } from '@/remote/nursery-status.samples'
+import {
+  createSampleStatus,
+  SAMPLE_NURSERY,
+  SAMPLE_STATUSES,
+} from '@/remote/nursery-status.samples'
 
 import { MusicAccessView } from './MusicAccessView'
 import { MusicView, type MusicViewProps } from './MusicView'
@@ -16,6 +20,7 @@ const ITEMS = [
 ]
 
 const albums: MusicViewProps = {
+  nurseryName: SAMPLE_NURSERY.name,
   tabBar: (
     <SegmentedControl
       role="tab"

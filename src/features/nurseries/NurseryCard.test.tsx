@@ -21,7 +21,7 @@ function renderCard(hub: Partial<HubStatus>) {
 it.each([
   ['lost', /Can’t hear crying/],
   ['unavailable', /Can’t hear crying/],
-  ['paused', /Cry alerts paused/],
+  ['paused', /Cry detection paused/],
 ] as const)('warns when cry detection is %s', async (cryDetection, name) => {
   await renderCard({ cryDetection })
 

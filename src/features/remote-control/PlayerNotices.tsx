@@ -1,6 +1,7 @@
 import Baby from 'lucide-react-native/icons/baby'
 import CirclePause from 'lucide-react-native/icons/circle-pause'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
+import Ear from 'lucide-react-native/icons/ear'
 import Lock from 'lucide-react-native/icons/lock'
 import MicOff from 'lucide-react-native/icons/mic-off'
 import PhoneCall from 'lucide-react-native/icons/phone-call'
@@ -22,6 +23,7 @@ const APPEARANCES = {
   timerShortened: { icon: Lock, tone: 'neutral' },
   autoSoothe: { icon: Baby, tone: 'neutral' },
   autoSootheExhausted: { icon: Baby, tone: 'warning' },
+  ducked: { icon: Ear, tone: 'neutral' },
   muted: { icon: VolumeX, tone: 'warning' },
 } as const
 

@@ -44,7 +44,7 @@ it('says when an offline Hub was last heard', () => {
 it.each([
   ['lost', ['The Hub can’t hear crying']],
   ['unavailable', ['The Hub can’t hear crying']],
-  ['paused', ['Cry alerts are paused']],
+  ['paused', ['Cry detection is paused']],
   ['starting', []],
   ['listening', []],
 ] as const)('when cry detection is %s shows the titles %j', (cryDetection, expectedTitles) => {
@@ -61,3 +61,13 @@ it.each(['hubOffline', 'phoneOffline'] as const)(
     expect(notice?.message).toMatch(/cry alerts/i)
   },
 )
+
+it.each([
+  [{ soundId: 'ocean-waves' }, ['ducked']],
+  [{ soundId: 'music:apple:album:1' }, []],
+  [{ status: 'idle', endsAt: null }, []],
+] as const)('while the monitor ducks %j shows the notices %j', (playback, expectedKinds) => {
+  const notices = getPlayerNotices(createSampleStatus({ hub: { isDucked: true }, playback }), false)
+
+  expect(notices.map(({ kind }) => kind)).toEqual(expectedKinds)
+})

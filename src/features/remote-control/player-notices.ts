@@ -1,5 +1,6 @@
 import { formatPastTime } from '@/lib/format-time'
 import { MAX_SOOTHE_TRY_COUNT } from '@/playback/auto-soothe'
+import { hasVolumeControl } from '@/playback/music-sound'
 import { findCryDetectionFault } from '@/remote/describe-cry-detection'
 import { describeFailedSound } from '@/remote/describe-playback'
 import type { NurseryStatus } from '@/remote/nursery-status'
@@ -16,6 +17,7 @@ export interface PlayerNotice {
     | 'autoSoothe'
     | 'autoSootheExhausted'
     | 'muted'
+    | 'ducked'
   title: string
   message?: string
 }
@@ -23,7 +25,7 @@ export interface PlayerNotice {
 function getHubOfflineNotice(status: NurseryStatus, areCryAlertsEnabled: boolean): PlayerNotice {
   const { lastSeenAtMs, nowMs, isPlaying } = status
   const advice = isPlaying
-    ? 'It may still be playing. Check its power.'
+    ? 'It may still be playing. Check its power and Wi-Fi.'
     : 'Check its power, and that Tiptoe is open on it.'
   return {
     kind: 'hubOffline',
@@ -76,6 +78,10 @@ export function getPlayerNotices(
   if (hub?.isMuted) {
     const message = 'Turn it up with its volume buttons.'
     notices.push({ kind: 'muted', title: 'The Hub is muted', message })
+  }
+  if (hub?.isDucked && status.isPlaying && hasVolumeControl(status.soundId)) {
+    const message = 'The volume returns when nobody listens or talks.'
+    notices.push({ kind: 'ducked', title: 'Lowered for the monitor', message })
   }
   if (playback?.isTimerShortened) {
     const title = `This routine plays for ${playback.timerMin} min`

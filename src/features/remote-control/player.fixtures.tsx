@@ -51,6 +51,7 @@ export const player = defineFixtures(
         playback: { status: 'idle', endsAt: null },
       }),
     },
+    ducked: { ...playing, status: createSampleStatus({ hub: { isDucked: true } }) },
     microphoneLost: { ...playing, status: createSampleStatus({ hub: { cryDetection: 'lost' } }) },
     offlineWithCryAlerts: {
       ...playing,

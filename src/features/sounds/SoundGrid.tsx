@@ -42,7 +42,7 @@ export function SoundGrid({
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={LIST_WINDOW_SIZE}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : undefined}
-      ListEmptyComponent={<>{emptyState}</>}
+      ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
       renderItem={({ item: row }) => (
         <View style={styles.section}>
           {row.heading && (
@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
   list: { marginHorizontal: -spacing.screen },
   content: { flexGrow: 1, paddingHorizontal: spacing.screen },
   header: { gap: spacing.sm, paddingBottom: spacing.row, paddingTop: TILE_INSET },
+  emptyState: { flexGrow: 1 },
   section: { paddingBottom: spacing.sm },
   heading: { paddingVertical: spacing.sm },
   row: { flexDirection: 'row', marginHorizontal: -(TILE_INSET + CELL_PADDING) },

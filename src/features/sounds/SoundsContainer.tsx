@@ -27,6 +27,7 @@ export function SoundsContainer(props: SoundsContainerProps) {
       <SoundsView
         {...props}
         {...control}
+        nurseryName={nursery.name}
         tab={tab}
         sounds={tab === 'bundled' ? bundled : serverSounds}
         loadError={getLoadError(query)}

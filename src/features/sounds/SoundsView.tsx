@@ -23,6 +23,7 @@ const TABS: { value: SoundTab; label: string }[] = [
 
 export type SoundsViewProps = MiniPlayerProps &
   SoundActions & {
+    nurseryName: string
     tab: SoundTab
     /** The sounds of `tab`, or null while they have not been loaded. */
     sounds: readonly SoundSummary[] | null
@@ -35,6 +36,7 @@ export type SoundsViewProps = MiniPlayerProps &
   }
 
 export function SoundsView({
+  nurseryName,
   tab,
   sounds,
   loadError,
@@ -65,7 +67,11 @@ export function SoundsView({
   )
 
   return (
-    <SoundsScreen tabBar={tabBar} miniPlayer={{ status, pendingActions, onCommand, onOpenPlayer }}>
+    <SoundsScreen
+      nurseryName={nurseryName}
+      tabBar={tabBar}
+      miniPlayer={{ status, pendingActions, onCommand, onOpenPlayer }}
+    >
       <SoundGrid
         {...gridProps}
         key={tab}

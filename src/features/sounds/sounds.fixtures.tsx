@@ -1,7 +1,11 @@
 import { INVALID_NAME_MESSAGE } from '@/api/error-messages'
 import { BUNDLED_SOUNDS } from '@/lib/bundled-sounds'
 import { defineFixtures, noop } from '@/lib/fixtures'
-import { SAMPLE_STATUSES } from '@/remote/nursery-status.samples'
+import {
+  LONGEST_NURSERY_NAME,
+  SAMPLE_NURSERY,
+  SAMPLE_STATUSES,
+} from '@/remote/nursery-status.samples'
 import {
   createSampleLullabies,
   createSampleLullaby,
@@ -17,6 +21,7 @@ const LONGEST_TITLE = 'Wintertime Moonbeam Wonderland'
 const goTo = { soundId: 'ocean-waves', pendingSoundId: null, onToggle: noop }
 
 const playing: SoundsViewProps = {
+  nurseryName: SAMPLE_NURSERY.name,
   tab: 'bundled',
   sounds: BUNDLED_SOUNDS,
   loadError: null,
@@ -74,6 +79,7 @@ export const sounds = defineFixtures(
         createSampleLullaby('lullaby-4', LONGEST_TITLE, 'Nylon guitar and heartbeat'),
         ...SAMPLE_LULLABIES,
       ],
+      nurseryName: LONGEST_NURSERY_NAME,
       status: SAMPLE_STATUSES.longestText,
     },
   },
