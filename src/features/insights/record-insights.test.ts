@@ -89,6 +89,17 @@ it('records one cry alert every two minutes', async () => {
   expect(getTypes()).toEqual(['cryAlert', 'cryAlert'])
 })
 
+it('records a sent cry alert that follows a missed one within two minutes', async () => {
+  await hub.setNetwork('offline')
+  detectCry()
+  await hub.setNetwork('online')
+
+  detectCry()
+
+  await waitUntil(() => uploadedEvents.length === 2)
+  expect(uploadedEvents).toMatchObject([{ wasHubOffline: true }, { wasHubOffline: false }])
+})
+
 it('uploads what happened offline once, also across restarts', async () => {
   await hub.setNetwork('offline')
   detectCry()

@@ -44,7 +44,8 @@ function startRecorder(
   const { clock, reportError } = dependencies
   const { getServerNow } = hubSocket.clock
   let log = storedLog
-  let lastCryAlertMs = -Infinity
+  let lastSentAlertMs = -Infinity
+  let lastRecordedAlertMs = -Infinity
   let isUploading = false
 
   function updateLog(changes: Partial<InsightLog>) {
@@ -91,9 +92,13 @@ function startRecorder(
   function recordCryAlert() {
     const { config, connection } = store.getState()
     if (log.nurseryId === null || !config?.cryAlertsEnabled) return
-    if (clock.getMonotonicMs() - lastCryAlertMs < CRY_ALERT_INTERVAL_MS) return
-    lastCryAlertMs = clock.getMonotonicMs()
+    const nowMs = clock.getMonotonicMs()
     const wasHubOffline = connection !== 'online'
+    // A missed alert does not count towards the server's limit, so it delays no sent one.
+    const previousAlertMs = wasHubOffline ? lastRecordedAlertMs : lastSentAlertMs
+    if (nowMs - previousAlertMs < CRY_ALERT_INTERVAL_MS) return
+    lastRecordedAlertMs = nowMs
+    if (!wasHubOffline) lastSentAlertMs = nowMs
     recordEvent({ ...createStamp(getServerNow()), type: 'cryAlert', wasHubOffline })
   }
 
