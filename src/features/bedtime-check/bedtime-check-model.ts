@@ -32,7 +32,7 @@ const MICROPHONE_RESULTS: Record<MicrophoneResult, CheckResult> = {
     'It hears nothing. In the Hub’s settings, let Tiptoe use the microphone, and close other apps that record.',
   ),
   disabled: createFailure(
-    'Cry alerts need it. Hold the Hub’s screen for 3 seconds, then choose Camera and mic.',
+    'Cry alerts need it. Hold the Hub’s screen for 3 seconds, then tap Camera and mic.',
   ),
   unused: createSkip('The Hub’s microphone is off'),
   busy: createSkip('Not tested while a sound or the monitor is on'),

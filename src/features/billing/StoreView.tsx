@@ -125,7 +125,7 @@ export function StoreView({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.row },
-  introduction: { gap: 6, paddingVertical: spacing.xs },
+  introduction: { gap: 6, paddingTop: spacing.xs },
   benefit: { alignItems: 'center', flexDirection: 'row', gap: 10 },
   benefitText: { flex: 1 },
 })

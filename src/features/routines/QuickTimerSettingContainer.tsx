@@ -8,7 +8,7 @@ import { QuickTimerSettingView } from './QuickTimerSettingView'
 import { useRoutines } from './use-routines'
 
 export function QuickTimerSettingContainer() {
-  const { id: nurseryId, goToSoundId } = useNursery()
+  const { id: nurseryId, goToSoundId, volumeLimit } = useNursery()
   const routineList = useRoutines()
   const quickRoutineId = useSettingsStore((state) => state.quickRoutineIds[nurseryId] ?? null)
   const setQuickRoutineId = useSettingsStore((state) => state.setQuickRoutineId)
@@ -24,7 +24,7 @@ export function QuickTimerSettingContainer() {
   return (
     <QuickTimerSettingView
       {...routineList}
-      {...{ goToSoundId, quickRoutineId, isOpen }}
+      {...{ goToSoundId, volumeLimit, quickRoutineId, isOpen }}
       onOpenChange={setIsOpen}
       onSelect={selectRoutine}
     />

@@ -13,6 +13,7 @@ import type { RoutineList } from './use-routines'
 
 export type QuickTimerSettingViewProps = RoutineList & {
   goToSoundId: string | null
+  volumeLimit: number
   quickRoutineId: string | null
   isOpen: boolean
   onOpenChange: (isOpen: boolean) => void
@@ -37,7 +38,7 @@ export function QuickTimerSettingView(props: QuickTimerSettingViewProps) {
         aria-checked={choice === selected}
         soundId={quickTimer.soundId}
         title={choice.name}
-        subtitle={describeRoutine(quickTimer, props.getSoundTitle).join(' · ')}
+        subtitle={describeRoutine(quickTimer, props.getSoundTitle, props.volumeLimit).join(' · ')}
         trailing={<SelectionMark isSelected={choice === selected} />}
         onPress={() => props.onSelect(choice.id)}
       />

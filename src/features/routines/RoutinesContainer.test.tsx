@@ -65,6 +65,16 @@ it('starts the Quick Timer with the routine chosen in Settings', async () => {
   await waitFor(() => expect(getCommands()).toMatchObject([{ action }]))
 })
 
+it('lists a Quick Timer choice at the limited volume', async () => {
+  stubServer()
+  const nursery = { ...SAMPLE_NURSERY, volumeLimit: 0.2 }
+  await renderInNursery(<QuickTimerSettingContainer />, { nursery })
+
+  await pressButton(/^Quick Timer routine/)
+
+  expect(await screen.findByRole('radio', { name: /^Bedtime.*20% volume/ })).toBeOnTheScreen()
+})
+
 it('shows the Nursery’s default when the chosen routine has been deleted', async () => {
   stubServer()
   useSettingsStore.setState({ quickRoutineIds: { [SAMPLE_NURSERY.id]: 'deleted' } })

@@ -179,6 +179,7 @@ export const soundPicker = defineFixtures(SoundPickerSheet, {
 const setting = {
   ...routineList,
   goToSoundId: null,
+  volumeLimit: SAMPLE_NURSERY.volumeLimit,
   quickRoutineId: 'bedtime',
   isOpen: true,
   onOpenChange: noop,
