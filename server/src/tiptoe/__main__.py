@@ -17,9 +17,11 @@ from tiptoe.core.clock import SystemClock
 from tiptoe.core.crash_reports import start_crash_reports
 from tiptoe.core.logs import JsonFormatter, configure_logging
 from tiptoe.core.settings import Settings
-from tiptoe.server import create_server
+from tiptoe.server import bind_listeners, create_server
 
-GC_THRESHOLDS = (50_000, 20, 100)
+# With thousands of open sockets, a full collection pauses the process for about a second. Only it
+# frees a socket that was open for long, so one runs after some 5,000 of them have closed.
+GC_THRESHOLDS = (50_000, 5, 1)
 
 
 def load_settings() -> Settings:
@@ -49,10 +51,9 @@ def main() -> None:
         stores=create_store_clients(settings, clock),
     )
     server = create_server(create_app(settings, adapters), settings)
-    # With thousands of open sockets, a full collection pauses the process for over a second.
     gc.freeze()
     gc.set_threshold(*GC_THRESHOLDS)
-    server.run()
+    server.run(bind_listeners(server.config))
 
 
 if __name__ == "__main__":

@@ -12,9 +12,8 @@ from sqlalchemy import func, select
 from tiptoe.context import AppContext
 from tiptoe.core.database import UNAVAILABLE_ERRORS
 
-# An hourly job then runs between frequent restarts too, and apart from the other hourly jobs:
-# an exclusive job takes two pooled connections.
-FIRST_RUN_DELAY_RANGE_SEC = (120, 300)
+# An hourly job then runs between frequent restarts too.
+MAX_FIRST_RUN_DELAY_SEC = 300
 
 logger = logging.getLogger(__name__)
 
@@ -70,7 +69,8 @@ async def schedule_jobs(context: AppContext, jobs: Iterable[Job]) -> AsyncIterat
 
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for job in jobs:
-        first_delay_sec = min(job.interval_sec, random.uniform(*FIRST_RUN_DELAY_RANGE_SEC))
+        # Jobs that all came due together would hold up the requests of that moment.
+        first_delay_sec = min(job.interval_sec, MAX_FIRST_RUN_DELAY_SEC) * random.uniform(0.5, 1)
         scheduler.add_job(
             start_run,
             "interval",

@@ -10,6 +10,7 @@ from tiptoe.realtime.gateway import MAX_MESSAGE_BYTES
 SHUTDOWN_TIMEOUT_SEC = 5
 # Above the idle timeout of common proxies, so that none reuses a connection that is being closed.
 KEEP_ALIVE_TIMEOUT_SEC = 130
+LISTENER_COUNT = 32
 
 
 class DrainingServer(uvicorn.Server):
@@ -47,3 +48,14 @@ def create_server(app: FastAPI, settings: Settings) -> uvicorn.Server:
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SEC,
     )
     return DrainingServer(config, app.state.context)
+
+
+def bind_listeners(config: uvicorn.Config) -> list[socket.socket]:
+    """Returns copies of one socket, since uvloop accepts one connection per listener and iteration.
+
+    With one listener, a busy process leaves commands in the kernel's queue behind connecting Hubs.
+    """
+    listener = config.bind_socket()
+    # A synthesis process that outlives a killed server would otherwise keep the port.
+    listener.set_inheritable(False)
+    return [listener, *(listener.dup() for _ in range(LISTENER_COUNT - 1))]

@@ -15,8 +15,8 @@ MAX_CONCURRENT_HANDSHAKE_COUNT = 16
 # At most 500 sockets a second. That also spreads the pings, which follow each socket's admission.
 CONCURRENT_TURN_COUNT = 25
 TURN_DURATION_SEC = 0.05
-# Well below the app's timeout, or a full queue would admit only clients that are about to leave.
-ADMISSION_TIMEOUT_SEC = 5
+# Below the app's timeout, or a full queue would admit only clients that are about to leave.
+ADMISSION_TIMEOUT_SEC = 6
 
 
 class AdmissionMiddleware:

@@ -21,7 +21,7 @@ from tiptoe.modules.commands.schemas import (
 )
 from tiptoe.modules.hubs.models import Hub
 from tiptoe.modules.hubs.presence import get_live_socket_id
-from tiptoe.modules.nurseries.access import NurseryAccess
+from tiptoe.modules.nurseries.access import NurseryAccess, require_hub
 from tiptoe.modules.playback.publisher import publish_playback_state
 from tiptoe.modules.playback.schemas import PlaybackState
 from tiptoe.modules.playback.service import PlaybackReport, load_playback_state
@@ -97,9 +97,7 @@ async def _repeat_outcome(context: AppContext, command: Command) -> PlaybackStat
 async def dispatch_command(
     context: AppContext, access: NurseryAccess, request: CommandRequest
 ) -> PlaybackState:
-    nursery_id = access.nursery.id
-    if access.hub is None:
-        raise ApiError(ErrorCode.HUB_NOT_PAIRED, f"Nursery {nursery_id} has no Hub.")
+    nursery_id, hub = access.nursery.id, require_hub(access)
     service.require_within_limits(request.action, access)
     statements = context.database.statements
     if not await service.register_command(statements, access, request, context.now()):
@@ -107,7 +105,7 @@ async def dispatch_command(
             original = await service.load_original_command(db, access, request)
         return await _repeat_outcome(context, original)
 
-    outcome = await _call_hub(context, access.hub, access.user_id, request)
+    outcome = await _call_hub(context, hub, access.user_id, request)
 
     if isinstance(outcome, ErrorCode):
         async with context.database.connect() as db:
