@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test'
+import { expect } from '@playwright/test'
 
 import {
   confirmDialog,
@@ -19,17 +19,11 @@ import {
   getOpenCapture,
   installMediaProbe,
   isIncomingAudioEnabled,
+  openMonitor,
   setListening,
 } from './support/monitor'
 
 const DUCKED_VOLUME = DEFAULT_VOLUME * 0.3
-
-async function openMonitor(hub: Page, remote: Page): Promise<void> {
-  await Promise.all([installMediaProbe(hub), installMediaProbe(remote)])
-  await enableCapture(hub, 'Camera', 'Microphone')
-  await openTab(remote, 'Monitor')
-  await expect(getLivePill(remote)).toBeVisible()
-}
 
 /** Stops the device without closing its socket or peer connection, as an empty battery does. */
 async function powerOff({ page, network }: Device): Promise<void> {
@@ -60,6 +54,16 @@ test('acceptance 12: Listen lowers the Hub to 30% and restores it', async ({
 
   await waitForVolume(hub.page, DEFAULT_VOLUME)
   expect(await getOpenCapture(hub.page)).toEqual(['video'])
+})
+
+test('the Player says that Listen has lowered the sound', async ({ nursery: { hub, remote } }) => {
+  await startPlayback(hub.page, remote.page)
+  await openMonitor(hub.page, remote.page)
+  await setListening(remote.page, true)
+
+  await openTab(remote.page, 'Player')
+
+  await expect(getVisibleText(remote.page, 'Lowered for the monitor')).toBeVisible()
 })
 
 test('the monitor is off until it is enabled on the Hub', async ({ nursery: { hub, remote } }) => {

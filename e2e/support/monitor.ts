@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test'
 
-import { getSwitch, getVisibleText } from './controls'
+import { getSwitch, getVisibleText, openTab } from './controls'
 import { pressInHubMenu } from './flows'
 
 declare global {
@@ -94,4 +94,12 @@ export async function enableCapture(
 export async function setListening(remote: Page, isListening: boolean): Promise<void> {
   await getSwitch(remote, 'Listen').click()
   await expect(getSwitch(remote, 'Listen')).toBeChecked({ checked: isListening, timeout: 15_000 })
+}
+
+/** Enables camera and microphone, and waits for the picture. Both pages get a media probe. */
+export async function openMonitor(hub: Page, remote: Page): Promise<void> {
+  await Promise.all([installMediaProbe(hub), installMediaProbe(remote)])
+  await enableCapture(hub, 'Camera', 'Microphone')
+  await openTab(remote, 'Monitor')
+  await expect(getLivePill(remote)).toBeVisible()
 }
