@@ -21,7 +21,7 @@ export function FormScreen({ hasHeader, actions, children }: FormScreenProps) {
     <Screen
       hasHeader={hasHeader}
       footer={hasFooter && actions}
-      contentStyle={isTall && styles.tall}
+      contentStyle={[(isTall || !hasHeader) && styles.centered, isTall && styles.tall]}
     >
       <View style={[styles.content, hasFooter && styles.fill]}>{children}</View>
       {!hasFooter && <View style={styles.actions}>{actions}</View>}
@@ -30,7 +30,8 @@ export function FormScreen({ hasHeader, actions, children }: FormScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  tall: { gap: spacing.xl, justifyContent: 'center', paddingBottom: TALL_BOTTOM_PADDING },
+  centered: { justifyContent: 'center' },
+  tall: { gap: spacing.xl, paddingBottom: TALL_BOTTOM_PADDING },
   content: { gap: spacing.screen },
   fill: { flexGrow: 1 },
   actions: { gap: spacing.sm },

@@ -54,7 +54,8 @@ function getInstructions(codeState: PairingCodeState): { title: string; message:
     case 'live':
       return {
         title: 'Enter this code on your phone',
-        message: 'Open Tiptoe there, choose Use as Remote, then tap +\u00a0Nursery or Pair a Hub.',
+        message:
+          'Open Tiptoe there, choose Use as Remote, then tap +\u00a0Nursery or Pair\u00a0a\u00a0Hub.',
       }
   }
 }
