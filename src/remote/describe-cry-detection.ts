@@ -31,7 +31,7 @@ const TEXTS: Record<CryDetectionStatus | Exclude<Reachability, 'online'>, CryDet
   },
   paused: {
     title: 'Cry detection is paused',
-    message: 'The monitor is using the microphone. Turn Listen off to resume.',
+    message: 'The monitor is using the microphone. It resumes when nobody listens.',
     tone: 'warning',
   },
   lost: {

@@ -18,8 +18,6 @@ type MediaScreenProps = {
   children: ReactNode
 }
 
-const SCROLL_PROPS = { alwaysBounceVertical: false, showsVerticalScrollIndicator: false }
-
 /** Both orientations render the same tree, so that a rotation unmounts no video or pressed control. */
 export function MediaScreen({ title, caption, hasHeader, controls, children }: MediaScreenProps) {
   const isLandscape = useIsLandscape()
@@ -33,7 +31,7 @@ export function MediaScreen({ title, caption, hasHeader, controls, children }: M
       contentStyle={[!title && styles.untitled, isLandscape ? styles.landscape : { gap }]}
     >
       <ScrollView
-        {...SCROLL_PROPS}
+        alwaysBounceVertical={false}
         contentContainerStyle={[styles.media, { gap }]}
         style={styles.mediaPane}
       >
@@ -42,7 +40,7 @@ export function MediaScreen({ title, caption, hasHeader, controls, children }: M
       </ScrollView>
       {controls ? (
         <ScrollView
-          {...SCROLL_PROPS}
+          alwaysBounceVertical={false}
           contentContainerStyle={[styles.controls, { gap }]}
           style={isLandscape ? styles.sidePane : styles.bottomPane}
         >

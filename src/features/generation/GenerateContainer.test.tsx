@@ -135,6 +135,17 @@ it('repeats an unanswered request under the same id', async () => {
   expect(getCreations().at(-1)).toEqual(firstCreation)
 })
 
+it('does not let a suggestion overwrite a typed mood', async () => {
+  stubServer()
+  await renderInNursery(<GenerateContainer />)
+  await screen.findByText(/You have 1 credit/)
+  await fireEvent.changeText(getMoodField(), MOOD)
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Slow harp by the ocean' }))
+
+  expect(getMoodField()).toHaveDisplayValue(MOOD)
+})
+
 it('keeps the typed mood when the screen is opened again', async () => {
   stubServer()
   const { unmount } = await renderInNursery(<GenerateContainer />)

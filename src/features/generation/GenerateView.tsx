@@ -48,6 +48,7 @@ export function GenerateView({
   onGetCredits,
 }: GenerateViewProps) {
   const isCompact = useIsCompact()
+  const hasTypedMood = mood !== '' && !MOOD_SUGGESTIONS.includes(mood)
   const actions = (
     <>
       <FieldMessage error={errors.form} />
@@ -78,20 +79,19 @@ export function GenerateView({
         submitBehavior="blurAndSubmit"
         onChangeText={onMoodChange}
       />
-      {mood === '' && (
-        <View style={styles.suggestions}>
-          {MOOD_SUGGESTIONS.map((suggestion) => (
-            <Button
-              key={suggestion}
-              label={suggestion}
-              variant="secondary"
-              isCompact
-              onPress={() => onMoodChange(suggestion)}
-              style={styles.suggestion}
-            />
-          ))}
-        </View>
-      )}
+      <View style={styles.suggestions}>
+        {MOOD_SUGGESTIONS.map((suggestion) => (
+          <Button
+            key={suggestion}
+            label={suggestion}
+            variant="secondary"
+            isCompact
+            isDisabled={hasTypedMood || isSubmitting}
+            onPress={() => onMoodChange(suggestion)}
+            style={styles.suggestion}
+          />
+        ))}
+      </View>
     </FormScreen>
   )
 }

@@ -81,6 +81,14 @@ export const lullabyReady = defineFixtures(
   LullabyReadyView,
   {
     ready,
+    longestText: {
+      ...ready,
+      sound: createSampleLullaby(
+        'lullaby-4',
+        'Wintertime Moonbeam Wonderland',
+        'Nylon guitar and heartbeat',
+      ),
+    },
     previewing: { ...ready, isPreviewing: true },
     pending: { ...ready, isPlayPending: true },
   },

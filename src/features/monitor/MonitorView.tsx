@@ -11,6 +11,7 @@ import { SwitchRow } from '@/components/ui/switch-row'
 import { useChangeAnnouncement } from '@/components/ui/use-announcement'
 import { findCryDetectionFault } from '@/remote/describe-cry-detection'
 import type { NurseryStatus } from '@/remote/nursery-status'
+import { useIsLandscape } from '@/theme/use-is-landscape'
 
 import { getListenControl, getPictureState, getTalkState } from './monitor-model'
 import type { MonitorState } from './remote-monitor'
@@ -37,6 +38,7 @@ export function MonitorView({
   ...callbacks
 }: MonitorViewProps) {
   const cardStyle = useCardStyle()
+  const isLandscape = useIsLandscape()
   const cryDetectionFault = findCryDetectionFault(status)
   const listenControl = getListenControl(status, monitor)
   // Not while talking, because the open microphone would send the announcement to the Hub.
@@ -44,16 +46,14 @@ export function MonitorView({
     monitor.isListenRequested && !monitor.isTalkHeld ? listenControl.subtitle : null,
   )
 
+  const listenRow = (
+    <View style={cardStyle}>
+      <SwitchRow icon={Ear} title="Listen" {...listenControl} onChange={callbacks.onListenChange} />
+    </View>
+  )
   const controls = (
     <>
-      <View style={cardStyle}>
-        <SwitchRow
-          icon={Ear}
-          title="Listen"
-          {...listenControl}
-          onChange={callbacks.onListenChange}
-        />
-      </View>
+      {isLandscape && listenRow}
       <TalkButton state={getTalkState(monitor)} onHoldChange={callbacks.onTalkHoldChange} />
     </>
   )
@@ -83,6 +83,7 @@ export function MonitorView({
         video={video}
         onSwitchCamera={callbacks.onSwitchCamera}
       />
+      {!isLandscape && listenRow}
     </MediaScreen>
   )
 }

@@ -21,14 +21,9 @@ const STARS = [
 export function RoomPreview({ glowOpacity }: { glowOpacity: number }) {
   return (
     <View aria-hidden style={styles.frame}>
-      <Svg
-        style={StyleSheet.absoluteFill}
-        width="100%"
-        height="100%"
-        viewBox="0 0 350 400"
-        preserveAspectRatio="xMidYMid slice"
-      >
-        <Rect y={318} width={350} height={82} fill={COLORS.floor} />
+      <Svg style={StyleSheet.absoluteFill} width="100%" height="100%" viewBox="10 72 330 276">
+        {/* Extends beyond the view box, which is fitted inside a frame of any shape. */}
+        <Rect x={-2000} y={318} width={4350} height={1000} fill={COLORS.floor} />
         <G opacity={glowOpacity}>
           {HALO_RADII.map((haloRadius) => (
             <Circle

@@ -23,6 +23,7 @@ export const nightLight = defineFixtures(
       status: createSampleStatus({ playback: { ...light, isLightTimed: false } }),
     },
     hubOffline: { ...off, status: createSampleStatus({ hub: { online: false }, playback: light }) },
+    phoneOffline: { ...off, status: SAMPLE_STATUSES.phoneOffline },
     connecting: { ...off, status: SAMPLE_STATUSES.connecting },
     unpaired: { ...off, status: SAMPLE_STATUSES.unpaired },
   },

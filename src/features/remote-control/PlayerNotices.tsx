@@ -1,6 +1,7 @@
 import Baby from 'lucide-react-native/icons/baby'
 import CirclePause from 'lucide-react-native/icons/circle-pause'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
+import Download from 'lucide-react-native/icons/download'
 import Ear from 'lucide-react-native/icons/ear'
 import Lock from 'lucide-react-native/icons/lock'
 import MicOff from 'lucide-react-native/icons/mic-off'
@@ -20,6 +21,7 @@ const APPEARANCES = {
   pausedOnHub: { icon: CirclePause, tone: 'warning' },
   interrupted: { icon: PhoneCall, tone: 'warning' },
   soundFailed: { icon: TriangleAlert, tone: 'warning' },
+  soundPending: { icon: Download, tone: 'neutral' },
   timerShortened: { icon: Lock, tone: 'neutral' },
   autoSoothe: { icon: Baby, tone: 'neutral' },
   autoSootheExhausted: { icon: Baby, tone: 'warning' },

@@ -83,7 +83,7 @@ function NoticesAndArtwork(props: PlayerViewProps) {
   const isLandscape = useIsLandscape()
   const notices = getPlayerNotices(status, nursery.cryAlertsEnabled)
   const isVolumeFixed = !hasVolumeControl(status.soundId)
-  const isArtworkHidden = isCompact && !isLandscape && (notices.length > 0 || isVolumeFixed)
+  const isArtworkHidden = isCompact && !isLandscape && notices.length > 0
 
   return (
     <>

@@ -1,3 +1,4 @@
+import type { PlaybackState } from '@/api/generated/types.gen'
 import { formatPastTime } from '@/lib/format-time'
 import { MAX_SOOTHE_TRY_COUNT } from '@/playback/auto-soothe'
 import { hasVolumeControl } from '@/playback/music-sound'
@@ -13,6 +14,7 @@ export interface PlayerNotice {
     | 'pausedOnHub'
     | 'interrupted'
     | 'soundFailed'
+    | 'soundPending'
     | 'timerShortened'
     | 'autoSoothe'
     | 'autoSootheExhausted'
@@ -25,7 +27,7 @@ export interface PlayerNotice {
 function getHubOfflineNotice(status: NurseryStatus, areCryAlertsEnabled: boolean): PlayerNotice {
   const { lastSeenAtMs, nowMs, isPlaying } = status
   const advice = isPlaying
-    ? 'It may still be playing. Check its power and Wi-Fi.'
+    ? 'It may still be playing. Check its power and connection.'
     : 'Check its power, and that Tiptoe is open on it.'
   return {
     kind: 'hubOffline',
@@ -35,6 +37,15 @@ function getHubOfflineNotice(status: NurseryStatus, areCryAlertsEnabled: boolean
         : `Last heard from the Hub ${formatPastTime(lastSeenAtMs, nowMs)}`,
     message: areCryAlertsEnabled ? `It can’t send cry alerts. ${advice}` : advice,
   }
+}
+
+function getFallbackNotice(playback: PlaybackState): PlayerNotice {
+  const title = describeFailedSound(playback)
+  if (playback.pendingSoundId) {
+    return { kind: 'soundPending', title, message: 'The Hub uses white noise until it’s ready.' }
+  }
+  const message = 'The Hub switched to white noise. Choose the sound again to retry.'
+  return { kind: 'soundFailed', title, message }
 }
 
 /** Warnings come first. A connection problem hides the other notices, which would rest on stale state. */
@@ -66,10 +77,7 @@ export function getPlayerNotices(
     notices.push({ kind: 'interrupted', title: 'The sound is interrupted', message })
   }
   if (playback?.failedSoundTitle && playback.status !== 'idle') {
-    const message = playback.pendingSoundId
-      ? 'The Hub uses white noise until it’s ready.'
-      : 'The Hub switched to white noise. Choose the sound again to retry.'
-    notices.push({ kind: 'soundFailed', title: describeFailedSound(playback), message })
+    notices.push(getFallbackNotice(playback))
   }
   if (hub?.autoSoothe === 'exhausted') {
     const message = `The crying came back after ${MAX_SOOTHE_TRY_COUNT} tries. Please check the room.`
