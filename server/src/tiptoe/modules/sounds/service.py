@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from pydantic import SecretStr
-from sqlalchemy import ColumnElement, delete, or_, select, update
+from sqlalchemy import ColumnElement, any_, delete, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tiptoe.core.errors import ApiError, ErrorCode
@@ -36,7 +36,9 @@ def create_not_found_error(sound_id: str) -> ApiError:
 
 def _is_playable_in(nursery_condition: ColumnElement[bool]) -> ColumnElement[bool]:
     """A lullaby is playable in every Nursery of which its owner is a member."""
-    return or_(IS_PUBLIC, Sound.owner_id.in_(select(Membership.user_id).where(nursery_condition)))
+    member_ids = select(Membership.user_id).where(nursery_condition).scalar_subquery()
+    # With `IN` under `OR`, PostgreSQL would read every user's sounds instead of the index.
+    return or_(IS_PUBLIC, Sound.owner_id == any_(func.array(member_ids)))
 
 
 def _is_listed_for(principal: Principal) -> ColumnElement[bool]:
