@@ -2,7 +2,7 @@ import { createServerClock } from '@/api/server-clock'
 import { markConnected, resetLiveNurseries } from '@/stores/live-nursery-store'
 import { connectHttpClient } from '@/stores/restore-app-state'
 
-import { stubApi, waitUntilAborted } from '../../test/stub-api'
+import { createErrorResponse, stubApi, waitUntilAborted } from '../../test/stub-api'
 import { SAMPLE_PLAYBACK } from './nursery-status.samples'
 import { postCommand } from './post-command'
 
@@ -10,6 +10,10 @@ const ROUTE = 'POST /nurseries/a/commands'
 const STATE_ROUTE = 'GET /nurseries/a/state'
 
 const createSuccess = () => Response.json({ playback: SAMPLE_PLAYBACK })
+
+function resetConnection(): Response {
+  throw new TypeError('Network request failed')
+}
 
 function createSlowState() {
   const response = Response.json({ serverTime: '2020-05-01T21:00:00Z' })
@@ -40,6 +44,24 @@ it('fails a stalled request after 4.5 s', async () => {
 
   expect(onFailure).toHaveBeenCalledWith(expect.objectContaining({ kind: 'timeout' }))
 })
+
+it.each([
+  ['is lost too', resetConnection],
+  ['is refused', () => createErrorResponse(503, 'serviceUnavailable')],
+])(
+  'fails no sooner than its deadline when a response is lost and the retry %s',
+  async (_, answerRetry) => {
+    stubApi({ [ROUTE]: jest.fn(answerRetry).mockImplementationOnce(resetConnection) })
+    const onFailure = jest.fn()
+
+    postCommand('a', { type: 'pause' }).catch(onFailure)
+    await jest.advanceTimersByTimeAsync(3999)
+    expect(onFailure).not.toHaveBeenCalled()
+    await jest.advanceTimersByTimeAsync(1)
+
+    expect(onFailure).toHaveBeenCalledTimes(1)
+  },
+)
 
 it('retries a stalled request once, with the same id', async () => {
   const handler = jest.fn(waitUntilAborted)

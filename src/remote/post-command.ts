@@ -25,6 +25,11 @@ function waitForFirstAttempt(attempt: Promise<CommandResult>): Promise<CommandRe
   })
 }
 
+async function waitUntilMonotonicTime(timeMs: number): Promise<void> {
+  const delayMs = timeMs - performance.now()
+  if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs))
+}
+
 /** A widget or shortcut, which has its own token and no socket to measure server time. */
 type ExtensionCaller = {
   token: string
@@ -73,7 +78,11 @@ export async function postCommand(
     if (result) return result
     // The first attempt stays open: on a slow network it is still the one that answers sooner.
     const retry = postAttempt(body)
-    return await Promise.any([firstAttempt, retry]).catch(() => retry)
+    return await Promise.any([firstAttempt, retry]).catch(async () => {
+      // An attempt that got no response may have arrived, and can apply until the deadline.
+      await waitUntilMonotonicTime(deadlineMs)
+      return retry
+    })
   } finally {
     clearTimeout(timeout)
     controller.abort()
