@@ -5,6 +5,7 @@ import type { PushMessage } from '@/api/generated/types.gen'
 import { hideToast, useToastStore } from '@/lib/toast'
 import { watchRemoteSession } from '@/remote/remote-session'
 import type { LockedDelivery } from '@/services/alert-notifications'
+import type { KeyValueStorage } from '@/services/key-value-storage'
 import { useLiveNurseryStore } from '@/stores/live-nursery-store'
 import { connectHttpClient } from '@/stores/restore-app-state'
 import { clearSession, useSessionStore } from '@/stores/session-store'
@@ -22,6 +23,7 @@ import {
   type FakeAlertNotifications,
   type FakeServiceDelivery,
 } from '../../../test/fakes/alert-notifications'
+import { createMemoryStorage } from '../../../test/fakes/memory-storage'
 import { waitUntil } from '../../../test/start-test-hub'
 import { stubApi } from '../../../test/stub-api'
 import { CONNECTION_WARNING_DELAY_MS, maintainAlertReach } from './maintain-alert-reach'
@@ -33,6 +35,7 @@ const SERVER_NOW_MS = Date.parse('2020-05-01T20:00:00Z')
 let server: InMemoryServer
 let service: FakeServiceDelivery
 let notifications: FakeAlertNotifications
+let storage: KeyValueStorage
 let stopWatching: () => void
 
 const getConnectionStatus = () => useLiveNurseryStore.getState().connectionStatus
@@ -50,7 +53,11 @@ function sendAlert(alert: PushMessage) {
 
 async function startRemote(delivery: LockedDelivery = service) {
   notifications.lockedDelivery = delivery
-  const services = createTestServices({ apiUrl: server.url, alertNotifications: notifications })
+  const services = createTestServices({
+    apiUrl: server.url,
+    alertNotifications: notifications,
+    storage,
+  })
   const queryClient = new QueryClient({
     defaultOptions: { queries: { retry: false, gcTime: Infinity } },
   })
@@ -65,6 +72,7 @@ beforeEach(async () => {
   server = await startInMemoryServer({ getNow: () => SERVER_NOW_MS })
   service = createFakeServiceDelivery()
   notifications = createFakeAlertNotifications()
+  storage = createMemoryStorage()
   connectHttpClient(server.url)
   useSessionStore.setState({ session: { ...USER_SESSION, kind: 'user', role: 'remote' } })
 })
@@ -93,6 +101,37 @@ describe('an alert on the socket', () => {
     await sendAlert(createAlert('alert-1'))
 
     expect(notifications.presented).toHaveLength(1)
+  })
+
+  it('is shown once when two copies arrive together', async () => {
+    const present = jest.spyOn(notifications, 'present')
+    await startRemote()
+
+    await Promise.all([sendAlert(createAlert('alert-1')), sendAlert(createAlert('alert-1'))])
+
+    expect(present).toHaveBeenCalledTimes(1)
+  })
+
+  it('is not shown again after a relaunch', async () => {
+    await startRemote()
+    await sendAlert(createAlert('alert-1'))
+    stopWatching()
+    notifications = createFakeAlertNotifications()
+    await startRemote()
+
+    await sendAlert(createAlert('alert-1'))
+
+    expect(notifications.presented).toEqual([])
+  })
+
+  it('is shown while storage fails', async () => {
+    jest.spyOn(storage, 'getItem').mockRejectedValue(new Error('Failed.'))
+    jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('Failed.'))
+    await startRemote()
+
+    await sendAlert(createAlert('alert-1'))
+
+    expect(notifications.presented).toMatchObject([{ id: 'alert-1' }])
   })
 
   it('is shown on a resend after the first notification failed', async () => {

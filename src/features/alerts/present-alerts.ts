@@ -5,16 +5,17 @@ import type { PushMessage } from '@/api/generated/types.gen'
 import { showToast } from '@/lib/toast'
 import type { RemoteExtension } from '@/remote/remote-session'
 
+import { createShownAlerts } from './shown-alerts'
+
 /** Turns the socket's alerts into notifications. The ack tells the server not to push a copy. */
 export const presentAlerts: RemoteExtension = (connection, services) => {
   const { alertNotifications, reportError } = services
-  // The server sends an unexpired alert again on each connection, with the same id.
-  const receivedIds = new Set<string>()
+  const shownAlerts = createShownAlerts(services)
 
-  async function showAlert({ title, body, data }: PushMessage) {
+  async function showAlert(id: string, { title, body, data }: PushMessage) {
     if ((await alertNotifications.getPermission()) === 'granted') {
       const target = data && { nurseryId: data.nurseryId, kind: data.kind }
-      await alertNotifications.present({ id: data?.id ?? randomUUID(), title, body, target })
+      await alertNotifications.present({ id, title, body, target })
     } else if (AppState.currentState === 'active') {
       showToast(title)
     }
@@ -25,15 +26,8 @@ export const presentAlerts: RemoteExtension = (connection, services) => {
     await connection.refreshClock()
     // A suspended app or a stalled connection delivers its messages when it recovers.
     if (data && connection.clock.getServerNow() > Date.parse(data.expiresAt)) return
-    if (data && receivedIds.has(data.id)) return acknowledge?.()
-    if (data) receivedIds.add(data.id)
-    try {
-      await showAlert(message)
-    } catch (error) {
-      // Otherwise a resend would be acknowledged without ever having been shown.
-      if (data) receivedIds.delete(data.id)
-      throw error
-    }
+    const id = data?.id ?? randomUUID()
+    await shownAlerts.showOnce(id, () => showAlert(id, message))
     acknowledge?.()
   }
 
