@@ -119,7 +119,7 @@ test('schedule: the Player shows what is next, and the Hub starts it with no net
   await getButton(remote.page, 'New routine').click()
   await remote.page.getByRole('textbox', { name: 'Name' }).fill('Bedtime')
   await getSwitch(remote.page, 'Start on a schedule').click()
-  await remote.page.getByLabel('Start time').fill(lightFormat(startMs, 'HH:mm'))
+  await remote.page.getByLabel('Time of day').fill(lightFormat(startMs, 'HH:mm'))
   await getButton(remote.page, 'Save routine').click()
   await pressRow(remote.page, 'Skip')
   await getButton(remote.page, 'Undo skip').click()

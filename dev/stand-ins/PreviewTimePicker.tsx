@@ -2,12 +2,12 @@ import type { TimePickerProps } from '@/services/time-picker'
 import { radius, sizes, spacing } from '@/theme/tokens'
 import { useTheme } from '@/theme/use-theme'
 
-export function PreviewTimePicker({ label, value, isDark, onChange }: TimePickerProps) {
+export function PreviewTimePicker({ value, isDark, onChange }: TimePickerProps) {
   const { colors } = useTheme()
   return (
     <input
       type="time"
-      aria-label={label}
+      aria-label="Time of day"
       value={value}
       onChange={({ target }) => target.value && onChange(target.value)}
       style={{

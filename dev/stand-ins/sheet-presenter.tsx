@@ -8,7 +8,6 @@ import { useTheme } from '@/theme/use-theme'
 export function SheetPresenter({
   isOpen,
   onClose,
-  label,
   backgroundColor,
   children,
 }: SheetPresenterProps) {
@@ -16,7 +15,7 @@ export function SheetPresenter({
   const insets = useSafeAreaInsets()
 
   return (
-    <Modal aria-label={label} onRequestClose={onClose} transparent visible={isOpen}>
+    <Modal aria-label="Sheet" onRequestClose={onClose} transparent visible={isOpen}>
       <View style={[styles.fill, { backgroundColor: colors.scrim }]}>
         <Pressable
           role="button"

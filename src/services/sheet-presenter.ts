@@ -5,7 +5,6 @@ export type SheetPresenterProps = {
   isOpen: boolean
   /** Called when the user dismisses the sheet. */
   onClose: () => void
-  label: string
   backgroundColor: string
   children: ReactNode
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react'
 
 export type TimePickerProps = {
-  label: string
   /** HH:mm, in no time zone. */
   value: string
   isDark: boolean

@@ -2,6 +2,6 @@ import { TextInput } from 'react-native'
 
 import type { TimePickerProps } from '@/services/time-picker'
 
-export function FakeTimePicker({ label, value, onChange }: TimePickerProps) {
-  return <TextInput aria-label={label} value={value} onChangeText={onChange} />
+export function FakeTimePicker({ value, onChange }: TimePickerProps) {
+  return <TextInput aria-label="Time of day" value={value} onChangeText={onChange} />
 }

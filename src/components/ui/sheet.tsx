@@ -85,11 +85,11 @@ function useScrollProps(): ScrollViewProps {
   }
 }
 
-function SheetFrame({ isOpen, onClose, title, children }: PropsWithChildren<SheetFrameProps>) {
+function SheetFrame({ isOpen, onClose, children }: PropsWithChildren<SheetFrameProps>) {
   const { SheetPresenter } = useServices()
   const { colors } = useTheme()
   return (
-    <SheetPresenter isOpen={isOpen} onClose={onClose} label={title} backgroundColor={colors.card}>
+    <SheetPresenter isOpen={isOpen} onClose={onClose} backgroundColor={colors.card}>
       {children}
     </SheetPresenter>
   )

@@ -49,7 +49,7 @@ it('saves a schedule with its time and days', async () => {
   const getRequests = stubServer({ [`PUT ${PATH}/${ROUTINE.id}`]: () => Response.json(ROUTINE) })
   await renderInNursery(<RoutineForm routine={ROUTINE} />)
   await fireEvent(screen.getByLabelText('Start on a schedule'), 'valueChange', true)
-  await fireEvent.changeText(screen.getByLabelText('Start time'), '20:15')
+  await fireEvent.changeText(screen.getByLabelText('Time of day'), '20:15')
   await fireEvent.press(screen.getByRole('checkbox', { name: 'Sunday' }))
 
   await pressControl('button', 'Save routine')

@@ -53,7 +53,6 @@ function TimeRow({ time, onChange }: { time: string; onChange: (time: string) =>
   const timeText = formatClockTime(parseTimeOfDay(time).getTime())
   const picker = (
     <TimePicker
-      label="Start time"
       value={time}
       isDark={isDark}
       onChange={onChange}
