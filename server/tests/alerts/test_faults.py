@@ -4,18 +4,14 @@ from unittest.mock import AsyncMock
 
 import pytest
 
-from tests.support.alerts import list_push_kinds, update_nursery
+from tests.support.alerts import collect_alerts_on_connect, list_push_kinds, update_nursery
 from tests.support.server import run_server
 from tiptoe.modules.alerts.jobs import report_hub_faults
 from tiptoe.modules.hubs.jobs import flush_heartbeats
 
 CHECK_INTERVAL_SEC = 10
 
-
-@pytest.fixture(autouse=True)
-def disable_scheduled_jobs(monkeypatch):
-    """A scheduled run could claim a fault and send its alert after the test has looked."""
-    monkeypatch.setattr("tiptoe.app.JOBS", [])
+pytestmark = pytest.mark.usefixtures("disable_scheduled_jobs")
 
 
 @pytest.fixture
@@ -39,12 +35,6 @@ async def report_status(hub, **changes):
 async def report_battery_levels(hub, levels, *, charging):
     for battery_pct in levels:
         await report_status(hub, batteryPct=battery_pct, charging=charging)
-
-
-async def collect_alerts_on_connect(user):
-    socket = await user.open_socket()
-    await socket.call("clock:sync")
-    return socket.events["status:alert"]
 
 
 async def test_offline_hub_alerts_each_member_once(server, clock, alerting_nursery, caregiver):
@@ -220,8 +210,32 @@ async def test_idle_hub_battery_raises_no_alert(nursery, hub, user):
         (["listening", "paused", "starting"], 0),
     ],
 )
-async def test_microphone_alerts(alerting_nursery, hub, user, statuses, expected_count):
+async def test_microphone_alerts(clock, alerting_nursery, hub, user, statuses, expected_count):
+    clock.advance(minutes=5)
+
     for status in statuses:
         await report_status(hub, cryDetection=status)
 
     assert await list_push_kinds(user) == ["microphoneLost"] * expected_count
+
+
+@pytest.mark.parametrize(("elapsed_sec", "expected_count"), [(299, 0), (300, 1)])
+async def test_disabled_microphone_alerts_five_minutes_after_cry_alerts_are_turned_on(
+    clock, alerting_nursery, hub, user, elapsed_sec, expected_count
+):
+    clock.advance(seconds=elapsed_sec)
+
+    await report_status(hub, cryDetection="unavailable")
+
+    assert await list_push_kinds(user) == ["microphoneLost"] * expected_count
+
+
+async def test_microphone_alerts_again_after_cry_alerts_were_off(alerting_nursery, hub, user):
+    await report_status(hub, cryDetection="lost")
+    await update_nursery(alerting_nursery, cryAlertsEnabled=False)
+    await report_status(hub, cryDetection="off")
+    await update_nursery(alerting_nursery, cryAlertsEnabled=True)
+
+    await report_status(hub, cryDetection="lost")
+
+    assert await list_push_kinds(user) == ["microphoneLost", "microphoneLost"]

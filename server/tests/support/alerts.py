@@ -10,3 +10,9 @@ async def report_cry(hub, detected_at=None):
 async def list_push_kinds(user):
     response = await user.get("/dev/pushes", params={"to": user.email})
     return [push["data"]["kind"] for push in response.raise_for_status().json()]
+
+
+async def collect_alerts_on_connect(user):
+    socket = await user.open_socket()
+    await socket.call("clock:sync")
+    return socket.events["status:alert"]

@@ -9,6 +9,7 @@ from tiptoe.core.schemas import Schema
 class AlertKind(StrEnum):
     CRY = "cry"
     HUB_OFFLINE = "hubOffline"
+    HUB_MISSING = "hubMissing"
     BATTERY_LOW = "batteryLow"
     MICROPHONE_LOST = "microphoneLost"
     TEST = "test"

@@ -31,7 +31,7 @@ async def receive_cry_detection(
     now = context.now()
     async with context.database.begin() as db:
         await store_cry_alert(db, nursery_id, now)
-        alerts = await service.build_member_alerts(db, AlertKind.CRY, [hub_id], now)
+        alerts = await service.build_member_alerts(db, AlertKind.CRY, [nursery_id], now)
     await send_alerts(context, alerts)
 
 

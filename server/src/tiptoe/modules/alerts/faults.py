@@ -17,6 +17,8 @@ from tiptoe.modules.playback.schemas import PlaybackStatus
 
 # Longer than the presence timeout, so that a Wi-Fi drop of a few heartbeats wakes nobody.
 OFFLINE_ALERT_DELAY = timedelta(seconds=45)
+# Whoever turns cry alerts on is shown what is missing, and gets this long to fix it.
+SETUP_GRACE_PERIOD = timedelta(minutes=5)
 LOW_BATTERY_PCT = 20
 RECOVERED_BATTERY_PCT = 25
 # The level of a charging battery fluctuates, but a weak charger lets it keep falling.
@@ -27,6 +29,11 @@ FAULT_KINDS = (AlertKind.HUB_OFFLINE, AlertKind.BATTERY_LOW, AlertKind.MICROPHON
 
 _battery_pct = Hub.heartbeat["batteryPct"].as_integer()
 _cry_detection = Hub.heartbeat["cryDetection"].as_string()
+
+
+def build_setup_ended_condition(now: datetime) -> ColumnElement[bool]:
+    since = Nursery.cry_alerts_since
+    return or_(since.is_(None), since <= now - SETUP_GRACE_PERIOD)
 
 
 def _build_in_use_condition(now: datetime) -> ColumnElement[bool]:
@@ -42,6 +49,9 @@ def _build_fault_condition(kind: AlertKind, now: datetime) -> ColumnElement[bool
     is_offline = Hub.last_seen_at < now - OFFLINE_ALERT_DELAY
     peak_pct = select(BatteryPeak.battery_pct).where(BatteryPeak.hub_id == Hub.id).scalar_subquery()
     min_drop_pct = case((Hub.heartbeat["charging"].as_boolean(), MIN_CHARGING_DROP_PCT), else_=1)
+    is_microphone_disabled = and_(
+        _cry_detection == CryDetectionStatus.UNAVAILABLE, build_setup_ended_condition(now)
+    )
     return {
         AlertKind.HUB_OFFLINE: is_offline,
         AlertKind.BATTERY_LOW: and_(
@@ -50,7 +60,7 @@ def _build_fault_condition(kind: AlertKind, now: datetime) -> ColumnElement[bool
         AlertKind.MICROPHONE_LOST: and_(
             ~is_offline,
             Nursery.cry_alerts_enabled,
-            _cry_detection.in_([CryDetectionStatus.LOST, CryDetectionStatus.UNAVAILABLE]),
+            or_(_cry_detection == CryDetectionStatus.LOST, is_microphone_disabled),
         ),
     }[kind]
 
@@ -78,10 +88,18 @@ async def track_battery_peaks(db: AsyncSession) -> None:
 
 
 async def clear_recovered_faults(db: AsyncSession, now: datetime) -> None:
+    has_cry_alerts = (
+        select(Nursery.id)
+        .where(Nursery.id == Hub.nursery_id, Nursery.cry_alerts_enabled)
+        .correlate(Hub)
+        .exists()
+    )
     recoveries = {
         AlertKind.HUB_OFFLINE: Hub.last_seen_at >= now - OFFLINE_ALERT_DELAY,
         AlertKind.BATTERY_LOW: _battery_pct >= RECOVERED_BATTERY_PCT,
-        AlertKind.MICROPHONE_LOST: _cry_detection == CryDetectionStatus.LISTENING,
+        AlertKind.MICROPHONE_LOST: or_(
+            _cry_detection == CryDetectionStatus.LISTENING, ~has_cry_alerts
+        ),
     }
     has_recovered = (and_(ReportedFault.kind == kind, test) for kind, test in recoveries.items())
     await db.execute(
@@ -92,7 +110,7 @@ async def clear_recovered_faults(db: AsyncSession, now: datetime) -> None:
 
 
 async def claim_new_faults(db: AsyncSession, kind: AlertKind, now: datetime) -> Sequence[UUID]:
-    """Returns the ids of Hubs with an unreported fault of `kind`, to one caller only."""
+    """Returns the ids of the Nurseries with an unreported fault of `kind`, to one caller only."""
     is_reported = select(ReportedFault).filter_by(hub_id=Hub.id, kind=kind).exists()
     faulty_hubs = (
         select(Hub.id, literal(kind.value), literal(now, DateTime(timezone=True)))
@@ -102,13 +120,19 @@ async def claim_new_faults(db: AsyncSession, kind: AlertKind, now: datetime) -> 
         .order_by(Hub.id)
         .limit(MAX_CLAIM_COUNT)
     )
-    hub_ids = await db.scalars(
+    claims = (
         insert(ReportedFault)
         .from_select(["hub_id", "kind", "reported_at"], faulty_hubs)
         .on_conflict_do_nothing()
         .returning(ReportedFault.hub_id)
+        .cte()
     )
-    return hub_ids.all()
+    nursery_ids = await db.scalars(
+        select(Nursery.id)
+        .join(Hub, Hub.nursery_id == Nursery.id)
+        .join(claims, claims.c.hub_id == Hub.id)
+    )
+    return nursery_ids.all()
 
 
 async def list_lasting_faults(

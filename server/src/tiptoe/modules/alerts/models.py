@@ -20,6 +20,17 @@ class ReportedFault(Model):
     reported_at: Mapped[datetime]
 
 
+class ReportedMissingHub(Model):
+    """Like `ReportedFault`, for a Nursery that has cry alerts on and no Hub."""
+
+    __tablename__ = "reported_missing_hubs"
+
+    nursery_id: Mapped[UUID] = mapped_column(
+        ForeignKey("nurseries.id", ondelete="CASCADE"), primary_key=True
+    )
+    reported_at: Mapped[datetime]
+
+
 class BatteryPeak(Model):
     """The highest level of a battery since it came near the low level, to tell if it is falling."""
 

@@ -6,6 +6,7 @@ from tiptoe.adapters.push import AlertKind, PushMessage
 from tiptoe.context import AppContext
 from tiptoe.modules.alerts.cries import list_latest_cry_alerts
 from tiptoe.modules.alerts.faults import list_lasting_faults
+from tiptoe.modules.alerts.missing_hubs import list_missing_hubs
 from tiptoe.modules.alerts.service import Alert, build_alert
 from tiptoe.modules.push.sender import get_event_name
 from tiptoe.modules.push.service import has_device_token
@@ -33,7 +34,12 @@ async def resend_alerts(context: AppContext, remote: Connection) -> None:
         alerts = [
             build_alert(AlertKind.CRY, nursery, user_id, cry_alert.sent_at)
             for cry_alert, nursery in await list_latest_cry_alerts(db, user_id)
-        ] + [
+        ]
+        alerts += [
+            build_alert(AlertKind.HUB_MISSING, nursery, user_id, report.reported_at)
+            for report, nursery in await list_missing_hubs(db, user_id)
+        ]
+        alerts += [
             build_alert(fault.kind, nursery, user_id, fault.reported_at)
             for fault, nursery in await list_lasting_faults(db, user_id, now)
         ]

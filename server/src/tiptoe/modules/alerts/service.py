@@ -23,6 +23,9 @@ ALERT_TEMPLATES = {
     AlertKind.HUB_OFFLINE: AlertTemplate(
         "The Hub in {name} is offline", "It can't alert you. Check its power and Wi-Fi."
     ),
+    AlertKind.HUB_MISSING: AlertTemplate(
+        "{name} has no Hub", "Cry alerts won't work until the owner pairs one."
+    ),
     AlertKind.BATTERY_LOW: AlertTemplate(
         "The Hub in {name} is low on battery", "Plug it in, or check its charger."
     ),
@@ -55,16 +58,15 @@ def build_alert(kind: AlertKind, nursery: Nursery, user_id: UUID, now: datetime)
 
 
 async def build_member_alerts(
-    db: AsyncSession, kind: AlertKind, hub_ids: Collection[UUID], now: datetime
+    db: AsyncSession, kind: AlertKind, nursery_ids: Collection[UUID], now: datetime
 ) -> list[Alert]:
-    """Returns one alert for each member of the Nurseries of `hub_ids`."""
-    if not hub_ids:
+    """Returns one alert for each member of each Nursery of `nursery_ids`."""
+    if not nursery_ids:
         return []
     rows = await db.execute(
         select(Nursery, Membership.user_id)
         .join(Membership, Membership.nursery_id == Nursery.id)
-        .join(Hub, Hub.nursery_id == Nursery.id)
-        .where(Hub.id.in_(hub_ids))
+        .where(Nursery.id.in_(nursery_ids))
     )
     return [build_alert(kind, nursery, user_id, now) for nursery, user_id in rows]
 

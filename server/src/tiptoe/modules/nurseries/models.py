@@ -21,6 +21,8 @@ class Nursery(Model):
     auto_soothe_enabled: Mapped[bool] = mapped_column(default=False)
     go_to_sound_id: Mapped[str | None] = mapped_column(index=True)
     cry_alerts_enabled: Mapped[bool] = mapped_column(default=False)
+    # When cry alerts were last turned on.
+    cry_alerts_since: Mapped[datetime | None]
     cry_sensitivity: Mapped[CrySensitivity] = mapped_column(default=CrySensitivity.MEDIUM)
     insights_enabled: Mapped[bool] = mapped_column(default=False)
     # When Insights were last turned on or deleted. Uploads of earlier events are dropped.

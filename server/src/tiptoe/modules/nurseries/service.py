@@ -83,6 +83,8 @@ async def update_nursery(
     values = changes.model_dump(by_alias=False, exclude_none=True)
     if OWNER_ONLY_FIELDS & values.keys():
         require_owner(access)
+    if changes.cry_alerts_enabled and not access.nursery.cry_alerts_enabled:
+        values["cry_alerts_since"] = now
     if changes.insights_enabled and not access.nursery.insights_enabled:
         values["insights_since"] = now
     if values:
