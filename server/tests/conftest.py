@@ -2,21 +2,19 @@
 
 import asyncio
 import gc
-import os
 from ipaddress import ip_network
-from urllib.parse import urlsplit
-from uuid import uuid4
 
 import asyncpg
 import httpx
 import pytest
 
-from dev.database import DEFAULT_DATABASE_URL, create_database, drop_database, migrate_database
+from dev.database import migrate_database
 from dev.inbox import Inbox
 from dev.push import RecordingPushSender
 from dev.settings import create_dev_settings
 from tests.support.clock import FakeClock
 from tests.support.composer import FakeComposer
+from tests.support.database import create_test_database
 from tests.support.processes import ServerProcess
 from tests.support.server import run_server
 from tiptoe.adapters.email import SmtpEmailSender
@@ -35,16 +33,9 @@ def pytest_collection_finish():
 
 @pytest.fixture(scope="session")
 def migrated_database_url():
-    """A database of this run's own, on the PostgreSQL server that DATABASE_URL names."""
-    base_url = urlsplit(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL)
-    query = f"?{base_url.query}" if base_url.query else ""
-    url = f"{base_url.scheme}://{base_url.netloc}/tiptoe_test_{uuid4().hex}{query}"
-    asyncio.run(create_database(url))
-    try:
+    with create_test_database() as url:
         asyncio.run(migrate_database(url))
         yield url
-    finally:
-        asyncio.run(drop_database(url))
 
 
 @pytest.fixture
