@@ -1,8 +1,9 @@
 """Production entry: `python -m tiptoe`, after `alembic upgrade head`."""
 
-import gc
+import asyncio
 import sys
 
+import uvicorn
 from pydantic import ValidationError
 
 from tiptoe.adapters.apns import create_apns_client
@@ -15,13 +16,10 @@ from tiptoe.app import create_app
 from tiptoe.context import Adapters
 from tiptoe.core.clock import SystemClock
 from tiptoe.core.crash_reports import start_crash_reports
+from tiptoe.core.garbage import collect_garbage
 from tiptoe.core.logs import JsonFormatter, configure_logging
 from tiptoe.core.settings import Settings
 from tiptoe.server import bind_listeners, create_server
-
-# With thousands of open sockets, a full collection pauses the process for about a second. Only it
-# frees a socket that was open for long, so one runs after some 5,000 of them have closed.
-GC_THRESHOLDS = (50_000, 5, 1)
 
 
 def load_settings() -> Settings:
@@ -34,6 +32,12 @@ def load_settings() -> Settings:
             for item in error.errors()
         )
         sys.exit(f"Invalid environment. {'; '.join(reasons)}")
+
+
+async def serve_requests(server: uvicorn.Server) -> None:
+    collector = asyncio.create_task(collect_garbage())
+    await server.serve(bind_listeners(server.config))
+    collector.cancel()
 
 
 def main() -> None:
@@ -51,9 +55,8 @@ def main() -> None:
         stores=create_store_clients(settings, clock),
     )
     server = create_server(create_app(settings, adapters), settings)
-    gc.freeze()
-    gc.set_threshold(*GC_THRESHOLDS)
-    server.run(bind_listeners(server.config))
+    with asyncio.Runner(loop_factory=server.config.get_loop_factory()) as runner:
+        runner.run(serve_requests(server))
 
 
 if __name__ == "__main__":
