@@ -44,21 +44,23 @@ export function ListRow({
     <>
       {Icon && <Icon color={isDestructive ? colors.danger : colors.secondaryText} size={20} />}
       {leading}
-      <View style={styles.text}>
-        <Text color={isDestructive ? 'danger' : 'text'} numberOfLines={maxLineCount}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="secondary" numberOfLines={maxLineCount}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <Text color={isDestructive ? 'danger' : 'text'} numberOfLines={maxLineCount}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="secondary" numberOfLines={maxLineCount}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text color="secondaryText" numberOfLines={1} style={styles.value}>
+            {value}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text color="secondaryText" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {isPending ? <Spinner /> : trailing === undefined ? chevron : trailing}
     </>
   )
@@ -85,6 +87,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
   },
-  text: { flex: 1, gap: 1 },
-  value: { maxWidth: '45%' },
+  // A value that does not fit beside the title moves below it rather than squeezing it.
+  body: {
+    alignItems: 'center',
+    columnGap: spacing.row,
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
+  text: { flexGrow: 1, gap: 1, maxWidth: '100%' },
+  value: { maxWidth: '100%' },
 })

@@ -1,11 +1,14 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Banner } from '@/components/ui/banner'
 import { LoadingState } from '@/components/ui/states'
 
 import type { StoreState } from './store-model'
 import { getNotice, type NoticeKind } from './store-notices'
+
+/** With large text, a notice scrolls rather than covering the offer, unless it would hide a button. */
+const MAX_NOTICE_HEIGHT_FRACTION = 0.35
 
 /** The loading or error state of the prices. */
 export function OfferStatus({ store: { offer, onRetry } }: { store: StoreState }) {
@@ -29,6 +32,7 @@ export function OfferStatus({ store: { offer, onRetry } }: { store: StoreState }
 }
 
 export function NoticeBanner({ kind, store }: { kind: NoticeKind; store: StoreState }) {
+  const maxHeight = useWindowDimensions().height * MAX_NOTICE_HEIGHT_FRACTION
   const { actionLabel, ...notice } = getNotice(kind)
   const action = actionLabel && {
     label: actionLabel,
@@ -36,7 +40,12 @@ export function NoticeBanner({ kind, store }: { kind: NoticeKind; store: StoreSt
     onPress: kind === 'unconfirmed' ? store.onConfirm : store.onRestore,
   }
 
-  return <Banner {...notice} action={action || undefined} />
+  if (action) return <Banner {...notice} action={action} />
+  return (
+    <ScrollView alwaysBounceVertical={false} persistentScrollbar style={{ maxHeight }}>
+      <Banner {...notice} />
+    </ScrollView>
+  )
 }
 
 const styles = StyleSheet.create({

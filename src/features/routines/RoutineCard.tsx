@@ -2,7 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import Lock from 'lucide-react-native/icons/lock'
 import Play from 'lucide-react-native/icons/play'
 import Star from 'lucide-react-native/icons/star'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { getSoundAccent } from '@/components/artwork/sound-accent'
 import { SoundArtwork } from '@/components/artwork/sound-artwork'
@@ -13,10 +13,8 @@ import { Pressable } from '@/components/ui/pressable'
 import { Text } from '@/components/ui/text'
 import { radius, spacing } from '@/theme/tokens'
 import { useIsCompact } from '@/theme/use-is-compact'
+import { useIsTextLarge } from '@/theme/use-is-text-large'
 import { useTheme } from '@/theme/use-theme'
-
-/** With larger text, the name needs the thumbnail's width. */
-const MAX_FONT_SCALE_FOR_THUMBNAIL = 1.4
 
 type CardProps = {
   name: string
@@ -53,7 +51,7 @@ export function QuickTimerCard(props: CardProps) {
 /** Only the round button starts the sound, so that a tap meant to edit never does. */
 export function RoutineCard(props: RoutineCardProps) {
   const { name, description, activity, limitNote } = props
-  const hasThumbnail = useWindowDimensions().fontScale <= MAX_FONT_SCALE_FOR_THUMBNAIL
+  const hasThumbnail = !useIsTextLarge()
   const isCompact = useIsCompact()
   return (
     <View style={[useCardStyle(), styles.row, styles.card]}>

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/text'
 import { describePlayback } from '@/remote/describe-playback'
 import type { NurseryStatus } from '@/remote/nursery-status'
 import { radius, spacing } from '@/theme/tokens'
+import { useIsTextLarge } from '@/theme/use-is-text-large'
 
 import { listBedtimeRows, listNurseryRows, type MoreRouteName, type MoreRow } from './more-model'
 
@@ -23,6 +24,7 @@ type MoreViewProps = {
 }
 
 export function MoreView({ nursery, status, onOpen, onOpenAccount }: MoreViewProps) {
+  const hasThumbnail = !useIsTextLarge()
   const renderRow = ({ routeName, ...row }: MoreRow) => (
     <ListRow key={routeName} {...row} onPress={() => onOpen(routeName)} />
   )
@@ -31,11 +33,13 @@ export function MoreView({ nursery, status, onOpen, onOpenAccount }: MoreViewPro
     <Screen title="More">
       <Card style={styles.card}>
         <View style={styles.identity}>
-          <SoundArtwork
-            soundId={status.soundId}
-            isDimmed={status.reachability !== 'online'}
-            style={styles.artwork}
-          />
+          {hasThumbnail && (
+            <SoundArtwork
+              soundId={status.soundId}
+              isDimmed={status.reachability !== 'online'}
+              style={styles.artwork}
+            />
+          )}
           <View style={styles.text}>
             <Text variant="cardTitle">{nursery.name}</Text>
             <Text variant="secondary">{describePlayback(status)}</Text>
