@@ -8,8 +8,8 @@ import asyncio
 import gc
 import sys
 
-YOUNG_COLLECTION_INTERVAL_SEC = 0.1
-YOUNG_COLLECTIONS_PER_CHECK = 20
+YOUNG_COLLECTION_INTERVAL_SEC = 0.04
+YOUNG_COLLECTIONS_PER_CHECK = 50
 # About 2,000 closed sockets. Only a full collection frees them, and it pauses for up to a second.
 MAX_BLOCK_GROWTH = 400_000
 

@@ -12,7 +12,7 @@ from starlette.status import HTTP_503_SERVICE_UNAVAILABLE
 from starlette.types import ASGIApp, Receive, Scope, Send
 
 MAX_CONCURRENT_HANDSHAKE_COUNT = 16
-# At most 500 sockets a second. That also spreads the pings, which follow each socket's admission.
+# At most 500 sockets a second.
 CONCURRENT_TURN_COUNT = 25
 TURN_DURATION_SEC = 0.05
 # Below the app's timeout, or a full queue would admit only clients that are about to leave.

@@ -16,6 +16,7 @@ from tiptoe.core.principal import Principal
 from tiptoe.core.schemas import Schema
 from tiptoe.core.settings import Settings
 from tiptoe.realtime.admission import MAX_CONCURRENT_HANDSHAKE_COUNT
+from tiptoe.realtime.ping_jitter import MAX_JITTER_FRACTION, JitteredServer
 from tiptoe.realtime.redis_manager import RedisManager
 from tiptoe.realtime.room_index import IndexedManager
 
@@ -59,11 +60,12 @@ class Gateway:
         self._pending_acks: list[tuple[str, int]] = []
         self.connections: dict[str, Connection] = {}
         self.handshake_semaphore = asyncio.Semaphore(MAX_CONCURRENT_HANDSHAKE_COUNT)
-        self.server = socketio.AsyncServer(
+        self.server = JitteredServer(
             async_mode="asgi",
             client_manager=self._manager,
             transports=["websocket"],
-            ping_interval=PING_INTERVAL_SEC,
+            # The grace period makes up for the jitter in the interval that clients are told.
+            ping_interval=(PING_INTERVAL_SEC, PING_INTERVAL_SEC * MAX_JITTER_FRACTION),
             ping_timeout=PING_TIMEOUT_SEC,
             # A WebSocket's reader already closes it after a silent interval and timeout. The
             # monitor would also wake the process once for each socket in each timeout.
