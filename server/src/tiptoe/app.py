@@ -74,8 +74,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     api.add_middleware(
         AdmissionMiddleware,
         handshake_semaphore=gateway.handshake_semaphore,
-        # A Hub that is refused is silent through no fault of its own.
-        on_refusal=lambda: context.uptime.record_interruption(context.now()),
+        on_refusal=lambda: context.uptime.record_refusal(context.now()),
     )
     api.add_middleware(BodyLimitMiddleware)
     if settings.allowed_origin_regex:
