@@ -10,7 +10,7 @@ import sys
 
 YOUNG_COLLECTION_INTERVAL_SEC = 0.04
 YOUNG_COLLECTIONS_PER_CHECK = 50
-# About 2,000 closed sockets. Only a full collection frees them, and it pauses for up to a second.
+# Only a full collection frees a closed socket, and it pauses the process for about a second.
 MAX_BLOCK_GROWTH = 400_000
 
 
