@@ -23,13 +23,23 @@ def _create_wander(rng: Generator, size: int, rate_hz: float) -> Samples:
     return _interpolate(rng.standard_normal(2 + round(size * rate_hz / TRAINING_RATE)), size)
 
 
-def _compute_harmonic_gains(timbre: Generator, voice: Voice, pitch_hz: Samples) -> Samples:
+def _create_effort(rng: Generator, timbre: Generator, size: int) -> Samples:
+    """Return a curve in (0, 1] that rises to one peak and falls, between square and pointed."""
+    position = np.linspace(0.01, 0.99, size) ** rng.uniform(0.4, 1.2)
+    effort: Samples = np.sin(np.pi * position) ** timbre.uniform(0, 1.2)
+    return effort
+
+
+def _compute_harmonic_gains(
+    timbre: Generator, voice: Voice, pitch_hz: Samples, effort: Samples
+) -> Samples:
     """Return (harmonic, sample) gains of a tilted source through the voice's formants."""
     count = min(_MAX_HARMONIC_COUNT, int(_MAX_PARTIAL_HZ / pitch_hz.min()) + 1)
     harmonics = np.arange(1, count + 1)[:, np.newaxis]
     frequencies_hz = harmonics * pitch_hz[::_CONTROL_STEP]
     step_count = frequencies_hz.shape[-1]
-    tilt = timbre.uniform(*voice.tilt)
+    # A voice gets brighter as it gets louder.
+    tilt = timbre.uniform(*voice.tilt) + timbre.uniform(-0.3, 2) * (0.8 - effort[::_CONTROL_STEP])
     resonance = np.full(frequencies_hz.shape, timbre.uniform(0.03, 0.2))
     for path_hz in voice.formants_hz:
         center_hz = _interpolate(timbre.uniform(0.85, 1.15) * np.array(path_hz), step_count)
@@ -43,17 +53,20 @@ def _synthesize_call(rng: Generator, timbre: Generator, voice: Voice) -> Samples
     size = round(rng.uniform(*voice.duration_sec) * TRAINING_RATE)
     time = np.arange(size) / TRAINING_RATE
     modulation = np.sin(2 * np.pi * timbre.uniform(*voice.modulation_hz) * time)
-    contour = rng.normal(voice.contour, voice.contour_spread) + rng.normal(0, voice.pitch_spread)
+    contour = timbre.uniform(0.2, 1.4) * rng.normal(voice.contour, voice.contour_spread)
+    contour += rng.normal(0, voice.pitch_spread)
+    contour += timbre.normal(0, voice.contour_spread) * np.linspace(-1, 1, len(contour))
     pitch_hz = timbre.uniform(*voice.pitch_hz) * 2 ** _interpolate(contour, size)
     pitch_hz *= 1 + timbre.uniform(*voice.vibrato) * modulation
     jitter = timbre.uniform(*voice.jitter)
     pitch_hz *= 1 + jitter * (_create_wander(rng, size, 18) + _create_wander(rng, size, 150))
 
-    envelope = np.minimum(1, np.minimum(time, time[::-1] / 2) / timbre.uniform(0.01, 0.08))
+    effort = _create_effort(rng, timbre, size)
+    envelope = effort * np.minimum(1, np.minimum(time, time[::-1] / 2) / timbre.uniform(0.01, 0.08))
     envelope *= 1 + timbre.uniform(*voice.tremolo) * modulation
-    envelope *= np.exp((0.1 + 8 * jitter) * _create_wander(rng, size, 7))
+    envelope *= np.exp((timbre.uniform(0.05, 0.3) + 8 * jitter) * _create_wander(rng, size, 7))
     breathiness = timbre.uniform(*voice.breathiness)
-    gains = _compute_harmonic_gains(timbre, voice, pitch_hz)
+    gains = _compute_harmonic_gains(timbre, voice, pitch_hz, effort)
     phase = (2 * np.pi * np.cumsum(pitch_hz) / TRAINING_RATE % (2 * np.pi)).astype(np.float32)
     harmonics = np.arange(1, len(gains) + 1, dtype=np.float32)[:, np.newaxis]
     tone = (gains * np.sin(harmonics * phase)).sum(axis=0)
@@ -68,10 +81,11 @@ def synthesize_calls(rng: Generator, voice: Voice, duration_sec: float) -> Sampl
     timbre_seed = rng.integers(2**32)
     size = round(duration_sec * TRAINING_RATE)
     calls = np.zeros(0)
+    pause_scale = rng.choice([0.6, 1, 1, 2.5])
     while len(calls) < size:
         call = _synthesize_call(rng, np.random.default_rng(timbre_seed), voice)
-        pause = np.zeros(round(rng.uniform(*voice.pause_sec) * TRAINING_RATE))
+        pause = np.zeros(round(pause_scale * rng.uniform(*voice.pause_sec) * TRAINING_RATE))
         calls = np.concatenate([calls, rng.uniform(0.6, 1) * call, pause])
     room_noise = signal.lfilter([1], [1, -rng.uniform(0, 0.95)], rng.standard_normal(size))
-    mixed: Samples = calls[:size] + room_noise * 10 ** rng.uniform(-3, -1.6)
+    mixed: Samples = calls[:size] + room_noise * 10 ** rng.uniform(-3, -1.2)
     return (0.08 * mixed).astype(np.float32)

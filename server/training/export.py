@@ -6,14 +6,14 @@ from pathlib import Path
 
 import numpy as np
 from pydantic.alias_generators import to_camel
-from torch import Tensor
+from torch import Tensor, nn
 from torch.nn.utils import fuse_conv_bn_eval
 
 from training.audio import DETECTOR_RATE, TRAINING_RATE, read_wav, resample, write_wav
 from training.calls import synthesize_calls
 from training.features import BAND_COUNT
-from training.network import CONTRAST_PENALTY, LOGIT_BOUND, SCORE_WINDOW_SIZE, CryNetwork
-from training.validation import extract_features, score_features
+from training.network import LOGIT_BOUND, PRIOR_WEIGHT, SCORE_WINDOW_SIZE, CryNetwork
+from training.validation import score_samples
 from training.voices import CRY
 
 _APP_DIRECTORY = Path(__file__).parents[2]
@@ -23,6 +23,10 @@ _REFERENCE_DIRECTORY = _APP_DIRECTORY / "test/cry/generated"
 
 def _list_values(tensor: Tensor) -> list[float]:
     return [round(value, 4) for value in tensor.flatten().tolist()]
+
+
+def _describe_head(head: nn.Linear) -> dict[str, object]:
+    return {"weights": _list_values(head.weight), "bias": head.bias.item()}
 
 
 def _write_json(path: Path, value: object) -> None:
@@ -50,9 +54,10 @@ def export_model(network: CryNetwork, thresholds: dict[str, float]) -> None:
         "thresholds": thresholds,
         "logitBound": LOGIT_BOUND,
         "scoreWindowSize": SCORE_WINDOW_SIZE,
-        "contrastPenalty": CONTRAST_PENALTY,
+        "priorWeight": PRIOR_WEIGHT,
         "layers": layers,
-        "head": {"weights": _list_values(network.head.weight), "bias": network.head.bias.item()},
+        "logitHead": _describe_head(network.logit_head),
+        "attentionHead": _describe_head(network.attention_head),
     }
     _write_json(_MODEL_PATH, model)
 
@@ -61,5 +66,5 @@ def export_reference(network: CryNetwork) -> None:
     cry_path = _REFERENCE_DIRECTORY / "synthesized-cry.wav"
     cry = synthesize_calls(np.random.default_rng(2), CRY, duration_sec=6)
     write_wav(cry_path, resample(cry, TRAINING_RATE, DETECTOR_RATE))
-    scores = score_features(network, extract_features(read_wav(cry_path)))
+    scores = score_samples(network, read_wav(cry_path))
     _write_json(_REFERENCE_DIRECTORY / "scores.json", [round(x, 4) for x in scores.tolist()])

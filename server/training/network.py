@@ -1,6 +1,6 @@
 """The classifier. src/cry/conv-layer.ts runs the exported layers one frame at a time."""
 
-import math
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 import torch
@@ -8,9 +8,10 @@ from torch import Tensor, nn
 from torch.nn import functional
 
 LOGIT_BOUND = 5
-# Logits arrive at 10 Hz, so a score covers 4 s.
-SCORE_WINDOW_SIZE = 40
-CONTRAST_PENALTY = 0.3
+# Outputs arrive at 5 Hz, so a score covers 6 s.
+SCORE_WINDOW_SIZE = 30
+# Every score includes this many outputs that say "no cry", which a brief sound cannot outweigh.
+PRIOR_WEIGHT = 2
 
 
 @dataclass(frozen=True)
@@ -25,12 +26,20 @@ class LayerShape:
     is_residual: bool = False
 
 
-HIDDEN_SHAPES = (
-    LayerShape(2, 12, time_kernel=4, band_kernel=5, time_stride=2, band_stride=2),
-    LayerShape(12, 16, time_kernel=3, band_kernel=4, time_stride=2, band_stride=2),
-    LayerShape(16, 16, time_kernel=2, band_kernel=3, band_stride=2),
-    LayerShape(16, 36, band_kernel=5),
-    *(LayerShape(36, 36, time_kernel=3, dilation=step, is_residual=True) for step in (1, 2, 4)),
+# As large as one million multiply-accumulates per second allows.
+DETECTOR_SHAPES = (
+    LayerShape(2, 16, time_kernel=5, band_kernel=5, time_stride=4, band_stride=2),
+    LayerShape(16, 24, time_kernel=2, band_kernel=4, band_stride=2),
+    LayerShape(24, 24, time_kernel=2, band_kernel=3, time_stride=2, band_stride=2),
+    LayerShape(24, 48, band_kernel=5),
+    *(LayerShape(48, 48, time_kernel=3, dilation=step, is_residual=True) for step in (1, 2)),
+)
+WIDE_SHAPES = (
+    LayerShape(2, 16, time_kernel=4, band_kernel=5, time_stride=2, band_stride=2),
+    LayerShape(16, 32, time_kernel=3, band_kernel=4, time_stride=2, band_stride=2),
+    LayerShape(32, 32, time_kernel=3, band_kernel=3, time_stride=2, band_stride=2),
+    LayerShape(32, 64, band_kernel=5),
+    *(LayerShape(64, 64, time_kernel=3, dilation=step, is_residual=True) for step in (1, 2)),
 )
 
 
@@ -59,32 +68,26 @@ class ConvLayer(nn.Module):
 
 
 class CryNetwork(nn.Module):
-    def __init__(self) -> None:
+    def __init__(self, shapes: Sequence[LayerShape]) -> None:
         super().__init__()
-        self.layers = nn.Sequential(*map(ConvLayer, HIDDEN_SHAPES))
-        self.head = nn.Linear(HIDDEN_SHAPES[-1].output_channels, 1)
+        self.layers = nn.Sequential(*map(ConvLayer, shapes))
+        self.logit_head = nn.Linear(shapes[-1].output_channels, 1)
+        self.attention_head = nn.Linear(shapes[-1].output_channels, 1)
+        self.to(memory_format=torch.channels_last)
 
     def forward(self, features: Tensor) -> Tensor:
-        """Map (clip, channel, frame, band) features to bounded (clip, step) logits."""
-        hidden = self.layers(features.contiguous(memory_format=torch.channels_last))
-        logits = self.head(hidden.squeeze(3).transpose(1, 2)).squeeze(2)
-        return LOGIT_BOUND * torch.tanh(logits / LOGIT_BOUND)
+        """Map (clip, frame, band, channel) features to (clip, step) scores.
+
+        A score is the window's mean logit, weighted by attention so that the pauses between
+        a baby's cries do not count against them.
+        """
+        hidden = self.layers(features.permute(0, 3, 1, 2)).squeeze(3).transpose(1, 2)
+        logits = LOGIT_BOUND * torch.tanh(self.logit_head(hidden).squeeze(2) / LOGIT_BOUND)
+        attentions = self.attention_head(hidden).squeeze(2).sigmoid()
+        evidence = _sum_window(attentions * logits) - PRIOR_WEIGHT * LOGIT_BOUND
+        return evidence / (_sum_window(attentions) + PRIOR_WEIGHT)
 
 
-def average_logits(logits: Tensor, window_size: int) -> Tensor:
-    """Return the moving mean of logits; the time before the start counts as no cry."""
-    padded = functional.pad(logits, (window_size - 1, 0), value=-LOGIT_BOUND)
-    return functional.avg_pool1d(padded, window_size, stride=1)
-
-
-def compute_scores(logits: Tensor, features: Tensor) -> Tensor:
-    """Return the mean logit less a penalty for the window's peak level above the noise floor.
-
-    A masker lowers the logits of cries and other sounds alike. It lowers that contrast too,
-    so the penalty lets one threshold serve both quiet and masked rooms.
-    """
-    stride = math.prod(shape.time_stride for shape in HIDDEN_SHAPES)
-    contrasts = features[:, 0, stride - 1 :: stride].mean(dim=2)
-    padded = functional.pad(contrasts, (SCORE_WINDOW_SIZE - 1, 0))
-    peak_contrasts = functional.max_pool1d(padded, SCORE_WINDOW_SIZE, stride=1)
-    return average_logits(logits, SCORE_WINDOW_SIZE) - CONTRAST_PENALTY * peak_contrasts
+def _sum_window(values: Tensor) -> Tensor:
+    padded = functional.pad(values, (SCORE_WINDOW_SIZE - 1, 0))
+    return SCORE_WINDOW_SIZE * functional.avg_pool1d(padded, SCORE_WINDOW_SIZE, stride=1)

@@ -11,13 +11,11 @@ from tiptoe.synthesis.samples import Samples
 from training.audio import DETECTOR_RATE
 from training.corpus import Clip
 from training.evaluation import mix_conditions
-from training.features import compute_features, compute_mel_power
-from training.network import CryNetwork, compute_scores
+from training.features import compute_features, compute_mel_power, compute_spectrogram
+from training.network import CryNetwork
 
 # Share of non-cry clips detected in the worst condition. Medium keeps a margin below its 2% limit.
 FALSE_DETECTION_RATES = {"low": 0.005, "med": 0.015, "high": 0.04}
-# Above the highest score that `npm run cry:soak` reports for the product's own sounds.
-_MIN_THRESHOLD = 0.4
 
 
 @dataclass(frozen=True)
@@ -26,14 +24,11 @@ class ConditionScores:
     others: Samples
 
 
-def extract_features(samples: Samples) -> Samples:
-    return compute_features(compute_mel_power(samples, DETECTOR_RATE)[np.newaxis])
-
-
-def score_features(network: CryNetwork, features: Samples) -> Samples:
+def score_samples(network: CryNetwork, samples: Samples) -> Samples:
+    mel_power = compute_mel_power(compute_spectrogram(samples, DETECTOR_RATE))
+    features = torch.from_numpy(compute_features(mel_power[np.newaxis]))
     with torch.no_grad():
-        inputs = torch.from_numpy(features)
-        scores: Samples = compute_scores(network.eval()(inputs), inputs)[0].numpy()
+        scores: Samples = network.eval()(features)[0].numpy()
     return scores
 
 
@@ -42,7 +37,7 @@ def score_conditions(
 ) -> dict[str, ConditionScores]:
     scores: dict[str, list[float]] = defaultdict(list)
     for condition, _, samples in mix_conditions(clips, lullabies):
-        scores[condition].append(score_features(network, extract_features(samples)).max())
+        scores[condition].append(score_samples(network, samples).max())
     is_cry = np.array([clip.is_cry for clip in clips])
     return {
         condition: ConditionScores(np.array(values)[is_cry], np.array(values)[~is_cry])
@@ -54,7 +49,7 @@ def choose_thresholds(conditions: dict[str, ConditionScores]) -> dict[str, float
     thresholds = {}
     for sensitivity, rate in FALSE_DETECTION_RATES.items():
         quantiles = [float(np.quantile(scores.others, 1 - rate)) for scores in conditions.values()]
-        thresholds[sensitivity] = round(max(_MIN_THRESHOLD, *quantiles), 2)
+        thresholds[sensitivity] = round(max(quantiles), 2)
     return thresholds
 
 

@@ -38,6 +38,16 @@ describe('createCryDetector', () => {
     expect(isDetected).toBe(true)
   })
 
+  it('detects two cries with three seconds of room noise between them', () => {
+    const detector = createCryDetector({ sensitivity: 'med' })
+    const random = createRandom(1)
+    const splitIndex = 1.5 * CRY_SAMPLE_RATE
+    detector.processSamples(cry.subarray(0, splitIndex))
+    detector.processSamples(createSilence(3).map(() => 0.005 * (random() - 0.5)))
+
+    expect(detector.processSamples(cry.subarray(splitIndex, 2 * splitIndex))).toBe(true)
+  })
+
   it('ignores a squeal of half a second', () => {
     const samples = createSilence(6)
     samples.set(cry.subarray(0, CRY_SAMPLE_RATE / 2), 2 * CRY_SAMPLE_RATE)

@@ -25,7 +25,8 @@ function countNetworkMultipliesPerSecond() {
     frameRate /= layer.timeStride
     count += frameRate * layer.outputBands * layer.weights.length
   }
-  return count + frameRate * (model.head.weights.length + model.scoreWindowSize)
+  const headSize = model.logitHead.weights.length + model.attentionHead.weights.length
+  return count + frameRate * (headSize + model.scoreWindowSize)
 }
 
 describe('CryScorer', () => {

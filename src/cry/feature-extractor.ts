@@ -32,13 +32,6 @@ function convertToMel(frequencyHz: number): number {
   return Math.log1p(frequencyHz / 700)
 }
 
-/** Returns the mean level above the noise floor, in the features' scale. */
-export function measureContrast(features: Float32Array): number {
-  let sum = 0
-  for (let band = 0; band < BAND_COUNT; band++) sum += features[CHANNEL_COUNT * band]!
-  return sum / BAND_COUNT
-}
-
 /**
  * Turns a window of samples into two values per mel band: the level above an adaptive noise
  * floor, which removes a steady sound that the Hub plays, and the level relative to the other
