@@ -61,8 +61,10 @@ export function persistQueryCache(
       shouldDehydrateMutation: () => false,
     },
   })
+  // Writes are throttled and a closed app misses changes, so even a recent response may be outdated.
+  const markStale = () => queryClient.invalidateQueries({ refetchType: 'none' })
   // An unreadable cache has been deleted by then, and the app fetches instead.
-  return { restored: restored.catch(() => {}), stop }
+  return { restored: restored.then(markStale, () => {}), stop }
 }
 
 function shouldStoreQuery({ queryKey, state }: Query): boolean {
