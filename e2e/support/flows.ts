@@ -60,6 +60,8 @@ export async function pairDevices(hub: Page, remote: Page, email: string): Promi
   const [code] = await Promise.all([startHub(hub), signInAsRemote(remote, email)])
   await addHub(remote, code)
   await getNurseryCard(remote).click()
+  // The card says "Hub online" too, so that text alone does not show that the Player is open.
+  await expect(remote).toHaveURL(/\/nurseries\/[\w-]+$/)
   await expect(getVisibleText(remote, 'Hub online')).toBeVisible()
 }
 
