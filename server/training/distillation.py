@@ -6,7 +6,6 @@ teachers train briefly and err differently, so their mean is a better target tha
 
 from collections.abc import Callable, Sequence
 from concurrent.futures import ThreadPoolExecutor
-from typing import TypeAlias
 
 import numpy as np
 import torch
@@ -29,10 +28,8 @@ _LABEL_LOSS_WEIGHT = 0.05
 # much back, so that one threshold gives similar false detection rates in every condition.
 _LULLABY_OFFSET = 0.6
 
-Optimizer: TypeAlias = Callable[[Tensor], None]
 
-
-def _create_optimizer(network: CryNetwork, step_count: int) -> Optimizer:
+def _create_minimizer(network: CryNetwork, step_count: int) -> Callable[[Tensor], None]:
     optimizer = torch.optim.AdamW(network.parameters(), weight_decay=_WEIGHT_DECAY, fused=True)
     schedule = torch.optim.lr_scheduler.OneCycleLR(
         optimizer, _LEARNING_RATE, total_steps=step_count, pct_start=0.1
@@ -54,8 +51,8 @@ def _compute_label_loss(scores: Tensor, batch: Batch) -> Tensor:
 
 def train_teacher(pools: Pools, seed: int) -> CryNetwork:
     torch.manual_seed(seed)
-    teacher = CryNetwork((WIDE_SHAPES, DETECTOR_SHAPES)[seed % 2])
-    minimize_loss = _create_optimizer(teacher, _TEACHER_STEP_COUNT)
+    teacher = CryNetwork(WIDE_SHAPES if seed % 2 == 0 else DETECTOR_SHAPES)
+    minimize_loss = _create_minimizer(teacher, _TEACHER_STEP_COUNT)
     sampler = BatchSampler(np.random.default_rng(seed), pools)
     for _ in range(_TEACHER_STEP_COUNT):
         batch = sampler.create_batch()
@@ -75,13 +72,15 @@ def distill_detector(pools: Pools, teachers: Sequence[CryNetwork]) -> CryNetwork
     seed = len(teachers)
     torch.manual_seed(seed)
     detector = CryNetwork(DETECTOR_SHAPES)
-    minimize_loss = _create_optimizer(detector, _DETECTOR_STEP_COUNT)
+    minimize_loss = _create_minimizer(detector, _DETECTOR_STEP_COUNT)
     sampler = BatchSampler(np.random.default_rng(seed), pools)
     with ThreadPoolExecutor(WORKER_COUNT) as executor:
         for _ in range(_DETECTOR_STEP_COUNT):
             batch = sampler.create_batch()
             features = torch.from_numpy(batch.features)
-            futures = [executor.submit(_score_without_gradient, t, features) for t in teachers]
+            futures = [
+                executor.submit(_score_without_gradient, teacher, features) for teacher in teachers
+            ]
             offsets = _LULLABY_OFFSET * torch.from_numpy(batch.lullaby_maskings).unsqueeze(1)
             scores = detector(features) - offsets
             targets = torch.stack([future.result() for future in futures]).mean(dim=0)
